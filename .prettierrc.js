@@ -1,0 +1,5 @@
+module.exports = {
+    arrowParens: "avoid",
+    tabWidth: 4,
+    trailingComma: "all",
+};

@@ -1,0 +1,95 @@
+const js = require("@eslint/js");
+const reactNative = require("@react-native/eslint-config/flat");
+const globals = require("globals");
+
+const REACT_FILES = [
+    "index.js",
+    "src/**/*.js",
+    "**/*.jsx",
+    "__tests__/**/*.js",
+];
+
+// Browsers and Node have these, so the preview and the tests would not miss them. A phone would.
+const MISSING_ON_A_PHONE = {
+    globals: [
+        "window",
+        "document",
+        "navigator",
+        "localStorage",
+        "crypto",
+        "structuredClone",
+        "TextDecoder",
+        "Buffer",
+    ],
+    properties: [
+        { property: "toSorted" },
+        { object: "Object", property: "groupBy" },
+        { object: "Map", property: "groupBy" },
+        { object: "Array", property: "fromAsync" },
+    ],
+    iteratorHelpers:
+        "CallExpression[callee.object.callee.property.name=/^(keys|values|entries|matchAll)$/][callee.object.callee.object.name!='Object'][callee.property.name!='next']",
+};
+
+const mayNotImport = (...folders) => ({
+    "no-restricted-imports": [
+        "error",
+        {
+            patterns: folders.map(folder => ({
+                regex: `^\\.{1,2}/(.*/)?${folder}(/|$)`,
+                message: "Imports go one way: see docs/architecture.md.",
+            })),
+        },
+    ],
+});
+
+module.exports = [
+    { ignores: ["android/", "ios/", "**/build/", ".cache/", "vendor/"] },
+    js.configs.recommended,
+    ...reactNative.map(config => ({
+        ...config,
+        files: config.files
+            ? config.files.flatMap(own => REACT_FILES.map(ours => [own, ours]))
+            : REACT_FILES,
+    })),
+    {
+        files: ["*.js", "{server,dev,bench,e2e,__tests__}/**/*.{js,jsx}"],
+        languageOptions: { globals: globals.node },
+    },
+    {
+        files: ["{dev/preview,e2e}/**/*.{js,jsx}"],
+        languageOptions: { globals: globals.browser },
+    },
+    {
+        rules: {
+            curly: "off",
+            eqeqeq: ["error", "always", { null: "ignore" }],
+            "no-unused-vars": ["error", { ignoreRestSiblings: true }],
+            "prefer-const": "error",
+        },
+    },
+    {
+        files: ["src/**/*.{js,jsx}", "rules/*.js"],
+        rules: {
+            "no-restricted-globals": ["error", ...MISSING_ON_A_PHONE.globals],
+            "no-restricted-properties": [
+                "error",
+                ...MISSING_ON_A_PHONE.properties,
+            ],
+            "no-restricted-syntax": [
+                "error",
+                {
+                    selector: MISSING_ON_A_PHONE.iteratorHelpers,
+                    message: "Hermes has no iterator helpers.",
+                },
+            ],
+        },
+    },
+    { files: ["index.js"], rules: mayNotImport("dev") },
+    {
+        files: ["src/**/*.{js,jsx}"],
+        rules: mayNotImport("dev", "server", "Device"),
+    },
+    { files: ["server/**/*.js"], rules: mayNotImport("dev") },
+    { files: ["rules/**/*.js"], rules: mayNotImport("dev", "server", "src") },
+];
