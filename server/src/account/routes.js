@@ -1,0 +1,32 @@
+import { accountChangesSchema } from "@tagworth/rules/account";
+import { checked, notFound, Refusal } from "../core/refusal.js";
+import { findPlatform } from "../platforms/store.js";
+import { accountView, lockUser, saveSettings } from "./store.js";
+
+export async function accountRoutes(app, { db, clock }) {
+    app.get("/account", async request =>
+        accountView(request.user, clock.now()),
+    );
+
+    app.patch("/account", async request => {
+        const changes = checked(accountChangesSchema, request.body);
+        const saved = await db.transaction(async tx => {
+            const user = await lockUser(tx, request.user.id);
+            if (changes.defaultPlatformId)
+                await checkCanBeDefault(tx, user.id, changes.defaultPlatformId);
+            return saveSettings(tx, { ...user, ...changes });
+        });
+        return accountView(saved, clock.now());
+    });
+}
+
+async function checkCanBeDefault(tx, userId, platformId) {
+    const platform = await findPlatform(tx, userId, platformId);
+    if (!platform) throw notFound("platform");
+    if (platform.archived)
+        throw new Refusal(
+            409,
+            "archived",
+            "Restore this platform before making it the default.",
+        );
+}

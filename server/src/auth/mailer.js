@@ -1,0 +1,28 @@
+import { CODE_MINUTES } from "@tagworth/rules/account";
+import nodemailer from "nodemailer";
+
+// Short enough that the user reads our message before the app gives up on the request.
+const TIMEOUT_MS = 8000;
+
+export function smtpMailer({ SMTP_URL, MAIL_FROM }) {
+    const transport = nodemailer.createTransport({
+        url: SMTP_URL,
+        connectionTimeout: TIMEOUT_MS,
+        greetingTimeout: TIMEOUT_MS,
+        socketTimeout: TIMEOUT_MS,
+    });
+
+    return {
+        sendSignInCode: (email, code) =>
+            transport.sendMail({
+                from: MAIL_FROM,
+                to: { name: "", address: email },
+                subject: `${code} is your Tagworth code`,
+                text: [
+                    `Enter ${code} in Tagworth to sign in.`,
+                    `The code works once, for ${CODE_MINUTES} minutes.`,
+                    "If you didn't ask for it, you can ignore this email.",
+                ].join("\n\n"),
+            }),
+    };
+}

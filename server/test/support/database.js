@@ -1,0 +1,29 @@
+import { randomUUID } from "node:crypto";
+import pg from "pg";
+import { migrate } from "../../src/core/migrate.js";
+
+const SERVER_URL =
+    process.env.DATABASE_URL || "postgres://postgres@127.0.0.1:5432/postgres";
+
+/** Makes an empty, migrated database beside the one at DATABASE_URL, which it never touches. */
+export async function createScratchDatabase() {
+    const name = `tagworth_scratch_${randomUUID().replaceAll("-", "")}`;
+    await administer(`create database ${name}`);
+    await migrate(urlOf(name));
+    return {
+        url: urlOf(name),
+        drop: () => administer(`drop database ${name} with (force)`),
+    };
+}
+
+function urlOf(name) {
+    const url = new URL(SERVER_URL);
+    url.pathname = name;
+    return url.href;
+}
+
+async function administer(statement) {
+    const client = new pg.Client(urlOf("postgres"));
+    await client.connect();
+    await client.query(statement).finally(() => client.end());
+}
