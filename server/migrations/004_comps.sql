@@ -1,0 +1,40 @@
+-- Up Migration
+create extension if not exists pg_trgm;
+
+-- A row for each distinct title. `words` is the title as the matcher reads it.
+create table comp_titles (
+    id integer generated always as identity primary key,
+    title text not null unique,
+    category text,
+    words text[] not null
+);
+create index comp_titles_by_word on comp_titles using gin (words);
+
+-- How many titles hold each word: the fewer, the more the word says.
+create table comp_words (
+    word text primary key,
+    title_count integer not null
+);
+
+create table comp_sales (
+    -- The same for a sale however often it is imported.
+    fingerprint uuid primary key,
+    title_id integer not null references comp_titles,
+    sold_price integer not null,
+    sold_date date not null,
+    currency text not null,
+    platform text not null,
+    url text,
+    condition text,
+    barcode text
+);
+create index comp_sales_by_title on comp_sales (title_id, currency, sold_date);
+create index comp_sales_by_barcode on comp_sales (barcode, sold_date) where barcode is not null;
+create index comp_sales_by_date on comp_sales (sold_date);
+
+create table comp_pictures (
+    id integer generated always as identity primary key,
+    title_id integer not null references comp_titles on delete cascade,
+    source text not null,
+    unique (title_id, source)
+);
