@@ -1,0 +1,122 @@
+// Readers for one cell. Each gives null for a blank and throws a CellError rather than guess.
+import { isCalendarDate } from "@tagworth/rules/dates";
+import { CURRENCIES, MAX_AMOUNT, parseMoney } from "@tagworth/rules/money";
+import moment from "moment";
+
+export const DAY_FIRST = "day-first";
+export const MONTH_FIRST = "month-first";
+export const EITHER_ORDER = "either";
+
+/** A cell that can't be read. It spoils its row, not the file. */
+export class CellError extends Error {}
+
+const BLANK = /^([$£€]?\s*[-–—]*\s*€?|n\/?a|none|null|unknown|tbd|\?+)$/i;
+// -$5, $-5, 5- and the accountant's ($5) and $(5).
+const NEGATIVE = /^([^\d(−-]*)(?:[-−](.+)|\((.+)\)|(.*\d)-)$/;
+const CURRENCY_MARK = /[a-z]{0,2}[$£€₹]|\b[a-z]{3}\b/i;
+
+const TIME_OF_DAY = /(T|,?\s+(at\s+)?)\d{1,2}:\d{2}.*$/;
+const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,?\s+/i;
+const DATE_SPELLINGS = [
+    /^(?<year>\d{4})[-/. ](?<month>\d{1,2}|[a-z]{3,})[-/. ](?<day>\d{1,2})$/i,
+    /^(?<year>\d{4})(?<month>\d{2})(?<day>\d{2})$/,
+    /^(?<month>[a-z]{3,})[-/. ]+(?<day>\d{1,2})(st|nd|rd|th)?[-/., ]+(?<year>\d{2}|\d{4})$/i,
+    /^(?<day>\d{1,2})(st|nd|rd|th)?[-/. ]+(?<month>[a-z]{3,})[-/., ]+(?<year>\d{2}|\d{4})$/i,
+];
+const YEAR_LAST = /^(\d{1,2})[-/.] ?(\d{1,2})[-/.] ?(\d{2}|\d{4})$/;
+const MONTH_NAMES = moment.months().map(name => name.toLowerCase());
+
+/** Empty, or one of the ways that people write "nothing here". */
+export function isBlank(text) {
+    return BLANK.test(text);
+}
+
+/** Cents, with the cell's sign. */
+export function readAmount(text) {
+    if (isBlank(text)) return null;
+
+    const negative = NEGATIVE.exec(text);
+    const cents = parseMoney(negative ? negative.slice(1).join("") : text);
+    if (cents === null) {
+        throw new CellError(
+            `${quoted(text)} isn't a clear amount. Write it like 1299.50.`,
+        );
+    }
+    if (cents > MAX_AMOUNT) {
+        throw new CellError(`${quoted(text)} is too large an amount.`);
+    }
+    return negative && cents > 0 ? -cents : cents;
+}
+
+/** The sign or code beside an amount, if it can't stand for `currency`: "£" in "£5" for USD. */
+export function foreignMark(text, currency) {
+    const mark = CURRENCY_MARK.exec(text)?.[0].toUpperCase();
+    if (!mark) return null;
+    if (/^[A-Z]{3}$/.test(mark)) {
+        return mark in CURRENCIES && mark !== currency ? mark : null;
+    }
+    const fits =
+        CURRENCIES[currency].symbol.endsWith(mark.at(-1)) &&
+        currency.startsWith(mark.slice(0, -1));
+    return fits ? null : mark;
+}
+
+/**
+ * "YYYY-MM-DD": the day as written, whatever time follows it.
+ * `order` is DAY_FIRST or MONTH_FIRST, and is needed only for a date like 03/04/2026.
+ */
+export function readDate(text, order) {
+    if (isBlank(text)) return null;
+
+    const day = withoutTime(text);
+    const parts = YEAR_LAST.test(day)
+        ? yearLastParts(day, order ?? dateOrderOf(day))
+        : DATE_SPELLINGS.find(spelling => spelling.test(day))?.exec(day).groups;
+    const date = parts && isoDate(parts);
+    if (!date || !isCalendarDate(date)) {
+        throw new CellError(
+            `${quoted(text)} isn't a full date. Write it like 2026-03-31.`,
+        );
+    }
+    return date;
+}
+
+/** What a cell shows of its file's date order: DAY_FIRST, MONTH_FIRST, EITHER_ORDER, or null if it has no bearing. */
+export function dateOrderOf(text) {
+    const [, first, second] =
+        YEAR_LAST.exec(withoutTime(text))?.map(Number) ?? [];
+    if (first === second || (first > 12 && second > 12)) return null;
+    if (first > 12) return DAY_FIRST;
+    return second > 12 ? MONTH_FIRST : EITHER_ORDER;
+}
+
+function yearLastParts(text, order) {
+    if (order === EITHER_ORDER) {
+        throw new CellError(
+            `${quoted(text)} could have the day or the month first. Write it like 2026-03-31.`,
+        );
+    }
+    const [, first, second, year] = YEAR_LAST.exec(text);
+    return order === DAY_FIRST
+        ? { year, month: second, day: first }
+        : { year, month: first, day: second };
+}
+
+function withoutTime(text) {
+    return text.replace(TIME_OF_DAY, "").replace(WEEKDAY, "");
+}
+
+function isoDate({ year, month, day }) {
+    const monthNumber =
+        Number(month) ||
+        MONTH_NAMES.findIndex(name => name.startsWith(month.toLowerCase())) + 1;
+    return [
+        year.length === 2 ? moment.parseTwoDigitYear(year) : year,
+        String(monthNumber).padStart(2, "0"),
+        day.padStart(2, "0"),
+    ].join("-");
+}
+
+function quoted(text) {
+    return JSON.stringify(text.length > 40 ? `${text.slice(0, 40)}…` : text);
+}
