@@ -1,0 +1,45 @@
+import * as yup from "yup";
+import { calendarDate, cents, flag, id, text } from "./fields.js";
+
+export const MAX_DEEP_PHOTOS = 4;
+export const FREE_CORRECTIONS = 2;
+export const MAX_ADDED_SALES = 20;
+
+const MAX_TITLE_LENGTH = 200;
+
+export const titleSchema = yup.object({
+    // Punctuation alone would cost a scan and could find nothing.
+    title: text(MAX_TITLE_LENGTH)
+        .required("Enter what the item is")
+        .matches(
+            /[a-z0-9\u00c0-\u1fff\u3040-\ud7ff]/i,
+            "Enter what the item is",
+        ),
+});
+
+export const photoScanSchema = yup.object({
+    id: id().required("The scan needs an id"),
+    deep: flag().default(false),
+    askingPrice: cents().nullable().default(null),
+});
+
+export const typedScanSchema = photoScanSchema.concat(titleSchema);
+
+export const scanChangesSchema = yup.object({
+    askingPrice: cents().nullable(),
+    platformId: id().nullable(),
+});
+
+export const addedSaleSchema = yup.object({
+    id: id().required("The sale needs an id"),
+    soldPrice: cents()
+        .required("Enter what it sold for")
+        .min(1, "Enter an amount above 0"),
+    soldDate: calendarDate().required("Choose the day it sold"),
+    platformName: text(60).required("Enter where it sold"),
+    title: text(MAX_TITLE_LENGTH).nullable(),
+});
+
+export const compChangesSchema = yup.object({
+    leftOut: flag().required("Use true or false"),
+});

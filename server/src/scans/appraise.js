@@ -1,0 +1,43 @@
+import { compFigures } from "@tagworth/rules/compFigures";
+import { findComps } from "../comps/lookup.js";
+
+const NOTHING_SEEN = {
+    category: null,
+    barcode: null,
+    kind: null,
+    candidates: [],
+};
+
+/**
+ * Says what an item is, from `photos` or a typed `title`, and what it has sold for.
+ * The result's `title` is null when the item was not recognised.
+ *
+ * An account adds what it knows through two lookups: `correctedTitle(barcode)` and
+ * `ownSales(title)`, its sales that may be of the same product.
+ */
+export async function appraise(
+    { db, recogniser },
+    { photos, title, currency, today, deep = false, ownSales, correctedTitle },
+) {
+    const item = title
+        ? { ...NOTHING_SEEN, title }
+        : await recogniser.recognise({ photos, correctedTitle });
+    if (!item.title) return { ...item, comps: [], ...compFigures([], today) };
+
+    // The store's sales under a corrected barcode are of the product that the user turned down.
+    const isCorrected = item.barcode && (await correctedTitle?.(item.barcode));
+    const { category, comps } = await findComps(db, {
+        title: item.title,
+        barcode: isCorrected ? null : item.barcode,
+        currency,
+        today,
+        deep,
+        ownSales: await ownSales?.(item.title),
+    });
+    return {
+        ...item,
+        category: item.category ?? category,
+        comps,
+        ...compFigures(comps, today),
+    };
+}

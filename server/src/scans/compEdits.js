@@ -1,0 +1,46 @@
+// What the user can do to a scan's comps. Each function gives the new list.
+import { MAX_ADDED_SALES } from "@tagworth/rules/scans";
+import { notFound, Refusal } from "../core/refusal.js";
+
+export function withAddedSale({ status, title, comps }, sale, today) {
+    if (comps.some(comp => comp.id === sale.id)) return comps;
+
+    if (status !== "done") {
+        throw new Refusal(
+            409,
+            "no_result",
+            "This scan has no result to add a sale to.",
+        );
+    }
+    if (sale.soldDate > today) {
+        throw new Refusal(400, "invalid", "The sale can't be in the future", {
+            field: "soldDate",
+        });
+    }
+    if (
+        comps.filter(comp => comp.origin === "added").length >= MAX_ADDED_SALES
+    ) {
+        throw new Refusal(
+            409,
+            "too_many_sales",
+            `You can add up to ${MAX_ADDED_SALES} sales to a scan.`,
+        );
+    }
+
+    const added = {
+        ...sale,
+        title: sale.title || title,
+        url: null,
+        condition: null,
+        origin: "added",
+        leftOut: false,
+    };
+    return [added, ...comps];
+}
+
+export function withLeftOut({ comps }, compId, leftOut) {
+    if (!comps.some(comp => comp.id === compId)) throw notFound("sale");
+    return comps.map(comp =>
+        comp.id === compId ? { ...comp, leftOut } : comp,
+    );
+}
