@@ -3,25 +3,34 @@
 
 const SALE_FIELDS = ["status", "soldPrice", "soldDate"];
 
-// The fields of a sale share one time, so that they win or lose together.
-const timeKeyOf = field => (SALE_FIELDS.includes(field) ? "status" : field);
+const touchesSale = changes => "soldPrice" in changes || "soldDate" in changes;
 
 export const laterOf = (a, b) => (a > b ? a : b);
 
-/** The part of an edit made at `instant` that no later edit has overtaken. */
+/**
+ * The part of an edit made at `instant` that no later edit has overtaken. The fields of a sale
+ * win or lose together, and lose only to a later word on the sale: not to Mark listed on a
+ * phone that had not heard of it.
+ */
 export function winningChanges({ editedAt }, changes, instant) {
+    const isOvertaken = field => field in editedAt && editedAt[field] > instant;
+    const isSaleOvertaken = isOvertaken("soldPrice") || isOvertaken("soldDate");
+    // An undo that comes too late must not clear the fees of the sale that stands.
+    if (isSaleOvertaken && changes.soldPrice === null) return {};
+
+    const wins = field =>
+        touchesSale(changes) && SALE_FIELDS.includes(field)
+            ? !isSaleOvertaken
+            : !isOvertaken(field);
     return Object.fromEntries(
-        Object.entries(changes).filter(
-            ([field]) => instant >= (editedAt[timeKeyOf(field)] ?? instant),
-        ),
+        Object.entries(changes).filter(([field]) => wins(field)),
     );
 }
 
 /** The item with `changes` made to it at `instant`. */
 export function withChanges(item, changes, instant) {
     const editedAt = { ...item.editedAt };
-    for (const field of Object.keys(changes))
-        editedAt[timeKeyOf(field)] = instant;
+    for (const field of Object.keys(changes)) editedAt[field] = instant;
     return {
         ...item,
         ...changes,
@@ -30,9 +39,20 @@ export function withChanges(item, changes, instant) {
     };
 }
 
-/** A correction to a sold price or date carries the whole sale that it corrects. */
-export function withWholeSale(item, changes) {
-    if (!("soldPrice" in changes || "soldDate" in changes)) return changes;
-    const { status, soldPrice, soldDate } = item;
-    return { status, soldPrice, soldDate, ...changes };
+/**
+ * The fields that a form changed, so that saving it overwrites nothing else. A sold price and
+ * its date go together.
+ */
+export function changedFields(before, after) {
+    const changes = Object.fromEntries(
+        Object.entries(after).filter(
+            ([field, value]) => value !== before[field],
+        ),
+    );
+    if (!touchesSale(changes)) return changes;
+    return {
+        soldPrice: before.soldPrice,
+        soldDate: before.soldDate,
+        ...changes,
+    };
 }

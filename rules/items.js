@@ -1,5 +1,6 @@
 import * as yup from "yup";
 import { calendarDate, cents, currencyCode, id, text } from "./fields.js";
+import { whyNotMoved } from "./itemStatus.js";
 
 export const ITEM_STATUSES = ["sourced", "listed", "sold", "unsold"];
 
@@ -104,4 +105,12 @@ const RULES_ACROSS_FIELDS = [
 /** The first rule between fields that a whole item breaks, as `{field, message}`, or null. */
 export function brokenRule(item) {
     return RULES_ACROSS_FIELDS.find(rule => rule.isBroken(item)) ?? null;
+}
+
+/** What is wrong with making `changes` to an item, as `{field, message}`, or null. */
+export function problemWithEdit(item, changes) {
+    const message = whyNotMoved(item, changes);
+    return message
+        ? { field: "status", message }
+        : brokenRule({ ...item, ...changes });
 }

@@ -37,6 +37,7 @@ create table items (
     check ((status = 'sold') = (sold_date is not null))
 );
 create index on items (user_id, photo_id) where photo_id is not null;
+create index own_sales on items (user_id, sold_date) where sold_date is not null;
 
 -- The edits already made, so that one sent again after a lost reply changes nothing.
 create table item_edits (

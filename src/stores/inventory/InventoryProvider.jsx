@@ -1,0 +1,40 @@
+import { createContext, useEffect, useState } from "react";
+import { v4 as newId } from "uuid";
+import { useIsAppActive, useIsOnline } from "../../Api/connection";
+import { itemCalls } from "../../Api/items";
+import { useAccountScope } from "../../Config/contexts";
+import { createInventory } from "./engine/inventory";
+
+// How soon an open app shows another device's changes. An idle check costs one index lookup.
+const CHECK_EVERY_MS = 30_000;
+
+export const InventoryContext = createContext(null);
+
+const InventoryProvider = ({ children }) => {
+    const scope = useAccountScope();
+    const isOnline = useIsOnline();
+    const isActive = useIsAppActive();
+    const [inventory] = useState(() =>
+        createInventory({
+            storage: scope.storage,
+            api: itemCalls(scope),
+            newId,
+        }),
+    );
+
+    useEffect(() => {
+        inventory.start();
+        return inventory.stop;
+    }, [inventory]);
+
+    useEffect(() => {
+        if (!isOnline || !isActive) return;
+        inventory.sync();
+        const timer = setInterval(inventory.sync, CHECK_EVERY_MS);
+        return () => clearInterval(timer);
+    }, [inventory, isOnline, isActive]);
+
+    return <InventoryContext value={inventory}>{children}</InventoryContext>;
+};
+
+export default InventoryProvider;

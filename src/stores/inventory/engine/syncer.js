@@ -1,0 +1,87 @@
+import { isTransient, retryDelay, ApiError } from "../../../Api/failures.js";
+
+// An ended session does not judge an edit. Nor does a proxy's error page, which has no code.
+function isRejection(error) {
+    return (
+        error instanceof ApiError &&
+        error.code !== null &&
+        error.status !== 401 &&
+        !isTransient(error)
+    );
+}
+
+/**
+ * Sends the ledger's edits one at a time, oldest first, then reads the server's change feed.
+ * Only one request is ever out, so no answer can be older than the one before it.
+ */
+export function createSyncer({ ledger, api, now, onChange }) {
+    let isRunning = false;
+    let isPassWaiting = false;
+    let lastPass = Promise.resolve();
+    let failures = 0;
+    let retryTimer;
+
+    async function send(edit) {
+        let item;
+        try {
+            item = await api.sendEdit(edit);
+        } catch (error) {
+            if (!isRejection(error)) throw error;
+            if (isRunning) await ledger.reject(edit, error.message);
+            return;
+        }
+        if (isRunning) await ledger.accept(edit, item);
+    }
+
+    async function push() {
+        while (isRunning) {
+            const edit = await ledger.oldestWaitingEdit();
+            if (!edit) return;
+            await send(edit);
+        }
+    }
+
+    async function pull() {
+        while (isRunning) {
+            const page = await api.readChanges(await ledger.cursor());
+            if (isRunning)
+                await ledger.takePage(page, Date.parse(page.now) - now());
+            if (!page.more) return;
+        }
+    }
+
+    async function runPass() {
+        isPassWaiting = false;
+        clearTimeout(retryTimer);
+        try {
+            // An edit that cannot be sent yet must not keep other phones' changes out.
+            await push().finally(pull);
+            failures = 0;
+            onChange({ syncError: null });
+        } catch (error) {
+            onChange({ syncError: error });
+            if (isRunning)
+                retryTimer = setTimeout(sync, retryDelay(failures++));
+        }
+    }
+
+    /** Ends after a pass that began after the call. A failure shows in `syncError`. */
+    function sync() {
+        if (!isPassWaiting) lastPass = lastPass.then(runPass);
+        isPassWaiting = true;
+        return lastPass;
+    }
+
+    return {
+        sync,
+        start() {
+            isRunning = true;
+            return sync();
+        },
+        /** An answer that comes later is ignored, since sign-out may have wiped the storage. */
+        stop() {
+            isRunning = false;
+            clearTimeout(retryTimer);
+        },
+    };
+}
