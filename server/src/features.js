@@ -2,8 +2,23 @@ import { accountRoutes } from "./account/routes.js";
 import { authJobs } from "./auth/jobs.js";
 import { authRoutes } from "./auth/routes.js";
 import { healthRoutes } from "./health/routes.js";
+import { itemRoutes } from "./items/routes.js";
+import { photoJobs } from "./photos/jobs.js";
+import { photoRoutes } from "./photos/routes.js";
 import { platformRoutes } from "./platforms/routes.js";
+import { scanJobs } from "./scans/jobs.js";
+import { scanRoutes } from "./scans/routes.js";
+import { usageRoutes } from "./usage/routes.js";
 
-export const ROUTES = [accountRoutes, authRoutes, healthRoutes, platformRoutes];
+export const ROUTES = [
+    accountRoutes,
+    authRoutes,
+    healthRoutes,
+    itemRoutes,
+    photoRoutes,
+    platformRoutes,
+    scanRoutes,
+    usageRoutes,
+];
 
-export const JOBS = [authJobs];
+export const JOBS = [authJobs, photoJobs, scanJobs];

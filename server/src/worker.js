@@ -1,6 +1,7 @@
 import { Logger, parseCronItems, run } from "graphile-worker";
 import { JOBS } from "./features.js";
 
+const BACKGROUND_CONCURRENCY = 2;
 const LOG_METHODS = {
     error: "error",
     warning: "warn",
@@ -9,17 +10,34 @@ const LOG_METHODS = {
 };
 
 /**
- * Runs every feature's jobs until `stop()`, which waits for those in hand.
- * `services` holds db, clock, settings, log, recogniser and stores.
+ * Runs every feature's jobs until `stop()`, which waits for those in hand. `promise` settles if it
+ * stops by itself. `services` holds db, clock, settings, log, recogniser and stores.
  */
-export function startWorker(services) {
-    const { settings, log } = services;
+export async function startWorker(services) {
     const jobs = JOBS.flatMap(jobsOfFeature => jobsOfFeature(services));
-    const scheduled = jobs.filter(job => job.schedule);
+    const urgent = jobs.filter(job => job.urgent);
+    const background = jobs.filter(job => !job.urgent);
 
+    // Two runners, so that a scan never waits behind a feed that takes minutes.
+    const runners = [
+        await startRunner(
+            services,
+            urgent,
+            services.settings.WORKER_CONCURRENCY,
+        ),
+        await startRunner(services, background, BACKGROUND_CONCURRENCY),
+    ];
+    return {
+        promise: Promise.race(runners.map(runner => runner.promise)),
+        stop: () => Promise.allSettled(runners.map(runner => runner.stop())),
+    };
+}
+
+function startRunner({ settings, log }, jobs, concurrency) {
+    const scheduled = jobs.filter(job => job.schedule);
     return run({
         connectionString: settings.DATABASE_URL,
-        concurrency: settings.WORKER_CONCURRENCY,
+        concurrency,
         taskList: Object.fromEntries(jobs.map(job => [job.name, job.run])),
         parsedCronItems: parseCronItems(
             scheduled.map(job => ({ task: job.name, match: job.schedule })),

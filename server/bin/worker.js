@@ -1,0 +1,36 @@
+import closeWithGrace from "close-with-grace";
+import pino from "pino";
+import { systemClock } from "../src/core/clock.js";
+import { openDatabase } from "../src/core/database.js";
+import { loadRecogniser } from "../src/recognition/recogniser.js";
+import { workerSettings } from "../src/settings.js";
+import { startWorker } from "../src/worker.js";
+import { settingsOrExit } from "./settingsOrExit.js";
+
+const settings = settingsOrExit(workerSettings);
+const log = pino({ level: settings.LOG_LEVEL });
+const db = openDatabase(settings.DATABASE_URL, log);
+
+const recogniser = await loadRecogniser({ db, settings, log });
+const worker = await startWorker({
+    db,
+    settings,
+    log,
+    recogniser,
+    clock: systemClock,
+});
+log.info("The worker is taking jobs");
+
+let isStopping = false;
+// Failing loudly lets the process's supervisor start a new worker.
+worker.promise.finally(() => {
+    if (!isStopping) throw new Error("The worker stopped taking jobs");
+});
+
+closeWithGrace({ delay: 30_000, logger: log }, async ({ err }) => {
+    isStopping = true;
+    if (err) log.error(err.stack);
+    await worker.stop();
+    await recogniser.close();
+    await db.close();
+});
