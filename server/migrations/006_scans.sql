@@ -1,4 +1,6 @@
 -- Up Migration
+create extension if not exists unaccent;
+
 -- A row a month, so that a change of time zone can revisit a month but never start it afresh.
 create table scan_usage (
     user_id uuid not null references users on delete cascade,

@@ -14,6 +14,7 @@ const THUMBNAIL_SIDE = 320;
  * Making the thumbnail is the cheapest proof that the file decodes to its end.
  */
 export async function checkedThumbnail(upload) {
+    if (upload.length === 0) refuseAsNotAPhoto();
     const { format, width, height } = await sharp(upload, {
         limitInputPixels: false,
     })

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { after } from "node:test";
+import { setTimeout } from "node:timers/promises";
 import { addDays, dateIn } from "@tagworth/rules/dates";
 import sharp from "sharp";
 import { addSales } from "../../src/comps/store.js";
@@ -118,13 +119,23 @@ export async function sendScan(user, { photos, ...given } = {}) {
     );
 }
 
-/** Polls as the phone does, and gives the scan once it has ended. */
-export async function settled(user, id) {
-    for (let poll = 0; poll < 30; poll++) {
-        const { status, body } = await user.get(`/scans/${id}?wait=true`);
-        if (status < 500 && body.status !== "pending") return body;
+/** Asks until there is an answer, and gives it. */
+export async function until(ask) {
+    const deadline = Date.now() + 60_000;
+    while (Date.now() < deadline) {
+        const answer = await ask();
+        if (answer) return answer;
+        await setTimeout(20);
     }
-    throw new Error("The scan stayed pending");
+    throw new Error(`No answer from ${ask}`);
+}
+
+/** Polls as the phone does, and gives the scan once it has ended. */
+export function settled(user, id) {
+    return until(async () => {
+        const { status, body } = await user.get(`/scans/${id}?wait=true`);
+        return status < 500 && body.status !== "pending" && body;
+    });
 }
 
 export async function scan(user, fields) {
