@@ -1,0 +1,139 @@
+// The one definition of each sales figure, for Home, Analytics, Goals and the assistant.
+import { percentile } from "./compFigures.js";
+import { daysBetween, monthOf } from "./dates.js";
+import { itemProfit, itemRevenue } from "./itemFigures.js";
+import { roiOf } from "./money.js";
+import { isWithin } from "./periods.js";
+import { NO_PLATFORM } from "./platforms.js";
+import { foldText } from "./text.js";
+
+export function sumOf(things, amountOf) {
+    return things.reduce((sum, thing) => sum + amountOf(thing), 0);
+}
+
+/** A Map from each key to the things that have it. */
+export function groupBy(things, keyOf) {
+    const groups = new Map();
+    for (const thing of things) {
+        const key = keyOf(thing);
+        if (!groups.has(key)) groups.set(key, []);
+        groups.get(key).push(thing);
+    }
+    return groups;
+}
+
+/** Amounts in different currencies never add up, so every total starts from this. */
+export function inCurrency(items, currency) {
+    return items.filter(item => item.currency === currency);
+}
+
+export function soldIn(items, period) {
+    return items.filter(
+        item => item.status === "sold" && isWithin(item.soldDate, period),
+    );
+}
+
+/**
+ * What some sales add up to. A sale whose cost is unknown counts in items sold, revenue, fees and
+ * shipping, and in nothing that needs a cost.
+ */
+export function salesTotals(sales) {
+    const costed = sales.filter(sale => sale.cost !== null);
+    const profit = sumOf(costed, itemProfit);
+    const cost = sumOf(costed, sale => sale.cost);
+    const costedRevenue = sumOf(costed, itemRevenue);
+    const average = (total, count) =>
+        count > 0 ? Math.floor(total / count) : null;
+
+    return {
+        itemsSold: sales.length,
+        unknownCostCount: sales.length - costed.length,
+        revenue: sumOf(sales, itemRevenue),
+        fees: sumOf(sales, sale => sale.fees),
+        shipping: sumOf(sales, sale => sale.shipping),
+        cost,
+        profit,
+        roiPct: roiOf(profit, cost),
+        marginPct: costedRevenue > 0 ? (profit * 100) / costedRevenue : null,
+        averageProfit: average(profit, costed.length),
+        averageSoldPrice: average(
+            sumOf(sales, sale => sale.soldPrice),
+            sales.length,
+        ),
+    };
+}
+
+/** True when there are sales and none has a cost, so that a profit of 0 would say too much. */
+export function isProfitUnknown({ itemsSold, unknownCostCount }) {
+    return itemsSold > 0 && unknownCostCount === itemsSold;
+}
+
+/** Days from listing to sale. Null unless the item was listed and then sold. */
+export function daysToSell({ listedDate, soldDate }) {
+    if (listedDate === null || soldDate === null || soldDate < listedDate)
+        return null;
+    return daysBetween(listedDate, soldDate);
+}
+
+export function sellingSpeed(sales) {
+    const days = sales.map(daysToSell).filter(count => count !== null);
+    return {
+        medianDays: percentile(days, 0.5),
+        undatedCount: sales.length - days.length,
+    };
+}
+
+const groupOf = (key, name, sales) => ({
+    key,
+    name,
+    sales,
+    ...salesTotals(sales),
+});
+
+const mostProfitableFirst = (a, b) =>
+    isProfitUnknown(a) - isProfitUnknown(b) ||
+    b.profit - a.profit ||
+    b.itemsSold - a.itemsSold ||
+    (a.name < b.name ? -1 : 1);
+
+/** Groups of `{key, name, sales, ...salesTotals}`. Sales without a platform have the key null. */
+export function salesByPlatform(sales, platforms) {
+    const nameOf = id =>
+        (platforms.find(platform => platform.id === id) ?? NO_PLATFORM).name;
+    return [...groupBy(sales, sale => sale.platformId)]
+        .map(([id, group]) => groupOf(id, nameOf(id), group))
+        .sort(mostProfitableFirst);
+}
+
+/**
+ * The same groups by "category" or "source". Spellings that differ only in case or accents are one
+ * group, named by the commonest.
+ */
+export function salesByField(sales, field) {
+    const spellings = [...groupBy(sales, sale => sale[field]).values()].sort(
+        (a, b) => b.length - a.length,
+    );
+    return [...groupBy(spellings, ([sale]) => foldText(sale[field]))]
+        .map(([key, alike]) => {
+            const group = alike.flat();
+            return groupOf(
+                key || null,
+                group[0][field] || `No ${field}`,
+                group,
+            );
+        })
+        .sort(mostProfitableFirst);
+}
+
+/** A Map from each "YYYY-MM" that had a sale to its sales. */
+export function salesByMonth(sales) {
+    return groupBy(sales, sale => monthOf(sale.soldDate));
+}
+
+/** Of `salesByPlatform`, the platform with the highest total profit, or null. */
+export function bestPlatform(groups) {
+    return (
+        groups.find(group => group.key !== null && !isProfitUnknown(group)) ??
+        null
+    );
+}

@@ -1,0 +1,90 @@
+// A goal is `{month, currency, profitTarget, itemsSoldTarget}`. A target of 0 or null is no target.
+import * as yup from "yup";
+import { daysBetween, isCalendarDate } from "./dates.js";
+import { cents } from "./fields.js";
+import { monthPeriod } from "./periods.js";
+
+const MAX_ITEMS_TARGET = 100_000;
+const COUNT_MESSAGE = "Enter a whole number like 20";
+
+export const goalSchema = yup.object({
+    profitTarget: cents().required("Enter a profit goal, or 0 for none"),
+    itemsSoldTarget: yup
+        .number()
+        .strict()
+        .typeError(COUNT_MESSAGE)
+        .integer(COUNT_MESSAGE)
+        .min(0, COUNT_MESSAGE)
+        .max(MAX_ITEMS_TARGET, "Enter at most 100,000 items")
+        .nullable(),
+});
+
+export const goalMonthSchema = yup.object({
+    month: yup.string().test({
+        message: "Give the month like 2027-01",
+        test: month => isCalendarDate(`${month}-01`),
+    }),
+});
+
+/**
+ * How far `achieved` has come toward one of a month's targets. Today is one of the days left, and
+ * on track means level with an even pace through the days that are over.
+ */
+function progressToward(target, achieved, month, today) {
+    const { from, to } = monthPeriod(month);
+    const days = daysBetween(from, to) + 1;
+    const daysGone = Math.min(Math.max(daysBetween(from, today), 0), days);
+    const daysLeft = days - daysGone;
+    const left = Math.max(target - achieved, 0);
+
+    return {
+        target,
+        achieved,
+        left,
+        daysLeft,
+        percent: (achieved * 100) / target,
+        monthGonePct: (daysGone * 100) / days,
+        neededPerDay: daysLeft > 0 ? left / daysLeft : null,
+        standing: standingOf({
+            left,
+            daysLeft,
+            isLevel: achieved * days >= target * daysGone,
+        }),
+    };
+}
+
+function standingOf({ left, daysLeft, isLevel }) {
+    if (left === 0) return "reached";
+    if (daysLeft === 0) return "missed";
+    return isLevel ? "onTrack" : "behind";
+}
+
+/**
+ * Progress toward each target of a goal, from the `salesTotals` of its month. It is null where there
+ * is no target, or where the profit target was set in another currency.
+ */
+export function goalProgress(goal, totals, { currency, today }) {
+    const toward = (target, achieved) =>
+        target ? progressToward(target, achieved, goal.month, today) : null;
+    return {
+        profit:
+            goal?.currency === currency
+                ? toward(goal.profitTarget, totals.profit)
+                : null,
+        itemsSold: toward(goal?.itemsSoldTarget, totals.itemsSold),
+    };
+}
+
+export function goalFor(goals, month) {
+    return goals.find(goal => goal.month === month) ?? null;
+}
+
+/** What a month without goals is offered: the latest before it. `goals` come newest first. */
+export function goalToOffer(goals, month, currency) {
+    const latest = goals.find(goal => goal.month <= month);
+    const canCarryOver =
+        latest?.currency === currency &&
+        latest.month < month &&
+        (latest.profitTarget > 0 || latest.itemsSoldTarget > 0);
+    return canCarryOver ? latest : null;
+}
