@@ -1,6 +1,11 @@
 // Readers for one cell. Each gives null for a blank and throws a CellError rather than guess.
 import { isCalendarDate } from "@tagworth/rules/dates";
-import { CURRENCIES, MAX_AMOUNT, parseMoney } from "@tagworth/rules/money";
+import {
+    CURRENCIES,
+    decimalText,
+    MAX_AMOUNT,
+    parseMoney,
+} from "@tagworth/rules/money";
 import moment from "moment";
 
 export const DAY_FIRST = "day-first";
@@ -13,7 +18,10 @@ export class CellError extends Error {}
 const BLANK = /^([$£€]?\s*[-–—]*\s*€?|n\/?a|none|null|unknown|tbd|\?+)$/i;
 // -$5, $-5, 5- and the accountant's ($5) and $(5).
 const NEGATIVE = /^([^\d(−-]*)(?:[-−](.+)|\((.+)\)|(.*\d)-)$/;
-const CURRENCY_MARK = /[a-z]{0,2}[$£€₹]|\b[a-z]{3}\b/i;
+const LONG_FRACTION = /(?<![\d.,])(\d+)([.,])(\d{3,})(?![\d.,])/;
+const CURRENCY_SIGN = /\p{Sc}/u;
+const CURRENCY_MARK = /[a-z]{0,2}\p{Sc}|(?<![a-z])[a-z]{3}(?![a-z])/iu;
+const CURRENCY_CODES = new Set(Intl.supportedValuesOf("currency"));
 
 const TIME_OF_DAY = /(T|,?\s+(at\s+)?)\d{1,2}:\d{2}.*$/;
 const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,?\s+/i;
@@ -31,12 +39,13 @@ export function isBlank(text) {
     return BLANK.test(text);
 }
 
-/** Cents, with the cell's sign. */
-export function readAmount(text) {
+/** Cents, with the cell's sign. The file's `decimalMark`, if known, settles an amount like 1.299. */
+export function readAmount(text, decimalMark) {
     if (isBlank(text)) return null;
 
     const negative = NEGATIVE.exec(text);
-    const cents = parseMoney(negative ? negative.slice(1).join("") : text);
+    const size = closeUpMark(negative ? negative.slice(1).join("") : text);
+    const cents = parseMoney(withTwoDecimals(size, decimalMark));
     if (cents === null) {
         throw new CellError(
             `${quoted(text)} isn't a clear amount. Write it like 1299.50.`,
@@ -48,17 +57,37 @@ export function readAmount(text) {
     return negative && cents > 0 ? -cents : cents;
 }
 
-/** The sign or code beside an amount, if it can't stand for `currency`: "£" in "£5" for USD. */
+/** A formula's result is saved with all its decimals. */
+function withTwoDecimals(text, decimalMark) {
+    return text.replace(LONG_FRACTION, (number, whole, mark, fraction) => {
+        if (fraction.length > 3 || mark === decimalMark) {
+            return decimalText(Math.round(Number(`${whole}.${fraction}e2`)));
+        }
+        return decimalMark ? whole + fraction : number;
+    });
+}
+
+/** The currency sign or code in a cell, or null. */
+export function currencyMark(text) {
+    const mark = CURRENCY_MARK.exec(closeUpMark(text))?.[0].toUpperCase();
+    return mark && (CURRENCY_SIGN.test(mark) || CURRENCY_CODES.has(mark))
+        ? mark
+        : null;
+}
+
+/** The cell's currency mark, if it can't stand for `currency`: "£" in "£5" for USD. */
 export function foreignMark(text, currency) {
-    const mark = CURRENCY_MARK.exec(text)?.[0].toUpperCase();
-    if (!mark) return null;
-    if (/^[A-Z]{3}$/.test(mark)) {
-        return mark in CURRENCIES && mark !== currency ? mark : null;
-    }
-    const fits =
+    const mark = currencyMark(text);
+    if (mark === null || mark === currency) return null;
+    const isOwnSign =
         CURRENCIES[currency].symbol.endsWith(mark.at(-1)) &&
         currency.startsWith(mark.slice(0, -1));
-    return fits ? null : mark;
+    return isOwnSign ? null : mark;
+}
+
+/** eBay writes "US $5.00". */
+function closeUpMark(text) {
+    return text.replace(/(?<=[a-z]) (?=\$)/i, "");
 }
 
 /**

@@ -7,10 +7,10 @@ import { openTable } from "./table.js";
  */
 export async function* readRecords(bytes, { required, optional = [] }) {
     const columns = [...required, ...optional];
-    const table = await openTable(
-        bytes,
-        names => columns.filter(column => indexIn(names, column) >= 0).length,
-    );
+    const table = await openTable(bytes, {
+        rateHeader: names =>
+            columns.filter(column => indexIn(names, column) >= 0).length,
+    });
     try {
         checkHeader(table.names, required, columns);
         const indexes = columns.map(column => indexIn(table.names, column));

@@ -1,9 +1,9 @@
 import { pipeline } from "node:stream";
-import { foldText } from "@tagworth/rules/text";
+import { countText, foldText } from "@tagworth/rules/text";
 import { CsvError, parse } from "csv-parse";
 import { parse as parseText } from "csv-parse/sync";
 import { Refusal } from "../core/refusal.js";
-import { textOf } from "./text.js";
+import { piecesOfText } from "./text.js";
 
 const SEPARATORS = [",", ";", "\t", "|"];
 // Marketplaces put up to a dozen lines of notes above the header.
@@ -19,12 +19,14 @@ const PARSE_OPTIONS = {
 const LINE_BREAK = /\r\n?|\n/g;
 // How an exporter stops Excel from reading a cell as a number: ="0042".
 const TEXT_FORMULA = /^="([^"]*)"$/;
-// What a decoder leaves of a byte that its encoding has no letter for.
-const UNDECODED = /[\ufffd\u0080-\u009f]/;
+const BEYOND_ASCII = /\P{ASCII}/u;
 
-/** "Sold Price ($)" → "sold_price". */
-export function columnName(heading) {
-    return (foldText(heading).match(/[\p{L}\p{N}]+/gu) ?? []).join("_");
+/** "Sold Price ($)" → "sold_price", and "Item #" → "item_number". */
+function columnName(heading) {
+    const spelled = foldText(heading)
+        .replace(/#$/, " number")
+        .replace("%", " percent ");
+    return (spelled.match(/[\p{L}\p{N}]+/gu) ?? []).join("_");
 }
 
 /**
@@ -32,21 +34,24 @@ export function columnName(heading) {
  * the best row under any separator wins, and what stands above it is dropped.
  * `rows` streams `{ line, cells, problem }` for each later row that isn't blank.
  */
-export async function openTable(bytes, rateHeader) {
-    const text = textOf(bytes);
-    const { value: opening } = await text.next();
-    const header = findHeader(opening, rateHeader);
+export async function openTable(bytes, { rateHeader, maxRows = Infinity }) {
+    const pieces = piecesOfText(bytes);
+    const { value: opening } = await pieces.next();
+    const format = {
+        ...findHeader(opening.text, rateHeader),
+        encoding: opening.encoding,
+    };
 
     async function* wholeText() {
-        yield opening;
-        yield* text;
+        yield opening.text;
+        for await (const { text } of pieces) yield text;
     }
     return {
-        headings: header.headings,
-        names: header.headings.map(columnName),
-        rows: rowsBelow(header, wholeText()),
+        headings: format.headings,
+        names: format.headings.map(columnName),
+        rows: rowsOf(wholeText(), format, maxRows),
         /** Lets go of the stream when `rows` won't be read. */
-        close: () => text.return(),
+        close: () => pieces.return(),
     };
 }
 
@@ -57,10 +62,10 @@ function findHeader(opening, rateHeader) {
             delimiter,
             to: HEADER_SEARCH.rows,
             skip_records_with_error: true,
-        }).map((cells, index) => {
+        }).map((cells, rowsAbove) => {
             const headings = cells.map(cleanCell);
             const rating = rateHeader(headings.map(columnName));
-            return { delimiter, index, headings, rating };
+            return { delimiter, rowsAbove, headings, rating };
         }),
     ).filter(({ headings }) => headings.some(columnName));
 
@@ -72,33 +77,27 @@ function findHeader(opening, rateHeader) {
     );
 }
 
-async function* rowsBelow(header, text) {
+async function* rowsOf(text, format, maxRows) {
     let nextLine = 1;
     const parser = parse({
         ...PARSE_OPTIONS,
-        delimiter: header.delimiter,
+        delimiter: format.delimiter,
         // The parser's own count takes a quoted "\r\n" for two lines.
         on_record(record) {
             const line = nextLine;
-            const content = record.join();
-            nextLine += 1 + (content.match(LINE_BREAK)?.length ?? 0);
-            return { line, record, content };
+            nextLine += 1 + (record.join().match(LINE_BREAK)?.length ?? 0);
+            return { line, cells: record.map(cleanCell) };
         },
     });
     // A failure of either stream surfaces in the loop below.
     pipeline(text, parser, () => {});
 
     try {
-        let index = 0;
-        for await (const { line, record, content } of parser) {
-            if (index++ <= header.index) continue;
-            const cells = record.map(cleanCell);
-            if (cells.some(Boolean)) {
-                yield {
-                    line,
-                    cells,
-                    problem: problemWith(cells, content, header),
-                };
+        let rowNumber = -format.rowsAbove - 1;
+        for await (const { line, cells } of parser) {
+            if (++rowNumber > maxRows) throw tooManyRows(maxRows);
+            if (rowNumber > 0 && cells.some(Boolean)) {
+                yield { line, cells, problem: problemWith(cells, format) };
             }
         }
     } catch (error) {
@@ -111,16 +110,22 @@ async function* rowsBelow(header, text) {
     }
 }
 
-function cleanCell(cell) {
-    if (cell === "") return cell;
-    return cell
-        .replaceAll("\0", "")
-        .trim()
-        .replace(TEXT_FORMULA, "$1")
-        .normalize();
+function tooManyRows(maxRows) {
+    return new Refusal(
+        413,
+        "too_large",
+        `A file can have up to ${countText(maxRows, "row")}, blank ones included.`,
+    );
 }
 
-function problemWith(cells, content, { headings, delimiter }) {
+function cleanCell(cell) {
+    if (cell === "") return cell;
+    // PostgreSQL can store neither NUL nor half of a surrogate pair.
+    const storable = cell.replaceAll("\0", "").toWellFormed();
+    return storable.trim().replace(TEXT_FORMULA, "$1").normalize();
+}
+
+function problemWith(cells, { headings, delimiter, encoding }) {
     if (cells.slice(headings.length).some(Boolean)) {
         return `The row has more cells than the header. Put quotation marks around text that holds ${JSON.stringify(delimiter)}.`;
     }
@@ -131,8 +136,9 @@ function problemWith(cells, content, { headings, delimiter }) {
     if (cells.some(swallowsRows)) {
         return "A quotation mark isn't closed, so the row runs into the next ones.";
     }
-    if (UNDECODED.test(content)) {
-        return 'The row has an unreadable character. Save the file as "CSV UTF-8".';
+    // An opening of plain ASCII doesn't tell how a later accent is encoded.
+    if (encoding === "ASCII" && cells.some(cell => BEYOND_ASCII.test(cell))) {
+        return 'The row has a character of unknown encoding. Save the file as "CSV UTF-8", which adds a byte-order mark.';
     }
     return null;
 }

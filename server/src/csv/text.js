@@ -1,21 +1,29 @@
+import chardet from "chardet";
+import iconv from "iconv-lite";
 import { Refusal } from "../core/refusal.js";
 
-// The encoding, the separator and the header are all judged from this much of the file.
+// The encoding is judged from this much of the file: about 5,000 rows, in a tenth of a second.
 const OPENING_BYTES = 1024 * 1024;
-// A zip (Excel, Numbers, OpenOffice) and Excel's older .xls.
-const WORKBOOK_SIGNATURES = ["504b0304", "d0cf11e0"];
+// A zip (Excel, Numbers, OpenOffice) or Excel's older .xls.
+const WORKBOOK_SIGNATURE = /^(504b0304|d0cf11e0)/;
+// A PDF, JPEG or PNG.
+const PICTURE_SIGNATURE = /^(25504446|ffd8ff|89504e47)/;
 
-/** The text of a stream of bytes, in pieces. The first piece is the file's whole opening. */
-export async function* textOf(bytes) {
+/** The text of a stream of bytes as `{ text, encoding }`. The first piece is the whole opening. */
+export async function* piecesOfText(bytes) {
+    let encoding;
     let decoder;
     for await (const chunk of withWholeOpening(bytes)) {
-        decoder ??= decoderFor(chunk);
-        yield decoder.decode(chunk, { stream: true });
+        encoding ??= encodingOf(chunk);
+        decoder ??= iconv.getDecoder(encoding);
+        yield { text: decoder.write(chunk), encoding };
     }
+    yield { text: decoder.end() ?? "", encoding };
 }
 
-function decoderFor(opening) {
-    if (WORKBOOK_SIGNATURES.includes(opening.toString("hex", 0, 4))) {
+function encodingOf(opening) {
+    const signature = opening.toString("hex", 0, 4);
+    if (WORKBOOK_SIGNATURE.test(signature)) {
         throw new Refusal(
             400,
             "workbook",
@@ -23,7 +31,11 @@ function decoderFor(opening) {
                 "in Numbers File > Export To > CSV, or in Google Sheets File > Download > CSV.",
         );
     }
-    return new TextDecoder();
+    const encoding = chardet.detect(opening);
+    if (PICTURE_SIGNATURE.test(signature) || !iconv.encodingExists(encoding)) {
+        throw new Refusal(400, "not_csv", "This isn't a CSV file.");
+    }
+    return encoding;
 }
 
 async function* withWholeOpening(bytes) {
