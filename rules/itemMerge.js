@@ -1,5 +1,6 @@
-// The last write wins, field by field. The server keeps `editedAt` with each item: when each
-// field was last edited. Instants are ISO text in UTC, which sorts as time does.
+// The last write wins, field by field. With each item the server keeps `editedAt`, when each
+// field was last edited, and `stockStatus`, the last status it was moved to other than sold.
+// Instants are ISO text in UTC, which sorts as time does.
 
 const SALE_FIELDS = ["status", "soldPrice", "soldDate"];
 
@@ -12,29 +13,37 @@ export const laterOf = (a, b) => (a > b ? a : b);
  * win or lose together, and lose only to a later word on the sale: not to Mark listed on a
  * phone that had not heard of it.
  */
-export function winningChanges({ editedAt }, changes, instant) {
+export function winningChanges({ editedAt, stockStatus }, changes, instant) {
     const isOvertaken = field => field in editedAt && editedAt[field] > instant;
     const isSaleOvertaken = isOvertaken("soldPrice") || isOvertaken("soldDate");
+    const undoesSale = changes.soldPrice === null;
     // An undo that comes too late must not clear the fees of the sale that stands.
-    if (isSaleOvertaken && changes.soldPrice === null) return {};
+    if (undoesSale && isSaleOvertaken) return {};
 
     const wins = field =>
         touchesSale(changes) && SALE_FIELDS.includes(field)
             ? !isSaleOvertaken
             : !isOvertaken(field);
-    return Object.fromEntries(
+    const winning = Object.fromEntries(
         Object.entries(changes).filter(([field]) => wins(field)),
     );
+    const uncoversLaterMove =
+        undoesSale && stockStatus && isOvertaken("status");
+    return uncoversLaterMove ? { ...winning, status: stockStatus } : winning;
 }
 
 /** The item with `changes` made to it at `instant`. */
 export function withChanges(item, changes, instant) {
     const editedAt = { ...item.editedAt };
-    for (const field of Object.keys(changes)) editedAt[field] = instant;
+    for (const field of Object.keys(changes)) {
+        editedAt[field] = laterOf(editedAt[field] ?? instant, instant);
+    }
+    const movesInStock = "status" in changes && changes.status !== "sold";
     return {
         ...item,
         ...changes,
         editedAt,
+        stockStatus: movesInStock ? changes.status : item.stockStatus,
         updatedAt: laterOf(item.updatedAt, instant),
     };
 }

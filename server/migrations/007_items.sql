@@ -27,6 +27,8 @@ create table items (
     deleted_at timestamptz,
     -- When each field was last edited, by field name.
     edited_at jsonb not null,
+    -- The last status that it was moved to other than sold.
+    stock_status text,
     -- The item's place in its account's change feed.
     revision bigint not null,
     primary key (user_id, id),

@@ -27,7 +27,8 @@ const editSchema = yup.object({
         }),
 });
 
-const itemOf = ({ editedAt, deletedAt, revision, ...item }) => item;
+const itemOf = ({ editedAt, stockStatus, deletedAt, revision, ...item }) =>
+    item;
 
 export async function itemRoutes(app, { db, clock }) {
     const editOf = request => ({

@@ -16,13 +16,13 @@ const WRITE_RECORDS = `
     insert into items (user_id, id, scan_id, photo_id, title, category, currency, cost,
         purchase_date, source, platform_id, list_price, listed_date, sold_price, sold_date, fees,
         shipping, shipping_charged, status, notes, created_at, updated_at, deleted_at, edited_at,
-        revision)
+        stock_status, revision)
     select $1, * from json_to_recordset($2) as record(id uuid, "scanId" uuid, "photoId" uuid,
         title text, category text, currency text, cost integer, "purchaseDate" date, source text,
         "platformId" uuid, "listPrice" integer, "listedDate" date, "soldPrice" integer,
         "soldDate" date, fees integer, shipping integer, "shippingCharged" integer, status text,
         notes text, "createdAt" timestamptz, "updatedAt" timestamptz, "deletedAt" timestamptz,
-        "editedAt" jsonb, revision bigint)
+        "editedAt" jsonb, "stockStatus" text, revision bigint)
     on conflict (user_id, id) do update set
         scan_id = excluded.scan_id, photo_id = excluded.photo_id, title = excluded.title,
         category = excluded.category, cost = excluded.cost, purchase_date = excluded.purchase_date,
@@ -32,7 +32,7 @@ const WRITE_RECORDS = `
         shipping = excluded.shipping, shipping_charged = excluded.shipping_charged,
         status = excluded.status, notes = excluded.notes, updated_at = excluded.updated_at,
         deleted_at = excluded.deleted_at, edited_at = excluded.edited_at,
-        revision = excluded.revision`;
+        stock_status = excluded.stock_status, revision = excluded.revision`;
 
 /** Every item that is not deleted, oldest first. */
 export function listItems(db, userId) {
@@ -43,10 +43,10 @@ export function listItems(db, userId) {
     );
 }
 
-/** A record is an item with what only the server needs: `editedAt` and `deletedAt`. */
+/** A record is an item with what only the server needs. Deleted items have records too. */
 export function findRecords(db, userId, ids) {
     return db.rows(
-        `select ${ITEM_COLUMNS}, edited_at, deleted_at from items
+        `select ${ITEM_COLUMNS}, edited_at, stock_status, deleted_at from items
          where user_id = $1 and id = any($2)`,
         [userId, ids],
     );

@@ -75,6 +75,14 @@ test("a sale made offline beats a later Mark unsold that arrived first", async (
     assert.deepEqual(saleOf(await read()), SALE);
 });
 
+test("a sale made and undone offline leaves a later Mark unsold standing", async () => {
+    const { edit, read } = await sellerWithItem(server, LISTING);
+    await edit({ status: "unsold", updatedAt: minutesAgo(1) });
+    await edit({ ...SALE, updatedAt: minutesAgo(3) });
+    await edit({ ...saleUndone(await read()), updatedAt: minutesAgo(2) });
+    assert.equal((await read()).status, "unsold");
+});
+
 test("status, sold price and sold date lose together", async () => {
     const { edit, read } = await sellerWithItem(server, SALE);
     await edit({ soldPrice: 50_00, updatedAt: minutesAgo(1) });

@@ -4,7 +4,7 @@ import { InventoryContext } from "./InventoryProvider";
 
 export { default as InventoryProvider } from "./InventoryProvider";
 
-/** `{ addItem, editItem, deleteItem, dismissRejection, sync }` */
+/** `{ addItem, editItem, deleteItem, dismissRejection, isPhotoWaiting, sync }` */
 export const useInventoryActions = () => useContext(InventoryContext);
 
 export const useInventoryState = selector =>

@@ -72,5 +72,6 @@ export function createInventory({ storage, api, newId, now = Date.now }) {
             queue(id, item => item && { kind: "delete", title: item.title }),
 
         dismissRejection: ledger.forget,
+        isPhotoWaiting: ledger.isPhotoWaiting,
     };
 }

@@ -77,6 +77,9 @@ export function createLedger(storage, onChange) {
     return {
         cursor: inTurn(() => feed.cursor),
         oldestWaitingEdit: inTurn(() => edits.find(edit => !edit.rejection)),
+        isPhotoWaiting: inTurn(photoId =>
+            waitingEdits().some(edit => edit.fields?.photoId === photoId),
+        ),
         forget: inTurn(forget),
 
         /** Queues the edit that `makeEdit(item, clockOffset)` gives, if it gives one. */

@@ -1,0 +1,130 @@
+import { expectedSaleCosts, itemProfit } from "@tagworth/rules/itemFigures";
+import { saleFormSchema } from "@tagworth/rules/itemForms";
+import { moneyText, percentText, roiOf } from "@tagworth/rules/money";
+import { platformFor } from "@tagworth/rules/platforms";
+import { StyleSheet, View } from "react-native";
+import { useToday } from "../../../Api/account";
+import { profitColor } from "../../../Components/Amount";
+import Figures from "../../../Components/Figures";
+import DateField from "../../../Components/form/DateField";
+import MoneyField from "../../../Components/form/MoneyField";
+import { fieldOf, useForm } from "../../../Components/form/useForm";
+import FormSheet from "../../../Components/FormSheet";
+import { colors, radius, space } from "../../../Config/theme";
+import FieldPair from "../fields/FieldPair";
+import PlatformField from "../fields/PlatformField";
+import { useItemPlatforms } from "../useItemPlatforms";
+import SaleCostFields from "./SaleCostFields";
+
+/** A dash stands in while an amount is blank or unclear. */
+function outcomeOf(sale) {
+    const { soldPrice, fees, shipping, shippingCharged, cost, currency } = sale;
+    const isClear = [soldPrice, fees, shipping, shippingCharged].every(
+        Number.isInteger,
+    );
+    const profit = isClear ? itemProfit(sale) : null;
+    const amountText = cents =>
+        cents === null ? "–" : moneyText(cents, currency);
+    const color = profitColor(profit);
+    return [
+        { label: "You paid", value: amountText(cost) },
+        { label: "Profit", value: amountText(profit), color },
+        {
+            label: "ROI",
+            value: percentText(profit === null ? null : roiOf(profit, cost)),
+            color,
+        },
+    ];
+}
+
+const MarkSoldSheet = ({ item, visible, onSave, onClose }) => {
+    const { platforms, likelyPlatform } = useItemPlatforms();
+    const today = useToday();
+
+    const expectedCosts = ({ soldPrice, platformId }) =>
+        expectedSaleCosts(
+            Number.isInteger(soldPrice) ? soldPrice : 0,
+            platformFor(platforms, platformId),
+        );
+    const offer = {
+        soldPrice: item.listPrice,
+        platformId: item.platformId ?? likelyPlatform(item).id,
+    };
+    const form = useForm({
+        initialValues: {
+            ...offer,
+            ...expectedCosts(offer),
+            shippingCharged: 0,
+            soldDate: today,
+        },
+        schema: saleFormSchema(item),
+        enableReinitialize: !visible,
+        onSubmit: sale => onSave({ ...sale, status: "sold" }),
+    });
+
+    const isExpected = cost =>
+        form.values[cost] === expectedCosts(form.values)[cost];
+
+    // Fees and shipping follow the price and the platform until the seller types their own.
+    const changeOffer = field => value => {
+        const values = { ...form.values, [field]: value };
+        for (const [cost, cents] of Object.entries(expectedCosts(values))) {
+            if (isExpected(cost)) values[cost] = cents;
+        }
+        form.setValues(values);
+    };
+
+    const platform = platformFor(platforms, form.values.platformId);
+    const feesOrigin = platform.id
+        ? `Usual for ${platform.name}`
+        : `Assumes ${platform.feePct}%`;
+
+    return (
+        <FormSheet
+            visible={visible}
+            title="Mark sold"
+            form={form}
+            submitLabel="Save sale"
+            onClose={onClose}
+        >
+            <View style={styles.outcome}>
+                <Figures
+                    figures={outcomeOf({
+                        ...item,
+                        ...form.values,
+                        status: "sold",
+                    })}
+                />
+            </View>
+            <FieldPair>
+                <MoneyField
+                    label="Sold price"
+                    currency={item.currency}
+                    selectTextOnFocus
+                    {...fieldOf(form, "soldPrice")}
+                    onChange={changeOffer("soldPrice")}
+                />
+                <PlatformField
+                    {...fieldOf(form, "platformId")}
+                    onChange={changeOffer("platformId")}
+                />
+            </FieldPair>
+            <SaleCostFields
+                form={form}
+                currency={item.currency}
+                feesHint={isExpected("fees") ? feesOrigin : null}
+            />
+            <DateField label="Sold date" {...fieldOf(form, "soldDate")} />
+        </FormSheet>
+    );
+};
+
+export default MarkSoldSheet;
+
+const styles = StyleSheet.create({
+    outcome: {
+        padding: space.md,
+        borderRadius: radius.control,
+        backgroundColor: colors.page,
+    },
+});

@@ -1,0 +1,92 @@
+import { daysBetween, dayText } from "@tagworth/rules/dates";
+import { STATUS_NAMES } from "@tagworth/rules/itemStatus";
+import { moneyText } from "@tagworth/rules/money";
+import { countText } from "@tagworth/rules/text";
+import { StyleSheet, View } from "react-native";
+import Amount from "../../../Components/Amount";
+import { cardSurface } from "../../../Components/Card";
+import Photo from "../../../Components/Photo";
+import Text from "../../../Components/Text";
+import Touchable from "../../../Components/Touchable";
+import { space } from "../../../Config/theme";
+import { useHasWaitingEdit } from "../../../stores/inventory";
+import ItemTags from "../ItemTags";
+
+/** Where a sold item went, or how long one in stock has been held. */
+function historyOf(item, platformName, today) {
+    if (item.status === "sold")
+        return platformName ?? dayText(item.soldDate, today);
+    if (item.purchaseDate === null) return null;
+    const days = daysBetween(item.purchaseDate, today);
+    return days > 0 ? countText(days, "day") : "today";
+}
+
+const ItemRow = ({ item, profit, platformName, today, onPress }) => {
+    const { title, status, cost, currency } = item;
+    const isWaiting = useHasWaitingEdit(item.id);
+    const isSold = status === "sold";
+    const facts = [
+        `Cost ${cost === null ? "unknown" : moneyText(cost, currency)}`,
+        historyOf(item, platformName, today),
+    ].filter(Boolean);
+    const spoken = [
+        title,
+        STATUS_NAMES[status],
+        ...facts,
+        profit !== null &&
+            `${isSold ? "profit" : "estimated profit"} ${moneyText(profit, currency)}`,
+        isWaiting && "waiting to sync",
+    ];
+
+    return (
+        <Touchable
+            aria-label={spoken.filter(Boolean).join(", ")}
+            style={styles.row}
+            onPress={onPress}
+        >
+            <Photo photoId={item.photoId} size={64} />
+            <View style={styles.words}>
+                <Text variant="label" numberOfLines={1}>
+                    {title}
+                </Text>
+                <View style={styles.details}>
+                    <View style={styles.words}>
+                        <Text variant="caption" color="muted">
+                            {facts.join(" · ")}
+                        </Text>
+                        <ItemTags status={status} isWaiting={isWaiting} />
+                    </View>
+                    {profit !== null && (
+                        <View style={styles.profit}>
+                            {/* Green is kept for money made, but an estimated loss is red. */}
+                            <Amount
+                                cents={profit}
+                                currency={currency}
+                                isProfit={isSold || profit < 0}
+                            />
+                            <Text variant="caption" color="muted">
+                                {isSold ? "profit" : "est. profit"}
+                            </Text>
+                        </View>
+                    )}
+                </View>
+            </View>
+        </Touchable>
+    );
+};
+
+export default ItemRow;
+
+const styles = StyleSheet.create({
+    row: {
+        ...cardSurface,
+        flexDirection: "row",
+        alignItems: "center",
+        gap: space.md,
+        marginBottom: space.md,
+        padding: space.md,
+    },
+    words: { flex: 1, gap: 2 },
+    details: { flexDirection: "row", alignItems: "flex-end", gap: space.sm },
+    profit: { alignItems: "flex-end" },
+});
