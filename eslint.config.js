@@ -60,6 +60,7 @@ module.exports = [
         files: ["{dev/preview,e2e}/**/*.{js,jsx}"],
         languageOptions: { globals: globals.browser },
     },
+    { files: ["__tests__/**"], languageOptions: { globals: globals.jest } },
     {
         rules: {
             curly: "off",

@@ -6,8 +6,9 @@ import { CURRENCIES, MAX_AMOUNT } from "./money.js";
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 // PostgreSQL can store neither NUL nor half of a surrogate pair.
 const STORABLE_TEXT = /^[^\0\ud800-\udfff]*$/u;
-const EARLIEST_DATE = "1950-01-01";
-const LATEST_DATE = "2099-12-31";
+
+export const EARLIEST_DATE = "1950-01-01";
+export const LATEST_DATE = "2099-12-31";
 
 export const cents = () =>
     yup

@@ -1,7 +1,9 @@
 import * as yup from "yup";
 import { cents, flag, percent, text } from "./fields.js";
+import { moneyText } from "./money.js";
 
 export const MAX_PLATFORMS = 100;
+export const MAX_PLATFORM_NAME = 60;
 
 const platformOf = (name, feePct, feeFixed = 0, feeMinimum = 0) => ({
     name,
@@ -29,7 +31,7 @@ export const PLATFORM_PRESETS = [
 ];
 
 export const platformSchema = yup.object({
-    name: text(60)
+    name: text(MAX_PLATFORM_NAME)
         .required("Enter the platform's name")
         .min(1, "Enter the platform's name"),
     feePct: percent(100).required("Enter the fee, or 0"),
@@ -57,4 +59,20 @@ export function netOf(price, platform) {
 export function platformFor(platforms, chosenId, defaultId) {
     const withId = id => platforms.find(platform => platform.id === id);
     return withId(chosenId) ?? withId(defaultId) ?? NO_PLATFORM;
+}
+
+/** "13.6% + $0.40 fee · $5.00 shipping". */
+export function feesText(
+    { feePct, feeFixed, feeMinimum, shippingDefault },
+    currency,
+) {
+    const parts = [
+        `${feePct}%`,
+        feeFixed > 0 && ` + ${moneyText(feeFixed, currency)}`,
+        " fee",
+        feeMinimum > 0 && `, at least ${moneyText(feeMinimum, currency)}`,
+        shippingDefault > 0 &&
+            ` · ${moneyText(shippingDefault, currency)} shipping`,
+    ];
+    return parts.filter(Boolean).join("");
 }

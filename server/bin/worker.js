@@ -21,14 +21,7 @@ const worker = await startWorker({
 });
 log.info("The worker is taking jobs");
 
-let isStopping = false;
-// Failing loudly lets the process's supervisor start a new worker.
-worker.promise.finally(() => {
-    if (!isStopping) throw new Error("The worker stopped taking jobs");
-});
-
 closeWithGrace({ delay: 30_000, logger: log }, async ({ err }) => {
-    isStopping = true;
     if (err) log.error(err.stack);
     await worker.stop();
     await recogniser.close();

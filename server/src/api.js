@@ -32,6 +32,11 @@ export async function buildApi(services) {
     app.decorateRequest("user", null);
     app.addHook("onRequest", requireSession(services));
 
+    // Closing waits for every connection, so one that was busy must not be kept alive afterwards.
+    app.addHook("onSend", async (request, reply) => {
+        if (!app.server.listening) reply.header("connection", "close");
+    });
+
     for (const routes of ROUTES) app.register(routes, services);
     return app;
 }

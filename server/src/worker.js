@@ -10,8 +10,8 @@ const LOG_METHODS = {
 };
 
 /**
- * Runs every feature's jobs until `stop()`, which waits for those in hand. `promise` settles if it
- * stops by itself. `services` holds db, clock, settings, log, recogniser and stores.
+ * Runs every feature's jobs until `stop()`, which waits for those in hand.
+ * `services` holds db, clock, settings, log, recogniser and stores.
  */
 export async function startWorker(services) {
     const jobs = JOBS.flatMap(jobsOfFeature => jobsOfFeature(services));
@@ -28,8 +28,7 @@ export async function startWorker(services) {
         await startRunner(services, background, BACKGROUND_CONCURRENCY),
     ];
     return {
-        promise: Promise.race(runners.map(runner => runner.promise)),
-        stop: () => Promise.allSettled(runners.map(runner => runner.stop())),
+        stop: () => Promise.all(runners.map(runner => runner.stop())),
     };
 }
 
