@@ -1,0 +1,72 @@
+import { clearAllMockStorages } from "@react-native-async-storage/async-storage";
+import { screen } from "@testing-library/react-native";
+import { openApp, signInByCode, tap, type } from "../support/app";
+import { codeMailedTo, newEmail, newUser } from "../support/backend";
+import { goOffline, goOnline } from "../support/signal";
+
+test("a mailed code leads a new user to Home", async () => {
+    await openApp();
+    await signInByCode(newEmail());
+    expect(await screen.findByText("3 scans left")).toBeVisible();
+});
+
+test("a slip in the address is pointed out before anything is sent", async () => {
+    await openApp();
+    await type("Email", "you@example");
+    await tap("Email me a code");
+    expect(
+        await screen.findByText(/Enter an email address like/),
+    ).toBeVisible();
+});
+
+test("a wrong code shows the error and a retry button", async () => {
+    const email = newEmail();
+    await openApp();
+    await type("Email", email);
+    await tap("Email me a code");
+    await screen.findByText("Check your email");
+    await type(
+        "Sign-in code",
+        (await codeMailedTo(email)) === "000000" ? "000001" : "000000",
+    );
+
+    expect(
+        await screen.findByText("That code is wrong or has expired."),
+    ).toBeVisible();
+    expect(screen.getByRole("button", { name: "Try again" })).toBeVisible();
+});
+
+test("an unreachable server can be tried again", async () => {
+    await openApp();
+    goOffline();
+    await type("Email", newEmail());
+    await tap("Email me a code");
+    await screen.findByText(/Can't reach Tagworth/);
+
+    goOnline();
+    await tap("Try again");
+    expect(await screen.findByText("Check your email")).toBeVisible();
+});
+
+test("the user stays signed in after a restart with no signal", async () => {
+    const phone = await openApp(await newUser());
+    goOffline();
+    await phone.restart();
+    expect(screen.getByRole("button", { name: "Menu" })).toBeVisible();
+});
+
+test("a token that outlived a reinstall does not sign anyone in", async () => {
+    const phone = await openApp(await newUser());
+    clearAllMockStorages();
+    await phone.restart();
+    expect(screen.getByLabelText("Email")).toBeVisible();
+});
+
+test("a session that the server ended asks the same user to sign in again", async () => {
+    const user = await newUser();
+    await user.post("/auth/sign-out");
+    await openApp(user);
+
+    expect(await screen.findByText(/Your session has ended/)).toBeVisible();
+    expect(screen.getByLabelText("Email")).toHaveDisplayValue(user.email);
+});

@@ -1,0 +1,22 @@
+import { dateIn } from "@tagworth/rules/dates";
+import { startTestServer } from "../../server/test/support/server.js";
+import { loadDevRecogniser } from "../api/recogniser.js";
+import { seedSampleSales } from "../samples/sales.js";
+
+/** The real API and worker with the sample sales, for the screen tests and the browser flows. */
+export async function startBackend(settings) {
+    const server = await startTestServer({ settings });
+    const { db, log, clock } = server;
+    await seedSampleSales(db, dateIn("UTC", clock.now()));
+
+    const recogniser = await loadDevRecogniser({ db, log, look: false });
+    await server.startWorker({ recogniser });
+
+    return {
+        ...server,
+        async stop() {
+            await server.stop();
+            await recogniser.close();
+        },
+    };
+}

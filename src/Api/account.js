@@ -1,0 +1,60 @@
+import { dateIn } from "@tagworth/rules/dates";
+import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useEffect } from "react";
+import { useAccountScope, useSession } from "../Config/contexts";
+import { endpoints } from "../Config/endpoints";
+import { useIsAppActive, useIsOnline } from "./connection";
+import { KEPT_OFFLINE } from "./queryCache";
+
+export const ACCOUNT_KEY = ["account"];
+
+export const phoneTimeZone = () =>
+    new Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+/** The account and its settings. It is never loading, because sign-in brings a first copy. */
+export function useAccount() {
+    const { api } = useAccountScope();
+    const accountAtSignIn = useSession(session => session.account);
+    const { data } = useQuery({
+        ...KEPT_OFFLINE,
+        queryKey: ACCOUNT_KEY,
+        queryFn: () => api.get(endpoints.account),
+        initialData: accountAtSignIn,
+        initialDataUpdatedAt: 0,
+    });
+    return data;
+}
+
+export function useUpdateAccount() {
+    const { api } = useAccountScope();
+    const queryClient = useQueryClient();
+    return useMutation({
+        mutationFn: changes => api.patch(endpoints.account, changes),
+        onSuccess(account) {
+            queryClient.setQueryData(ACCOUNT_KEY, account);
+            // Targets, currency and time zone colour nearly every other answer.
+            queryClient.invalidateQueries();
+        },
+    });
+}
+
+/** The account's calendar date. It is read again whenever the app comes to the front. */
+export function useToday() {
+    useIsAppActive();
+    return dateIn(useAccount().timeZone, new Date());
+}
+
+/** Moves the account to the phone's time zone when the user travels. */
+export function useTimeZoneSync() {
+    const queryClient = useQueryClient();
+    const { mutate } = useUpdateAccount();
+    const isActive = useIsAppActive();
+    const isOnline = useIsOnline();
+
+    useEffect(() => {
+        const hasMoved =
+            queryClient.getQueryData(ACCOUNT_KEY)?.timeZone !== phoneTimeZone();
+        if (isActive && isOnline && hasMoved)
+            mutate({ timeZone: phoneTimeZone() });
+    }, [isActive, isOnline, mutate, queryClient]);
+}

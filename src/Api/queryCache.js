@@ -1,0 +1,40 @@
+import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
+import { QueryClient } from "@tanstack/react-query";
+import { isTransient, retryDelay } from "./failures";
+
+// The cache only copies the server, so a new format simply drops the old one.
+const CACHE_FORMAT = "1";
+const RETRIES = 2;
+
+/** Query options that keep the answer on the phone. They all share one row, so keep them small. */
+export const KEPT_OFFLINE = { meta: { keptOffline: true }, gcTime: Infinity };
+
+export function createQueryClient() {
+    return new QueryClient({
+        defaultOptions: {
+            queries: {
+                staleTime: 15_000,
+                retry: (failures, error) =>
+                    failures < RETRIES && isTransient(error),
+                retryDelay,
+            },
+            // A save with no signal should fail and say so, not wait unseen.
+            mutations: { networkMode: "always" },
+            hydrate: { queries: { gcTime: Infinity } },
+        },
+    });
+}
+
+export function persistOptionsFor(storage) {
+    return {
+        persister: createAsyncStoragePersister({ storage, key: "queries" }),
+        buster: CACHE_FORMAT,
+        maxAge: Infinity,
+        dehydrateOptions: {
+            shouldDehydrateQuery: query =>
+                Boolean(query.meta?.keptOffline) &&
+                query.state.data !== undefined,
+            shouldDehydrateMutation: () => false,
+        },
+    };
+}

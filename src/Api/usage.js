@@ -1,0 +1,16 @@
+import { useQuery } from "@tanstack/react-query";
+import { useAccountScope } from "../Config/contexts";
+import { endpoints } from "../Config/endpoints";
+import { KEPT_OFFLINE } from "./queryCache";
+
+export const USAGE_KEY = ["usage"];
+
+/** The plan, the credits and this month's scans. */
+export function useUsage() {
+    const { api } = useAccountScope();
+    return useQuery({
+        ...KEPT_OFFLINE,
+        queryKey: USAGE_KEY,
+        queryFn: () => api.get(endpoints.usage),
+    });
+}

@@ -1,0 +1,60 @@
+import { useState } from "react";
+import Button from "./Button";
+import Notice from "./Notice";
+import Sheet from "./Sheet";
+
+/** A short form in a sheet. It shows a failed save, and asks before it drops what was typed. */
+const FormSheet = ({
+    form,
+    submitLabel,
+    onClose,
+    onHidden,
+    children,
+    ...sheet
+}) => {
+    const [isAsking, setIsAsking] = useState(false);
+
+    const reset = () => {
+        setIsAsking(false);
+        form.resetForm();
+        onHidden?.();
+    };
+
+    const footer = isAsking ? (
+        <>
+            <Notice tone="caution" message="Discard what you typed?" />
+            <Button
+                label="Keep editing"
+                variant="outline"
+                onPress={() => setIsAsking(false)}
+            />
+            <Button
+                label="Discard changes"
+                variant="dangerLink"
+                onPress={onClose}
+            />
+        </>
+    ) : (
+        <>
+            {form.status && <Notice tone="loss" message={form.status} />}
+            <Button
+                label={submitLabel}
+                busy={form.isSubmitting}
+                onPress={form.submitForm}
+            />
+        </>
+    );
+
+    return (
+        <Sheet
+            {...sheet}
+            footer={footer}
+            onClose={form.dirty ? () => setIsAsking(true) : onClose}
+            onHidden={reset}
+        >
+            {children}
+        </Sheet>
+    );
+};
+
+export default FormSheet;

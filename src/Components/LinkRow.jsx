@@ -1,0 +1,41 @@
+import { StyleSheet, View } from "react-native";
+import { space } from "../Config/theme";
+import Icon from "./Icon";
+import IconTile from "./IconTile";
+import Text from "./Text";
+import Touchable from "./Touchable";
+
+/** A row of a menu or of a settings group. */
+const LinkRow = ({ icon, tone, title, detail, value, ...props }) => (
+    <Touchable
+        aria-label={[title, value, detail].filter(Boolean).join(", ")}
+        style={styles.row}
+        {...props}
+    >
+        {icon && <IconTile icon={icon} tone={tone} />}
+        <View style={styles.words}>
+            <Text variant="label" color={tone === "loss" ? "loss" : "ink"}>
+                {title}
+            </Text>
+            {detail && (
+                <Text variant="caption" color="muted">
+                    {detail}
+                </Text>
+            )}
+        </View>
+        {value && <Text variant="strong">{value}</Text>}
+        <Icon name="chevron-right" color="muted" />
+    </Touchable>
+);
+
+export default LinkRow;
+
+const styles = StyleSheet.create({
+    row: {
+        flexDirection: "row",
+        alignItems: "center",
+        gap: space.md,
+        paddingVertical: space.sm,
+    },
+    words: { flex: 1 },
+});

@@ -1,0 +1,56 @@
+import { useCallback, useEffect, useState } from "react";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { ToastContext } from "../Config/contexts";
+import { colors, lift, radius, space } from "../Config/theme";
+import Text from "./Text";
+
+const SHOWN_MS = 3500;
+const FOOTER_CLEARANCE = 112;
+
+const ToastHost = ({ children }) => {
+    const insets = useSafeAreaInsets();
+    const [toast, setToast] = useState(null);
+    const show = useCallback(message => setToast({ message }), []);
+
+    useEffect(() => {
+        if (!toast) return;
+        AccessibilityInfo.announceForAccessibility(toast.message);
+        const timer = setTimeout(() => setToast(null), SHOWN_MS);
+        return () => clearTimeout(timer);
+    }, [toast]);
+
+    return (
+        <ToastContext value={show}>
+            {children}
+            {toast && (
+                <View
+                    style={[
+                        styles.toast,
+                        { bottom: insets.bottom + FOOTER_CLEARANCE },
+                    ]}
+                >
+                    <Text color="inverse" align="center">
+                        {toast.message}
+                    </Text>
+                </View>
+            )}
+        </ToastContext>
+    );
+};
+
+export default ToastHost;
+
+const styles = StyleSheet.create({
+    toast: {
+        position: "absolute",
+        alignSelf: "center",
+        maxWidth: "90%",
+        paddingHorizontal: space.lg,
+        paddingVertical: space.md,
+        borderRadius: radius.control,
+        backgroundColor: colors.ink,
+        boxShadow: lift.floating,
+        pointerEvents: "none",
+    },
+});

@@ -1,0 +1,25 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import CrashGuard from "../Components/CrashGuard";
+import { SCREENS } from "./screens";
+
+const Stack = createNativeStackNavigator();
+
+const guarded = ({ children, navigation }) => (
+    <CrashGuard onLeave={navigation.canGoBack() ? navigation.goBack : null}>
+        {children}
+    </CrashGuard>
+);
+
+const MainStack = () => (
+    <Stack.Navigator
+        initialRouteName="Home"
+        screenOptions={{ headerShown: false }}
+        screenLayout={guarded}
+    >
+        {Object.entries(SCREENS).map(([name, component]) => (
+            <Stack.Screen key={name} name={name} component={component} />
+        ))}
+    </Stack.Navigator>
+);
+
+export default MainStack;

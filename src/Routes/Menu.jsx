@@ -1,0 +1,108 @@
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useAccount } from "../Api/account";
+import { useUsage } from "../Api/usage";
+import Button from "../Components/Button";
+import Gradient from "../Components/Gradient";
+import LinkRow from "../Components/LinkRow";
+import ScansLeftTag from "../Components/ScansLeftTag";
+import Text from "../Components/Text";
+import { space } from "../Config/theme";
+
+const DESTINATIONS = [
+    {
+        route: "Inventory",
+        icon: "package",
+        title: "Inventory",
+        detail: "Sourced, listed and sold",
+    },
+    {
+        route: "ScanHistory",
+        icon: "clock",
+        title: "Scans",
+        detail: "Everything you checked",
+    },
+    {
+        route: "Analytics",
+        icon: "trending-up",
+        title: "Analytics",
+        detail: "Profit and platforms",
+    },
+    {
+        route: "Goals",
+        icon: "target",
+        title: "Goals",
+        detail: "This month's targets",
+    },
+    {
+        route: "Assistant",
+        icon: "message-circle",
+        title: "Assistant",
+        detail: "Ask about your business",
+    },
+    {
+        route: "Settings",
+        icon: "settings",
+        title: "Settings",
+        detail: "Targets, platforms, plan",
+    },
+];
+
+const Menu = ({ navigation }) => {
+    const insets = useSafeAreaInsets();
+    const { email } = useAccount();
+    const { data: usage } = useUsage();
+
+    const open = (screen, params) => {
+        navigation.navigate("Main", { screen, params });
+        navigation.closeDrawer();
+    };
+
+    return (
+        <View style={[styles.menu, { paddingBottom: insets.bottom }]}>
+            <Gradient
+                style={[styles.header, { paddingTop: insets.top + space.xl }]}
+            >
+                <Text variant="headline" color="inverse">
+                    Tagworth
+                </Text>
+                <Text
+                    variant="caption"
+                    color="inverse"
+                    numberOfLines={1}
+                    style={styles.email}
+                >
+                    {email}
+                </Text>
+                <ScansLeftTag tone="info" withPlan />
+            </Gradient>
+            <ScrollView contentContainerStyle={styles.links}>
+                {DESTINATIONS.map(({ route, ...row }) => (
+                    <LinkRow key={route} {...row} onPress={() => open(route)} />
+                ))}
+            </ScrollView>
+            {usage?.plan === "free" && (
+                <Button
+                    label="Upgrade"
+                    icon="zap"
+                    style={styles.upgrade}
+                    onPress={() => open("Paywall", { focus: "plans" })}
+                />
+            )}
+        </View>
+    );
+};
+
+export default Menu;
+
+const styles = StyleSheet.create({
+    menu: { flex: 1 },
+    header: { padding: space.lg, alignItems: "flex-start" },
+    email: { marginBottom: space.sm, maxWidth: "100%" },
+    links: {
+        paddingHorizontal: space.lg,
+        paddingVertical: space.sm,
+        gap: space.xs,
+    },
+    upgrade: { margin: space.lg },
+});

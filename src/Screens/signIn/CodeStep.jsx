@@ -1,0 +1,104 @@
+import { CODE_LENGTH, CODE_MINUTES } from "@tagworth/rules/account";
+import { useEffect, useRef, useState } from "react";
+import { BackHandler, StyleSheet, View } from "react-native";
+import { OtpInput } from "react-native-otp-entry";
+import { useRequestCode, useVerifyCode } from "../../Api/auth";
+import Button from "../../Components/Button";
+import Notice from "../../Components/Notice";
+import Text from "../../Components/Text";
+import { colors, radius, space, textStyles } from "../../Config/theme";
+
+const CodeStep = ({ email, onBack }) => {
+    const input = useRef(null);
+    const [code, setCode] = useState("");
+    const verify = useVerifyCode();
+    const resend = useRequestCode();
+    const error = verify.error ?? resend.error;
+
+    useEffect(() => {
+        const subscription = BackHandler.addEventListener(
+            "hardwareBackPress",
+            () => {
+                onBack();
+                return true;
+            },
+        );
+        return () => subscription.remove();
+    }, [onBack]);
+
+    const submit = digits => {
+        resend.reset();
+        verify.mutate({ email, code: digits });
+    };
+
+    const sendAnother = () => {
+        verify.reset();
+        input.current.clear();
+        resend.mutate(email);
+    };
+
+    return (
+        <>
+            <View>
+                <Text variant="heading" role="heading" aria-level={2}>
+                    Check your email
+                </Text>
+                <Text color="muted">
+                    We sent a code to {email}. It works for {CODE_MINUTES}{" "}
+                    minutes.
+                </Text>
+            </View>
+            <OtpInput
+                ref={input}
+                numberOfDigits={CODE_LENGTH}
+                focusColor={colors.primary}
+                textInputProps={{ "aria-label": "Sign-in code" }}
+                textProps={{ maxFontSizeMultiplier: 1.3 }}
+                theme={{
+                    containerStyle: styles.digits,
+                    pinCodeContainerStyle: styles.digitBox,
+                    pinCodeTextStyle: styles.digit,
+                }}
+                onTextChange={setCode}
+                onFilled={submit}
+            />
+            {error && <Notice tone="loss" message={error.message} />}
+            {resend.isSuccess && (
+                <Notice tone="gain" message="We sent a new code." />
+            )}
+            <Button
+                label={verify.error ? "Try again" : "Sign in"}
+                busy={verify.isPending}
+                onPress={() => submit(code)}
+            />
+            <View style={styles.links}>
+                <Button
+                    label="Resend code"
+                    variant="link"
+                    busy={resend.isPending}
+                    onPress={sendAnother}
+                />
+                <Button label="Change email" variant="link" onPress={onBack} />
+            </View>
+        </>
+    );
+};
+
+export default CodeStep;
+
+const styles = StyleSheet.create({
+    digits: { gap: 6 },
+    digitBox: {
+        flex: 1,
+        height: 52,
+        borderColor: colors.border,
+        borderRadius: radius.control,
+    },
+    digit: { ...textStyles.title, color: colors.ink },
+    links: {
+        flexDirection: "row",
+        flexWrap: "wrap",
+        justifyContent: "space-between",
+        columnGap: space.md,
+    },
+});

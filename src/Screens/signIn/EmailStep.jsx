@@ -1,0 +1,43 @@
+import { codeRequestSchema } from "@tagworth/rules/account";
+import { useRequestCode } from "../../Api/auth";
+import Button from "../../Components/Button";
+import TextField from "../../Components/form/TextField";
+import { fieldOf, useForm } from "../../Components/form/useForm";
+import Notice from "../../Components/Notice";
+
+const EmailStep = ({ email, onSent }) => {
+    const requestCode = useRequestCode();
+    const form = useForm({
+        initialValues: { email },
+        schema: codeRequestSchema,
+        async onSubmit(values) {
+            await requestCode.mutateAsync(values.email);
+            onSent(values.email);
+        },
+    });
+
+    return (
+        <>
+            <TextField
+                label="Email"
+                icon="mail"
+                placeholder="you@example.com"
+                inputMode="email"
+                autoCapitalize="none"
+                autoComplete="email"
+                autoCorrect={false}
+                enterKeyHint="send"
+                onSubmitEditing={form.submitForm}
+                {...fieldOf(form, "email")}
+            />
+            {form.status && <Notice tone="loss" message={form.status} />}
+            <Button
+                label={form.status ? "Try again" : "Email me a code"}
+                busy={form.isSubmitting}
+                onPress={form.submitForm}
+            />
+        </>
+    );
+};
+
+export default EmailStep;
