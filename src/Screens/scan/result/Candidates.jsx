@@ -1,0 +1,26 @@
+import { StyleSheet } from "react-native";
+import Card from "../../../Components/Card";
+import LinkRow from "../../../Components/LinkRow";
+import Rows from "../../../Components/Rows";
+import { space } from "../../../Config/theme";
+
+const Candidates = ({ heading, titles, retitle }) => (
+    <Card title={heading} style={styles.card}>
+        <Rows>
+            {titles.map(title => (
+                <LinkRow
+                    key={title}
+                    title={title}
+                    disabled={retitle.isSearching}
+                    onPress={() => retitle.search(title)}
+                />
+            ))}
+        </Rows>
+    </Card>
+);
+
+export default Candidates;
+
+const styles = StyleSheet.create({
+    card: { gap: space.xs, paddingBottom: space.sm },
+});

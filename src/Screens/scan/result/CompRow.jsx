@@ -1,0 +1,85 @@
+import { dayText } from "@tagworth/rules/dates";
+import { moneyText } from "@tagworth/rules/money";
+import { Linking, StyleSheet, View } from "react-native";
+import Icon from "../../../Components/Icon";
+import IconButton from "../../../Components/IconButton";
+import Tag from "../../../Components/Tag";
+import Text from "../../../Components/Text";
+import Touchable from "../../../Components/Touchable";
+import { space } from "../../../Config/theme";
+
+const ORIGIN_TAGS = { own: "Your sale", added: "Added by you" };
+
+const CompRow = ({ comp, currency, today, onToggle }) => {
+    const { title, url, leftOut } = comp;
+    const price = moneyText(comp.soldPrice, currency);
+    const facts = [
+        comp.platformName,
+        dayText(comp.soldDate, today),
+        comp.condition,
+    ].filter(Boolean);
+    const wording = {
+        color: leftOut ? "muted" : "ink",
+        style: leftOut && styles.struck,
+    };
+
+    const words = (
+        <>
+            <Text numberOfLines={2} {...wording}>
+                {title}
+            </Text>
+            <Text variant="caption" color="muted">
+                {facts.join(" · ")}{" "}
+                {url && <Icon name="external-link" size={12} color="primary" />}
+            </Text>
+            {comp.origin in ORIGIN_TAGS && (
+                <Tag
+                    tone="info"
+                    label={ORIGIN_TAGS[comp.origin]}
+                    style={styles.origin}
+                />
+            )}
+        </>
+    );
+
+    return (
+        <View style={styles.row}>
+            {url ? (
+                <Touchable
+                    role="link"
+                    style={styles.words}
+                    onPress={() => Linking.openURL(url)}
+                >
+                    {words}
+                </Touchable>
+            ) : (
+                <View style={styles.words}>{words}</View>
+            )}
+            <Text variant="strong" {...wording}>
+                {price}
+            </Text>
+            <IconButton
+                icon={leftOut ? "rotate-ccw" : "x-circle"}
+                label={`${leftOut ? "Put back" : "Leave out"} the ${price} sale`}
+                color={leftOut ? "primary" : "muted"}
+                size={20}
+                style={styles.toggle}
+                onPress={onToggle}
+            />
+        </View>
+    );
+};
+
+export default CompRow;
+
+const styles = StyleSheet.create({
+    row: {
+        flexDirection: "row",
+        alignItems: "center",
+        paddingVertical: space.sm,
+    },
+    words: { flex: 1, justifyContent: "center", marginRight: space.sm },
+    origin: { alignSelf: "flex-start", marginTop: space.xs },
+    struck: { textDecorationLine: "line-through" },
+    toggle: { marginRight: -space.md },
+});

@@ -1,0 +1,47 @@
+import { compWindow } from "@tagworth/rules/compFigures";
+import { dayText } from "@tagworth/rules/dates";
+import { countText } from "@tagworth/rules/text";
+import { StyleSheet, View } from "react-native";
+import { useToday } from "../../../Api/account";
+import Photo from "../../../Components/Photo";
+import Text from "../../../Components/Text";
+import Touchable from "../../../Components/Touchable";
+import { space } from "../../../Config/theme";
+
+/** What the item was taken to be. The whole row opens the title for editing. */
+const Identity = ({ scan, compCount, onEditTitle }) => {
+    const today = useToday();
+    const facts = [
+        scan.deep && "Deep Scan",
+        scan.category,
+        `${countText(compCount, "sale")} in ${compWindow(scan.deep).days} days`,
+        scan.appraisedOn !== today &&
+            `as of ${dayText(scan.appraisedOn, today)}`,
+    ];
+
+    return (
+        <Touchable style={styles.row} onPress={onEditTitle}>
+            {scan.photoIds.length > 0 && (
+                <Photo photoId={scan.photoIds[0]} size={60} />
+            )}
+            <View style={styles.words}>
+                <Text variant="heading" numberOfLines={3}>
+                    {scan.title}
+                </Text>
+                <Text variant="caption" color="muted">
+                    {facts.filter(Boolean).join(" · ")}
+                </Text>
+                <Text variant="tag" color="primary">
+                    Wrong item? Edit title and re-search
+                </Text>
+            </View>
+        </Touchable>
+    );
+};
+
+export default Identity;
+
+const styles = StyleSheet.create({
+    row: { flexDirection: "row", alignItems: "center", gap: space.md },
+    words: { flex: 1 },
+});

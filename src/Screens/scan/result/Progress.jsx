@@ -1,0 +1,33 @@
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+import Photo from "../../../Components/Photo";
+import Text from "../../../Components/Text";
+import { colors, space } from "../../../Config/theme";
+
+const Progress = ({ scan }) => (
+    <View style={styles.progress}>
+        {scan.photoIds.length > 0 && (
+            <Photo photoId={scan.photoIds[0]} size={160} />
+        )}
+        <ActivityIndicator
+            size="large"
+            color={colors.primary}
+            aria-label="Scanning"
+        />
+        <Text variant="heading" align="center">
+            {scan.title
+                ? `Looking up sales of ${scan.title}`
+                : "Identifying your item"}
+        </Text>
+    </View>
+);
+
+export default Progress;
+
+const styles = StyleSheet.create({
+    progress: {
+        flexGrow: 1,
+        alignItems: "center",
+        justifyContent: "center",
+        gap: space.lg,
+    },
+});

@@ -1,0 +1,88 @@
+import { useNavigation } from "@react-navigation/native";
+import { moneyText, percentText } from "@tagworth/rules/money";
+import { feesText, NO_PLATFORM } from "@tagworth/rules/platforms";
+import { StyleSheet, View } from "react-native";
+import { usePlatforms } from "../../../Api/platforms";
+import { profitColor } from "../../../Components/Amount";
+import Card from "../../../Components/Card";
+import Figures from "../../../Components/Figures";
+import ChoiceField from "../../../Components/form/ChoiceField";
+import MoneyField from "../../../Components/form/MoneyField";
+import Notice from "../../../Components/Notice";
+import Text from "../../../Components/Text";
+import { space } from "../../../Config/theme";
+import VerdictBanner from "./VerdictBanner";
+
+function figuresOf({ suggestedList, estProfit, roiPct }, currency) {
+    const color = profitColor(estProfit);
+    return [
+        { label: "List at", value: moneyText(suggestedList, currency) },
+        {
+            label: "Est. profit",
+            value: estProfit === null ? "–" : moneyText(estProfit, currency),
+            color,
+        },
+        { label: "ROI", value: percentText(roiPct), color },
+    ];
+}
+
+/** `price` is the asking price field's `{ value, error, onChange }`. */
+const VerdictCard = ({ judgement, currency, price, onPlatform }) => {
+    const navigation = useNavigation();
+    const { platform, net } = judgement;
+    const options = usePlatforms()
+        .data.filter(option => !option.archived || option.id === platform.id)
+        .map(option => ({
+            value: option.id,
+            label: option.name,
+            detail: feesText(option, currency),
+        }));
+
+    return (
+        <Card>
+            <VerdictBanner
+                judgement={judgement}
+                currency={currency}
+                isPriceUnclear={Boolean(price.error)}
+            />
+            <Figures figures={figuresOf(judgement, currency)} />
+            <View style={styles.fields}>
+                <MoneyField
+                    label="Asking price"
+                    currency={currency}
+                    style={styles.field}
+                    {...price}
+                />
+                {options.length > 0 && (
+                    <ChoiceField
+                        label="Sell on"
+                        options={options}
+                        value={platform.id}
+                        style={styles.field}
+                        onChange={onPlatform}
+                    />
+                )}
+            </View>
+            <Text variant="caption" color="muted">
+                You keep {moneyText(net, currency)} after fees and shipping. ROI
+                is your profit as a share of what you pay.
+            </Text>
+            {platform === NO_PLATFORM && (
+                <Notice
+                    message={`Assumes ${NO_PLATFORM.feePct}% fees and no shipping.`}
+                    action={{
+                        label: "Add platform",
+                        onPress: () => navigation.navigate("Platforms"),
+                    }}
+                />
+            )}
+        </Card>
+    );
+};
+
+export default VerdictCard;
+
+const styles = StyleSheet.create({
+    fields: { flexDirection: "row", gap: space.md },
+    field: { flex: 1 },
+});
