@@ -1,0 +1,81 @@
+// A layout describes each column that it needs with one of these builders, which take the
+// column's names, old and new. `read(cells, conventions)` gives null for a blank.
+import { CellError, isBlank, readAmount, readDate } from "../csv/cells.js";
+import { Refusal } from "../core/refusal.js";
+
+const COSTS_NOTHING = /^(free|gift(ed)?)$/i;
+
+const column =
+    (kind, read) =>
+    (...names) => ({ kind, read, names });
+
+const amountIn = (cell, { decimalMark }) =>
+    COSTS_NOTHING.test(cell) ? 0 : readAmount(cell, decimalMark);
+
+/** Text as it was typed. */
+export const text = column("text", ([cell]) => cell || null);
+
+/** Text in which "--" or "N/A" means nothing. */
+export const label = column("text", ([cell]) => (isBlank(cell) ? null : cell));
+
+export const currency = column("currency", ([cell]) => cell || null);
+
+export const date = column("date", ([cell], { dateOrder }) =>
+    readDate(cell, dateOrder),
+);
+
+export const amount = column("amount", ([cell], conventions) =>
+    amountIn(cell, conventions),
+);
+
+/** The sum of every column that has one of the names. */
+export const total = column("amount", (cells, conventions) => {
+    const amounts = cells
+        .map(cell => amountIn(cell, conventions))
+        .filter(cents => cents !== null);
+    return amounts.length > 0
+        ? amounts.reduce((sum, cents) => sum + cents)
+        : null;
+});
+
+export const count = column("count", ([cell]) => {
+    if (isBlank(cell)) return null;
+    const number = Number(cell);
+    if (!Number.isInteger(number) || number < 0) {
+        throw new CellError("This isn't a whole number.");
+    }
+    return number;
+});
+
+export const required = description => ({ ...description, isRequired: true });
+
+/** The layout's columns that the file has, each with its `field` and the `indexes` of its cells. */
+export function locateColumns(layout, fileNames) {
+    const located = Object.entries(layout.columns).map(
+        ([field, description]) => ({
+            ...description,
+            field,
+            indexes: description.names.flatMap(name =>
+                indexesOf(name, fileNames),
+            ),
+        }),
+    );
+    const missing = located.find(
+        ({ isRequired, indexes }) => isRequired && indexes.length === 0,
+    );
+    if (missing) {
+        const name = missing.names[0].replaceAll("_", " ");
+        throw new Refusal(
+            400,
+            "missing_columns",
+            `This ${layout.name} has no "${name}" column. Download it again with all its columns.`,
+        );
+    }
+    return located.filter(({ indexes }) => indexes.length > 0);
+}
+
+function indexesOf(wanted, fileNames) {
+    const fits = name =>
+        wanted instanceof RegExp ? wanted.test(name) : wanted === name;
+    return [...fileNames.keys()].filter(index => fits(fileNames[index]));
+}

@@ -1,0 +1,82 @@
+import { ITEM_TEXT_LIMITS } from "@tagworth/rules/items";
+import { DAY_FIRST, MONTH_FIRST } from "../../csv/cells.js";
+import { amount, date, label, required, text } from "../columns.js";
+import { sale } from "../entries.js";
+import { splitByPrice, sum } from "../amounts.js";
+
+/** The buyer's shipping cost pays for Depop's label and never reaches the seller. */
+export const depop = {
+    name: "Depop sales report",
+    platform: "Depop",
+    signature: ["date_of_sale", "time_of_sale", "depop_payments_fee"],
+    columns: {
+        soldDate: date("date_of_sale"),
+        time: label("time_of_sale"),
+        buyer: label("buyer"),
+        title: required(text("description")),
+        category: label("category"),
+        listedDate: date("date_of_listing"),
+        price: required(amount("item_price")),
+        fees: amount("depop_fee"),
+        paymentFee: amount("depop_payments_fee"),
+        boostingFee: amount("boosting_fee"),
+        shipping: amount("usps_cost"),
+        refund: amount("refunded_to_buyer_amount"),
+        feesRefunded: amount("fees_refunded_to_seller"),
+    },
+    usualDateOrder: currency => (currency === "USD" ? MONTH_FIRST : DAY_FIRST),
+    orderOf: row => `${row.soldDate} ${row.time} ${row.buyer}`,
+
+    readOrder(rows) {
+        const order = storedOrderId(rows);
+        const fees = ["fees", "paymentFee", "boostingFee"].map(field =>
+            amountsOf(rows, field),
+        );
+        const shipping = amountsOf(rows, "shipping");
+        const sales = rows.map((row, index) =>
+            sale(row, {
+                title: row.title && firstLine(row.title),
+                category: row.category,
+                listedDate: row.listedDate,
+                fees: sum(fees.map(amounts => amounts[index])),
+                shipping: shipping[index],
+            }),
+        );
+        return [...sales, ...refundsIn(rows)].map(entry => ({
+            ...entry,
+            order,
+        }));
+    },
+};
+
+/** Orders have no id. This one leaves out the buyer, and the hour, which spreadsheets respell. */
+function storedOrderId(rows) {
+    const [{ soldDate, time }] = rows;
+    const minute = /:\d\d/.exec(time)?.[0];
+    return `${soldDate} ${minute} ${sum(rows.map(row => row.price))}`;
+}
+
+/** An amount that only a bundle's first row has is for the whole bundle. */
+function amountsOf(rows, field) {
+    const amounts = rows.map(row => row[field]);
+    const prices = rows.map(row => row.price);
+    return amounts.includes(null)
+        ? splitByPrice(sum(amounts), prices)
+        : amounts;
+}
+
+function refundsIn(rows) {
+    const refund = Math.abs(sum(rows.map(row => row.refund)));
+    const fees = -Math.abs(sum(rows.map(row => row.feesRefunded)));
+    return refund > 0
+        ? [{ line: rows[0].line, adjustment: { refund, fees } }]
+        : [];
+}
+
+function firstLine(description) {
+    return description
+        .split(/[\r\n]/)[0]
+        .slice(0, ITEM_TEXT_LIMITS.title)
+        .toWellFormed()
+        .trim();
+}

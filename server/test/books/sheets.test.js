@@ -1,0 +1,212 @@
+import assert from "node:assert/strict";
+import { after, test } from "node:test";
+import { startTestServer } from "../support/server.js";
+import { sheet } from "./reports.js";
+import { bookkeeper, skipReasons } from "./support.js";
+
+const server = await startTestServer();
+after(server.stop);
+
+const previewOf = async (...lines) =>
+    (await bookkeeper(server)).preview(sheet(...lines));
+const guessesFor = async (...lines) =>
+    (await previewOf(...lines)).columns.map(column => column.field);
+
+async function booksFrom(lines, columns, choices) {
+    const seller = await bookkeeper(server);
+    await seller.import(sheet(...lines), choices);
+    return seller.books(...columns);
+}
+
+test("of two columns headed Date, the first is the purchase and the second the sale", async () => {
+    assert.deepEqual(
+        await guessesFor(
+            "Item #,Description,Date,Cost,Date,Sale",
+            "A1,Lamp,1/20/26,4,2/20/26,30",
+        ),
+        [null, "title", "purchaseDate", "cost", "soldDate", "soldPrice"],
+    );
+});
+
+test("a column's cells say what a vague heading means", async () => {
+    assert.deepEqual(
+        await guessesFor("Item,Bought,Sold,Sold on", "Lamp,4,30,2/20/26"),
+        ["title", "cost", "soldPrice", "soldDate"],
+    );
+    assert.deepEqual(
+        await guessesFor(
+            "Item,Bought,Sold,Sold on",
+            "Lamp,1/20/26,2/20/26,eBay",
+        ),
+        ["title", "purchaseDate", "soldDate", "platform"],
+    );
+});
+
+test("Purchase Price is the cost, unless another column is", async () => {
+    assert.deepEqual(await guessesFor("Item,Purchase Price", "Lamp,4"), [
+        "title",
+        "cost",
+    ]);
+    assert.deepEqual(
+        await guessesFor(
+            "Item,Purchase Price,My Cost,Date Sold",
+            "Lamp,30,4,2/20/26",
+        ),
+        ["title", "soldPrice", "cost", "soldDate"],
+    );
+});
+
+test("columns about the buyer and worked-out figures are left alone", async () => {
+    assert.deepEqual(
+        await guessesFor(
+            "Name,Item,Buyer Notes,Fee %,Profit after fees",
+            "A,Lamp,B,13,20",
+        ),
+        [null, "title", null, null, null],
+    );
+});
+
+test("a column of total fees is not added to its parts", async () => {
+    assert.deepEqual(await guessesFor("Item,Ad fee,Total fees", "Lamp,1,5"), [
+        "title",
+        null,
+        "fees",
+    ]);
+});
+
+test("the seller's choice of columns replaces the guess", async () => {
+    const books = await booksFrom(
+        ["Ding,Einkauf", "Lampe,4"],
+        ["title", "cost"],
+        { columns: ["title", "cost"] },
+    );
+    assert.deepEqual(books, [["Lampe", "4.00"]]);
+});
+
+test("a sheet with no likely title column asks for one", async () => {
+    assert.equal(
+        (await previewOf("Ding,Einkauf", "Lampe,4")).question.code,
+        "choose_columns",
+    );
+});
+
+test("a ledger's negative costs and fees are money spent, and its fees add up", async () => {
+    const lines = [
+        "Item,Cost,Sold for,Date sold,Listing fee,Final fee,Ad fee",
+        "Lamp, $(4.00), $30.00 ,2/20/26, $(0.35), $(4.00), $-  ",
+    ];
+    assert.deepEqual(await booksFrom(lines, ["cost", "fees"]), [
+        ["4.00", "4.35"],
+    ]);
+});
+
+test("a price for each unit is multiplied by the quantity", async () => {
+    assert.deepEqual(
+        await booksFrom(["Item,Qty,Cost each", "Mug,3,1.50"], ["cost"]),
+        [["4.50"]],
+    );
+});
+
+test("a free find costs 0, and a question mark stays unknown", async () => {
+    assert.deepEqual(
+        await booksFrom(["Item,Cost", "Chair,free", "Lamp,?"], ["cost"]),
+        [["0.00"], [""]],
+    );
+});
+
+test("a flat cost goes only to rows without one", async () => {
+    const books = await booksFrom(["Item,Cost", "Chair,0", "Lamp,"], ["cost"], {
+        flatCost: 3_00,
+    });
+    assert.deepEqual(books, [["0.00"], ["3.00"]]);
+});
+
+test("a totals row is no item, but a Total Gym is", async () => {
+    assert.deepEqual(
+        await booksFrom(["Item,Cost", "Total Gym,40", "TOTAL:,40"], ["title"]),
+        [["Total Gym"]],
+    );
+});
+
+test("one clear date settles the order of the others", async () => {
+    const books = await booksFrom(
+        ["Item;Bought;Paid", "Lampe;03.04.2026;1.250 $", "Vase;23.04.2026;6,5"],
+        ["purchase_date", "cost"],
+    );
+    assert.deepEqual(books, [
+        ["2026-04-03", "1250.00"],
+        ["2026-04-23", "6.50"],
+    ]);
+});
+
+test("dates that could be either way round are not saved until the seller says which", async () => {
+    const seller = await bookkeeper(server);
+    const file = sheet("Item,Bought", "Lamp,03/04/2026");
+    assert.equal((await seller.import(file)).code, "choose_date_order");
+
+    await seller.import(file, { dateOrder: "day-first" });
+    assert.deepEqual(await seller.books("purchase_date"), [["2026-04-03"]]);
+});
+
+const SOLD_IN_JUNE = ["Item,Sold for,Date sold", "Lamp,30,June"];
+
+test("a sale dated only by its month asks for the date", async () => {
+    const [row] = (await previewOf(...SOLD_IN_JUNE)).rows;
+    assert.match(row.reason, /"June" isn't a full date/);
+    assert.equal(row.needsSoldDate, true);
+});
+
+test("a sold date given in the preview brings the row in", async () => {
+    const soldDates = [{ line: 2, date: "2026-06-15" }];
+    assert.deepEqual(
+        await booksFrom(SOLD_IN_JUNE, ["sold_date"], { soldDates }),
+        [["2026-06-15"]],
+    );
+});
+
+test("a row that breaks an item's rules is skipped with the rule", async () => {
+    const summary = await previewOf(
+        "Item,Bought,Sold for,Date sold",
+        "Lamp,2026-05-01,30,2026-04-01",
+        "Vase,2026-05-01,-30,2026-06-01",
+        "Clock,1026-05-01,,",
+        `${"Long ".repeat(70)},2026-05-01,,`,
+    );
+    assert.deepEqual(skipReasons(summary), [
+        "The sold date can't be before the purchase date.",
+        "Sold price can't be negative.",
+        "Purchase date can't be in 1026.",
+        "Title is longer than 300 characters.",
+    ]);
+});
+
+test("platforms are matched by name or nickname, and the rest are created once", async () => {
+    const seller = await bookkeeper(server);
+    await seller.post("/platforms", { name: "Ebay", feePct: 12 });
+    await seller.import(
+        sheet(
+            "Item,Platform",
+            "A,EBAY",
+            "B,posh",
+            "C,Flea market",
+            "D,flea  Market",
+        ),
+    );
+    assert.deepEqual((await seller.books("platform")).flat(), [
+        "Ebay",
+        "Poshmark",
+        "Flea market",
+        "Flea market",
+    ]);
+});
+
+test("an unknown platform gets the fee rate that its sales paid", async () => {
+    const seller = await bookkeeper(server);
+    await seller.import(
+        sheet(
+            "Item,Platform,Sold for,Date sold,Fees",
+            "Amp,Reverb,200,2026-04-01,16",
+        ),
+    );
+    assert.equal((await seller.get("/platforms")).body.platforms[0].feePct, 8);
+});
