@@ -36,13 +36,13 @@ export function scanJobs({ db, clock, log, recogniser }) {
     // The queue itself would wait four hours before taking a job from a worker that died.
     async function rescueScans() {
         const now = clock.now();
-        for (const scan of await listPendingSince(
-            db,
-            shifted(now, -OVERDUE_MS),
-        )) {
-            if (now - scan.createdAt < GIVE_UP_MS)
+        const overdue = await listPendingSince(db, shifted(now, -OVERDUE_MS));
+        for (const scan of overdue) {
+            if (now - scan.createdAt < GIVE_UP_MS) {
                 await queueScan(db, scan, { isOverdue: true });
-            else await settleScan(db, scan, { failure: "error" });
+            } else {
+                await settleScan(db, scan, { failure: "error" });
+            }
         }
     }
 

@@ -1,6 +1,6 @@
 import { addJob } from "../core/addJob.js";
 
-// Lower runs first. Background jobs have 0, and nobody is standing in a shop waiting for those.
+// Lower runs first. Other jobs have 0, so after an outage scans are run before any is given up on.
 const NEW_PRIORITY = -1;
 const OVERDUE_PRIORITY = -2;
 // One quick retry rides out a broken connection, and more would only keep the user waiting.

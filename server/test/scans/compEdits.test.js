@@ -5,6 +5,7 @@ import { MAX_ADDED_SALES } from "@tagworth/rules/scans";
 import {
     BOWL,
     daysAgo,
+    reread,
     scan,
     scanSeeing,
     startScanningServer,
@@ -14,7 +15,6 @@ const server = await startScanningServer();
 
 const UNSOLD = { title: "Zenith Trans-Oceanic H500" };
 
-const reread = async (user, { id }) => (await user.get(`/scans/${id}`)).body;
 const setLeftOut = (user, { id }, comp, leftOut) =>
     user.patch(`/scans/${id}/comps/${comp.id}`, { leftOut });
 

@@ -150,3 +150,8 @@ export async function scanSeeing(user, seen, fields) {
 }
 
 export const usageOf = async user => (await user.get("/usage")).body;
+
+export const freeLeft = async user => (await usageOf(user)).freeLeft;
+
+export const reread = async (user, { id }) =>
+    (await user.get(`/scans/${id}`)).body;

@@ -1,8 +1,10 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { DAY_MS } from "../../src/core/clock.js";
 import {
     BOWL,
     CAMERA,
+    reread,
     scan,
     scanSeeing,
     sell,
@@ -12,8 +14,6 @@ import {
 } from "./helpers.js";
 
 const server = await startScanningServer();
-
-const reread = async (user, { id }) => (await user.get(`/scans/${id}`)).body;
 
 test("an accepted scan is pending and has no verdict yet", async () => {
     const { status, body } = await sendScan(await server.signIn());
@@ -155,7 +155,7 @@ test("a past scan keeps its comps and confidence when its sales age and leave th
     const result = await scan(user, { title });
 
     await server.db.run("delete from comp_sales where platform = 'Old feed'");
-    server.clock.advance(60 * 24 * 60 * 60 * 1000);
+    server.clock.advance(60 * DAY_MS);
     t.after(() => server.clock.set(new Date()));
 
     assert.equal(result.confidence, "high");

@@ -3,11 +3,11 @@ import { test } from "node:test";
 import {
     BOWL,
     CAMERA,
+    freeLeft,
     scan,
     scanSeeing,
     sell,
     startScanningServer,
-    usageOf,
 } from "./helpers.js";
 
 const server = await startScanningServer();
@@ -21,7 +21,6 @@ await sell(server, GAME.title, {
 
 const retitle = (user, { id }, title) =>
     user.post(`/scans/${id}/title`, { title });
-const freeLeft = async user => (await usageOf(user)).freeLeft;
 
 test("a corrected title gets its own category, comps and verdict", async () => {
     const user = await server.signIn();

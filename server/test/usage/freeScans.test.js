@@ -3,16 +3,15 @@ import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import {
     BOWL,
+    freeLeft,
     scan,
     scanSeeing,
     sendScan,
     startScanningServer,
-    usageOf,
 } from "../scans/helpers.js";
 
 const server = await startScanningServer();
 
-const freeLeft = async user => (await usageOf(user)).freeLeft;
 const twentyAtOnce = send => Promise.all(Array.from({ length: 20 }, send));
 
 test("acceptance 1: a new account completes three scans, and the server refuses a fourth", async () => {
