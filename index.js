@@ -1,0 +1,13 @@
+// The release entry. Debug builds start from dev/phone/main.jsx instead.
+import "react-native-get-random-values"; // uuid needs it, since Hermes has no crypto.
+import { AppRegistry } from "react-native";
+import { name } from "./app.json";
+import App from "./src/App";
+import { device } from "./src/Device";
+
+// Babel writes the address in at build time: see babel.config.js.
+const services = { ...device, apiUrl: process.env.API_URL };
+
+const Root = () => <App services={services} />;
+
+AppRegistry.registerComponent(name, () => Root);
