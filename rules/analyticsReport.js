@@ -8,6 +8,7 @@ import {
     sellingSpeed,
     soldIn,
 } from "./analytics.js";
+import { monthText } from "./dates.js";
 import { goalProgress } from "./goals.js";
 import { isWithin, periodToCompare } from "./periods.js";
 import { isInStock, portfolioLine, portfolioOf } from "./portfolio.js";
@@ -58,6 +59,16 @@ export function firstBusinessDay(items, today) {
     }, today);
 }
 
+function monthsNewestFirst(sales) {
+    return [...salesByMonth(sales)]
+        .map(([key, group]) => ({
+            key,
+            name: monthText(key),
+            ...salesTotals(group),
+        }))
+        .sort((a, b) => (a.key < b.key ? 1 : -1));
+}
+
 /** Every figure of the Analytics screen for one period. */
 export function analyticsReport({
     items,
@@ -81,6 +92,7 @@ export function analyticsReport({
         platforms: salesByPlatform(sales, platforms),
         categories: salesByField(sales, "category"),
         sources: salesByField(sales, "source"),
+        months: monthsNewestFirst(sales),
         goals: goalResults({ items, goals, currency, period, today }),
         stock: stockTotals({ items, currency }),
         line: portfolioLine(counted, snapshots, today).filter(point =>

@@ -26,15 +26,20 @@ export const goalMonthSchema = yup.object({
     }),
 });
 
+/** Today is one of the days left. */
+export function daysLeftIn(month, today) {
+    const { from, to } = monthPeriod(month);
+    return Math.max(daysBetween(today > from ? today : from, to) + 1, 0);
+}
+
 /**
- * How far `achieved` has come toward one of a month's targets. Today is one of the days left, and
- * on track means level with an even pace through the days that are over.
+ * How far `achieved` has come toward one of a month's targets. On track means level with an even
+ * pace through the days that are over.
  */
 function progressToward(target, achieved, month, today) {
-    const { from, to } = monthPeriod(month);
-    const days = daysBetween(from, to) + 1;
-    const daysGone = Math.min(Math.max(daysBetween(from, today), 0), days);
-    const daysLeft = days - daysGone;
+    const days = daysLeftIn(month, `${month}-01`);
+    const daysLeft = daysLeftIn(month, today);
+    const daysGone = days - daysLeft;
     const left = Math.max(target - achieved, 0);
 
     return {

@@ -44,6 +44,11 @@ export function isWithin(date, { from, to }) {
     );
 }
 
+/** "January". */
+export function monthName(month) {
+    return monthText(month).split(" ")[0];
+}
+
 /** "January 2027", "Q1 2027", "2027" or "All time". */
 export function periodText({ kind, from }) {
     if (kind === "all") return "All time";
