@@ -1,0 +1,30 @@
+import { goalResults } from "@tagworth/rules/analyticsReport";
+import { periodOf, stepPeriod } from "@tagworth/rules/periods";
+import { useMemo } from "react";
+import Card from "../../Components/Card";
+import GoalHistory from "../../Components/GoalHistory";
+import { useItems } from "../../stores/inventory";
+
+const FIRST_MONTHS = 3;
+
+const EarlierMonths = ({ goals, currency, today }) => {
+    const { items } = useItems();
+    const results = useMemo(() => {
+        const lastMonth = stepPeriod(periodOf("month", today), -1);
+        const period = { from: null, to: lastMonth.to };
+        return goalResults({ items, goals, currency, period, today });
+    }, [items, goals, currency, today]);
+    if (results.length === 0) return null;
+
+    return (
+        <Card title="Earlier months">
+            <GoalHistory
+                results={results}
+                count={FIRST_MONTHS}
+                currency={currency}
+            />
+        </Card>
+    );
+};
+
+export default EarlierMonths;

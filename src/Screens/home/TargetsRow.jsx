@@ -1,0 +1,29 @@
+import { useNavigation } from "@react-navigation/native";
+import { shortMoneyText } from "@tagworth/rules/money";
+import { StyleSheet, View } from "react-native";
+import { useAccount } from "../../Api/account";
+import LinkRow from "../../Components/LinkRow";
+import { space } from "../../Config/theme";
+
+/** The way to Settings, with the targets that every verdict is judged by. */
+const TargetsRow = () => {
+    const navigation = useNavigation();
+    const { roiTargetPct, minProfit, currency } = useAccount();
+    return (
+        <View style={styles.row}>
+            <LinkRow
+                icon="sliders"
+                tone="neutral"
+                title="Settings"
+                detail={`You buy for at least ${shortMoneyText(minProfit, currency)} profit and ${roiTargetPct}% return on cost (ROI)`}
+                onPress={() => navigation.navigate("Settings")}
+            />
+        </View>
+    );
+};
+
+export default TargetsRow;
+
+const styles = StyleSheet.create({
+    row: { paddingHorizontal: space.md },
+});
