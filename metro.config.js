@@ -1,3 +1,6 @@
-const { getDefaultConfig } = require("@react-native/metro-config");
+const { getDefaultConfig, mergeConfig } = require("@react-native/metro-config");
 
-module.exports = getDefaultConfig(__dirname);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+    // Babel writes API_URL into the code, so what was built for one server must not serve another.
+    cacheVersion: process.env.API_URL ?? "debug",
+});
