@@ -2,7 +2,7 @@ import { createContext, useEffect, useState } from "react";
 import { v4 as newId } from "uuid";
 import { useIsAppActive, useIsOnline } from "../../Api/connection";
 import { itemCalls } from "../../Api/items";
-import { useAccountScope } from "../../Config/contexts";
+import { useAccountScope, useToast } from "../../Config/contexts";
 import { createInventory } from "./engine/inventory";
 
 // How soon an open app shows another device's changes. An idle check costs one index lookup.
@@ -12,6 +12,7 @@ export const InventoryContext = createContext(null);
 
 const InventoryProvider = ({ children }) => {
     const scope = useAccountScope();
+    const toast = useToast();
     const isOnline = useIsOnline();
     const isActive = useIsAppActive();
     const [inventory] = useState(() =>
@@ -33,6 +34,17 @@ const InventoryProvider = ({ children }) => {
         const timer = setInterval(inventory.sync, CHECK_EVERY_MS);
         return () => clearInterval(timer);
     }, [inventory, isOnline, isActive]);
+
+    // The user may be on any screen when an edit is turned down.
+    useEffect(
+        () =>
+            inventory.store.subscribe((state, before) => {
+                if (state.rejected.length > before.rejected.length) {
+                    toast("A change wasn't saved. Inventory says why.");
+                }
+            }),
+        [inventory, toast],
+    );
 
     return <InventoryContext value={inventory}>{children}</InventoryContext>;
 };

@@ -1,3 +1,5 @@
+import { feesText } from "@tagworth/rules/platforms";
+import { useAccount } from "../../../Api/account";
 import ChoiceField from "../../../Components/form/ChoiceField";
 import { useItemPlatforms } from "../useItemPlatforms";
 
@@ -8,10 +10,15 @@ const NONE = {
 };
 
 const PlatformField = ({ value, ...field }) => {
+    const { currency } = useAccount();
     const { platforms } = useItemPlatforms();
     const options = platforms
         .filter(platform => !platform.archived || platform.id === value)
-        .map(platform => ({ value: platform.id, label: platform.name }));
+        .map(platform => ({
+            value: platform.id,
+            label: platform.name,
+            detail: feesText(platform, currency),
+        }));
 
     return (
         <ChoiceField

@@ -13,7 +13,7 @@ import ButtonPair from "../ButtonPair";
 import FormProblem from "../fields/FormProblem";
 import PhotoField from "../fields/PhotoField";
 import ItemTags from "../ItemTags";
-import SyncNotices from "../SyncNotices";
+import SyncNotice from "../SyncNotice";
 import DetailFields from "./DetailFields";
 import ProfitCard from "./ProfitCard";
 import StatusMoves from "./StatusMoves";
@@ -51,7 +51,7 @@ const ItemEditor = ({ item, onDelete }) => {
             }
             footer={form.dirty ? saveButtons : <StatusMoves item={item} />}
         >
-            <SyncNotices />
+            <SyncNotice />
             <Card style={styles.summary}>
                 <PhotoField {...fieldOf(form, "photoId")} />
                 <View style={styles.words}>

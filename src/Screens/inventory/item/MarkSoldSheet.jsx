@@ -62,14 +62,11 @@ const MarkSoldSheet = ({ item, visible, onSave, onClose }) => {
         onSubmit: sale => onSave({ ...sale, status: "sold" }),
     });
 
-    const isExpected = cost =>
-        form.values[cost] === expectedCosts(form.values)[cost];
-
     // Fees and shipping follow the price and the platform until the seller types their own.
     const changeOffer = field => value => {
         const values = { ...form.values, [field]: value };
         for (const [cost, cents] of Object.entries(expectedCosts(values))) {
-            if (isExpected(cost)) values[cost] = cents;
+            if (!form.touched[cost]) values[cost] = cents;
         }
         form.setValues(values);
     };
@@ -112,7 +109,7 @@ const MarkSoldSheet = ({ item, visible, onSave, onClose }) => {
             <SaleCostFields
                 form={form}
                 currency={item.currency}
-                feesHint={isExpected("fees") ? feesOrigin : null}
+                feesHint={form.touched.fees ? null : feesOrigin}
             />
             <DateField label="Sold date" {...fieldOf(form, "soldDate")} />
         </FormSheet>

@@ -2,30 +2,31 @@ import MoneyField from "../../../Components/form/MoneyField";
 import { fieldOf } from "../../../Components/form/useForm";
 import FieldPair from "../fields/FieldPair";
 
-const SaleCostFields = ({ form, currency, feesHint }) => (
-    <>
-        <FieldPair>
+const SaleCostFields = ({ form, currency, feesHint }) => {
+    // These come filled in, so one counts as touched once it is typed in, and not before.
+    const amount = name => ({
+        ...fieldOf(form, name),
+        currency,
+        selectTextOnFocus: true,
+        onBlur: undefined,
+        onChange(cents) {
+            form.setFieldTouched(name, true, false);
+            form.setFieldValue(name, cents);
+        },
+    });
+
+    return (
+        <>
+            <FieldPair>
+                <MoneyField label="Fees" hint={feesHint} {...amount("fees")} />
+                <MoneyField label="Shipping cost" {...amount("shipping")} />
+            </FieldPair>
             <MoneyField
-                label="Fees"
-                hint={feesHint}
-                currency={currency}
-                selectTextOnFocus
-                {...fieldOf(form, "fees")}
+                label="Shipping charged to buyer"
+                {...amount("shippingCharged")}
             />
-            <MoneyField
-                label="Shipping cost"
-                currency={currency}
-                selectTextOnFocus
-                {...fieldOf(form, "shipping")}
-            />
-        </FieldPair>
-        <MoneyField
-            label="Shipping charged to buyer"
-            currency={currency}
-            selectTextOnFocus
-            {...fieldOf(form, "shippingCharged")}
-        />
-    </>
-);
+        </>
+    );
+};
 
 export default SaleCostFields;

@@ -10,7 +10,7 @@ import Button from "../../../Components/Button";
 import EmptyState from "../../../Components/EmptyState";
 import Pills from "../../../Components/Pills";
 import { space } from "../../../Config/theme";
-import SyncNotices from "../SyncNotices";
+import SyncNotice from "../SyncNotice";
 import { useItemPlatforms } from "../useItemPlatforms";
 import ItemList from "./ItemList";
 import ListTotals from "./ListTotals";
@@ -70,17 +70,15 @@ const ItemBrowser = ({ items }) => {
                     selected={filter}
                     onSelect={setFilter}
                 />
+                <SyncNotice />
             </View>
             <ItemList
                 ref={list}
                 items={shown}
                 header={
-                    <View style={styles.header}>
-                        <SyncNotices />
-                        <View style={styles.totalsLine}>
-                            <ListTotals items={shown} />
-                            <SortButton order={order} onChange={setOrder} />
-                        </View>
+                    <View style={styles.totalsLine}>
+                        <ListTotals items={shown} />
+                        <SortButton order={order} onChange={setOrder} />
                     </View>
                 }
                 empty={
@@ -105,6 +103,10 @@ export default ItemBrowser;
 
 const styles = StyleSheet.create({
     controls: { gap: space.sm, padding: space.lg, paddingBottom: space.xs },
-    header: { gap: space.xs },
-    totalsLine: { flexDirection: "row", alignItems: "center", gap: space.sm },
+    totalsLine: {
+        flexDirection: "row",
+        alignItems: "center",
+        gap: space.sm,
+        marginBottom: space.sm,
+    },
 });

@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import Button from "../../../Components/Button";
 import EmptyState from "../../../Components/EmptyState";
-import SyncNotices from "../SyncNotices";
+import SyncNotice from "../SyncNotice";
 
 const NoItemsYet = () => {
     const { navigate } = useNavigation();
     return (
         <>
-            <SyncNotices />
+            <SyncNotice />
             <EmptyState
                 icon="package"
                 title="No items yet"

@@ -72,6 +72,10 @@ export function createInventory({ storage, api, newId, now = Date.now }) {
             queue(id, item => item && { kind: "delete", title: item.title }),
 
         dismissRejection: ledger.forget,
-        isPhotoWaiting: ledger.isPhotoWaiting,
+
+        async isPhotoWaiting(photoId) {
+            const edits = await ledger.waitingEdits();
+            return edits.some(edit => edit.fields?.photoId === photoId);
+        },
     };
 }

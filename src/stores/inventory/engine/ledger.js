@@ -1,3 +1,4 @@
+import { shallow } from "zustand/vanilla/shallow";
 import { afterEdit } from "./edits.js";
 import { savedInventory } from "./savedInventory.js";
 
@@ -12,40 +13,41 @@ const UNREAD_FEED = { cursor: "0", clockOffset: 0, isWhole: false };
  */
 export function createLedger(storage, onChange) {
     const saved = savedInventory(storage);
-    const confirmed = new Map();
-    let edits = [];
-    let feed = null;
+    let confirmed, shown, edits, feed;
+    // Null once `shown` has changed. Screens sort and total again whenever this list is new.
+    let shownList = null;
     let lastTurn = Promise.resolve();
 
     const waitingEdits = () => edits.filter(edit => !edit.rejection);
 
-    function findItem(itemId) {
-        return waitingEdits()
+    function layEditsOver(itemId) {
+        const item = waitingEdits()
             .filter(edit => edit.itemId === itemId)
             .reduce(afterEdit, confirmed.get(itemId));
+        if (shallow(item, shown.get(itemId))) return;
+
+        if (item) shown.set(itemId, item);
+        else shown.delete(itemId);
+        shownList = null;
     }
 
     function publish() {
-        const waiting = waitingEdits();
-        const editedIds = new Set(waiting.map(edit => edit.itemId));
-        const untouched = [...confirmed.values()].filter(
-            item => !editedIds.has(item.id),
-        );
+        shownList ??= [...shown.values()];
         onChange({
-            items: untouched.concat(
-                [...editedIds].map(findItem).filter(Boolean),
-            ),
+            items: shownList,
             isWhole: feed.isWhole,
-            waiting,
+            waiting: waitingEdits(),
             rejected: edits.filter(edit => edit.rejection),
         });
     }
 
     async function load() {
         const found = await saved.read();
-        for (const item of found.items) confirmed.set(item.id, item);
+        confirmed = new Map(found.items.map(item => [item.id, item]));
+        shown = new Map(confirmed);
         edits = found.edits;
         feed = found.feed ?? UNREAD_FEED;
+        for (const edit of edits) layEditsOver(edit.itemId);
         publish();
     }
 
@@ -61,47 +63,49 @@ export function createLedger(storage, onChange) {
         };
     }
 
-    async function confirm({ items, deletedIds }) {
+    async function confirm({ items = [], deletedIds = [] }) {
         await saved.saveItems(items);
         await saved.removeItems(deletedIds);
         for (const item of items) confirmed.set(item.id, item);
         for (const id of deletedIds) confirmed.delete(id);
+        [...items.map(item => item.id), ...deletedIds].forEach(layEditsOver);
+    }
+
+    function setEdits(nextEdits, changedItemId) {
+        edits = nextEdits;
+        layEditsOver(changedItemId);
+        publish();
     }
 
     async function forget(edit) {
         await saved.removeEdit(edit);
-        edits = edits.filter(other => other.id !== edit.id);
-        publish();
+        setEdits(
+            edits.filter(other => other.id !== edit.id),
+            edit.itemId,
+        );
     }
 
     return {
         cursor: inTurn(() => feed.cursor),
-        oldestWaitingEdit: inTurn(() => edits.find(edit => !edit.rejection)),
-        isPhotoWaiting: inTurn(photoId =>
-            waitingEdits().some(edit => edit.fields?.photoId === photoId),
-        ),
+        waitingEdits: inTurn(waitingEdits),
         forget: inTurn(forget),
 
         /** Queues the edit that `makeEdit(item, clockOffset)` gives, if it gives one. */
         queue: inTurn(async (itemId, makeEdit) => {
-            const made = makeEdit(findItem(itemId), feed.clockOffset);
+            const made = makeEdit(shown.get(itemId), feed.clockOffset);
             if (!made) return;
-            const edit = {
-                ...made,
-                itemId,
-                position: (edits.at(-1)?.position ?? 0) + 1,
-            };
+            const position = (edits.at(-1)?.position ?? 0) + 1;
+            const edit = { ...made, itemId, position };
             await saved.saveEdit(edit);
-            edits.push(edit);
-            publish();
+            setEdits([...edits, edit], itemId);
         }),
 
         /** `item` is the server's answer, which a delete lacks. */
         accept: inTurn(async (edit, item) => {
             await confirm(
                 edit.kind === "delete"
-                    ? { items: [], deletedIds: [edit.itemId] }
-                    : { items: [item], deletedIds: [] },
+                    ? { deletedIds: [edit.itemId] }
+                    : { items: [item] },
             );
             await forget(edit);
         }),
@@ -110,21 +114,19 @@ export function createLedger(storage, onChange) {
         reject: inTurn(async (edit, rejection) => {
             const rejected = { ...edit, rejection };
             await saved.saveEdit(rejected);
-            edits = edits.map(other =>
-                other.id === edit.id ? rejected : other,
+            setEdits(
+                edits.map(other => (other.id === edit.id ? rejected : other)),
+                edit.itemId,
             );
-            publish();
         }),
 
         takePage: inTurn(async (page, clockOffset) => {
             const isWhole = feed.isWhole || !page.more;
-            const isNews =
-                page.cursor !== feed.cursor || isWhole !== feed.isWhole;
             const nextFeed = { cursor: page.cursor, clockOffset, isWhole };
             await confirm(page);
             await saved.saveFeed(nextFeed);
             feed = nextFeed;
-            if (isNews && isWhole) publish();
+            if (!page.more) publish();
         }),
     };
 }

@@ -1,4 +1,4 @@
-import { isTransient, retryDelay, ApiError } from "../../../Api/failures.js";
+import { ApiError, isTransient, retryDelay } from "../../../Api/failures.js";
 
 // An ended session does not judge an edit. Nor does a proxy's error page, which has no code.
 function isRejection(error) {
@@ -35,7 +35,7 @@ export function createSyncer({ ledger, api, now, onChange }) {
 
     async function push() {
         while (isRunning) {
-            const edit = await ledger.oldestWaitingEdit();
+            const [edit] = await ledger.waitingEdits();
             if (!edit) return;
             await send(edit);
         }
