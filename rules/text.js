@@ -1,5 +1,7 @@
 /** Lower case without accents, so that "cafe" finds "Café". */
 export function foldText(text) {
+    // On a phone, normalize() is a slow call into native code, and plain text needs none.
+    if (/^[ -~]*$/.test(text)) return text.toLowerCase();
     return text
         .normalize("NFKD")
         .replace(/[\u0300-\u036f]/g, "")

@@ -13,6 +13,7 @@ jest.mock(
     "react-native-safe-area-context",
     () => require("react-native-safe-area-context/jest/mock").default,
 );
+jest.mock("react-native/Libraries/Modal/Modal", () => require("./Modal"));
 
 configure({ asyncUtilTimeout: 10_000 });
 

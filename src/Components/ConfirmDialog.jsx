@@ -1,8 +1,8 @@
 import { useRef } from "react";
 import { ScrollView, StyleSheet } from "react-native";
-import Modal from "react-native-modal";
 import { colors, radius, space } from "../Config/theme";
 import Button from "./Button";
+import Overlay from "./Overlay";
 import Text from "./Text";
 
 /**
@@ -33,18 +33,16 @@ const ConfirmDialog = ({
     };
 
     return (
-        <Modal
-            isVisible={visible}
-            aria-label={title}
+        <Overlay
+            visible={visible}
+            title={title}
             animationIn="fadeIn"
             animationOut="fadeOut"
             animationInTiming={150}
             animationOutTiming={150}
-            backdropOpacity={0.5}
-            backdropTransitionOutTiming={1}
-            onBackdropPress={onClose}
-            onBackButtonPress={onClose}
-            onModalHide={deliverAnswer}
+            style={styles.modal}
+            onClose={onClose}
+            onHidden={deliverAnswer}
         >
             <ScrollView
                 style={styles.dialog}
@@ -63,13 +61,14 @@ const ConfirmDialog = ({
                 />
                 <Button label={cancelLabel} variant="link" onPress={onClose} />
             </ScrollView>
-        </Modal>
+        </Overlay>
     );
 };
 
 export default ConfirmDialog;
 
 const styles = StyleSheet.create({
+    modal: { margin: space.xl },
     dialog: {
         flexGrow: 0,
         borderRadius: radius.sheet,

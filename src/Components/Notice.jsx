@@ -1,9 +1,9 @@
-import { useEffect } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { radius, space, tones } from "../Config/theme";
 import Icon from "./Icon";
 import Text from "./Text";
 import Touchable from "./Touchable";
+import { useAnnouncement } from "./useAnnouncement";
 
 const ICONS = {
     info: "info",
@@ -17,9 +17,7 @@ const Notice = ({ message, tone = "info", icon = ICONS[tone], action }) => {
     const ink = { color: tones[tone].ink };
     const isError = tone === "loss";
 
-    useEffect(() => {
-        if (isError) AccessibilityInfo.announceForAccessibility(message);
-    }, [isError, message]);
+    useAnnouncement(isError && message);
 
     return (
         <View style={[styles.notice, { backgroundColor: tones[tone].tint }]}>

@@ -4,10 +4,10 @@ import {
     StyleSheet,
     View,
 } from "react-native";
-import Modal from "react-native-modal";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radius, space } from "../Config/theme";
 import IconButton from "./IconButton";
+import Overlay from "./Overlay";
 import Text from "./Text";
 
 /**
@@ -17,15 +17,12 @@ import Text from "./Text";
 const Sheet = ({ visible, title, footer, onClose, onHidden, children }) => {
     const insets = useSafeAreaInsets();
     return (
-        <Modal
-            isVisible={visible}
-            aria-label={title}
-            backdropOpacity={0.5}
-            backdropTransitionOutTiming={1}
+        <Overlay
+            visible={visible}
+            title={title}
             style={[styles.modal, { paddingTop: insets.top + space.lg }]}
-            onBackdropPress={onClose}
-            onBackButtonPress={onClose}
-            onModalHide={() => onHidden?.()}
+            onClose={onClose}
+            onHidden={onHidden}
         >
             <KeyboardAvoidingView
                 behavior="padding"
@@ -64,7 +61,7 @@ const Sheet = ({ visible, title, footer, onClose, onHidden, children }) => {
                     {footer && <View style={styles.footer}>{footer}</View>}
                 </View>
             </KeyboardAvoidingView>
-        </Modal>
+        </Overlay>
     );
 };
 

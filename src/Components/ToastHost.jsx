@@ -1,9 +1,10 @@
 import { useCallback, useEffect, useState } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ToastContext } from "../Config/contexts";
 import { colors, lift, radius, space } from "../Config/theme";
 import Text from "./Text";
+import { useAnnouncement } from "./useAnnouncement";
 
 const SHOWN_MS = 3500;
 const FOOTER_CLEARANCE = 112;
@@ -13,9 +14,9 @@ const ToastHost = ({ children }) => {
     const [toast, setToast] = useState(null);
     const show = useCallback(message => setToast({ message }), []);
 
+    useAnnouncement(toast?.message);
     useEffect(() => {
         if (!toast) return;
-        AccessibilityInfo.announceForAccessibility(toast.message);
         const timer = setTimeout(() => setToast(null), SHOWN_MS);
         return () => clearTimeout(timer);
     }, [toast]);

@@ -60,7 +60,11 @@ export const textStyles = {
     headline: { fontFamily: fonts.bold, fontSize: 24, lineHeight: 32 },
     title: { fontFamily: fonts.semiBold, fontSize: 20, lineHeight: 28 },
     heading: { fontFamily: fonts.semiBold, fontSize: 16, lineHeight: 24 },
-    input: { fontFamily: fonts.regular, fontSize: 16 },
+    input: {
+        fontFamily: fonts.regular,
+        fontSize: 16,
+        includeFontPadding: false,
+    },
     body: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 21 },
     label: { fontFamily: fonts.medium, fontSize: 14, lineHeight: 21 },
     strong: { fontFamily: fonts.semiBold, fontSize: 14, lineHeight: 21 },

@@ -5,7 +5,7 @@ import { useServices } from "../../Config/contexts";
 import Labelled from "./Labelled";
 import PickerBox from "./PickerBox";
 
-/** A calendar date up to today. iOS opens its calendar under the field, so give it a full line. */
+/** A calendar date up to today. */
 const DateField = ({ label, hint, error, value, style, onChange }) => {
     const { DatePicker } = useServices();
     const today = useToday();

@@ -1,31 +1,30 @@
 import { StyleSheet, View } from "react-native";
 import { colors, radius, space } from "../../Config/theme";
 import Text from "../Text";
+import { useAnnouncement } from "../useAnnouncement";
 
 /** A field's label above it, and its error or hint below. */
-const Labelled = ({ label, hint, error, style, children }) => (
-    <View style={[styles.field, style]}>
-        <Text variant="label" aria-hidden>
-            {label}
-        </Text>
-        {children}
-        {error && (
-            <Text
-                variant="caption"
-                color="loss"
-                role="alert"
-                aria-live="polite"
-            >
-                {error}
+const Labelled = ({ label, hint, error, style, children }) => {
+    useAnnouncement(error);
+    return (
+        <View style={[styles.field, style]}>
+            <Text variant="label" aria-hidden>
+                {label}
             </Text>
-        )}
-        {hint && !error && (
-            <Text variant="caption" color="muted">
-                {hint}
-            </Text>
-        )}
-    </View>
-);
+            {children}
+            {error && (
+                <Text variant="caption" color="loss" role="alert">
+                    {error}
+                </Text>
+            )}
+            {hint && !error && (
+                <Text variant="caption" color="muted">
+                    {hint}
+                </Text>
+            )}
+        </View>
+    );
+};
 
 export default Labelled;
 
