@@ -68,7 +68,7 @@ export const workerSettings = commonSettings.shape({
         .min(1)
         .default(2),
     OCR_MODEL_DIR: required(),
-    LOOK_MODEL: yup.string(),
+    LOOK_MODEL: yup.string().default("Xenova/siglip-base-patch16-224"),
     MODEL_CACHE_DIR: yup.string().default(".cache/models"),
     COMPS_FEEDS: yup
         .array(

@@ -1,4 +1,5 @@
 import { Logger, parseCronItems, run } from "graphile-worker";
+import { openDatabase } from "./core/database.js";
 import { JOBS } from "./features.js";
 
 const BACKGROUND_CONCURRENCY = 2;
@@ -32,10 +33,12 @@ export async function startWorker(services) {
     };
 }
 
-function startRunner({ settings, log }, jobs, concurrency) {
+async function startRunner({ settings, log }, jobs, concurrency) {
     const scheduled = jobs.filter(job => job.schedule);
-    return run({
-        connectionString: settings.DATABASE_URL,
+    // A pool that the runner made itself would lose its error handler before it had closed.
+    const queue = openDatabase(settings.DATABASE_URL, log);
+    const runner = await run({
+        pgPool: queue.pool,
         concurrency,
         taskList: Object.fromEntries(jobs.map(job => [job.name, job.run])),
         parsedCronItems: parseCronItems(
@@ -46,4 +49,5 @@ function startRunner({ settings, log }, jobs, concurrency) {
         ),
         noHandleSignals: true,
     });
+    return { stop: () => runner.stop().finally(queue.close) };
 }

@@ -1,5 +1,7 @@
 import { ValidationError } from "yup";
 
+const PLAIN_TYPES = ["string", "number", "boolean"];
+
 /** A request that we turn down. The message is written for the user, and the app shows it. */
 export class Refusal extends Error {
     constructor(statusCode, code, message, details = {}) {
@@ -23,6 +25,20 @@ export function checked(schema, input) {
     const known = Object.entries(input).filter(([key]) =>
         Object.hasOwn(schema.fields, key),
     );
+    // yup's casts throw, rather than fail, when a plain value's place holds an object.
+    const nested = known.find(
+        ([key, value]) =>
+            value instanceof Object &&
+            PLAIN_TYPES.includes(schema.fields[key].type),
+    );
+    if (nested)
+        throw new Refusal(
+            400,
+            "invalid",
+            `${nested[0]} must be a single value.`,
+            { field: nested[0] },
+        );
+
     try {
         return schema.validateSync(Object.fromEntries(known), {
             stripUnknown: true,
@@ -46,10 +62,8 @@ export function answerError(error, request, reply) {
     }
     // Only the stack: a database error's other fields can quote the row, and with it users' data.
     request.log.error({ stack: error.stack }, "A request failed");
-    return reply
-        .code(500)
-        .send({
-            code: "server_error",
-            message: "Something went wrong on our side. Try again.",
-        });
+    return reply.code(500).send({
+        code: "server_error",
+        message: "Something went wrong on our side. Try again.",
+    });
 }
