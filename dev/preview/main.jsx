@@ -5,6 +5,7 @@ import { camera } from "./standIns/camera";
 import DatePicker from "./standIns/DatePicker";
 import { files, gallery } from "./standIns/files";
 import { keychain } from "./standIns/keychain";
+import { passkeys } from "./standIns/passkeys";
 import { photoFolder } from "./standIns/photoFolder";
 import RemoteImage from "./standIns/RemoteImage";
 
@@ -15,6 +16,7 @@ const services = {
     files,
     gallery,
     keychain,
+    passkeys,
     photoFolder,
     RemoteImage,
 };

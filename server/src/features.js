@@ -1,10 +1,15 @@
 import { accountRoutes } from "./account/routes.js";
+import { assistantRoutes } from "./assistant/routes.js";
 import { authJobs } from "./auth/jobs.js";
 import { authRoutes } from "./auth/routes.js";
 import { bookRoutes } from "./books/routes.js";
+import { compsJobs } from "./comps/jobs.js";
 import { goalRoutes } from "./goals/routes.js";
 import { healthRoutes } from "./health/routes.js";
 import { itemRoutes } from "./items/routes.js";
+import { pageRoutes } from "./pages/routes.js";
+import { passkeyJobs } from "./passkeys/jobs.js";
+import { passkeyRoutes } from "./passkeys/routes.js";
 import { photoJobs } from "./photos/jobs.js";
 import { photoRoutes } from "./photos/routes.js";
 import { platformRoutes } from "./platforms/routes.js";
@@ -16,11 +21,14 @@ import { usageRoutes } from "./usage/routes.js";
 
 export const ROUTES = [
     accountRoutes,
+    assistantRoutes,
     authRoutes,
     bookRoutes,
     goalRoutes,
     healthRoutes,
     itemRoutes,
+    pageRoutes,
+    passkeyRoutes,
     photoRoutes,
     platformRoutes,
     scanRoutes,
@@ -28,4 +36,11 @@ export const ROUTES = [
     usageRoutes,
 ];
 
-export const JOBS = [authJobs, photoJobs, scanJobs, snapshotJobs];
+export const JOBS = [
+    authJobs,
+    compsJobs,
+    passkeyJobs,
+    photoJobs,
+    scanJobs,
+    snapshotJobs,
+];

@@ -1,5 +1,5 @@
-import { dateIn } from "@tagworth/rules/dates";
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import moment from "moment";
 import { useEffect } from "react";
 import { useAccountScope, useSession } from "../Config/contexts";
 import { endpoints } from "../Config/endpoints";
@@ -10,6 +10,9 @@ export const ACCOUNT_KEY = ["account"];
 
 export const phoneTimeZone = () =>
     new Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+/** The calendar date of an instant. The account follows the phone's time zone, so the two agree. */
+export const phoneDate = instant => moment(instant).format("YYYY-MM-DD");
 
 /** The account and its settings. It is never loading, because sign-in brings a first copy. */
 export function useAccount() {
@@ -38,10 +41,10 @@ export function useUpdateAccount() {
     });
 }
 
-/** The account's calendar date. It is read again whenever the app comes to the front. */
+/** Today's date. It is read again whenever the app comes to the front. */
 export function useToday() {
     useIsAppActive();
-    return dateIn(useAccount().timeZone, new Date());
+    return phoneDate(new Date());
 }
 
 /** Moves the account to the phone's time zone when the user travels. */
@@ -57,4 +60,13 @@ export function useTimeZoneSync() {
         if (isActive && isOnline && hasMoved)
             mutate({ timeZone: phoneTimeZone() });
     }, [isActive, isOnline, mutate, queryClient]);
+}
+
+export function useDeleteAccount() {
+    const scope = useAccountScope();
+    const end = useSession(session => session.end);
+    return useMutation({
+        mutationFn: () => scope.api.delete(endpoints.account),
+        onSuccess: () => end(scope),
+    });
 }

@@ -34,11 +34,11 @@ export function useVerifyCode() {
 }
 
 export function useSignOut() {
-    const { api } = useAccountScope();
+    const scope = useAccountScope();
     const end = useSession(session => session.end);
     return useMutation({
-        mutationFn: () => api.post(endpoints.signOut, {}),
+        mutationFn: () => scope.api.post(endpoints.signOut, {}),
         // With no signal the server cannot be told, but the only copy of the token still goes.
-        onSettled: () => end(),
+        onSettled: () => end(scope),
     });
 }

@@ -76,7 +76,7 @@ const Menu = ({ navigation }) => {
                 </Text>
                 <ScansLeftTag tone="info" withPlan />
             </Gradient>
-            <ScrollView contentContainerStyle={styles.links}>
+            <ScrollView role="navigation" contentContainerStyle={styles.links}>
                 {DESTINATIONS.map(({ route, ...row }) => (
                     <LinkRow key={route} {...row} onPress={() => open(route)} />
                 ))}

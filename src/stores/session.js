@@ -81,13 +81,12 @@ export function createSessionStore({ apiUrl, keychain, photoFolder }) {
             },
 
             /** Signs out and removes everything of the account's from the phone. */
-            async end() {
-                const { scope } = get();
+            async end(scope) {
                 set({ ...SIGNED_OUT, expiredEmail: null });
                 await Promise.all([
                     forgetToken(),
-                    scope?.storage.erase(),
-                    scope?.photos.clear(),
+                    scope.storage.erase(),
+                    scope.photos.clear(),
                 ]);
             },
         };

@@ -1,12 +1,21 @@
 import { accountChangesSchema } from "@tagworth/rules/account";
+import { forgetCode } from "../auth/codes.js";
 import { checked, notFound, Refusal } from "../core/refusal.js";
 import { findPlatform } from "../platforms/store.js";
-import { accountView, lockUser, saveSettings } from "./store.js";
+import { accountView, deleteUser, lockUser, saveSettings } from "./store.js";
 
 export async function accountRoutes(app, { db, clock }) {
     app.get("/account", async request =>
         accountView(request.user, clock.now()),
     );
+
+    app.delete("/account", async ({ user }, reply) => {
+        await db.transaction(async tx => {
+            await forgetCode(tx, user.email);
+            await deleteUser(tx, user.id);
+        });
+        return reply.code(204).send();
+    });
 
     app.patch("/account", async request => {
         const changes = checked(accountChangesSchema, request.body);

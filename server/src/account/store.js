@@ -30,6 +30,11 @@ export function saveSettings(tx, user) {
     );
 }
 
+/** Every record, photo and session goes with the user, by cascade. */
+export function deleteUser(tx, userId) {
+    return tx.run("delete from users where id = $1", [userId]);
+}
+
 export function planOf(user, now) {
     return user.subscribedUntil > now ? "subscriber" : "free";
 }

@@ -4,6 +4,7 @@ import Button from "../../Components/Button";
 import TextField from "../../Components/form/TextField";
 import { fieldOf, useForm } from "../../Components/form/useForm";
 import Notice from "../../Components/Notice";
+import PasskeyButton from "./PasskeyButton";
 
 const EmailStep = ({ email, onSent }) => {
     const requestCode = useRequestCode();
@@ -36,6 +37,7 @@ const EmailStep = ({ email, onSent }) => {
                 busy={form.isSubmitting}
                 onPress={form.submitForm}
             />
+            <PasskeyButton />
         </>
     );
 };

@@ -1,0 +1,83 @@
+import { createAsyncStorage } from "@react-native-async-storage/async-storage";
+import { screen, waitFor } from "@testing-library/react-native";
+import { CANON, scanPhoto, scanTitle } from "../scan/scanning";
+import { openApp, signInByCode, tap } from "../support/app";
+import { newEmail, newUser } from "../support/backend";
+import { goOffline } from "../support/signal";
+
+async function signOut() {
+    await tap(/^Settings/);
+    await tap(/^Sign out, /);
+    await tap("Sign out");
+    await screen.findByLabelText("Email");
+}
+
+async function deleteAccount() {
+    await tap(/^Settings/);
+    await tap("Delete account");
+    await tap("Delete my account");
+    await tap("Delete everything");
+}
+
+test("a past scan keeps its currency when the account's changes", async () => {
+    await openApp(await newUser());
+    await scanTitle(CANON, "35");
+    await tap("Back");
+    await tap(/^Settings/);
+    await tap(/^Currency/);
+    await tap("Euro (EUR)", "radio");
+    await screen.findByText("€5");
+    await tap("Back");
+    expect(
+        await screen.findByText("$35.00 meets your 50% target"),
+    ).toBeVisible();
+});
+
+test("signing out ends the session on the server", async () => {
+    const user = await newUser();
+    await openApp(user);
+    await signOut();
+    await expect(user.get("/account")).rejects.toThrow("401");
+});
+
+test("signing out with something unsynced warns first", async () => {
+    await openApp(await newUser());
+    goOffline();
+    await scanPhoto();
+    await tap("Back");
+    await tap(/^Settings/);
+    await tap(/^Sign out, /);
+    expect(await screen.findByText(/1 unsynced change/)).toBeOnTheScreen();
+});
+
+test("the next account on a phone sees nothing of the last one's", async () => {
+    await openApp(await newUser());
+    await scanTitle(CANON);
+    await tap("Back");
+    await signOut();
+    await signInByCode(newEmail());
+
+    await screen.findByRole("button", { name: "Menu" });
+    expect(screen.queryByText(CANON)).toBeNull();
+});
+
+test("deleting the account clears the phone at once", async () => {
+    const user = await newUser();
+    const phone = await openApp(user);
+    const stored = createAsyncStorage(`account-${user.id}`);
+    await waitFor(async () =>
+        expect(await stored.getAllKeys()).not.toEqual([]),
+    );
+    await deleteAccount();
+    await screen.findByLabelText("Email");
+
+    expect(await stored.getAllKeys()).toEqual([]);
+    expect(await phone.keychain.read()).toBeNull();
+});
+
+test("with no signal, deleting the account fails and says so", async () => {
+    await openApp(await newUser());
+    goOffline();
+    await deleteAccount();
+    expect(await screen.findByText(/Can't reach Tagworth/)).toBeVisible();
+});

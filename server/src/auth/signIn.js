@@ -1,0 +1,17 @@
+import { accountView, findOrCreateUser } from "../account/store.js";
+import { startSession } from "./sessions.js";
+
+// The limit is generous, because a mobile carrier puts many phones behind one address.
+export const signInRoute = {
+    config: { public: true, rateLimit: { max: 60, timeWindow: "1 minute" } },
+};
+
+/** The answer to a proven sign-in. A new address gets a new account. */
+export async function signIn({ db, clock }, { email, timeZone }) {
+    const now = clock.now();
+    const user = await findOrCreateUser(db, { email, timeZone }, now);
+    return {
+        token: await startSession(db, user.id, now),
+        account: accountView(user, now),
+    };
+}

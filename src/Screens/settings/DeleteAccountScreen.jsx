@@ -1,0 +1,61 @@
+import { useState } from "react";
+import { useAccount, useDeleteAccount } from "../../Api/account";
+import Button from "../../Components/Button";
+import Card from "../../Components/Card";
+import ConfirmDialog from "../../Components/ConfirmDialog";
+import Notice from "../../Components/Notice";
+import Screen from "../../Components/Screen";
+import Text from "../../Components/Text";
+
+const DeleteAccountScreen = ({ navigation }) => {
+    const { email } = useAccount();
+    const { mutate, isPending, error } = useDeleteAccount();
+    const [isAsking, setIsAsking] = useState(false);
+
+    const footer = (
+        <>
+            {error && <Notice tone="loss" message={error.message} />}
+            <Button
+                label="Delete my account"
+                variant="danger"
+                busy={isPending}
+                onPress={() => setIsAsking(true)}
+            />
+        </>
+    );
+
+    return (
+        <Screen title="Delete account" footer={footer}>
+            <Card title="This can't be undone">
+                <Text color="muted">
+                    Your inventory, scans, photos, goals and credits will be
+                    removed, and every phone signed out.
+                </Text>
+                <Notice
+                    tone="caution"
+                    message="A subscription keeps billing until you cancel it in the App Store or Google Play."
+                />
+            </Card>
+            <Card title="Keep your books">
+                <Text color="muted">You may need your sales at tax time.</Text>
+                <Button
+                    label="Export first"
+                    icon="share"
+                    variant="outline"
+                    onPress={() => navigation.navigate("Export")}
+                />
+            </Card>
+            <ConfirmDialog
+                visible={isAsking}
+                title="Delete your account?"
+                message={`Everything in ${email} will be gone for good.`}
+                confirmLabel="Delete everything"
+                isDestructive
+                onConfirm={mutate}
+                onClose={() => setIsAsking(false)}
+            />
+        </Screen>
+    );
+};
+
+export default DeleteAccountScreen;

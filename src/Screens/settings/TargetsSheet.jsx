@@ -1,0 +1,44 @@
+import { targetsSchema } from "@tagworth/rules/account";
+import { useAccount, useUpdateAccount } from "../../Api/account";
+import MoneyField from "../../Components/form/MoneyField";
+import NumberField from "../../Components/form/NumberField";
+import { fieldOf, useForm } from "../../Components/form/useForm";
+import FormSheet from "../../Components/FormSheet";
+
+const TargetsSheet = ({ visible, onClose }) => {
+    const { roiTargetPct, minProfit, currency } = useAccount();
+    const update = useUpdateAccount();
+    const form = useForm({
+        initialValues: { roiTargetPct, minProfit },
+        schema: targetsSchema,
+        async onSubmit(targets) {
+            await update.mutateAsync(targets);
+            onClose();
+        },
+    });
+
+    return (
+        <FormSheet
+            visible={visible}
+            title="Buying targets"
+            submitLabel="Save"
+            form={form}
+            onClose={onClose}
+        >
+            <NumberField
+                label="ROI target"
+                suffix="%"
+                hint="Profit as a share of what you pay. 100% doubles your money."
+                {...fieldOf(form, "roiTargetPct")}
+            />
+            <MoneyField
+                label="Minimum profit"
+                currency={currency}
+                hint="A flip that makes less is a PASS, whatever its ROI."
+                {...fieldOf(form, "minProfit")}
+            />
+        </FormSheet>
+    );
+};
+
+export default TargetsSheet;
