@@ -18,7 +18,7 @@ const scanKey = id => ["scan", id];
 // The server holds each poll for two seconds, or until the scan is done, so the next follows at once.
 const NEXT_POLL_MS = 20;
 const POLL_AFTER_ERROR_MS = 2000;
-const PENDING_LIST_REFRESH_MS = 10_000;
+const PENDING_LIST_REFRESH_MS = 3000;
 
 const isPending = scan => scan?.status === "pending";
 

@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { MAX_DEEP_PHOTOS } from "@tagworth/rules/scans";
 import { useRef, useState } from "react";
-import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useIsAppActive } from "../../Api/connection";
 import IconButton from "../../Components/IconButton";
@@ -59,7 +59,7 @@ const CameraScreen = ({ navigation, route }) => {
                     { paddingBottom: insets.bottom + space.md },
                 ]}
             >
-                <View style={styles.viewfinder}>
+                <View style={styles.viewfinder} onTouchStart={Keyboard.dismiss}>
                     {hasCamera && (
                         <camera.Viewfinder
                             ref={viewfinder}

@@ -1,7 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
-import { dateIn, dayText } from "@tagworth/rules/dates";
+import { dayText } from "@tagworth/rules/dates";
 import { StyleSheet } from "react-native";
-import { useAccount, useToday } from "../../Api/account";
+import { phoneDate, useToday } from "../../Api/account";
 import { useRecentScans, useScanHistory } from "../../Api/scans";
 import Button from "../../Components/Button";
 import { cardSurface } from "../../Components/Card";
@@ -13,7 +13,6 @@ import NoScansYet from "./NoScansYet";
 import ScanRow from "./ScanRow";
 
 const ScanHistoryScreen = ({ navigation }) => {
-    const { timeZone } = useAccount();
     const today = useToday();
     const history = useScanHistory();
     const recent = useRecentScans();
@@ -21,8 +20,7 @@ const ScanHistoryScreen = ({ navigation }) => {
 
     const hasMore = !history.data || history.hasNextPage;
     const loadMore = () => history.fetchNextPage({ cancelRefetch: false });
-    const dateOf = scan =>
-        dayText(dateIn(timeZone, new Date(scan.createdAt)), today);
+    const dateOf = scan => dayText(phoneDate(scan.createdAt), today);
 
     if (scans.length === 0 && !hasMore) {
         return (

@@ -22,7 +22,7 @@ const Identity = ({ scan, compCount, onEditTitle }) => {
     return (
         <Touchable style={styles.row} onPress={onEditTitle}>
             {scan.photoIds.length > 0 && (
-                <Photo photoId={scan.photoIds[0]} size={60} />
+                <Photo photoId={scan.photoIds[0]} size={52} />
             )}
             <View style={styles.words}>
                 <Text variant="heading" numberOfLines={3}>
@@ -31,7 +31,7 @@ const Identity = ({ scan, compCount, onEditTitle }) => {
                 <Text variant="caption" color="muted">
                     {facts.filter(Boolean).join(" · ")}
                 </Text>
-                <Text variant="tag" color="primary">
+                <Text variant="caption" color="primary">
                     Wrong item? Edit title and re-search
                 </Text>
             </View>
