@@ -52,7 +52,7 @@ function indexIn(names, column) {
     return names.findIndex(name => isSameName(name, column));
 }
 
-/** So that a heading "SoldPrice" is the column sold_price. */
+/** So that a heading "SOLDPRICE" is the column sold_price. */
 function isSameName(name, column) {
     return name.replaceAll("_", "") === column.replaceAll("_", "");
 }

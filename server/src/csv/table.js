@@ -1,6 +1,6 @@
 import { pipeline } from "node:stream";
 import { countText, foldText } from "@tagworth/rules/text";
-import { CsvError, parse } from "csv-parse";
+import { parse } from "csv-parse";
 import { parse as parseText } from "csv-parse/sync";
 import { Refusal } from "../core/refusal.js";
 import { piecesOfText } from "./text.js";
@@ -13,17 +13,20 @@ const PARSE_OPTIONS = {
     relax_column_count: true,
     relax_quotes: true,
     ltrim: true,
+    skip_records_with_error: true,
     // Without a limit, one unclosed quote would pull the rest of the file into memory.
     max_record_size: 256 * 1024,
 };
+// Between the words of "soldPrice", but not inside "eBay".
+const CAMEL_CASE_JOINT = /(?<=[a-z]{3})(?=[A-Z][a-z])/g;
 const LINE_BREAK = /\r\n?|\n/g;
 // How an exporter stops Excel from reading a cell as a number: ="0042".
 const TEXT_FORMULA = /^="([^"]*)"$/;
-const BEYOND_ASCII = /\P{ASCII}/u;
+const ENDLESS_ROW = Symbol("a row with an unclosed quote");
 
 /** "Sold Price ($)" → "sold_price", and "Item #" → "item_number". */
 function columnName(heading) {
-    const spelled = foldText(heading)
+    const spelled = foldText(heading.replace(CAMEL_CASE_JOINT, " "))
         .replace(/#$/, " number")
         .replace("%", " percent ");
     return (spelled.match(/[\p{L}\p{N}]+/gu) ?? []).join("_");
@@ -37,77 +40,90 @@ function columnName(heading) {
 export async function openTable(bytes, { rateHeader, maxRows = Infinity }) {
     const pieces = piecesOfText(bytes);
     const { value: opening } = await pieces.next();
+    const { delimiter, headings, above } = findHeader(opening.text, rateHeader);
     const format = {
-        ...findHeader(opening.text, rateHeader),
+        delimiter,
+        headings,
+        headerLine: linesIn(above),
         encoding: opening.encoding,
     };
 
-    async function* wholeText() {
-        yield opening.text;
+    // The parser is several times slower on rows that are wider than the first one it sees.
+    async function* textFromHeader() {
+        yield opening.text.slice(above.length);
         for await (const { text } of pieces) yield text;
     }
     return {
-        headings: format.headings,
-        names: format.headings.map(columnName),
-        rows: rowsOf(wholeText(), format, maxRows),
+        headings,
+        names: headings.map(columnName),
+        rows: rowsOf(textFromHeader(), format, maxRows),
         /** Lets go of the stream when `rows` won't be read. */
         close: () => pieces.return(),
     };
 }
 
 function findHeader(opening, rateHeader) {
-    const candidates = SEPARATORS.flatMap(delimiter =>
-        parseText(opening.slice(0, HEADER_SEARCH.characters), {
+    const start = Buffer.from(opening.slice(0, HEADER_SEARCH.characters));
+    let best = { rating: -Infinity };
+    for (const delimiter of SEPARATORS) {
+        const rows = parseText(start, {
             ...PARSE_OPTIONS,
             delimiter,
             to: HEADER_SEARCH.rows,
-            skip_records_with_error: true,
-        }).map((cells, rowsAbove) => {
-            const headings = cells.map(cleanCell);
-            const rating = rateHeader(headings.map(columnName));
-            return { delimiter, rowsAbove, headings, rating };
-        }),
-    ).filter(({ headings }) => headings.some(columnName));
-
-    if (candidates.length === 0) {
-        throw new Refusal(400, "empty_file", "This file is empty.");
+            info: true,
+        });
+        for (const [index, { record }] of rows.entries()) {
+            const headings = record.map(cleanCell);
+            const names = headings.map(columnName);
+            const rating = rateHeader(names);
+            if (names.some(Boolean) && rating > best.rating) {
+                const above = start.toString(
+                    "utf8",
+                    0,
+                    rows[index - 1]?.info.bytes ?? 0,
+                );
+                best = { rating, delimiter, headings, above };
+            }
+        }
     }
-    return candidates.reduce((best, next) =>
-        next.rating > best.rating ? next : best,
-    );
+    if (!best.headings)
+        throw new Refusal(400, "empty_file", "This file is empty.");
+    return best;
 }
 
 async function* rowsOf(text, format, maxRows) {
-    let nextLine = 1;
-    const parser = parse({
-        ...PARSE_OPTIONS,
-        delimiter: format.delimiter,
-        // The parser's own count takes a quoted "\r\n" for two lines.
-        on_record(record) {
-            const line = nextLine;
-            nextLine += 1 + (record.join().match(LINE_BREAK)?.length ?? 0);
-            return { line, cells: record.map(cleanCell) };
-        },
-    });
+    const parser = parse({ ...PARSE_OPTIONS, delimiter: format.delimiter });
+    // An error would overtake the rows still in the stream, and then its line would be unknown.
+    parser.once("skip", () => parser.push(ENDLESS_ROW));
     // A failure of either stream surfaces in the loop below.
     pipeline(text, parser, () => {});
 
-    try {
-        let rowNumber = -format.rowsAbove - 1;
-        for await (const { line, cells } of parser) {
-            if (++rowNumber > maxRows) throw tooManyRows(maxRows);
-            if (rowNumber > 0 && cells.some(Boolean)) {
-                yield { line, cells, problem: problemWith(cells, format) };
-            }
-        }
-    } catch (error) {
-        if (!(error instanceof CsvError)) throw error;
-        throw new Refusal(
-            400,
-            "unclosed_quote",
-            `Line ${nextLine} never ends. Look there for a quotation mark that isn't closed.`,
-        );
+    let nextLine = format.headerLine;
+    let rowCount = 0;
+    for await (const record of parser) {
+        const line = nextLine;
+        if (record === ENDLESS_ROW) throw unclosedQuote(line);
+        // The parser's own count takes a quoted "\r\n" for two lines.
+        nextLine += linesIn(record.join());
+        if (line === format.headerLine) continue;
+        if (++rowCount > maxRows) throw tooManyRows(maxRows);
+
+        const cells = record.map(cleanCell);
+        if (cells.some(Boolean))
+            yield { line, cells, problem: problemWith(cells, format) };
     }
+}
+
+function linesIn(text) {
+    return 1 + (text.match(LINE_BREAK)?.length ?? 0);
+}
+
+function unclosedQuote(line) {
+    return new Refusal(
+        400,
+        "unclosed_quote",
+        `Line ${line} never ends. Look there for a quotation mark that isn't closed.`,
+    );
 }
 
 function tooManyRows(maxRows) {
@@ -136,8 +152,8 @@ function problemWith(cells, { headings, delimiter, encoding }) {
     if (cells.some(swallowsRows)) {
         return "A quotation mark isn't closed, so the row runs into the next ones.";
     }
-    // An opening of plain ASCII doesn't tell how a later accent is encoded.
-    if (encoding === "ASCII" && cells.some(cell => BEYOND_ASCII.test(cell))) {
+    // After a plain opening, an accent can turn out not to be UTF-8.
+    if (encoding === "ASCII" && cells.some(cell => cell.includes("\ufffd"))) {
         return 'The row has a character of unknown encoding. Save the file as "CSV UTF-8", which adds a byte-order mark.';
     }
     return null;

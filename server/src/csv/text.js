@@ -15,7 +15,8 @@ export async function* piecesOfText(bytes) {
     let decoder;
     for await (const chunk of withWholeOpening(bytes)) {
         encoding ??= encodingOf(chunk);
-        decoder ??= iconv.getDecoder(encoding);
+        // ASCII is a subset of UTF-8, in which the rest of a long file can have accents.
+        decoder ??= iconv.getDecoder(encoding.replace("ASCII", "UTF-8"));
         yield { text: decoder.write(chunk), encoding };
     }
     yield { text: decoder.end() ?? "", encoding };

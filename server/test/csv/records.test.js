@@ -82,10 +82,26 @@ test("a quotation mark that never closes is refused with its line", async () => 
     );
 });
 
-test("a first accent beyond the opening is flagged, never misread", async () => {
-    const plainRows = `${"Plain lamp ".repeat(100)},1\n`.repeat(1000);
-    const rows = await read(`title,sold_price\n${plainRows}`, "Café chair,2");
+const PLAIN_OPENING = `title,sold_price\n${`${"Plain lamp ".repeat(100)},1\n`.repeat(1000)}`;
+
+test("a long UTF-8 file can have its first accent at the end", async () => {
+    const rows = await read(PLAIN_OPENING, "Café chair,2");
+    assert.equal(rows.at(-1).record.title, "Café chair");
+});
+
+test("a late first accent in another encoding is flagged, never misread", async () => {
+    const rows = await read(
+        PLAIN_OPENING,
+        iconv.encode("Café chair,2", "windows-1252"),
+    );
     assert.match(rows.at(-1).problem, /CSV UTF-8/);
+});
+
+test("an unclosed quotation mark early in a long file is refused with its line", async () => {
+    await assert.rejects(
+        read(PLAIN_OPENING.replace(",1\n", ',1\n"')),
+        /Line 3/,
+    );
 });
 
 test("rows arrive before the file has ended", async () => {
