@@ -1,4 +1,5 @@
 // What one cell leaves open, the rest of its file often settles.
+import { CURRENCIES } from "@tagworth/rules/money";
 import { Refusal } from "../core/refusal.js";
 import {
     currencyMark,
@@ -9,6 +10,10 @@ import {
     MONTH_FIRST,
 } from "../csv/cells.js";
 
+const CURRENCY_IN_HEADING = new RegExp(
+    `\\p{Sc}|\\b(${Object.keys(CURRENCIES).join("|")})\\b`,
+    "giu",
+);
 const DECIMAL_MARK = /[.,](?=\d{1,2}\D*$)/;
 
 /**
@@ -38,10 +43,11 @@ export function conventionsOf(rows, columns, usualDateOrder) {
 }
 
 /** Refuses a file that names another currency and never the account's. */
-export function checkCurrency(rows, columns, currency) {
-    const marked = distinctCells(rows, columns, ["amount", "currency"]).filter(
-        currencyMark,
-    );
+export function checkCurrency({ headings, rows }, columns, currency) {
+    const marked = [
+        ...(headings.join().match(CURRENCY_IN_HEADING) ?? []),
+        ...distinctCells(rows, columns, ["amount", "currency"]),
+    ].filter(currencyMark);
     if (
         marked.length > 0 &&
         marked.every(cell => foreignMark(cell, currency))

@@ -15,6 +15,7 @@ const agree = (stated, held) =>
 
 /** Indexes `items`, each with its earlier `imports`. An item is given out once. */
 export function lookalikesAmong(items) {
+    // An item is shelved under its title with its sold date, its title alone, and each word.
     const shelves = new Map();
     const titles = new Map(items.map(item => [item, plainTitle(item.title)]));
     const labelsOf = item => {
@@ -55,10 +56,12 @@ export function lookalikesAmong(items) {
     return {
         takeSameTitle(entry) {
             const title = plainTitle(entry.fields.title);
-            const labels = [entry.fields.soldDate, null, "any"].map(
-                soldDate => `${title}|${soldDate}`,
+            const onShelf = soldDate =>
+                candidates(entry, [`${title}|${soldDate}`]);
+            return (
+                takeBest(entry, onShelf(entry.fields.soldDate ?? null)) ??
+                takeBest(entry, [...onShelf(null), ...onShelf("any")])
             );
-            return takeBest(entry, candidates(entry, labels));
         },
 
         /** A listing's title is often the item's with search words added. */

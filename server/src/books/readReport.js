@@ -24,7 +24,7 @@ export async function readReport(file, currency, choices) {
     const layout = known ?? sheetLayout(fields, table.names);
     const columns = locateColumns(layout, fields ?? table.names);
     if (layout.platform) flagCutOffRow(table);
-    checkCurrency(table.rows, columns, currency);
+    checkCurrency(table, columns, currency);
 
     const { doubtfulDate = null, ...conventions } = conventionsOf(
         table.rows,
@@ -89,9 +89,11 @@ function rateHeader(names) {
     const headings = names.filter(
         name => name && name.length <= LONGEST_HEADING,
     );
-    const known = countKnownHeadings(headings);
-    const wordy = headings.filter(name => !/\d/.test(name)).length;
-    return known > 1 ? known : wordy / (wordy + 1);
+    const wordy = headings.filter(name => !/\d/.test(name));
+    // "Sold, Thrift store, 12.50, 3/4/26" has familiar words too, but its figures give it away.
+    const figures = headings.filter(name => /^[\d_]+$/.test(name));
+    const known = countKnownHeadings(headings) - figures.length;
+    return known > 1 ? known : wordy.length / (wordy.length + 1);
 }
 
 /** A marketplace writes whole rows, so a short last one means that the download broke off. */

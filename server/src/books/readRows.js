@@ -1,11 +1,9 @@
 import { groupBy } from "@tagworth/rules/analytics";
 import { CellError, foreignMark } from "../csv/cells.js";
 import { skipped, validated } from "./entries.js";
+import { noteIn } from "./notes.js";
 
-const TOTAL =
-    /^((grand|sub|year|ytd|\d{4}|q\d|(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*)\W*)?(totals?|sum)(\W+\d{4})?\W*$/i;
-// "6, record(s) downloaded" fills two cells.
-const MOST_CELLS_IN_A_NOTE = 2;
+const NOT_AN_ITEM = "A total or a note, not an item.";
 
 /** The entries that a table's rows make under `reading`: its layout, columns and conventions. */
 export function entriesIn(table, reading) {
@@ -17,20 +15,9 @@ export function entriesIn(table, reading) {
     const rows = [];
     for (const tableRow of table.rows) {
         const row = readRow(tableRow, blankRow, table.headings, reading);
-        if (isNote(row, tableRow.cells, table.headings)) {
-            const title = tableRow.cells
-                .filter(Boolean)
-                .slice(0, MOST_CELLS_IN_A_NOTE)
-                .join(" ");
-            notes.push(
-                skipped(
-                    { line: row.line, title },
-                    "A total or a note, not an item.",
-                ),
-            );
-        } else {
-            rows.push(row);
-        }
+        const note = noteIn(row, tableRow.cells, table.headings);
+        if (note) notes.push(skipped({ ...row, title: note }, NOT_AN_ITEM));
+        else rows.push(row);
     }
     const orders = groupBy(rows, row => layout.orderOf?.(row) ?? row.line);
     return [...orders.values()]
@@ -66,18 +53,6 @@ function readRow(
         }
     }
     return row;
-}
-
-function isNote(row, cells, headings) {
-    if (headings.every((heading, index) => heading === cells[index]))
-        return true;
-    if (row.title)
-        return (
-            TOTAL.test(row.title) &&
-            !(row.status || row.soldDate || row.purchaseDate)
-        );
-    const filled = cells.filter(Boolean);
-    return filled.length <= MOST_CELLS_IN_A_NOTE || TOTAL.test(filled[0]);
 }
 
 function entriesOfOrder(rows, layout) {

@@ -70,11 +70,13 @@ function salesIn(rows) {
 
 function adjustmentIn(row) {
     const adjustment = row.order && row.gross && amountsIn(row);
-    if (!adjustment)
+    if (!adjustment) {
+        const type = row.type ?? "No type";
         return skipped(
-            row,
-            `Not a sale: ${row.type ?? "the row has no type"}.`,
+            { line: row.line, title: row.title ?? type },
+            `Not a sale: ${type}.`,
         );
+    }
     return {
         line: row.line,
         reference: [row.soldDate, row.gross, row.reference],

@@ -12,6 +12,7 @@ import { unguardFormula } from "../formulas.js";
 
 const UNPAID_STATUS = /unpaid|not paid|(awaiting|pending) payment/i;
 const SOLD_STATUS = /^(sold|shipped|delivered|complete|(yes|y|true|x)$)/i;
+const LISTED_STATUS = /^(listed|active|for sale)/i;
 const UNLISTED_STATUS = /^(sourced|draft|unlisted|not listed)/i;
 const PER_UNIT = /(^|_)(each|unit|per)(_|$)/;
 
@@ -58,6 +59,15 @@ export function sheetLayout(fields, names) {
 
 export function sheetItemIn(row) {
     if (UNPAID_STATUS.test(row.status)) return skipped(row, UNPAID);
+
+    // A sheet with one price column keeps the asking price there until the item sells.
+    if (LISTED_STATUS.test(row.status) && row.soldPrice && !row.soldDate) {
+        return sheetItemIn({
+            ...row,
+            listPrice: row.listPrice ?? row.soldPrice,
+            soldPrice: null,
+        });
+    }
 
     const status = statusOf(row);
     const entry = item(row, {
