@@ -1,0 +1,233 @@
+import { isWithin } from "@tagworth/rules/periods";
+import { datesText, isCalendarUnit } from "../calendar.js";
+import { splitItems } from "./groups.js";
+import { answerNothing } from "./items.js";
+import { MEASURES, measuresIn, percentOf } from "./measures.js";
+import { selectItems } from "./selection.js";
+import {
+    figure,
+    figureOf,
+    lackingPlatformNotes,
+    listText,
+    measureText,
+    nameLabel,
+    narrowingText,
+    notesOn,
+    nounOf,
+    resultText,
+    scopeText,
+    sentences,
+    valueText,
+} from "./wording.js";
+
+const MOST_RANKED = 12;
+const MOST_IN_SEQUENCE = 31;
+
+/** A row for a group, with the other figures that help to judge it underneath. */
+function groupFigure(
+    { label, items },
+    [main, ...others],
+    filters,
+    summary,
+    extras = [],
+) {
+    const usual =
+        filters.status === "sold"
+            ? ["count", "profit", "roi", "daysToSell"]
+            : ["count", "cost"];
+    const details = [
+        ...new Set([...usual.map(key => MEASURES[key]), ...others]),
+    ]
+        .filter(
+            measure =>
+                measure !== main &&
+                items.length > 0 &&
+                measure.of(items, summary) !== null,
+        )
+        .map(measure => measureText(measure, items, filters, summary));
+    return {
+        ...figureOf(main, items, summary),
+        label,
+        detail: [...details, ...extras].join(" · "),
+    };
+}
+
+/** Best first. A group with no name or no figure cannot win, and a month that is not over cannot lose. */
+function ranked(groups, measure, { isLowestFirst }, summary) {
+    return groups
+        .map(group => ({ ...group, value: measure.of(group.items, summary) }))
+        .map(group => ({
+            ...group,
+            canWin:
+                !group.isUnnamed &&
+                group.value !== null &&
+                !(
+                    group.isRunning &&
+                    isLowestFirst &&
+                    measure.isSum &&
+                    groups.length > 1
+                ),
+        }))
+        .sort(
+            (a, b) =>
+                b.canWin - a.canWin ||
+                (isLowestFirst ? a.value - b.value : b.value - a.value) ||
+                b.items.length - a.items.length,
+        );
+}
+
+const winnersOf = ([first, ...rest]) =>
+    [first, ...rest].filter(
+        group => group?.canWin && group.value === first.value,
+    );
+
+function extraDetails(group, { groupBy, form, filters }, total, summary) {
+    if (form === "share")
+        return [
+            `${valueText(percentOf(group.value, total), "percent", summary)} of the total`,
+        ];
+    if (groupBy !== "source" || filters.status !== "sold" || !group.focus)
+        return [];
+    const stock = selectItems(
+        { status: "stock", names: group.focus.names, periods: [], bounds: [] },
+        summary,
+    );
+    return [
+        `${valueText(MEASURES.cost.of(stock) ?? 0, "money", summary)} still unsold`,
+    ];
+}
+
+export function answerGroups(query, summary) {
+    const { filters, groupBy } = query;
+    const items = selectItems(filters, summary);
+    if (items.length === 0) return answerNothing(query, summary);
+
+    const measures = measuresIn(query);
+    const groups = splitItems(items, query, summary);
+    const ranking = ranked(groups, measures[0], query, summary);
+    const isSequence = isCalendarUnit(groupBy) && !query.rank;
+    const winners = isSequence ? [] : winnersOf(ranking);
+    const shown = isSequence
+        ? groups
+              .slice(-MOST_IN_SEQUENCE)
+              .map(({ label }) => ranking.find(group => group.label === label))
+        : ranking.slice(
+              0,
+              Math.min(query.length ?? MOST_RANKED, MOST_IN_SEQUENCE),
+          );
+
+    const scope = scopeText(filters, summary);
+    const [winner, ...tied] = winners;
+    const winnerText =
+        winner &&
+        `${winner.label} ${query.isLowestFirst ? "is lowest" : "is highest"}, with ${resultText(measures, winner.items, filters, summary)}`;
+    const lead =
+        winner && query.rank
+            ? `${winnerText}${scope}.`
+            : [
+                  `${resultText(measures, items, filters, summary)}${scope}, by ${groupBy}.`,
+                  winner && `${winnerText}.`,
+              ];
+    const total = measures[0].of(items, summary);
+
+    return {
+        text: sentences(
+            lead,
+            tied.length > 0 &&
+                `It ties with ${tied.length > 2 ? `${tied.length} others` : listText(tied.map(({ label }) => label))}.`,
+            shown.length < groups.length &&
+                `Here are ${isSequence ? "the last " : ""}${shown.length} of ${groups.length}.`,
+            notesOn(measures, items),
+        ),
+        figures: shown.map(group =>
+            groupFigure(
+                group,
+                measures,
+                filters,
+                summary,
+                extraDetails(group, query, total, summary),
+            ),
+        ),
+        focus: { one: winner?.focus, many: winner?.focus },
+    };
+}
+
+function sideLabel({ period, name }) {
+    if (period) return datesText(period);
+    return name.isExcluded ? "Everything else" : nameLabel(name);
+}
+
+/** The filters that every side shares. */
+function sharedScope({ filters, sides }, summary) {
+    if (sides[0].period)
+        return (
+            narrowingText(filters, summary) +
+            {
+                purchaseDate: ", by purchase date",
+                listedDate: ", by listed date",
+                soldDate: "",
+            }[sides[0].period.on]
+        );
+    return scopeText(
+        {
+            ...filters,
+            names: sides[0].names.filter(name => name !== sides[0].name),
+        },
+        summary,
+    );
+}
+
+function verdictText(ranking, measure, { isLowestFirst }, summary) {
+    const [first, second] = ranking;
+    const noun = measure.unit === "count" ? "count" : nounOf(measure);
+    if (!second.canWin) return "There is too little to compare";
+    if (first.value === second.value)
+        return `${first.label} and ${second.label} are level on ${noun}`;
+    const gap =
+        measure.unit === "percent"
+            ? ""
+            : `, by ${valueText(Math.abs(first.value - second.value), measure.unit, summary)}`;
+    return `${first.label} has the ${isLowestFirst ? "lower" : "higher"} ${noun}${gap}`;
+}
+
+export function answerComparison(query, summary) {
+    const { filters } = query;
+    const measures = measuresIn(query);
+    const [main] = measures;
+    const sides = query.sides.map(side => ({
+        ...side,
+        label: sideLabel(side),
+        items: selectItems({ ...filters, ...side }, summary),
+    }));
+    const running = sides.find(
+        ({ period }) =>
+            period?.to > summary.today && isWithin(summary.today, period),
+    );
+    const all = [...new Set(sides.flatMap(side => side.items))];
+
+    return {
+        text: sentences(
+            `${verdictText(ranked(sides, main, query, summary), main, query, summary)}${sharedScope(query, summary)}.`,
+            sides.map(
+                side =>
+                    `${side.label}: ${resultText([main], side.items, filters, summary)}.`,
+            ),
+            running && `${running.label} isn't over yet.`,
+            lackingPlatformNotes(filters),
+            notesOn(measures, all),
+        ),
+        figures: [
+            ...sides.map(side => groupFigure(side, measures, filters, summary)),
+            ...(main.isSum
+                ? [
+                      figure(
+                          "Together",
+                          main.of(all, summary),
+                          main.unit,
+                          summary,
+                      ),
+                  ]
+                : []),
+        ],
+    };
+}

@@ -1,0 +1,253 @@
+// Parts that act on their neighbours. Each step takes the parts and gives them with one kind joined up.
+import { readAmount } from "./amounts.js";
+import { hasCue, settleLooseWords, unknown } from "./looseWords.js";
+import { titleName } from "./names.js";
+import { readPeriod } from "./periods.js";
+
+const isGoods = part => ["title", "category"].includes(part?.names?.[0].field);
+
+/** "Nike shoes" is one thing, not Nike and also shoes. */
+function joinGoods(parts) {
+    const joined = [];
+    for (const part of parts) {
+        const last = joined.at(-1);
+        if (isGoods(last) && isGoods(part) && last.end === part.start) {
+            const words = [...last.words, ...part.words];
+            joined.splice(-1, 1, {
+                ...last,
+                words,
+                end: part.end,
+                names: [titleName(words)],
+            });
+        } else {
+            joined.push(part);
+        }
+    }
+    return joined;
+}
+
+/** In "stuff that sold" and "my shoes, what did they cost", the pronoun points at nothing earlier in the chat. */
+function dropLocalPronouns(parts) {
+    const isThings = part => isGoods(part) || hasCue(part, "item", "inventory");
+    const isNoun = part =>
+        isThings(part) ||
+        part.names ||
+        part.period ||
+        part.groupBy ||
+        hasCue(part, "show", "sale", "list", "flip");
+
+    return parts.filter((part, index) => {
+        if (
+            part.plain === "it" &&
+            hasCue(parts[index + 1], "worthIt", "comparative") &&
+            parts.some(other => other.names)
+        )
+            return false;
+        if (part.plain === "that")
+            return !(
+                parts[index - 1]?.end === part.start && isNoun(parts[index - 1])
+            );
+        return !(
+            /^(it|they|them|their)$/.test(part.plain) &&
+            parts.slice(0, index).some(isThings)
+        );
+    });
+}
+
+/** A name that is both a platform and a source is the source in a question about buying. */
+function chooseFields(parts) {
+    const isAboutFees = parts.some(part =>
+        ["fees", "shipping"].includes(part.measure),
+    );
+    const isAboutBuying =
+        !isAboutFees &&
+        parts.some(
+            part => hasCue(part, "buy", "pay") || part.groupBy === "source",
+        );
+    return parts.map(part => {
+        if (!part.names) return part;
+        const source =
+            isAboutBuying && part.names.find(name => name.field === "source");
+        return { ...part, name: source || part.names[0] };
+    });
+}
+
+function negated(part) {
+    if (part?.name)
+        return { ...part, name: { ...part.name, isExcluded: true } };
+    if (part?.period)
+        return { ...part, period: { ...part.period, isExcluded: true } };
+    if (hasCue(part, "sell"))
+        return { ...part, cues: [], measure: undefined, status: "stock" };
+    if (hasCue(part, "list") || part?.status === "listed")
+        return { ...part, cues: [], status: "sourced" };
+    if (hasCue(part, "make") || part?.measure === "profit")
+        return { ...part, cues: ["loss"], measure: undefined };
+    if (hasCue(part, "loss")) return { ...part, cues: [], intent: "breakEven" };
+    return null;
+}
+
+/** "Not" turns the part after it, and every name of a list such as "not eBay or Depop". */
+function applyNegations(parts) {
+    const index = parts.findIndex(
+        part => hasCue(part, "not") && !part.isUnknown,
+    );
+    if (index === -1) return parts;
+
+    const [not, target, ...rest] = parts.slice(index);
+    const turned = negated(target);
+    if (!turned) return applyNegations(parts.with(index, unknown(not)));
+
+    const others = ["and", "or"].includes(rest[0]?.plain)
+        ? rest.slice(1)
+        : rest;
+    const listGoesOn =
+        target.name && others[0]?.name?.field === target.name.field;
+    return applyNegations([
+        ...parts.slice(0, index),
+        turned,
+        ...(listGoesOn ? [not, ...others] : rest),
+    ]);
+}
+
+/** "60 days" is an age in "sitting 60 days", a speed in "sold in 60 days" and otherwise the last 60 days. */
+function placeDurations(parts, today) {
+    const isAboutAge = parts.some(
+        part => part.status || hasCue(part, "sit", "list", "stale", "have"),
+    );
+    return parts.map((part, index) => {
+        const isOneUnit = part.per && isAboutAge;
+        const amount = isOneUnit ? readAmount(part.plain)?.amount : part.amount;
+        if (amount?.unit !== "days") return part;
+
+        const bare = { ...part, amount: undefined, per: undefined };
+        if (isAboutAge)
+            return { ...bare, bounds: [{ ...amount, relation: "atLeast" }] };
+        if (hasCue(parts[index - 1], "sell"))
+            return { ...bare, bounds: [{ ...amount, relation: "atMost" }] };
+        return {
+            ...bare,
+            ...(readPeriod(`last ${amount.value} day`, { today }) ?? {
+                isUnknown: true,
+            }),
+        };
+    });
+}
+
+const MONEY_MEASURES = [
+    "profit",
+    "cost",
+    "fees",
+    "shipping",
+    "soldPrice",
+    "listPrice",
+    "value",
+    "revenue",
+];
+const MEASURE_OF_CUE = {
+    make: "profit",
+    loss: "loss",
+    pay: "cost",
+    buy: "cost",
+    list: "listPrice",
+    sell: "soldPrice",
+    sale: "soldPrice",
+};
+
+/** A bound limits the measure beside it, which is then not what the question asks for. */
+function attachBounds(parts) {
+    const used = new Set();
+    const attached = parts.map((part, index) => {
+        if (!part.bounds) return part;
+        const [{ unit }] = part.bounds;
+        const fitting =
+            { days: ["age", "daysToSell"], percent: ["roi", "margin"] }[unit] ??
+            MONEY_MEASURES;
+        const [before, after] = [parts[index - 1], parts[index + 1]];
+
+        const neighbour = [after, before].find(other =>
+            fitting.includes(other?.measure),
+        );
+        used.add(neighbour);
+        const cue =
+            fitting === MONEY_MEASURES &&
+            before?.cues.find(name => name in MEASURE_OF_CUE);
+        const measure =
+            neighbour?.measure ??
+            MEASURE_OF_CUE[cue] ??
+            { days: "age", percent: "roi" }[unit] ??
+            "price";
+        // "Over 10 sales" bounds a count, which no item has.
+        const countsThings =
+            unit === null &&
+            after?.start === part.end &&
+            hasCue(after, "sale", "item", "flip");
+        return countsThings
+            ? unknown(part)
+            : {
+                  ...part,
+                  bounds: part.bounds.map(bound => ({ measure, ...bound })),
+              };
+    });
+    return attached.map(part =>
+        used.has(part) ? { ...part, measure: undefined } : part,
+    );
+}
+
+function dateNamedBy(part) {
+    if (hasCue(part, "buy")) return "purchaseDate";
+    if (hasCue(part, "list")) return "listedDate";
+    const isSale =
+        hasCue(part, "sell", "sale", "make") ||
+        ["profit", "revenue"].includes(part.measure);
+    return isSale ? "soldDate" : null;
+}
+
+/** A period dates the nearest event before it, or else after it: "bought in May and sold in June". */
+function attachPeriods(parts) {
+    return parts.map((part, index) => {
+        if (!part.period) return part;
+        const nearestFirst = [
+            ...parts.slice(0, index).reverse(),
+            ...parts.slice(index + 1),
+        ];
+        return {
+            ...part,
+            period: {
+                ...part.period,
+                on: nearestFirst.map(dateNamedBy).find(Boolean),
+            },
+        };
+    });
+}
+
+/** In "May vs June 2025", the year is May's too. */
+function shareYear(parts) {
+    const year = parts
+        .findLast(part => part.period)
+        ?.plain.match(/ (20\d\d)$/)?.[1];
+    const lacksYear = part =>
+        part.period &&
+        ["month", "quarter"].includes(part.period.kind) &&
+        part.words.length === 1;
+    return parts.map(part =>
+        year && lacksYear(part)
+            ? { ...part, ...readPeriod(`${part.plain} ${year}`, {}) }
+            : part,
+    );
+}
+
+export function linkParts(parts, today) {
+    const steps = [
+        joinGoods,
+        dropLocalPronouns,
+        settleLooseWords,
+        chooseFields,
+        shareYear,
+        applyNegations,
+        placeDurations,
+        attachBounds,
+        attachPeriods,
+    ];
+    return steps.reduce((linked, step) => step(linked, today), parts);
+}

@@ -1,0 +1,113 @@
+// A name is `{field, label, values}`: the items whose platform, category, source or weekday is one of `values`.
+// For the field "title", `values` are words that must all be in an item's title or category.
+import { PLATFORM_PRESETS } from "@tagworth/rules/platforms";
+import { WEEKDAYS } from "../calendar.js";
+import { EVERYDAY_WORDS, OTHER_MARKETPLACES } from "../vocabulary/synonyms.js";
+import { isCommonWord, isFiller } from "./meanings.js";
+import { nameKey, wordsOf } from "./words.js";
+
+const BEFORE_A_NAME =
+    /^(at|from|on|in|about|vs|or|are|platform|category|source)$/;
+
+const keyOf = words => words.map(nameKey).join(" ");
+const unspaced = key => key.replace(/^the |\s/g, "");
+const contains = (key, part) => ` ${key} `.includes(` ${part} `);
+
+/** Every platform, category and source of the account, and the marketplaces that it lacks. */
+export function namesIn({ items, platforms }) {
+    const entry = (field, label, value) => ({
+        field,
+        label,
+        value,
+        key: keyOf(wordsOf(label)),
+    });
+    const used = field =>
+        [...new Set(items.map(item => item[field]))]
+            .filter(Boolean)
+            .map(text => entry(field, text, text));
+
+    return {
+        own: [
+            ...platforms.map(({ id, name }) => entry("platform", name, id)),
+            ...used("category"),
+            ...used("source"),
+        ],
+        lacking: [
+            ...PLATFORM_PRESETS.map(({ name }) => name),
+            ...OTHER_MARKETPLACES,
+        ].map(name => entry("platform", name)),
+    };
+}
+
+/** One name for each field: Facebook can be both where an item came from and where it sold. */
+function byField(entries) {
+    return [...new Set(entries.map(({ field }) => field))].map(field => {
+        const alike = entries.filter(entry => entry.field === field);
+        const labels = new Map(
+            alike.toReversed().map(({ key, label }) => [key, label]),
+        );
+        return {
+            field,
+            label: [...labels.values()].sort().join(" or "),
+            values: alike.flatMap(({ value }) => value ?? []),
+        };
+    });
+}
+
+/** The names that a phrase spells in full. One like "Target" counts only after a word like "at". */
+export function readWholeName({ words, wordBefore }, names) {
+    if (
+        words.length === 1 &&
+        isCommonWord(words[0]) &&
+        !BEFORE_A_NAME.test(wordBefore)
+    )
+        return null;
+    const spellings = [keyOf(words), keyOf([words.join("")])];
+    const found = names.own.filter(
+        ({ key }) => key === spellings[0] || unspaced(key) === spellings[1],
+    );
+    return found.length > 0 ? { names: byField(found) } : null;
+}
+
+const couldBeName = words =>
+    !isFiller(words[0]) &&
+    !isFiller(words.at(-1)) &&
+    !words.every(isCommonWord);
+
+/** The names that hold a phrase, as "Goodwill Bins" holds "bins". */
+export function readPartOfName({ words }, entries) {
+    if (!couldBeName(words)) return null;
+    const found = entries.filter(({ key }) => contains(key, keyOf(words)));
+    return found.length > 0 ? { names: byField(found) } : null;
+}
+
+export function readTitle({ words, plain, wordBefore }, titles) {
+    if (EVERYDAY_WORDS.has(plain)) return null;
+    // "At Ross" names a store, even if some title has that word.
+    if (wordBefore === "at" || !couldBeName(words) || !titles.has(keyOf(words)))
+        return null;
+    return { names: [titleName(words)] };
+}
+
+/** "Mondays" and "weekends" mean every one of them, unlike "Monday" and "the weekend". */
+export function readWeekdays({ words }) {
+    const typed = words.join(" ");
+    const day = WEEKDAYS.findIndex(name => `${name.toLowerCase()}s` === typed);
+    if (day !== -1)
+        return {
+            names: [
+                { field: "weekday", label: `${WEEKDAYS[day]}s`, values: [day] },
+            ],
+        };
+    return typed === "weekends"
+        ? { names: [{ field: "weekday", label: typed, values: [5, 6] }] }
+        : null;
+}
+
+export function titleName(words) {
+    return {
+        field: "title",
+        label: words.join(" "),
+        values: words.map(nameKey),
+    };
+}

@@ -1,0 +1,127 @@
+import { TOPICS } from "../vocabulary/topics.js";
+import { linkParts } from "./links.js";
+import { hasCue } from "./looseWords.js";
+import { readParts } from "./parts.js";
+
+const OPENS_A_FRAGMENT = /^(on|in|at|for|from|by|as|per|with|now)$/;
+
+/** Neighbouring unknown words, joined: "value village". */
+function unknownPhrases(parts) {
+    const phrases = [];
+    parts.forEach((part, index) => {
+        const continuesLast = parts[index - 1]?.end === part.start;
+        phrases.push([...(continuesLast ? phrases.pop() : []), ...part.words]);
+    });
+    return phrases.map(words => words.join(" "));
+}
+
+/** A number is a price in "if I take 25", a profit in "and still make 10" and the length of a list in "top 5". */
+function roleOfNumber({ amount: { value, unit }, wordBefore }, parts) {
+    if (unit === "percent") return null;
+    if (["make", "clear", "net", "profit"].includes(wordBefore))
+        return parts.some(
+            part => part.intent === "breakEven" || hasCue(part, "need"),
+        )
+            ? "wantedProfit"
+            : null;
+    const isHypothetical = parts.some(
+        part =>
+            hasCue(part, "if", "will", "should") || part.intent === "breakEven",
+    );
+    const isRanked = parts.some(part => part.rank || hasCue(part, "show"));
+    if (isRanked && unit === null && Number.isInteger(value) && value > 0)
+        return "length";
+    const changesLastPrice = parts.every(
+        part => part.amount || hasCue(part, "continues", "and"),
+    );
+    return isHypothetical || changesLastPrice ? "price" : null;
+}
+
+/** Too little to stand alone, like "last month", "on eBay in May" or "by ROI". */
+function isFragment(parts) {
+    const [first] = parts;
+    if (!first) return false;
+    if (hasCue(first, "compare") && parts.length === 2 && !parts[1].groupBy)
+        return true;
+    if (parts.length === 1 && first.plain === "how many") return true;
+
+    if (
+        parts.length === 2 &&
+        first.plain === "what" &&
+        (parts[1].groupBy || parts[1].rank) &&
+        !parts[1].status &&
+        !parts[1].measure
+    )
+        return true;
+
+    const opensWithPreposition =
+        first.start === 1 && OPENS_A_FRAGMENT.test(first.wordBefore);
+    if (opensWithPreposition)
+        return (
+            parts.length === 1 || parts.every(part => part.name || part.period)
+        );
+    const standsAlone =
+        first.measure ||
+        first.intent ||
+        first.status ||
+        (first.groupBy && first.rank) ||
+        hasCue(
+            first,
+            "overview",
+            "statement",
+            "inventory",
+            "sale",
+            "stale",
+            "loss",
+            "trend",
+        );
+    return parts.length === 1 && !standsAlone && !hasCue(first, "compare");
+}
+
+/** What a question says, with nothing assumed yet. */
+export function readQuestion(question, summary) {
+    const read = readParts(question, summary);
+    const parts = linkParts(read.parts, summary.today);
+    const all = key => [...new Set(parts.flatMap(part => part[key] ?? []))];
+
+    const number = parts.find(part => part.amount && roleOfNumber(part, parts));
+    const role = number && roleOfNumber(number, parts);
+    const unexplained = parts.filter(
+        part => part.isUnknown || (part.amount && part !== number),
+    );
+
+    return {
+        topic: Object.keys(TOPICS).find(topic => all("topic").includes(topic)),
+        unknown: unknownPhrases(unexplained),
+        respelled: read.respelled,
+        isEmpty: parts.length === 0,
+        isFragment: isFragment(parts),
+        asked: {
+            // A goal is named by loose words, such as "how far", so any other intent comes first.
+            intent:
+                all("intent").find(intent => intent !== "goal") ??
+                all("intent")[0],
+            measures: all("measure"),
+            cues: [
+                ...all("cues"),
+                ...(parts[0]?.plain === "and" ? ["continues"] : []),
+            ],
+            groupings: all("groupBy"),
+            ranks: all("rank"),
+            per: all("per")[0],
+            ...(role && {
+                [role]:
+                    role === "length"
+                        ? number.amount.value
+                        : Math.round(number.amount.value * 100),
+            }),
+            status:
+                all("status").find(status => status !== "stock") ??
+                all("status")[0],
+            names: all("name"),
+            periods: all("period"),
+            earlierBy: all("earlierBy")[0],
+            bounds: all("bounds"),
+        },
+    };
+}

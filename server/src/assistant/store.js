@@ -1,0 +1,47 @@
+export function findTurn(db, userId, id) {
+    return db.row("select * from chat_turns where user_id = $1 and id = $2", [
+        userId,
+        id,
+    ]);
+}
+
+/** The newest turns before the one with the id `before`, or the newest of all, newest first. */
+export function listTurns(db, userId, { before = null, limit }) {
+    return db.rows(
+        `select * from chat_turns
+         where user_id = $1
+             and ($2::uuid is null or position < (select position from chat_turns where user_id = $1 and id = $2))
+         order by position desc limit $3`,
+        [userId, before, limit],
+    );
+}
+
+/** Later dates count too, so that moving to a time zone where it is still yesterday gains nothing. */
+export async function countTurnsSince(db, userId, date) {
+    const { count } = await db.row(
+        "select count(*) from chat_turns where user_id = $1 and asked_on >= $2",
+        [userId, date],
+    );
+    return count;
+}
+
+export function addTurn(
+    tx,
+    userId,
+    { id, question, text, figures, context, today, now },
+) {
+    return tx.row(
+        `insert into chat_turns (user_id, id, question, answer, figures, context, asked_on, created_at)
+         values ($1, $2, $3, $4, $5, $6, $7, $8) returning *`,
+        [
+            userId,
+            id,
+            question,
+            text,
+            JSON.stringify(figures),
+            context,
+            today,
+            now,
+        ],
+    );
+}

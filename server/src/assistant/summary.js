@@ -1,0 +1,26 @@
+import { inCurrency } from "@tagworth/rules/analytics";
+import { listGoals } from "../goals/store.js";
+import { listPlatforms } from "../platforms/store.js";
+
+/** All that an answerer may know: every item's figures, without notes, photos or who the owner is. */
+export async function buildSummary(db, user, today) {
+    const allItems = await db.rows(
+        `select id, title, category, source, status, currency, platform_id, cost, purchase_date, list_price,
+             listed_date, sold_price, sold_date, fees, shipping, shipping_charged
+         from items where user_id = $1 and deleted_at is null order by revision desc`,
+        [user.id],
+    );
+    const items = inCurrency(allItems, user.currency);
+
+    return {
+        today,
+        currency: user.currency,
+        roiTargetPct: user.roiTargetPct,
+        minProfit: user.minProfit,
+        defaultPlatformId: user.defaultPlatformId,
+        items,
+        otherCurrencyCount: allItems.length - items.length,
+        platforms: await listPlatforms(db, user.id),
+        goals: await listGoals(db, user.id),
+    };
+}
