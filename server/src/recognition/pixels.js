@@ -2,20 +2,38 @@ import sharp from "sharp";
 
 // Small print and barcodes stay legible at this size, and every later step pays for each pixel.
 const MAX_SIDE = 1280;
+// Above any phone camera's usual output. A larger picture would take gigabytes to decode.
+const MAX_INPUT_PIXELS = 64_000_000;
+
+export const BLANK_PICTURE = { data: new Uint8Array(3), width: 1, height: 1 };
 
 /** Decodes a picture once for every reader: upright RGB, as `{data, width, height}`. */
-export async function decodePicture(bytes) {
-    const { data, info } = await sharp(bytes)
-        .autoOrient()
-        .resize(MAX_SIDE, MAX_SIDE, { fit: "inside", withoutEnlargement: true })
-        .flatten({ background: "white" })
-        .toColourspace("srgb")
-        .raw()
-        .toBuffer({ resolveWithObject: true });
-    return { data, width: info.width, height: info.height };
+export function decodePicture(bytes) {
+    return pixelsOf(
+        sharp(bytes, { limitInputPixels: MAX_INPUT_PIXELS })
+            .autoOrient()
+            .resize(MAX_SIDE, MAX_SIDE, {
+                fit: "inside",
+                withoutEnlargement: true,
+            })
+            .flatten({ background: "white" })
+            .toColourspace("srgb"),
+    );
 }
 
 /** Starts a sharp pipeline on decoded pixels. */
 export function edit({ data, width, height }) {
     return sharp(data, { raw: { width, height, channels: 3 } });
 }
+
+/** Runs a sharp pipeline. */
+export async function pixelsOf(pipeline) {
+    const { data, info } = await pipeline
+        .raw()
+        .toBuffer({ resolveWithObject: true });
+    return { data, width: info.width, height: info.height };
+}
+
+/** Cuts the plain margin off a catalogue picture, as a close-up cuts the surroundings off a photo. */
+export const trimmed = picture =>
+    pixelsOf(edit(picture).trim({ background: "white" }));

@@ -1,57 +1,62 @@
 import { titleForBarcode } from "../comps/store.js";
-import { wordsOf } from "../comps/words.js";
-import { readBarcode } from "./barcode.js";
+import { barcodesPrintedAs, readBarcode } from "./barcode.js";
+import { identify } from "./identify.js";
+import { viewOf } from "./leads.js";
+import { loadLookModel } from "./models/look.js";
+import { loadTextModel } from "./models/text.js";
+import { indexPictures } from "./pictureIndex.js";
 import { decodePicture } from "./pixels.js";
-import { loadTextReader } from "./textReader.js";
 
-const NOTHING = {
-    title: null,
-    category: null,
-    barcode: null,
-    kind: null,
-    candidates: [],
-};
-
-export async function loadRecogniser({ db, settings }) {
-    const readText = await loadTextReader(settings.OCR_MODEL_DIR);
-
-    async function recognise({ photos, correctedTitle }) {
-        const pictures = await Promise.all(photos.map(decodePicture));
-        const barcode =
-            (await Promise.all(pictures.map(readBarcode))).find(Boolean) ??
-            null;
-        if (barcode) {
-            const title = await correctedTitle?.(barcode);
-            const product = title
-                ? { title }
-                : await titleForBarcode(db, barcode);
-            if (product) return { ...NOTHING, ...product, barcode };
-        }
-        const lines = (await Promise.all(pictures.map(readText))).flat();
-        const product = await db.row(
-            `select title, category from comp_titles where words && $1 and words <@ $1
-             order by cardinality(words) desc limit 1`,
-            [
-                [
-                    ...new Set(
-                        lines
-                            .flatMap(piecesOf)
-                            .flatMap(piece => wordsOf(piece)),
-                    ),
-                ],
-            ],
-        );
-        return { ...NOTHING, ...product, barcode };
-    }
-
-    return { recognise, close: async () => {} };
+/** Loads both models, or throws. */
+export async function loadRecogniser({ db, settings, log }) {
+    const text = await loadTextModel(settings);
+    const look = await loadLookModel(settings, log);
+    return createRecogniser({ db, log, text, look });
 }
 
-/** The text reader drops spaces, so a word can start and end anywhere in a line. */
-function piecesOf(line) {
-    const pieces = [];
-    for (let start = 0; start < line.length; start++)
-        for (let end = start + 1; end <= line.length; end++)
-            pieces.push(line.slice(start, end));
-    return pieces;
+/** `tools` holds db, log and the two models. While `look` is null, only barcodes and print count. */
+export function createRecogniser(tools) {
+    return {
+        recognise: scan => recognise({ ...tools }, scan),
+        indexPictures: async now =>
+            tools.look ? indexPictures(tools, now) : 0,
+        close: () => Promise.all([tools.text.close(), tools.look?.close()]),
+    };
+}
+
+/**
+ * What the photos of one item show: `{title, category, barcode, kind, candidates}`, where `title`
+ * is null unless sure. `correctedTitle(barcode)` looks up the account's own title for a barcode.
+ */
+async function recognise(tools, { photos, correctedTitle }) {
+    async function productWith(barcodes) {
+        for (const barcode of barcodes) {
+            const title = await correctedTitle?.(barcode);
+            const product = title
+                ? { title, category: null }
+                : await titleForBarcode(tools.db, barcode);
+            if (product)
+                return { ...product, barcode, kind: null, candidates: [] };
+        }
+        return null;
+    }
+
+    const pictures = await Promise.all(photos.map(decodePicture));
+    const barcodes = (await Promise.all(pictures.map(readBarcode))).flat();
+    const byBars = await productWith(barcodes);
+    if (byBars) return byBars;
+
+    const views = await Promise.all(
+        pictures.map(picture => viewOf(tools, picture)),
+    );
+    const print = views.flatMap(view => view.print);
+    const byDigits = await productWith(
+        print.flatMap(line => barcodesPrintedAs(line.text)),
+    );
+    return (
+        byDigits ?? {
+            ...(await identify(tools, views)),
+            barcode: barcodes[0] ?? null,
+        }
+    );
 }

@@ -1,0 +1,57 @@
+import { edit, pixelsOf } from "./pixels.js";
+
+// A name spans most of the width of a cover or a pack, which is taller than it is wide.
+const WIDTH_PER_NAME = 1.45;
+const HEIGHT_PER_WIDTH = 1.4;
+// These are shares of the photo's shorter side.
+const MIN_WIDTH = 0.55;
+const MIN_HEIGHT = 0.85;
+// People aim at the item, so print further than this to one side is on something else.
+const MAX_OFFSET = 0.25;
+
+/**
+ * The item turned upright and cut out of its surroundings, going by its most prominent line
+ * of print. A name says where an item's sides are but not its top, so that comes from the framing.
+ */
+export async function closeUp(picture, print) {
+    const side = Math.min(picture.width, picture.height);
+    const [name = { offset: 0, length: 0, degrees: 0 }] = print
+        .map(line => ({ ...line, offset: offsetAlong(line, picture) }))
+        .filter(
+            line =>
+                /[a-z]{3}/.test(line.letters) &&
+                Math.abs(line.offset) < MAX_OFFSET * side,
+        )
+        .sort((a, b) => prominenceOf(b) - prominenceOf(a));
+
+    const upright = await pixelsOf(
+        edit(picture).rotate(-name.degrees, { background: "white" }),
+    );
+    const wanted = Math.max(name.length * WIDTH_PER_NAME, side * MIN_WIDTH);
+    const [left, width] = span(upright.width, wanted, name.offset);
+    const [top, height] = span(
+        upright.height,
+        Math.max(wanted * HEIGHT_PER_WIDTH, side * MIN_HEIGHT),
+        0,
+    );
+    return pixelsOf(edit(upright).extract({ left, top, width, height }));
+}
+
+/** How far a line lies to the right of the picture's middle, once it is upright. */
+function offsetAlong({ x, y, degrees }, { width, height }) {
+    const radians = (degrees * Math.PI) / 180;
+    return (
+        (x - width / 2) * Math.cos(radians) +
+        (y - height / 2) * Math.sin(radians)
+    );
+}
+
+// Length counts only up to a long word's, or a sentence on a page behind the item would win.
+const prominenceOf = line => line.weight * Math.min(line.letters.length, 10);
+
+/** The start and size of a stretch that lies `offset` from the middle of `whole`, kept inside it. */
+function span(whole, wanted, offset) {
+    const size = Math.round(Math.min(whole, wanted));
+    const start = Math.round((whole - size) / 2 + offset);
+    return [Math.max(0, Math.min(whole - size, start)), size];
+}

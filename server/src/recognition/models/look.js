@@ -1,0 +1,74 @@
+import { createHash, randomUUID } from "node:crypto";
+import { existsSync } from "node:fs";
+import { mkdir, readFile, rename, writeFile } from "node:fs/promises";
+import { dirname, join, resolve } from "node:path";
+import { KIND_PHRASES } from "../kinds.js";
+import { BLANK_PICTURE } from "../pixels.js";
+import { startThread } from "./thread.js";
+
+const PROGRESS_EVERY_MS = 3000;
+
+/** Loads LOOK_MODEL, a folder or a name on the Hugging Face hub, or throws. */
+export async function loadLookModel(
+    { LOOK_MODEL: name, MODEL_CACHE_DIR: cacheFolder },
+    log,
+) {
+    const thread = startThread(
+        import.meta.resolve("./lookThread.js"),
+        { model: existsSync(name) ? resolve(name) : name, cacheFolder },
+        downloadReporter(log),
+    );
+    const look = {
+        name,
+        embedPicture: picture => thread.call("embedPicture", picture),
+        embedPhrase: phrase => thread.call("embedPhrase", phrase),
+        close: thread.close,
+    };
+    // The first call waits for the weights.
+    await look.embedPicture(BLANK_PICTURE);
+    return {
+        ...look,
+        kindVectors: await kindVectorsOf(look, cacheFolder, log),
+    };
+}
+
+function downloadReporter(log) {
+    let reportedAt = performance.now();
+    return ({ status, name, file, loaded, total }) => {
+        const isDue = performance.now() - reportedAt > PROGRESS_EVERY_MS;
+        if (status !== "progress" || loaded === total || !isDue) return;
+        reportedAt = performance.now();
+        log.info(
+            `Downloading ${name}/${file}: ${Math.round(loaded / 1e6)} of ${Math.round(total / 1e6)} MB`,
+        );
+    };
+}
+
+// Embedding the kinds takes about half a minute, so it is done once for a model and a list.
+async function kindVectorsOf(look, cacheFolder, log) {
+    const key = createHash("sha256")
+        .update(JSON.stringify([look.name, KIND_PHRASES]))
+        .digest("hex");
+    const file = join(cacheFolder, `kinds-${key}.json`);
+    if (!existsSync(file)) {
+        log.info(
+            `Preparing ${KIND_PHRASES.length} kinds of item for ${look.name}. This happens once.`,
+        );
+        const vectors = await Promise.all(KIND_PHRASES.map(look.embedPhrase));
+        await writeWhole(
+            file,
+            JSON.stringify(vectors.map(vector => [...vector])),
+        );
+    }
+    return JSON.parse(await readFile(file)).map(vector =>
+        Float32Array.from(vector),
+    );
+}
+
+// Another worker that shares the folder must never read half a file.
+async function writeWhole(file, content) {
+    const draft = `${file}.${randomUUID()}`;
+    await mkdir(dirname(file), { recursive: true });
+    await writeFile(draft, content);
+    await rename(draft, file);
+}

@@ -1,0 +1,54 @@
+// SigLIP, on a thread of its own. It turns a picture or a phrase into a unit vector, and
+// vectors of the same thing point the same way.
+import { availableParallelism } from "node:os";
+import { parentPort } from "node:worker_threads";
+import {
+    AutoImageProcessor,
+    AutoTokenizer,
+    RawImage,
+    SiglipTextModel,
+    SiglipVisionModel,
+} from "@huggingface/transformers";
+import { workerData } from "piscina";
+import { edit, pixelsOf } from "../pixels.js";
+
+// The model was trained on phrases padded to this length, and misreads any other.
+const PHRASE_TOKENS = 64;
+
+const { model, cacheFolder } = workerData;
+const options = {
+    cache_dir: cacheFolder,
+    // 8-bit weights save only a quarter of the time, and blur the differences between look-alikes.
+    dtype: "fp32",
+    session_options: {
+        intraOpNumThreads: +process.env.LT || availableParallelism(),
+        // Idle threads would otherwise spin on the cores that the text reader needs.
+        extra: { session: { intra_op: { allow_spinning: "0" } } },
+    },
+    progress_callback: event => parentPort.postMessage(event),
+};
+const processor = await AutoImageProcessor.from_pretrained(model, options);
+const tokenizer = await AutoTokenizer.from_pretrained(model, options);
+const pictureModel = await SiglipVisionModel.from_pretrained(model, options);
+const phraseModel = await SiglipTextModel.from_pretrained(model, options);
+
+export async function embedPicture(picture) {
+    const { width, height } = processor.size;
+    const small = await pixelsOf(
+        edit(picture).resize(width, height, { fit: "fill" }),
+    );
+    const output = await pictureModel(
+        await processor(new RawImage(small.data, width, height, 3)),
+    );
+    return output.pooler_output.normalize().data;
+}
+
+export async function embedPhrase(phrase) {
+    const tokens = tokenizer(phrase.toLowerCase(), {
+        padding: "max_length",
+        truncation: true,
+        max_length: PHRASE_TOKENS,
+    });
+    const output = await phraseModel(tokens);
+    return output.pooler_output.normalize().data;
+}

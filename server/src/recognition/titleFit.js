@@ -1,0 +1,69 @@
+import { wordsOf } from "../comps/words.js";
+import { isFormat } from "./formats.js";
+import { shareExplained, shareRead, splitWords } from "./print.js";
+
+const YEAR = /^(19|20)\d\d$/;
+const SELLER_WORDS =
+    /^(a|very|like|sealed|edition|widescreen|fullscreen|nwt|nib|euc|cib)$/;
+// This many letters match some title by chance, so a title must show several times as many.
+const CHANCE_LETTERS = 3;
+
+/**
+ * How well a title fits the print on an item's pictures, a print for each. `fit` runs from 0 to 1,
+ * and is high when the title is in the print (`read`) and the print is in the title (`explained`).
+ */
+export function fitOf(title, prints) {
+    const words = weighWords(title, prints.flat()).filter(({ word }) =>
+        isPrintedOnItems(word),
+    );
+    const letters = words.reduce((sum, { word }) => sum + word.length, 0);
+    const lettersRead = words.reduce(
+        (sum, { word, share }) => sum + word.length * share,
+        0,
+    );
+
+    const read = lettersRead / Math.max(letters, 1);
+    const explained = Math.max(
+        ...prints.map(print => shareExplained(print, title)),
+    );
+    return {
+        // Covers carry more than their title, so `explained` counts for less.
+        fit:
+            (read * Math.sqrt(explained) * lettersRead) /
+            (lettersRead + CHANCE_LETTERS),
+        read,
+        explained,
+        words: words.map(({ word }) => word),
+        hasUnreadNumber: words.some(
+            ({ word, share }) => /\d/.test(word) && share === 0,
+        ),
+    };
+}
+
+function weighWords(title, print) {
+    const isPrinted = letters =>
+        print.some(line => line.letters.includes(letters));
+    const numbers = print.flatMap(line => numbersIn(line.text));
+    return splitWords(title).map((word, place, words) => {
+        // One digit tells a model from the next, so a number is read exactly or not at all.
+        if (!numbersIn(word).every(number => numbers.includes(number)))
+            return { word, share: 0 };
+
+        // A short word that lost its spaces is known by its neighbour.
+        const pairs = [
+            words.slice(place - 1, place + 1),
+            words.slice(place, place + 2),
+        ];
+        const isPaired = pairs.some(
+            pair => pair.length === 2 && isPrinted(pair.join("")),
+        );
+        return { word, share: isPaired ? 1 : shareRead(word, print) };
+    });
+}
+
+const numbersIn = text => text.match(/\d+/g) ?? [];
+
+function isPrintedOnItems(word) {
+    const isFiller = wordsOf(word).length === 0 || SELLER_WORDS.test(word);
+    return !isFiller && !isFormat(word) && !YEAR.test(word);
+}

@@ -1,0 +1,6 @@
+/** How alike two of the look model's unit vectors are: 1 for the same, about 0 for unrelated. */
+export function likeness(a, b) {
+    let sum = 0;
+    for (let at = 0; at < a.length; at++) sum += a[at] * b[at];
+    return sum;
+}
