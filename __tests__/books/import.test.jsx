@@ -1,0 +1,121 @@
+import { randomUUID } from "node:crypto";
+import { screen } from "@testing-library/react-native";
+import { openApp, tap, type } from "../support/app";
+import { newUser } from "../support/backend";
+import { goOffline, goOnline } from "../support/signal";
+
+const SALES =
+    "Item,Platform,Sold for,Date sold\nBrass desk lamp,eBay,40,2026-03-04";
+
+async function pickFile(text, { user, size = text.length } = {}) {
+    const seller = user ?? (await newUser());
+    const phone = await openApp(seller);
+    phone.files.pickCsv.mockResolvedValue({
+        name: "sales.csv",
+        size,
+        part: new Blob([text]),
+    });
+    await tap(/^Inventory/);
+    await tap("Import or export");
+    await tap(/^Import,/);
+    await tap("Choose a CSV file");
+    return seller;
+}
+
+async function saveAndGetItems(user) {
+    await tap(/^Import \d/);
+    await screen.findByText("Your books are in");
+    return (await user.get("/items")).items;
+}
+
+test("an imported sale shows in the inventory", async () => {
+    await pickFile(SALES);
+    await tap("Import 1 item");
+    await tap("See inventory");
+    expect(await screen.findByText("Brass desk lamp")).toBeVisible();
+});
+
+test("the preview says when fees are estimated", async () => {
+    await pickFile(SALES);
+    expect(
+        await screen.findByText(/no fees, so they are estimated for 1 sale/),
+    ).toBeVisible();
+});
+
+test("a flat cost goes to the rows without one", async () => {
+    const user = await pickFile(SALES);
+    await tap("Set one");
+    await type("Cost of each item", "2,50");
+    await tap("Use this cost");
+    await screen.findByText(/^Cost \$2.50/);
+    expect(await saveAndGetItems(user)).toMatchObject([{ cost: 2_50 }]);
+});
+
+test("dates that could be either way round hold the import until the user says which", async () => {
+    const user = await pickFile("Item,Bought\nVase,03/04/2026");
+    expect(
+        await screen.findByRole("button", { name: "Import" }),
+    ).toBeDisabled();
+    await tap("Day first", "radio");
+    expect(await saveAndGetItems(user)).toMatchObject([
+        { purchaseDate: "2026-04-03" },
+    ]);
+});
+
+test("a wrongly guessed column can be corrected", async () => {
+    const user = await pickFile("Item,Price\nVase,4");
+    await tap("Check");
+    await tap("Price: List price");
+    await tap("Cost", "radio");
+    expect(await saveAndGetItems(user)).toMatchObject([
+        { cost: 4_00, listPrice: null },
+    ]);
+});
+
+test("a row skipped for its sold date can be given one", async () => {
+    const user = await pickFile("Item,Sold for,Date sold\nVase,9,June");
+    await screen.findByText(/"June" isn't a full date/);
+    await tap("Sold date: Choose a date");
+    await type("Date", "2026-06-15");
+    expect(await saveAndGetItems(user)).toMatchObject([
+        { soldDate: "2026-06-15" },
+    ]);
+});
+
+test("a proposed update can be added as a new item instead", async () => {
+    const user = await newUser();
+    await user.put(`/items/${randomUUID()}`, {
+        title: "Brass desk lamp",
+        cost: 5_00,
+        purchaseDate: "2026-01-05",
+    });
+    await pickFile(SALES, { user });
+    await tap("Not the same item");
+    expect(await saveAndGetItems(user)).toMatchObject([
+        { status: "sourced" },
+        { status: "sold" },
+    ]);
+});
+
+test("a workbook gets a message saying how to save it as CSV", async () => {
+    await pickFile("PK\x03\x04");
+    expect(await screen.findByText(/Save As > CSV/)).toBeVisible();
+});
+
+test("a file past the limit is refused on the phone", async () => {
+    await pickFile(SALES, { size: 50_000_000 });
+    expect(await screen.findByRole("alert")).toHaveTextContent(/up to 40 MB/);
+});
+
+test("a failed save says so and can be tried again", async () => {
+    const user = await pickFile(SALES);
+    await screen.findByText("Spreadsheet");
+    goOffline();
+    await tap("Import 1 item");
+    expect(await screen.findByRole("alert")).toHaveTextContent(
+        /Can't reach Tagworth/,
+    );
+
+    goOnline();
+    expect(await saveAndGetItems(user)).toHaveLength(1);
+});

@@ -1,0 +1,101 @@
+import { countText } from "@tagworth/rules/text";
+import { useState } from "react";
+import { useImportPreview, useSaveImport } from "../../Api/books";
+import { isTransient } from "../../Api/failures";
+import Button from "../../Components/Button";
+import EmptyState from "../../Components/EmptyState";
+import LeaveGuard from "../../Components/LeaveGuard";
+import Notice from "../../Components/Notice";
+import NotLoaded from "../../Components/NotLoaded";
+import Screen from "../../Components/Screen";
+import PreviewList from "./PreviewList";
+import PreviewSummary from "./PreviewSummary";
+
+const ImportPreview = ({ file, onSaved, onStartOver }) => {
+    const [choices, setChoices] = useState({});
+    const preview = useImportPreview(file, choices);
+    const save = useSaveImport(file);
+    const { data: summary, error } = preview;
+    const startOver = (
+        <Button
+            label="Choose another file"
+            variant="outline"
+            onPress={onStartOver}
+        />
+    );
+
+    if (!summary) {
+        return (
+            <Screen title="Import">
+                {error && !isTransient(error) ? (
+                    <EmptyState
+                        icon="file-minus"
+                        tone="loss"
+                        title="Can't import this file"
+                        message={error.message}
+                    >
+                        {startOver}
+                    </EmptyState>
+                ) : (
+                    <NotLoaded error={error} onRetry={preview.refetch} />
+                )}
+            </Screen>
+        );
+    }
+
+    const itemCount = summary.counts.add + summary.counts.update;
+    const footer = (
+        <>
+            {save.error && <Notice tone="loss" message={save.error.message} />}
+            {preview.isPaused && (
+                <Notice
+                    tone="caution"
+                    icon="cloud-off"
+                    message="You're offline. The preview will update when you have a signal."
+                />
+            )}
+            {summary.hasNews || summary.question ? (
+                <Button
+                    label={
+                        itemCount > 0
+                            ? `Import ${countText(itemCount, "item")}`
+                            : "Import"
+                    }
+                    disabled={
+                        Boolean(summary.question) || preview.isPlaceholderData
+                    }
+                    busy={save.isPending || preview.isFetching}
+                    onPress={() =>
+                        save.mutate(choices, {
+                            onSuccess: saved => onSaved(saved.counts),
+                        })
+                    }
+                />
+            ) : (
+                <>
+                    <Notice message="This file has nothing new to import." />
+                    {startOver}
+                </>
+            )}
+        </>
+    );
+    const shared = {
+        summary,
+        choices,
+        onChoose: changes => setChoices({ ...choices, ...changes }),
+    };
+
+    return (
+        <Screen title="Check the import" scrolls={false} footer={footer}>
+            <PreviewList {...shared}>
+                <PreviewSummary fileName={file.name} {...shared} />
+            </PreviewList>
+            <LeaveGuard
+                when={Object.keys(choices).length > 0 && !save.isPending}
+                message="This file hasn't been imported."
+            />
+        </Screen>
+    );
+};
+
+export default ImportPreview;
