@@ -37,13 +37,14 @@ export function accountsDue(db, todays, afterId, limit) {
 
 /** An item sold by the last recorded day adds nothing to any later one, so it is not read. */
 function itemsToValue(db, accounts) {
+    // The planner can't see into JSON, and without the ids as an array it reads every item.
     return db.rows(
         `select user_id, cost, list_price, purchase_date, listed_date, sold_date
          from json_to_recordset($1) as account(id uuid, currency text, "lastRecorded" date)
          join items on user_id = account.id and items.currency = account.currency
-         where deleted_at is null
+         where user_id = any($2) and deleted_at is null
            and (sold_date is null or "lastRecorded" is null or sold_date > "lastRecorded")`,
-        [JSON.stringify(accounts)],
+        [JSON.stringify(accounts), accounts.map(account => account.id)],
     );
 }
 
@@ -53,8 +54,8 @@ function writeSnapshots(db, snapshots) {
         `insert into value_snapshots (user_id, currency, date, portfolio_value, revision)
          select snapshot.* from json_to_recordset($1)
              as snapshot("userId" uuid, currency text, date date, "portfolioValue" bigint, revision bigint)
-         join users on users.id = "userId"
-         order by "userId", date for key share of users
+         where exists (select from users where id = "userId" for key share)
+         order by "userId", date
          on conflict (user_id, currency, date) do update
          set portfolio_value = excluded.portfolio_value, revision = excluded.revision
          where excluded.revision > value_snapshots.revision`,
