@@ -33,33 +33,49 @@ export function soldIn(items, period) {
     );
 }
 
+// One pass, because a phone runs this over every sale for each breakdown.
+function addUp(sales) {
+    const sums = {
+        soldPrice: 0,
+        revenue: 0,
+        cost: 0,
+        fees: 0,
+        shipping: 0,
+        profit: 0,
+    };
+    for (const sale of sales) {
+        sums.soldPrice += sale.soldPrice;
+        sums.revenue += itemRevenue(sale);
+        sums.cost += sale.cost ?? 0;
+        sums.fees += sale.fees;
+        sums.shipping += sale.shipping;
+        sums.profit += itemProfit(sale) ?? 0;
+    }
+    return sums;
+}
+
+/** Rounds down, so that the smallest loss stays a loss. */
+const averageOf = (total, count) =>
+    count > 0 ? Math.floor(total / count) : null;
+
 /**
  * What some sales add up to. A sale whose cost is unknown counts in items sold, revenue, fees and
  * shipping, and in nothing that needs a cost.
  */
 export function salesTotals(sales) {
-    const costed = sales.filter(sale => sale.cost !== null);
-    const profit = sumOf(costed, itemProfit);
-    const cost = sumOf(costed, sale => sale.cost);
-    const costedRevenue = sumOf(costed, itemRevenue);
-    const average = (total, count) =>
-        count > 0 ? Math.floor(total / count) : null;
+    const { soldPrice, ...sums } = addUp(sales);
+    const uncosted = sales.filter(sale => sale.cost === null);
+    const costedRevenue = sums.revenue - sumOf(uncosted, itemRevenue);
 
     return {
+        ...sums,
         itemsSold: sales.length,
-        unknownCostCount: sales.length - costed.length,
-        revenue: sumOf(sales, itemRevenue),
-        fees: sumOf(sales, sale => sale.fees),
-        shipping: sumOf(sales, sale => sale.shipping),
-        cost,
-        profit,
-        roiPct: roiOf(profit, cost),
-        marginPct: costedRevenue > 0 ? (profit * 100) / costedRevenue : null,
-        averageProfit: average(profit, costed.length),
-        averageSoldPrice: average(
-            sumOf(sales, sale => sale.soldPrice),
-            sales.length,
-        ),
+        unknownCostCount: uncosted.length,
+        roiPct: roiOf(sums.profit, sums.cost),
+        marginPct:
+            costedRevenue > 0 ? (sums.profit * 100) / costedRevenue : null,
+        averageProfit: averageOf(sums.profit, sales.length - uncosted.length),
+        averageSoldPrice: averageOf(soldPrice, sales.length),
     };
 }
 

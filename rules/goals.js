@@ -53,7 +53,7 @@ function progressToward(target, achieved, month, today) {
         standing: standingOf({
             left,
             daysLeft,
-            isLevel: achieved * days >= target * daysGone,
+            isLevel: achieved >= Math.floor((target * daysGone) / days),
         }),
     };
 }

@@ -8,10 +8,13 @@ const ROWS_PER_TAP = 20;
 /** In a card, the first `count` rows of a list and a button for more. `label` names that button. */
 const ShortList = ({ rows, count, label, renderRow }) => {
     const [shownCount, setShownCount] = useState(count);
+    // One last row takes no more room than the button that would hide it.
+    const isCut = rows.length > shownCount + 1;
+
     return (
         <>
-            {rows.slice(0, shownCount).map(renderRow)}
-            {rows.length > shownCount && (
+            {(isCut ? rows.slice(0, shownCount) : rows).map(renderRow)}
+            {isCut && (
                 <Button
                     label="Show more"
                     aria-label={`Show more: ${label}`}

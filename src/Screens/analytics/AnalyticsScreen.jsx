@@ -11,20 +11,14 @@ import { useSnapshots } from "../../Api/snapshots";
 import Button from "../../Components/Button";
 import EmptyState from "../../Components/EmptyState";
 import NotLoaded from "../../Components/NotLoaded";
-import Pills from "../../Components/Pills";
 import Screen from "../../Components/Screen";
+import Text from "../../Components/Text";
 import { useItems } from "../../stores/inventory";
 import GoalsCard from "./GoalsCard";
 import PeriodCard from "./PeriodCard";
+import PeriodPills from "./PeriodPills";
 import PortfolioCard from "./PortfolioCard";
 import SalesCards from "./SalesCards";
-
-const PERIOD_KINDS = [
-    { value: "month", label: "Month" },
-    { value: "quarter", label: "Quarter" },
-    { value: "year", label: "Year" },
-    { value: "all", label: "All time" },
-];
 
 const Report = ({ items }) => {
     const { currency } = useAccount();
@@ -55,9 +49,7 @@ const Report = ({ items }) => {
 
     return (
         <>
-            <Pills
-                label="Period"
-                options={PERIOD_KINDS}
+            <PeriodPills
                 selected={period.kind}
                 onSelect={kind => setPeriod(periodOf(kind, today))}
             />
@@ -69,6 +61,9 @@ const Report = ({ items }) => {
                 today={today}
                 onStep={steps => setPeriod(stepPeriod(period, steps))}
             />
+            <Text variant="caption" color="muted" align="center">
+                ROI is profit as a share of what the items cost.
+            </Text>
             <PortfolioCard
                 line={report.line}
                 stock={report.stock}

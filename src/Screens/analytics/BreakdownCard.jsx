@@ -30,28 +30,27 @@ const GroupRow = ({ group, share, isBest, currency }) => {
             accessible
             role="group"
             aria-label={`${group.name}${isBest ? ", best" : ""}: ${[profit, ...details].join(", ")}`}
-            style={styles.row}
         >
             <View style={styles.line}>
-                <View style={styles.words}>
-                    <View style={styles.name}>
-                        <Text
-                            variant="label"
-                            numberOfLines={2}
-                            style={styles.shrinking}
-                        >
-                            {group.name}
-                        </Text>
-                        {isBest && <Tag label="Best" tone="gain" />}
-                    </View>
-                    <Text variant="caption" color="muted">
-                        {details.join(" · ")}
+                <View style={styles.name}>
+                    <Text
+                        variant="label"
+                        numberOfLines={3}
+                        style={styles.shrinking}
+                    >
+                        {group.name}
                     </Text>
+                    {isBest && (
+                        <Tag label="Best" tone={isLoss ? "neutral" : "gain"} />
+                    )}
                 </View>
                 <Text variant="strong" color={isLoss ? "loss" : "ink"}>
                     {profit}
                 </Text>
             </View>
+            <Text variant="caption" color="muted">
+                {details.join(" · ")}
+            </Text>
             <View
                 style={[
                     styles.bar,
@@ -92,10 +91,9 @@ const BreakdownCard = ({ title, groups, best, currency }) => {
 export default BreakdownCard;
 
 const styles = StyleSheet.create({
-    row: { gap: space.xs },
     line: { flexDirection: "row", gap: space.sm },
-    words: { flex: 1 },
     name: {
+        flex: 1,
         flexDirection: "row",
         flexWrap: "wrap",
         alignItems: "center",
@@ -105,6 +103,7 @@ const styles = StyleSheet.create({
     bar: {
         height: 6,
         minWidth: 6,
+        marginTop: space.xs,
         borderRadius: radius.pill,
         backgroundColor: colors.primaryLight,
     },

@@ -39,10 +39,6 @@ const MoneyCard = ({ totals, currency }) => {
                     {moneyText(profit, currency)}
                 </Text>
             </View>
-            <Text variant="caption" color="muted">
-                ROI, or return on investment, is this profit as a share of what
-                the items cost.
-            </Text>
         </Card>
     );
 };

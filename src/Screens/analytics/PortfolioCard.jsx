@@ -47,7 +47,7 @@ const PortfolioCard = ({ line, stock, currency, today }) => {
                 <EmptyState
                     icon="activity"
                     title="Nothing to chart"
-                    message="You had no stock in this period."
+                    message="No stock was recorded in this period."
                 />
             )}
             <Text variant="caption" color="muted">

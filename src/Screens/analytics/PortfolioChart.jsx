@@ -64,7 +64,7 @@ const PortfolioChart = ({ points, currency, today }) => {
                         ticks={ticks}
                         summary={summary}
                         markedIndex={points.indexOf(marked)}
-                        onPick={index => setPickedDate(points[index].date)}
+                        onPick={setPickedDate}
                     />
                     <AxisLabels
                         labels={dateLabels(points)}

@@ -18,7 +18,8 @@ const PortfolioPlot = ({ points, ticks, summary, markedIndex, onPick }) => {
         [points, xOf, yOf],
     );
     const markX = xOf(markedIndex);
-    const pick = ({ nativeEvent }) => onPick(indexAt(nativeEvent.locationX));
+    const pick = ({ nativeEvent }) =>
+        onPick(points[indexAt(nativeEvent.locationX)].date);
 
     return (
         <View
@@ -30,6 +31,8 @@ const PortfolioPlot = ({ points, ticks, summary, markedIndex, onPick }) => {
             onStartShouldSetResponder={() => true}
             onResponderGrant={pick}
             onResponderMove={pick}
+            // The touch turned out to be the start of a scroll.
+            onResponderTerminate={() => onPick(null)}
         >
             <Svg width={width} height={PLOT_HEIGHT}>
                 {ticks.map(tick => (

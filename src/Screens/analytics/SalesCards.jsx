@@ -1,4 +1,4 @@
-import { bestPlatform } from "@tagworth/rules/analytics";
+import { bestPlatform, isProfitUnknown } from "@tagworth/rules/analytics";
 import { usePlatforms } from "../../Api/platforms";
 import Card from "../../Components/Card";
 import EmptyState from "../../Components/EmptyState";
@@ -61,7 +61,9 @@ const SalesCards = ({ report, currency }) => {
                 groups={report.sources}
                 currency={currency}
             />
-            <MoneyCard totals={report.totals} currency={currency} />
+            {!isProfitUnknown(report.totals) && (
+                <MoneyCard totals={report.totals} currency={currency} />
+            )}
         </>
     );
 };

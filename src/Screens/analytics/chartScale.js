@@ -8,9 +8,11 @@ export const PLOT_HEIGHT = 150;
 export const INSET = 9;
 
 const MAX_INTERVALS = 4;
+// A line along zero still needs an axis above it.
 const LOWEST_CEILING = 10_00;
 // With an even number of days, the middle one is off centre. Past this many, nobody can tell.
 const MANY_DAYS = 14;
+const LONGEST_QUARTER_DAYS = 92;
 
 const valuesOf = points => points.map(point => point.portfolioValue);
 
@@ -36,12 +38,12 @@ export function tickText(cents, currency) {
     return units >= 1e3 ? `${symbol}${units / 1e3}k` : `${symbol}${units}`;
 }
 
-/** The labels of the first, middle and last days. Over a year or more they name months. */
+/** The labels of the first, middle and last days. Over more than a quarter they name months. */
 export function dateLabels(points) {
     const last = points.length - 1;
     const hasMiddle = last % 2 === 0 || last > MANY_DAYS;
     const indexes = new Set([0, hasMiddle ? Math.round(last / 2) : 0, last]);
-    const format = points.length > 366 ? "MMM YYYY" : "MMM D";
+    const format = points.length > LONGEST_QUARTER_DAYS ? "MMM YYYY" : "MMM D";
     return [...indexes].map(index =>
         moment.utc(points[index].date).format(format),
     );

@@ -25,5 +25,5 @@ const MonthSoFar = ({ thisMonth: { month, totals, currency }, today }) => (
 export default MonthSoFar;
 
 const styles = StyleSheet.create({
-    card: { padding: space.lg, borderRadius: radius.card },
+    card: { gap: space.xs, padding: space.lg, borderRadius: radius.card },
 });

@@ -11,6 +11,7 @@ import { colors, radius, space } from "../../Config/theme";
 import { useItems } from "../../stores/inventory";
 import { useThisMonth } from "../../stores/thisMonth";
 import RecentScans from "../scan/RecentScans";
+import PasskeyOffer from "../settings/PasskeyOffer";
 import MonthCard from "./MonthCard";
 import TargetsRow from "./TargetsRow";
 import Tiles from "./Tiles";
@@ -51,6 +52,7 @@ const OverviewScreen = ({ navigation }) => {
             </Touchable>
             <Tiles thisMonth={thisMonth} />
             <RecentScans />
+            <PasskeyOffer />
             <TargetsRow />
         </Screen>
     );
