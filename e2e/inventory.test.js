@@ -8,12 +8,18 @@ after(preview.stop);
 
 const listPriceOn = page => page.getByRole("textbox", { name: "List price" });
 
+const editSentBy = page => page.waitForResponse("**/api/items/*");
+
+async function openLamp(page) {
+    await tap(page, /^Inventory/);
+    await tap(page, /^Brass lamp/);
+}
+
 test("acceptance 9: a list price edited in airplane mode appears on a second device", async () => {
     const { user } = await sellerWithItem(preview.backend, LISTING);
     const phone = await preview.signIn(user.email);
     const tablet = await preview.signIn(user.email);
-    await tap(phone, /^Inventory/);
-    await tap(phone, /^Brass lamp/);
+    await openLamp(phone);
 
     await phone.context().setOffline(true);
     await listPriceOn(phone).fill("39.50");
@@ -22,17 +28,30 @@ test("acceptance 9: a list price edited in airplane mode appears on a second dev
         .getByText("Offline. 1 change will sync later.")
         .last()
         .waitFor();
-    await Promise.all([
-        phone.waitForResponse(
-            response =>
-                response.request().method() === "PATCH" &&
-                response.url().includes("/items/"),
-        ),
-        phone.context().setOffline(false),
-    ]);
+    await Promise.all([editSentBy(phone), phone.context().setOffline(false)]);
 
     await tap(tablet, /^Inventory/);
     await tablet.getByText("Stock value $39.50").waitFor();
     await tap(tablet, /^Brass lamp/);
     assert.equal(await listPriceOn(tablet).inputValue(), "39.50");
+});
+
+test("13 July entered in Sydney reads 13 July in Honolulu", async () => {
+    const { user } = await sellerWithItem(preview.backend);
+    const inSydney = await preview.signIn(user.email, {
+        timezoneId: "Australia/Sydney",
+    });
+    await openLamp(inSydney);
+    await tap(inSydney, /^Purchase date/);
+    await inSydney.getByLabel("Date", { exact: true }).fill("2026-07-13");
+    await Promise.all([editSentBy(inSydney), tap(inSydney, "Save changes")]);
+
+    const inHonolulu = await preview.signIn(user.email, {
+        timezoneId: "Pacific/Honolulu",
+    });
+    await openLamp(inHonolulu);
+    for (const page of [inSydney, inHonolulu]) {
+        const field = page.getByRole("button", { name: /^Purchase date/ });
+        assert.match(await field.textContent(), /Jul 13, 2026/);
+    }
 });

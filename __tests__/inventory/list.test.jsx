@@ -49,7 +49,7 @@ test("a search for cafe finds café", async () => {
 
 test("an unsold item's profit is marked as an estimate and enters no total", async () => {
     await openInventory(await sellerWith(LISTING, { title: "Vase", ...SALE }));
-    expect(await row(/^Brass lamp.*estimated profit \$29\.15/)).toBeVisible();
+    expect(await row(/^Brass lamp.*\$29\.15 est\. profit/)).toBeVisible();
     expect(screen.getByText("Profit made $30.00")).toBeVisible();
 });
 

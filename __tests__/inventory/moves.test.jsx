@@ -37,7 +37,7 @@ test("acceptance 8: cost 10, sold at 40 with fees 5 and shipping 4, shows a prof
     expect(await screen.findByLabelText("Profit: $21.00")).toBeOnTheScreen();
 
     await saveSaleAndGoBack();
-    expect(await row(/^Brass lamp, Sold, .*, profit \$21\.00/)).toBeVisible();
+    expect(await row(/^Brass lamp.*Sold, \$21\.00 profit/)).toBeVisible();
 });
 
 test("fees and shipping are filled in from the platform", async () => {
@@ -45,6 +45,14 @@ test("fees and shipping are filled in from the platform", async () => {
     await type("Sold price", "50");
     expect(screen.getByLabelText("Fees")).toHaveDisplayValue("10.00");
     expect(screen.getByLabelText("Shipping cost")).toHaveDisplayValue("1.50");
+});
+
+test("fees are still filled in after a save that lacked the price", async () => {
+    await startSaleOnPoshmark();
+    await tap("Save sale");
+    await screen.findByText("Enter what it sold for");
+    await type("Sold price", "50");
+    expect(screen.getByLabelText("Fees")).toHaveDisplayValue("10.00");
 });
 
 test("fees that were typed stay when the price changes", async () => {

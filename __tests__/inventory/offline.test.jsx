@@ -26,7 +26,7 @@ test("the app opens with no connection and marks what is waiting", async () => {
     const { phone } = await repriceOffline();
     await phone.restart();
     await tap(/^Inventory/);
-    expect(await row(/^Brass lamp.*waiting to sync/)).toBeVisible();
+    expect(await row(/^Brass lamp.*To sync/)).toBeVisible();
     expect(
         screen.getByText("Offline. 1 change will sync later."),
     ).toBeVisible();

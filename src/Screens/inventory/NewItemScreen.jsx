@@ -15,6 +15,7 @@ import { space } from "../../Config/theme";
 import { useInventoryActions } from "../../stores/inventory";
 import ButtonPair from "./ButtonPair";
 import FormProblem from "./fields/FormProblem";
+import NotesField from "./fields/NotesField";
 import PhotoField from "./fields/PhotoField";
 import SuggestingField from "./fields/SuggestingField";
 
@@ -120,12 +121,7 @@ const NewItemScreen = ({ navigation }) => {
                     currency={currency}
                     {...fieldOf(form, "listPrice")}
                 />
-                <TextField
-                    label="Notes"
-                    placeholder="Flaws, size, where it's stored"
-                    multiline
-                    {...fieldOf(form, "notes")}
-                />
+                <NotesField form={form} />
             </Card>
             <LeaveGuard
                 when={form.dirty && !isFinished}

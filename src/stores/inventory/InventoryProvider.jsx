@@ -40,7 +40,7 @@ const InventoryProvider = ({ children }) => {
         () =>
             inventory.store.subscribe((state, before) => {
                 if (state.rejected.length > before.rejected.length) {
-                    toast("A change wasn't saved. Inventory says why.");
+                    toast("An inventory change wasn't saved");
                 }
             }),
         [inventory, toast],

@@ -4,6 +4,7 @@ import MoneyField from "../../../Components/form/MoneyField";
 import TextField from "../../../Components/form/TextField";
 import { fieldOf } from "../../../Components/form/useForm";
 import FieldPair from "../fields/FieldPair";
+import NotesField from "../fields/NotesField";
 import PlatformField from "../fields/PlatformField";
 import SuggestingField from "../fields/SuggestingField";
 import SaleCostFields from "./SaleCostFields";
@@ -57,12 +58,7 @@ const DetailFields = ({ form, item: { status, currency } }) => (
         <Card title="About">
             <TextField label="Title" {...fieldOf(form, "title")} />
             <SuggestingField form={form} name="category" label="Category" />
-            <TextField
-                label="Notes"
-                placeholder="Flaws, size, where it's stored"
-                multiline
-                {...fieldOf(form, "notes")}
-            />
+            <NotesField form={form} />
         </Card>
     </>
 );

@@ -2,6 +2,7 @@ import { expectedSaleCosts, itemProfit } from "@tagworth/rules/itemFigures";
 import { saleFormSchema } from "@tagworth/rules/itemForms";
 import { moneyText, percentText, roiOf } from "@tagworth/rules/money";
 import { platformFor } from "@tagworth/rules/platforms";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useToday } from "../../../Api/account";
 import { profitColor } from "../../../Components/Amount";
@@ -40,6 +41,7 @@ function outcomeOf(sale) {
 const MarkSoldSheet = ({ item, visible, onSave, onClose }) => {
     const { platforms, likelyPlatform } = useItemPlatforms();
     const today = useToday();
+    const [isTyped, setIsTyped] = useState({});
 
     const expectedCosts = ({ soldPrice, platformId }) =>
         expectedSaleCosts(
@@ -66,7 +68,7 @@ const MarkSoldSheet = ({ item, visible, onSave, onClose }) => {
     const changeOffer = field => value => {
         const values = { ...form.values, [field]: value };
         for (const [cost, cents] of Object.entries(expectedCosts(values))) {
-            if (!form.touched[cost]) values[cost] = cents;
+            if (!isTyped[cost]) values[cost] = cents;
         }
         form.setValues(values);
     };
@@ -83,6 +85,7 @@ const MarkSoldSheet = ({ item, visible, onSave, onClose }) => {
             form={form}
             submitLabel="Save sale"
             onClose={onClose}
+            onHidden={() => setIsTyped({})}
         >
             <View style={styles.outcome}>
                 <Figures
@@ -109,7 +112,8 @@ const MarkSoldSheet = ({ item, visible, onSave, onClose }) => {
             <SaleCostFields
                 form={form}
                 currency={item.currency}
-                feesHint={form.touched.fees ? null : feesOrigin}
+                feesHint={isTyped.fees ? null : feesOrigin}
+                onTyped={cost => setIsTyped({ ...isTyped, [cost]: true })}
             />
             <DateField label="Sold date" {...fieldOf(form, "soldDate")} />
         </FormSheet>

@@ -2,15 +2,13 @@ import MoneyField from "../../../Components/form/MoneyField";
 import { fieldOf } from "../../../Components/form/useForm";
 import FieldPair from "../fields/FieldPair";
 
-const SaleCostFields = ({ form, currency, feesHint }) => {
-    // These come filled in, so one counts as touched once it is typed in, and not before.
+const SaleCostFields = ({ form, currency, feesHint, onTyped }) => {
     const amount = name => ({
         ...fieldOf(form, name),
         currency,
         selectTextOnFocus: true,
-        onBlur: undefined,
         onChange(cents) {
-            form.setFieldTouched(name, true, false);
+            onTyped?.(name);
             form.setFieldValue(name, cents);
         },
     });

@@ -29,13 +29,13 @@ const ItemRow = ({ item, profit, platformName, today, onPress }) => {
         `Cost ${cost === null ? "unknown" : moneyText(cost, currency)}`,
         historyOf(item, platformName, today),
     ].filter(Boolean);
+    const profitName = isSold ? "profit" : "est. profit";
     const spoken = [
         title,
-        STATUS_NAMES[status],
         ...facts,
-        profit !== null &&
-            `${isSold ? "profit" : "estimated profit"} ${moneyText(profit, currency)}`,
-        isWaiting && "waiting to sync",
+        STATUS_NAMES[status],
+        isWaiting && "To sync",
+        profit !== null && `${moneyText(profit, currency)} ${profitName}`,
     ];
 
     return (
@@ -65,7 +65,7 @@ const ItemRow = ({ item, profit, platformName, today, onPress }) => {
                                 isProfit={isSold || profit < 0}
                             />
                             <Text variant="caption" color="muted">
-                                {isSold ? "profit" : "est. profit"}
+                                {profitName}
                             </Text>
                         </View>
                     )}

@@ -1,0 +1,13 @@
+import TextField from "../../../Components/form/TextField";
+import { fieldOf } from "../../../Components/form/useForm";
+
+const NotesField = ({ form }) => (
+    <TextField
+        label="Notes"
+        placeholder="Flaws, size, where it's stored"
+        multiline
+        {...fieldOf(form, "notes")}
+    />
+);
+
+export default NotesField;
