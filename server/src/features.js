@@ -2,6 +2,8 @@ import { accountRoutes } from "./account/routes.js";
 import { assistantRoutes } from "./assistant/routes.js";
 import { authJobs } from "./auth/jobs.js";
 import { authRoutes } from "./auth/routes.js";
+import { billingJobs } from "./billing/jobs.js";
+import { billingRoutes } from "./billing/routes.js";
 import { bookRoutes } from "./books/routes.js";
 import { compsJobs } from "./comps/jobs.js";
 import { goalRoutes } from "./goals/routes.js";
@@ -13,6 +15,7 @@ import { passkeyRoutes } from "./passkeys/routes.js";
 import { photoJobs } from "./photos/jobs.js";
 import { photoRoutes } from "./photos/routes.js";
 import { platformRoutes } from "./platforms/routes.js";
+import { recognitionJobs } from "./recognition/jobs.js";
 import { scanJobs } from "./scans/jobs.js";
 import { scanRoutes } from "./scans/routes.js";
 import { snapshotJobs } from "./snapshots/jobs.js";
@@ -23,6 +26,7 @@ export const ROUTES = [
     accountRoutes,
     assistantRoutes,
     authRoutes,
+    billingRoutes,
     bookRoutes,
     goalRoutes,
     healthRoutes,
@@ -38,9 +42,11 @@ export const ROUTES = [
 
 export const JOBS = [
     authJobs,
+    billingJobs,
     compsJobs,
     passkeyJobs,
     photoJobs,
+    recognitionJobs,
     scanJobs,
     snapshotJobs,
 ];

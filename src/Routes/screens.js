@@ -1,5 +1,6 @@
 import AnalyticsScreen from "../Screens/analytics/AnalyticsScreen";
 import AssistantScreen from "../Screens/assistant/AssistantScreen";
+import PaywallScreen from "../Screens/billing/PaywallScreen";
 import ExportScreen from "../Screens/books/ExportScreen";
 import ImportScreen from "../Screens/books/ImportScreen";
 import GoalsScreen from "../Screens/goals/GoalsScreen";
@@ -29,6 +30,7 @@ export const SCREENS = {
     Item: ItemScreen,
     NewItem: NewItemScreen,
     Passkeys: PasskeysScreen,
+    Paywall: PaywallScreen,
     Platforms: PlatformsScreen,
     ScanHistory: ScanHistoryScreen,
     ScanResult: ScanResultScreen,

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { subscribe, unsubscribe } from "node:diagnostics_channel";
 import pino from "pino";
 import { findOrCreateUser } from "../../src/account/store.js";
 import { buildApi } from "../../src/api.js";
@@ -46,9 +47,7 @@ export async function startTestServer(overrides = {}) {
         },
     };
 
-    const app = await buildApi(services);
-    const routes = [];
-    app.addHook("onRoute", route => routes.push(route));
+    const { app, routes } = await buildApiNotingRoutes(services);
     const url = await app.listen({ host: "127.0.0.1", port: 0 });
     const workers = [];
 
@@ -88,6 +87,16 @@ export async function startTestServer(overrides = {}) {
             await database.drop();
         },
     };
+}
+
+async function buildApiNotingRoutes(services) {
+    const routes = [];
+    const noteRoutes = ({ fastify }) =>
+        fastify.addHook("onRoute", route => routes.push(route));
+    subscribe("fastify.initialization", noteRoutes);
+    const app = await buildApi(services);
+    unsubscribe("fastify.initialization", noteRoutes);
+    return { app, routes };
 }
 
 function movableClock() {
