@@ -4,9 +4,10 @@ import { AppRegistry } from "react-native";
 import { name } from "./app.json";
 import App from "./src/App";
 import { device } from "./src/Device";
+import { billing } from "./src/Device/billing";
 
 // Babel writes the address in at build time: see babel.config.js.
-const services = { ...device, apiUrl: process.env.API_URL };
+const services = { ...device, billing, apiUrl: process.env.API_URL };
 
 const Root = () => <App services={services} />;
 

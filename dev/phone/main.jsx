@@ -4,6 +4,8 @@ import { AppRegistry, NativeModules } from "react-native";
 import { name } from "../../app.json";
 import App from "../../src/App";
 import { device } from "../../src/Device";
+import { createFakeBilling } from "../billing";
+import { addToDevMenu } from "../billing/devMenu";
 
 const API_PORT = 3000;
 
@@ -11,7 +13,10 @@ const API_PORT = 3000;
 const { scriptURL } = NativeModules.SourceCode.getConstants();
 const apiUrl = `http://${new URL(scriptURL).hostname}:${API_PORT}`;
 
-const services = { ...device, apiUrl };
+const billing = createFakeBilling();
+addToDevMenu(billing);
+
+const services = { ...device, billing, apiUrl };
 
 const Root = () => <App services={services} />;
 
