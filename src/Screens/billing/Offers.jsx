@@ -1,0 +1,58 @@
+import { DEEP_SCAN_CREDITS, FAIR_USE_SCANS } from "@tagworth/rules/allowance";
+import { yearlySavingPct } from "@tagworth/rules/products";
+import { StyleSheet, View } from "react-native";
+import Text from "../../Components/Text";
+import { space } from "../../Config/theme";
+import Offer from "./Offer";
+
+const WORDS = {
+    plans: {
+        title: "Subscription",
+        detail: `Up to ${FAIR_USE_SCANS} scans a month, Deep Scans included.`,
+    },
+    credits: {
+        title: "Credit packs",
+        detail: `1 credit a scan, ${DEEP_SCAN_CREDITS} a Deep Scan. They never expire.`,
+    },
+};
+
+function savingBadge(product, products) {
+    const monthly = products.find(({ period }) => period === "month");
+    if (product.period !== "year" || !monthly) return null;
+    const saving = yearlySavingPct(monthly.price, product.price);
+    return saving > 0 ? `Save ${saving}%` : null;
+}
+
+/** The products of one `kind`: "plans" or "credits". */
+const Offers = ({ kind, products, selected, onSelect }) => (
+    <View
+        role="radiogroup"
+        aria-label={WORDS[kind].title}
+        style={styles.offers}
+    >
+        <View style={styles.words}>
+            <Text variant="heading" role="heading" aria-level={2}>
+                {WORDS[kind].title}
+            </Text>
+            <Text variant="caption" color="muted">
+                {WORDS[kind].detail}
+            </Text>
+        </View>
+        {products.map(product => (
+            <Offer
+                key={product.id}
+                product={product}
+                badge={savingBadge(product, products)}
+                isSelected={product.id === selected.id}
+                onPress={() => onSelect(product.id)}
+            />
+        ))}
+    </View>
+);
+
+export default Offers;
+
+const styles = StyleSheet.create({
+    offers: { gap: space.sm },
+    words: { marginHorizontal: space.xs },
+});

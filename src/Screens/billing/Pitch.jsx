@@ -1,0 +1,56 @@
+import { FAIR_USE_SCANS, FREE_SCANS } from "@tagworth/rules/allowance";
+import { compWindow } from "@tagworth/rules/compFigures";
+import { dayText } from "@tagworth/rules/dates";
+import { MAX_DEEP_PHOTOS } from "@tagworth/rules/scans";
+import { StyleSheet } from "react-native";
+import { useToday } from "../../Api/account";
+import Gradient from "../../Components/Gradient";
+import Text from "../../Components/Text";
+import { radius, space } from "../../Config/theme";
+
+function wordsFor(reason, resetDay) {
+    switch (reason) {
+        case "no_scans_left":
+            return {
+                title: "You're out of free scans",
+                detail: `${FREE_SCANS} more arrive on ${resetDay}. Keep going now with a plan or credits.`,
+            };
+        case "fair_use_reached":
+            return {
+                title: `You've used all ${FAIR_USE_SCANS} scans`,
+                detail: `Your plan's scans return on ${resetDay}. Credits keep you going until then.`,
+            };
+        case "deep_scan_locked":
+            return {
+                title: "Look closer with Deep Scan",
+                detail: `It reads up to ${MAX_DEEP_PHOTOS} photos and compares ${compWindow(true).days} days of sales.`,
+            };
+        default:
+            return {
+                title: "Check every find",
+                detail: "See what it sold for before you pay for it.",
+            };
+    }
+}
+
+/** Says why the paywall opened. `reason` is the code of the refusal that led here, if one did. */
+const Pitch = ({ reason, resetsOn }) => {
+    const today = useToday();
+    const resetDay = resetsOn ? dayText(resetsOn, today) : "the 1st";
+    const { title, detail } = wordsFor(reason, resetDay);
+
+    return (
+        <Gradient style={styles.card}>
+            <Text variant="title" color="inverse" role="heading" aria-level={2}>
+                {title}
+            </Text>
+            <Text color="inverse">{detail}</Text>
+        </Gradient>
+    );
+};
+
+export default Pitch;
+
+const styles = StyleSheet.create({
+    card: { gap: space.xs, padding: space.lg, borderRadius: radius.card },
+});

@@ -1,0 +1,49 @@
+import { findProduct, isPlan } from "@tagworth/rules/products";
+
+const NOTICES = {
+    pending: {
+        tone: "caution",
+        message:
+            "Your purchase is waiting for approval or payment. It will be added when the store confirms it.",
+    },
+    unconfirmed: {
+        tone: "caution",
+        message:
+            "You've paid, so don't buy again. Your purchase will be added as soon as we can confirm it.",
+    },
+    refused: {
+        tone: "loss",
+        message:
+            "We couldn't confirm this purchase. If you were charged, tap Restore purchases.",
+    },
+    ended: {
+        tone: "loss",
+        message: "This purchase has expired or was refunded.",
+    },
+    other_account: {
+        tone: "loss",
+        message:
+            "This purchase belongs to another Tagworth account. Sign in to that one to use it.",
+    },
+    restored: { tone: "gain", message: "Your purchases are restored." },
+    nothing_to_restore: {
+        tone: "info",
+        message: "This store account has no subscription to restore.",
+    },
+};
+
+/** What to say about a finished Buy or Restore, as a Notice's props, if anything. */
+export function noticeFor({ data: outcome, error }) {
+    return error ? { tone: "loss", message: error.message } : NOTICES[outcome];
+}
+
+export function grantedText(productId) {
+    return isPlan(productId)
+        ? "Your subscription is active."
+        : `${findProduct(productId).name} added.`;
+}
+
+/** "$9.99 a month", or "$2.99" for a pack. */
+export function billedText({ priceText, period }) {
+    return period ? `${priceText} a ${period}` : priceText;
+}
