@@ -3,10 +3,10 @@
 create table imported_entries (
     user_id uuid not null references users on delete cascade,
     key text not null,
-    -- Null for a row that made no item, such as a shipping label or a cancelled order.
+    -- Null for a row that made no item, such as a shipping label. An item's row lasts as long as
+    -- its account, so there is no foreign key: planned while items was small, its check would
+    -- scan the table once for every row of a large import.
     item_id uuid,
     entry jsonb not null,
-    primary key (user_id, key),
-    foreign key (user_id, item_id) references items on delete cascade
+    primary key (user_id, key)
 );
-create index on imported_entries (user_id, item_id);
