@@ -2,6 +2,7 @@ import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { useImperativeHandle } from "react";
 import { Image, TextInput } from "react-native";
+import { createFakeBilling } from "../../dev/billing";
 
 /** The path of a drawn sample, such as "canon-box". */
 export const samplePhoto = name =>
@@ -21,6 +22,7 @@ export function createDevice() {
     return {
         apiUrl: process.env.TEST_API_URL,
         keptPhotos,
+        billing: createFakeBilling(),
         camera: {
             Viewfinder,
             capture,

@@ -1,6 +1,7 @@
 import pino from "pino";
 import { systemClock } from "../../server/src/core/clock.js";
 import { openDatabase } from "../../server/src/core/database.js";
+import { fakeStores } from "../billing/verifier.js";
 import { devSettings } from "./settings.js";
 
 const printingMailer = {
@@ -17,5 +18,6 @@ export function openDevServices() {
         settings: devSettings,
         clock: systemClock,
         mailer: printingMailer,
+        stores: fakeStores,
     };
 }

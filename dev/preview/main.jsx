@@ -1,5 +1,6 @@
 import { createRoot } from "react-dom/client";
 import App from "../../src/App";
+import { createFakeBilling } from "../billing";
 import "./page.css";
 import { camera } from "./standIns/camera";
 import DatePicker from "./standIns/DatePicker";
@@ -9,8 +10,14 @@ import { passkeys } from "./standIns/passkeys";
 import { photoFolder } from "./standIns/photoFolder";
 import RemoteImage from "./standIns/RemoteImage";
 
+const outcome =
+    new URLSearchParams(location.search).get("billing") ?? "succeed";
+// On the window, so that a developer can approve a pending purchase from the console.
+window.fakeStore = createFakeBilling({ outcome });
+
 const services = {
     apiUrl: `${location.origin}/api`,
+    billing: window.fakeStore,
     camera,
     DatePicker,
     files,

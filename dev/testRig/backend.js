@@ -1,11 +1,12 @@
 import { dateIn } from "@tagworth/rules/dates";
 import { startTestServer } from "../../server/test/support/server.js";
 import { loadDevRecogniser } from "../api/recogniser.js";
+import { fakeStores } from "../billing/verifier.js";
 import { seedSampleSales } from "../samples/sales.js";
 
 /** The real API and worker with the sample sales, for the screen tests and the browser flows. */
 export async function startBackend(settings) {
-    const server = await startTestServer({ settings });
+    const server = await startTestServer({ settings, stores: fakeStores });
     const { db, log, clock } = server;
     await seedSampleSales(db, dateIn("UTC", clock.now()));
 

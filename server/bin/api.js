@@ -2,6 +2,7 @@ import closeWithGrace from "close-with-grace";
 import pino from "pino";
 import { buildApi } from "../src/api.js";
 import { smtpMailer } from "../src/auth/mailer.js";
+import { connectStores } from "../src/billing/stores.js";
 import { systemClock } from "../src/core/clock.js";
 import { openDatabase } from "../src/core/database.js";
 import { apiSettings } from "../src/settings.js";
@@ -16,6 +17,7 @@ const app = await buildApi({
     settings,
     log,
     clock: systemClock,
+    stores: connectStores(settings),
     mailer: smtpMailer(settings),
 });
 await app.listen({ host: settings.HOST, port: settings.PORT });

@@ -1,5 +1,6 @@
 import closeWithGrace from "close-with-grace";
 import pino from "pino";
+import { connectStores } from "../src/billing/stores.js";
 import { systemClock } from "../src/core/clock.js";
 import { openDatabase } from "../src/core/database.js";
 import { loadRecogniser } from "../src/recognition/recogniser.js";
@@ -18,6 +19,7 @@ const worker = await startWorker({
     log,
     recogniser,
     clock: systemClock,
+    stores: connectStores(settings),
 });
 log.info("The worker is taking jobs");
 

@@ -2,6 +2,7 @@ import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client
 import { useEffect, useState } from "react";
 import { createQueryClient, persistOptionsFor } from "../Api/queryCache";
 import { AccountScopeContext } from "../Config/contexts";
+import PurchaseWatcher from "../Screens/billing/PurchaseWatcher";
 import { InventoryProvider } from "../stores/inventory";
 import { ScanQueueProvider } from "../stores/scans";
 import MenuDrawer from "./MenuDrawer";
@@ -22,6 +23,7 @@ const SignedIn = ({ scope }) => {
                 onSuccess={() => setIsCacheRead(true)}
                 onError={() => setIsCacheRead(true)}
             >
+                {isCacheRead && <PurchaseWatcher />}
                 <InventoryProvider>
                     <ScanQueueProvider>
                         {isCacheRead && <MenuDrawer />}

@@ -2,6 +2,7 @@ import { useIsOnline } from "../../Api/connection";
 import LegalLinks from "../../Components/LegalLinks";
 import Notice from "../../Components/Notice";
 import Screen from "../../Components/Screen";
+import PlanSection from "../billing/PlanSection";
 import AccountGroup from "./AccountGroup";
 import BuyingGroup from "./BuyingGroup";
 import SellingGroup from "./SellingGroup";
@@ -19,6 +20,7 @@ const SettingsScreen = () => {
             )}
             <BuyingGroup />
             <SellingGroup />
+            <PlanSection />
             <AccountGroup />
             <LegalLinks />
         </Screen>
