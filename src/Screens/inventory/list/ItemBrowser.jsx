@@ -76,10 +76,14 @@ const ItemBrowser = ({ items }) => {
                 ref={list}
                 items={shown}
                 header={
-                    <View style={styles.totalsLine}>
-                        <ListTotals items={shown} />
-                        <SortButton order={order} onChange={setOrder} />
-                    </View>
+                    shown.length === 0 ? null : (
+                        <ListTotals
+                            items={shown}
+                            aside={
+                                <SortButton order={order} onChange={setOrder} />
+                            }
+                        />
+                    )
                 }
                 empty={
                     <EmptyState
@@ -103,10 +107,4 @@ export default ItemBrowser;
 
 const styles = StyleSheet.create({
     controls: { gap: space.sm, padding: space.lg, paddingBottom: space.xs },
-    totalsLine: {
-        flexDirection: "row",
-        alignItems: "center",
-        gap: space.sm,
-        marginBottom: space.sm,
-    },
 });

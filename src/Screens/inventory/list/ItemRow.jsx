@@ -50,7 +50,7 @@ const ItemRow = ({ item, profit, platformName, today, onPress }) => {
                     {title}
                 </Text>
                 <View style={styles.details}>
-                    <View style={styles.words}>
+                    <View style={styles.facts}>
                         <Text variant="caption" color="muted">
                             {facts.join(" · ")}
                         </Text>
@@ -87,6 +87,14 @@ const styles = StyleSheet.create({
         padding: space.md,
     },
     words: { flex: 1, gap: 2 },
-    details: { flexDirection: "row", alignItems: "flex-end", gap: space.sm },
+    // A long profit drops to a line of its own rather than squeeze the cost.
+    details: {
+        flexDirection: "row",
+        flexWrap: "wrap",
+        alignItems: "flex-end",
+        justifyContent: "flex-end",
+        columnGap: space.sm,
+    },
+    facts: { flexGrow: 1, flexShrink: 1, flexBasis: 104, gap: 2 },
     profit: { alignItems: "flex-end" },
 });

@@ -3,43 +3,64 @@ import {
     isProfitUnknown,
     salesTotals,
 } from "@tagworth/rules/analytics";
-import { moneyText } from "@tagworth/rules/money";
 import { isInStock, portfolioOf } from "@tagworth/rules/portfolio";
 import { countText } from "@tagworth/rules/text";
-import { memo } from "react";
+import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useAccount } from "../../../Api/account";
+import Amount from "../../../Components/Amount";
 import Text from "../../../Components/Text";
+import { space } from "../../../Config/theme";
 
-/** What the listed items add up to, and what that leaves out. Estimates are no part of it. */
-const ListTotals = ({ items }) => {
-    const { currency } = useAccount();
+function totalsOf(items, currency) {
     const counted = inCurrency(items, currency);
-    const stock = portfolioOf(counted);
     const sales = salesTotals(counted.filter(item => !isInStock(item)));
     const foreignCount = items.length - counted.length;
-
-    const totals = [
-        stock.itemCount > 0 &&
-            `Stock value ${moneyText(stock.value, currency)}`,
-        sales.itemsSold > 0 &&
-            !isProfitUnknown(sales) &&
-            `Profit made ${moneyText(sales.profit, currency)}`,
-    ].filter(Boolean);
     const leftOut = [
         sales.unknownCostCount > 0 &&
             `${countText(sales.unknownCostCount, "sale")} without a cost`,
         foreignCount > 0 &&
             `${countText(foreignCount, "item")} in another currency`,
     ].filter(Boolean);
+    return { stock: portfolioOf(counted), sales, leftOut };
+}
+
+/** What the listed items add up to, and what that leaves out. Estimates are no part of it. */
+const ListTotals = ({ items, aside }) => {
+    const { currency } = useAccount();
+    const { stock, sales, leftOut } = useMemo(
+        () => totalsOf(items, currency),
+        [items, currency],
+    );
 
     return (
-        <View style={styles.totals}>
-            {totals.map(total => (
-                <Text key={total} variant="caption">
-                    {total}
-                </Text>
-            ))}
+        <View style={styles.block}>
+            <View style={styles.line}>
+                <View style={styles.totals}>
+                    {stock.itemCount > 0 && (
+                        <Text variant="caption" color="muted">
+                            Stock value{" "}
+                            <Amount
+                                variant="strong"
+                                cents={stock.value}
+                                currency={currency}
+                            />
+                        </Text>
+                    )}
+                    {sales.itemsSold > 0 && !isProfitUnknown(sales) && (
+                        <Text variant="caption" color="muted">
+                            Profit made{" "}
+                            <Amount
+                                variant="strong"
+                                cents={sales.profit}
+                                currency={currency}
+                                isProfit
+                            />
+                        </Text>
+                    )}
+                </View>
+                {aside}
+            </View>
             {leftOut.length > 0 && (
                 <Text variant="caption" color="muted">
                     Leaves out {leftOut.join(" and ")}
@@ -49,8 +70,10 @@ const ListTotals = ({ items }) => {
     );
 };
 
-export default memo(ListTotals);
+export default ListTotals;
 
 const styles = StyleSheet.create({
+    block: { padding: space.xs, paddingBottom: space.sm },
+    line: { flexDirection: "row", alignItems: "center", gap: space.sm },
     totals: { flex: 1 },
 });
