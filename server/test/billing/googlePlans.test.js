@@ -62,6 +62,25 @@ test("a renewing plan does not lapse in the minutes before Play is asked", async
     assert.equal(await planOf(user), "subscriber");
 });
 
+test("a plan runs past its expiry for as long as Play still calls it active", async () => {
+    const { user } = await subscriber();
+    passDays(30.5);
+    await checkRenewals();
+    assert.equal(await planOf(user), "subscriber");
+});
+
+test("a token that Play has forgotten is not asked about again", async () => {
+    const { user, token } = await subscriber();
+    passDays(31);
+    const renewed = setStanding(token, "ACTIVE", 29);
+    play.plans.set(token, 410);
+    await checkRenewals();
+
+    play.plans.set(token, renewed);
+    await checkRenewals();
+    assert.equal(await planOf(user), "free");
+});
+
 test("a cancelled plan lapses as soon as its time is up", async () => {
     const { user, token } = await subscriber();
     passDays(2);

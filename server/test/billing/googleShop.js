@@ -21,7 +21,6 @@ export async function startGoogleShop() {
             {
                 productId: "plan_monthly",
                 expiryTime: shifted(now(), days * DAY_MS),
-                autoRenewingPlan: { autoRenewEnabled: state !== "CANCELED" },
             },
         ],
     });

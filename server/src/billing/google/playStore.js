@@ -7,9 +7,10 @@ import { publisherApi } from "./publisherApi.js";
 const BAD_TOKEN_STATUSES = [400, 404, 410];
 const PACK_PURCHASED = 0;
 const PACK_PENDING = 2;
+const RENEWING_STATES = ["ACTIVE", "IN_GRACE_PERIOD"];
 // A cancelled subscription only stops renewing: it runs to the end of what was paid for.
-const ENTITLED_STATES = ["ACTIVE", "IN_GRACE_PERIOD", "CANCELED"];
-// Play renews at the moment of expiry and we ask some minutes later. The plan must not lapse between.
+const ENTITLED_STATES = [...RENEWING_STATES, "CANCELED"];
+// Long enough to cover several missed checks.
 const RENEWAL_LEEWAY_MS = 60 * MINUTE_MS;
 
 /** Asks Google Play about purchase tokens, and turns its answers into statements for the ledger. */
@@ -82,20 +83,24 @@ function planFacts(plan, now) {
     if (!plan.startTime) return null;
 
     const state = plan.subscriptionState.replace("SUBSCRIPTION_STATE_", "");
-    const [{ productId, expiryTime, autoRenewingPlan }] = plan.lineItems;
+    const [{ productId, expiryTime }] = plan.lineItems;
     const expiresAt = new Date(expiryTime);
     return {
         productId,
         accountId: plan.externalAccountIdentifiers?.obfuscatedExternalAccountId,
         purchasedAt: new Date(plan.startTime),
         expiresAt,
-        graceUntil: autoRenewingPlan?.autoRenewEnabled
-            ? shifted(expiresAt, RENEWAL_LEEWAY_MS)
-            : null,
+        graceUntil: renewalLeeway(state, expiresAt, now),
         isRevoked: !ENTITLED_STATES.includes(state),
         recheckAt: nextCheck(state, expiresAt, now),
         replaces: plan.linkedPurchaseToken,
     };
+}
+
+/** Play can take a day past expiry to collect a renewal. The plan must not lapse meanwhile. */
+function renewalLeeway(state, expiresAt, now) {
+    if (!RENEWING_STATES.includes(state)) return null;
+    return shifted(expiresAt > now ? expiresAt : now, RENEWAL_LEEWAY_MS);
 }
 
 /** At expiry, to learn of the renewal. Otherwise daily, since a held or paused plan can return. */
