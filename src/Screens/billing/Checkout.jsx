@@ -2,6 +2,7 @@ import { useIsOnline } from "../../Api/connection";
 import Button from "../../Components/Button";
 import Notice from "../../Components/Notice";
 import Text from "../../Components/Text";
+import { useAnnouncement } from "../../Components/useAnnouncement";
 import { billedText } from "./purchaseText";
 
 const OFFLINE = {
@@ -15,6 +16,10 @@ const Checkout = ({ product, checkout }) => {
     const isOnline = useIsOnline();
     const notice = checkout.notice ?? (isOnline ? null : OFFLINE);
     const action = product.period ? "Subscribe" : `Buy ${product.name}`;
+    const hasPaid = checkout.buy.data === "unconfirmed";
+
+    // A Notice speaks only errors by itself.
+    useAnnouncement(notice?.tone !== "loss" && notice?.message);
 
     return (
         <>
@@ -22,13 +27,13 @@ const Checkout = ({ product, checkout }) => {
             <Button
                 label={`${action} for ${billedText(product)}`}
                 busy={checkout.buy.isPending}
-                disabled={checkout.isBusy || !isOnline}
+                disabled={checkout.isBusy || hasPaid || !isOnline}
                 onPress={() => checkout.buy.mutate(product.id)}
             />
             <Text variant="caption" color="muted" align="center">
                 {product.period
                     ? `Renews every ${product.period} until you cancel.`
-                    : "One payment. Nothing renews."}
+                    : "One payment. Credits never expire."}
             </Text>
         </>
     );

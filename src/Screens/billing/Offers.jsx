@@ -8,11 +8,11 @@ import Offer from "./Offer";
 const WORDS = {
     plans: {
         title: "Subscription",
-        detail: `Up to ${FAIR_USE_SCANS} scans a month, Deep Scans included.`,
+        detail: `${FAIR_USE_SCANS} scans a month, Deep Scans included.`,
     },
     credits: {
         title: "Credit packs",
-        detail: `1 credit a scan, ${DEEP_SCAN_CREDITS} a Deep Scan. They never expire.`,
+        detail: `A scan costs 1 credit and a Deep Scan ${DEEP_SCAN_CREDITS}.`,
     },
 };
 

@@ -16,7 +16,7 @@ import Pitch from "./Pitch";
 import { useCheckout } from "./useCheckout";
 
 const RENEWAL_TERMS =
-    "Your store account is charged. A subscription renews at the price shown unless you cancel it there at least 24 hours before its period ends.";
+    "A plan renews at the price shown unless you cancel in your store account at least 24 hours before.";
 
 /** The kind in focus comes first. A subscriber sees no plans, or they could pay for two. */
 function shelvesOf(products, focus, isSubscriber) {

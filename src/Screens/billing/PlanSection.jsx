@@ -43,7 +43,7 @@ const PlanSection = () => {
                 <LinkRow
                     icon="credit-card"
                     title="Manage subscription"
-                    detail="In the store where you bought it"
+                    detail="Opens your store account"
                     onPress={manage}
                 />
             )}

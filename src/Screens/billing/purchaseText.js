@@ -9,7 +9,7 @@ const NOTICES = {
     unconfirmed: {
         tone: "caution",
         message:
-            "You've paid, so don't buy again. Your purchase will be added as soon as we can confirm it.",
+            "Your payment went through. We'll add your purchase as soon as we can confirm it.",
     },
     refused: {
         tone: "loss",
