@@ -4,6 +4,16 @@ import { Refusal } from "../core/refusal.js";
 
 // The encoding is judged from this much of the file: about 5,000 rows, in a tenth of a second.
 const OPENING_BYTES = 1024 * 1024;
+// What spreadsheets write where Tagworth is used, strictest first. chardet's own ranking goes by
+// language, and so takes UTF-8 with much English prose for Latin-1, and a short file for Czech.
+const ENCODINGS = [
+    "UTF-16LE",
+    "UTF-16BE",
+    "ASCII",
+    "UTF-8",
+    "windows-1252",
+    "ISO-8859-1",
+];
 // A zip (Excel, Numbers, OpenOffice) or Excel's older .xls.
 const WORKBOOK_SIGNATURE = /^(504b0304|d0cf11e0)/;
 // A PDF, JPEG or PNG.
@@ -32,9 +42,17 @@ function encodingOf(opening) {
                 "in Numbers File > Export To > CSV, or in Google Sheets File > Download > CSV.",
         );
     }
-    const encoding = chardet.detect(opening);
-    if (PICTURE_SIGNATURE.test(signature) || !iconv.encodingExists(encoding)) {
-        throw new Refusal(400, "not_csv", "This isn't a CSV file.");
+    const possible = chardet
+        .analyse(opening)
+        .filter(match => match.confidence > 0)
+        .map(match => match.name);
+    const encoding = ENCODINGS.find(name => possible.includes(name));
+    if (PICTURE_SIGNATURE.test(signature) || !encoding) {
+        throw new Refusal(
+            400,
+            "not_csv",
+            `This isn't a CSV file that we can read. Save it as "CSV UTF-8".`,
+        );
     }
     return encoding;
 }

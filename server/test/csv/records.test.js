@@ -48,6 +48,20 @@ for (const [difference, file] of Object.entries(SAVED_WITH)) {
     });
 }
 
+test("a Windows-1252 file of a few words keeps its accents", async () => {
+    const [{ record }] = await read(
+        iconv.encode("title,sold_price\nSøholm vase,4\n", "windows-1252"),
+    );
+    assert.equal(record.title, "Søholm vase");
+});
+
+test("a UTF-8 file of English prose keeps its one accent", async () => {
+    const title =
+        "Café chair" + " that is one of the best in the store".repeat(20);
+    const [{ record }] = await read("title,sold_price\n", title, ",4\n");
+    assert.equal(record.title, title);
+});
+
 test("line numbers count title rows, blank rows and breaks inside a cell", async () => {
     const rows = await read(
         'Report\r\ntitle,sold_price\r\n"Two\r\nlines",1\r\n\r\nLamp,2',
