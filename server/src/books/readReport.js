@@ -1,4 +1,3 @@
-import { setImmediate } from "node:timers/promises";
 import { MAX_IMPORT_ROWS } from "@tagworth/rules/books";
 import { Refusal } from "../core/refusal.js";
 import { openTable } from "../csv/table.js";
@@ -76,10 +75,10 @@ async function loadTable(file) {
     return { headings: table.headings, names: table.names, rows };
 }
 
-/** Lets other requests through while a large file is parsed. */
-async function* inSlices(file) {
+/** So that a file with too many rows is refused before all of it is parsed. */
+function* inSlices(file) {
     for (let start = 0; start < file.length; start += SLICE_BYTES) {
-        yield await setImmediate(file.subarray(start, start + SLICE_BYTES));
+        yield file.subarray(start, start + SLICE_BYTES);
     }
 }
 
