@@ -1,6 +1,8 @@
 import assert from "node:assert/strict";
-import { test } from "node:test";
+import { after, test } from "node:test";
 import pino from "pino";
+import { playStore } from "../../src/billing/google/playStore.js";
+import { startPlayServer } from "../billing/playServer.js";
 import { captionReader, startServerWithSales } from "../scans/helpers.js";
 import { busyAccount, requestsAbout, send } from "./requests.js";
 
@@ -10,7 +12,12 @@ const log = pino(
     { level: "debug", base: null, timestamp: false },
     { write: line => (logged += line) },
 );
-const server = await startServerWithSales({ log });
+const play = await startPlayServer(() => new Date());
+after(play.stop);
+const server = await startServerWithSales({
+    log,
+    stores: { google: playStore(play.connection) },
+});
 await server.startWorker({ recogniser: captionReader });
 
 test("the log holds no sign-in code or new token", async () => {
@@ -33,4 +40,18 @@ test("no route logs the session's token", async () => {
         await send(user, route, request);
         assert.ok(!logged.includes(user.token), route);
     }
+});
+
+test("a failed call to Google logs neither the receipt nor our access token", async () => {
+    const receipt = "a-purchase-token";
+    play.packs.set(receipt, 503);
+    const user = await server.signIn();
+    await user.post("/billing/verify", {
+        store: "google",
+        productId: "credits_10",
+        receipt,
+    });
+
+    assert.match(logged, /status code 503/);
+    assert.doesNotMatch(logged, new RegExp(`${receipt}|Bearer`));
 });

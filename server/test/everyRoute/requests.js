@@ -1,6 +1,7 @@
 // One valid request for every route. A new route fails `privacy.test.js` until it is listed here.
 import { randomUUID } from "node:crypto";
 import { addDays } from "@tagworth/rules/dates";
+import { recordStatement } from "../../src/billing/ledger.js";
 import { rebuildSnapshots } from "../../src/snapshots/store.js";
 import {
     CAMERA,
@@ -72,6 +73,15 @@ export async function busyAccount(server) {
         csvForm(`title,cost,sold price,sold date\n${MARK} lamp,2,9,${today}\n`),
     );
     await user.post("/auth/passkey/register/options");
+    await recordStatement(server.db, {
+        store: "apple",
+        reference: randomUUID(),
+        productId: "credits_10",
+        accountId: user.id,
+        purchasedAt: server.clock.now(),
+        statedAt: server.clock.now(),
+        isRevoked: false,
+    });
     await server.db.transaction(async tx =>
         rebuildSnapshots(tx, (await user.get("/account")).body, today),
     );
@@ -154,6 +164,12 @@ export function requestsAbout({
         },
         "DELETE /account": {},
         "GET /usage": {},
+        "POST /billing/verify": {
+            body: { store: "apple", productId: "credits_10", receipt: "a.b.c" },
+        },
+        "POST /billing/apple-notifications": {
+            body: { signedPayload: "a.b.c" },
+        },
         "GET /platforms": {},
         "POST /platforms": { body: platform },
         "PATCH /platforms/:id": { params: { id: platformId }, body: platform },
