@@ -4,6 +4,16 @@ import { openApp, signInByCode, tap, type } from "../support/app";
 import { codeMailedTo, newEmail, newUser } from "../support/backend";
 import { goOffline, goOnline } from "../support/signal";
 
+async function enterWrongCode() {
+    const email = newEmail();
+    await openApp();
+    await type("Email", email);
+    await tap("Email me a code");
+    await screen.findByText("Check your email");
+    const rightCode = await codeMailedTo(email);
+    await type("Sign-in code", rightCode === "000000" ? "000001" : "000000");
+}
+
 test("a mailed code leads a new user to Home", async () => {
     await openApp();
     await signInByCode(newEmail());
@@ -20,20 +30,18 @@ test("a slip in the address is pointed out before anything is sent", async () =>
 });
 
 test("a wrong code shows the error and a retry button", async () => {
-    const email = newEmail();
-    await openApp();
-    await type("Email", email);
-    await tap("Email me a code");
-    await screen.findByText("Check your email");
-    await type(
-        "Sign-in code",
-        (await codeMailedTo(email)) === "000000" ? "000001" : "000000",
-    );
+    await enterWrongCode();
 
     expect(
         await screen.findByText("That code is wrong or has expired."),
     ).toBeVisible();
     expect(screen.getByRole("button", { name: "Try again" })).toBeVisible();
+});
+
+test("trying again after a wrong code empties the field instead of using up a guess", async () => {
+    await enterWrongCode();
+    await tap("Try again");
+    expect(screen.getByLabelText("Sign-in code")).toHaveDisplayValue("");
 });
 
 test("an unreachable server can be tried again", async () => {

@@ -14,6 +14,8 @@ const CodeStep = ({ email, onBack }) => {
     const verify = useVerifyCode();
     const resend = useRequestCode();
     const error = verify.error ?? resend.error;
+    // Sending a wrong code again would only bring the lock closer.
+    const isWrong = verify.error?.code === "wrong_code";
 
     useEffect(() => {
         const subscription = BackHandler.addEventListener(
@@ -31,9 +33,14 @@ const CodeStep = ({ email, onBack }) => {
         verify.mutate({ email, code: digits });
     };
 
-    const sendAnother = () => {
+    const startOver = () => {
         verify.reset();
-        input.current.clear();
+        input.current.setValue("");
+        input.current.focus();
+    };
+
+    const sendAnother = () => {
+        startOver();
         resend.mutate(email);
     };
 
@@ -69,7 +76,7 @@ const CodeStep = ({ email, onBack }) => {
             <Button
                 label={verify.error ? "Try again" : "Sign in"}
                 busy={verify.isPending}
-                onPress={() => submit(code)}
+                onPress={isWrong ? startOver : () => submit(code)}
             />
             <View style={styles.links}>
                 <Button
