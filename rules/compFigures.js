@@ -21,6 +21,12 @@ export function percentile(numbers, share) {
     return below + (above - below) * (position % 1);
 }
 
+export function withLeftOut(comps, compId, leftOut) {
+    return comps.map(comp =>
+        comp.id === compId ? { ...comp, leftOut } : comp,
+    );
+}
+
 /** The value range and confidence of the comps that the user has not left out. */
 export function compFigures(comps, today) {
     const counted = comps.filter(comp => !comp.leftOut);

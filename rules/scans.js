@@ -5,6 +5,9 @@ export const MAX_DEEP_PHOTOS = 4;
 export const FREE_CORRECTIONS = 2;
 export const MAX_ADDED_SALES = 20;
 
+/** The server holds a poll this long, or until the scan ends, and the phone then asks again. */
+export const POLL_EVERY_MS = 2000;
+
 const MAX_TITLE_LENGTH = 200;
 
 export const titleSchema = yup.object({
@@ -16,6 +19,15 @@ export const titleSchema = yup.object({
             "Enter what the item is",
         ),
 });
+
+/** For a scan that found only the `kind` of thing: searching for that alone would waste a scan. */
+export const titleBeyondKindSchema = kind =>
+    yup.object({
+        title: titleSchema.fields.title.notOneOf(
+            [kind],
+            "Add the brand or model",
+        ),
+    });
 
 export const photoScanSchema = yup.object({
     id: id().required("The scan needs an id"),

@@ -4,7 +4,10 @@ create table photos (
     id uuid not null,
     image bytea not null,
     thumbnail bytea not null,
+    -- True while `image` is the upload itself, which recognition is yet to see.
+    as_uploaded boolean not null default false,
     created_at timestamptz not null,
+    unused_since timestamptz,
     primary key (user_id, id)
 );
 

@@ -47,8 +47,3 @@ create table barcode_corrections (
     title text not null,
     primary key (user_id, barcode)
 );
-
-alter table photos
-    -- True while `image` is the upload itself, which recognition is yet to see.
-    add column as_uploaded boolean not null default false,
-    add column unused_since timestamptz;

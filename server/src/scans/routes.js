@@ -1,8 +1,10 @@
+import { withLeftOut } from "@tagworth/rules/compFigures";
 import { dateIn } from "@tagworth/rules/dates";
 import { flag, id } from "@tagworth/rules/fields";
 import {
     addedSaleSchema,
     compChangesSchema,
+    POLL_EVERY_MS,
     scanChangesSchema,
     titleSchema,
 } from "@tagworth/rules/scans";
@@ -12,14 +14,12 @@ import { idParam } from "../core/idParam.js";
 import { checked, notFound } from "../core/refusal.js";
 import { findPlatform, listPlatforms } from "../platforms/store.js";
 import { acceptScan, readNewScan } from "./accept.js";
-import { withAddedSale, withLeftOut } from "./compEdits.js";
+import { withAddedSale } from "./addedSales.js";
 import { retitleScan } from "./retitle.js";
 import { watchSettledScans } from "./settledScans.js";
-import { editScan, listScans, requireScan } from "./store.js";
+import { discardScan, editScan, listScans, requireScan } from "./store.js";
 import { scanSummary, scanView } from "./view.js";
 
-// The phone's polling interval, so that it is always either waiting or about to ask.
-const WAIT_MS = 2000;
 // Failed scans are free, so the quota alone would not bound the work that one account can cause.
 const SEARCH_LIMIT = { rateLimit: { max: 120, timeWindow: MINUTE_MS } };
 
@@ -64,7 +64,7 @@ export async function scanRoutes(app, { db, clock, log }) {
         return show(
             request,
             await (wait
-                ? settledScans.readWhenSettled(key, read, WAIT_MS)
+                ? settledScans.readWhenSettled(key, read, POLL_EVERY_MS)
                 : read()),
         );
     });
@@ -81,9 +81,7 @@ export async function scanRoutes(app, { db, clock, log }) {
     });
 
     app.delete("/scans/:id", async (request, reply) => {
-        await editScan(db, request.user.id, idParam(request), () => ({
-            discardedAt: clock.now(),
-        }));
+        await discardScan(db, request.user.id, idParam(request), clock.now());
         return reply.code(204).send();
     });
 
@@ -111,8 +109,9 @@ export async function scanRoutes(app, { db, clock, log }) {
     app.patch("/scans/:id/comps/:compId", async request => {
         const { leftOut } = checked(compChangesSchema, request.body);
         const compId = idParam(request, "compId");
-        return edit(request, scan => ({
-            comps: withLeftOut(scan, compId, leftOut),
-        }));
+        return edit(request, ({ comps }) => {
+            if (!comps.some(comp => comp.id === compId)) throw notFound("sale");
+            return { comps: withLeftOut(comps, compId, leftOut) };
+        });
     });
 }

@@ -60,7 +60,7 @@ export async function listScans(db, userId, beforeId) {
 }
 
 /**
- * Saves the fields that `changesTo(scan, { tx, user })` gives. Every write to a scan or its
+ * Saves the fields that `changesTo(scan, { tx, user })` gives. Every write to a scan's result or
  * charge holds the user's lock, so none can overwrite another.
  */
 export function editScan(db, userId, id, changesTo) {
@@ -80,7 +80,7 @@ export function saveScan(tx, scan) {
         `update scans
          set status = $3, failure = $4, asking_price = $5, platform_id = $6, title = $7, category = $8,
              barcode = $9, kind = $10, candidates = $11, comps = $12, appraised_on = $13, charge = $14,
-             corrections = $15, discarded_at = $16
+             corrections = $15
          where user_id = $1 and id = $2 returning *`,
         [
             scan.userId,
@@ -98,9 +98,17 @@ export function saveScan(tx, scan) {
             scan.appraisedOn,
             scan.charge,
             scan.corrections,
-            scan.discardedAt,
         ],
     );
+}
+
+/** Discarding twice is no error, since the first reply may have been lost. */
+export async function discardScan(db, userId, id, now) {
+    const count = await db.run(
+        "update scans set discarded_at = coalesce(discarded_at, $3) where user_id = $1 and id = $2",
+        [userId, id, now],
+    );
+    if (count === 0) throw notFound("scan");
 }
 
 export function listPendingSince(db, instant) {

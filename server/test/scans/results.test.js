@@ -184,3 +184,10 @@ test("a discarded scan is gone", async () => {
     assert.equal((await user.get(`/scans/${id}`)).status, 404);
     assert.deepEqual((await user.get("/scans")).body.scans, []);
 });
+
+test("a discard sent twice succeeds twice", async () => {
+    const user = await server.signIn();
+    const { id } = await scan(user);
+    await user.delete(`/scans/${id}`);
+    assert.equal((await user.delete(`/scans/${id}`)).status, 204);
+});

@@ -1,7 +1,7 @@
-// What the user can do to a scan's comps. Each function gives the new list.
 import { MAX_ADDED_SALES } from "@tagworth/rules/scans";
-import { notFound, Refusal } from "../core/refusal.js";
+import { Refusal } from "../core/refusal.js";
 
+/** The scan's comps with a sale that the user saw elsewhere. A repeat adds nothing. */
 export function withAddedSale({ status, title, comps }, sale, today) {
     if (comps.some(comp => comp.id === sale.id)) return comps;
 
@@ -36,11 +36,4 @@ export function withAddedSale({ status, title, comps }, sale, today) {
         leftOut: false,
     };
     return [added, ...comps];
-}
-
-export function withLeftOut({ comps }, compId, leftOut) {
-    if (!comps.some(comp => comp.id === compId)) throw notFound("sale");
-    return comps.map(comp =>
-        comp.id === compId ? { ...comp, leftOut } : comp,
-    );
 }
