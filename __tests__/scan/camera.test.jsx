@@ -12,6 +12,14 @@ async function openDeniedCamera() {
     return phone;
 }
 
+async function takeFourPhotos(user) {
+    await giveCredits(user, 3);
+    await openApp(user);
+    await tap(/Scan an item/);
+    await tap("Deep Scan", "switch");
+    for (let shot = 0; shot < 4; shot++) await tap("Take photo");
+}
+
 test("a new user is asked to scan their first item", async () => {
     await openApp(await newUser());
     expect(await screen.findByText("Scan your first item")).toBeVisible();
@@ -90,13 +98,18 @@ test("acceptance 6: Deep Scan shows the upsell to a free account with no credits
     expect(await screen.findByText("Unlock Deep Scan")).toBeOnTheScreen();
 });
 
+test("switching Deep Scan off and on again loses no photo", async () => {
+    await takeFourPhotos(await newUser());
+    await tap("Deep Scan", "switch");
+    await screen.findByRole("button", { name: "Scan 1 photo" });
+
+    await tap("Deep Scan", "switch");
+    expect(screen.getByRole("button", { name: "Scan 4 photos" })).toBeVisible();
+});
+
 test("a Deep Scan sends the photos that were not removed", async () => {
     const user = await newUser();
-    await giveCredits(user, 3);
-    await openApp(user);
-    await tap(/Scan an item/);
-    await tap("Deep Scan", "switch");
-    for (let shot = 0; shot < 4; shot++) await tap("Take photo");
+    await takeFourPhotos(user);
     await tap("Remove photo 4");
     await tap("Scan 3 photos");
     await screen.findByText("BUY");

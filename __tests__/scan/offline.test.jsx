@@ -1,6 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { openApp, tap } from "../support/app";
 import { newUser } from "../support/backend";
+import { createDevice } from "../support/device";
 import { goOffline, goOnline } from "../support/signal";
 import { scanPhoto, spendFreeScans } from "./scanning";
 
@@ -44,4 +45,21 @@ test("a queued scan that meets an empty quota keeps its photo and waits on Home"
 
     expect(await screen.findByText("Waiting for more scans")).toBeVisible();
     expect(phone.keptPhotos.size).toBe(1);
+});
+
+test("a scan that waits behind a slow upload is not said to be cut off", async () => {
+    const device = createDevice();
+    const neverFinishes = () => new Promise(() => {});
+    await openApp(await newUser(), {
+        photoFolder: () => ({
+            ...device.photoFolder(),
+            uploadPart: neverFinishes,
+        }),
+    });
+    await scanPhoto();
+    await tap("Back");
+    await scanPhoto();
+    await tap("Back");
+
+    expect(await screen.findAllByText("Uploading")).toHaveLength(2);
 });

@@ -39,6 +39,25 @@ export async function spendFreeScans(user) {
         });
 }
 
+/** Stores a scan that no worker will run. It stays pending until `endScan`. */
+export async function addSlowScan(user) {
+    // Dated tomorrow, so that the server never takes it for one that lost its worker.
+    await sql(
+        `insert into scans (user_id, id, currency, created_at)
+         values ($1, $2, 'USD', now() + interval '1 day')`,
+        [user.id, randomUUID()],
+    );
+}
+
+/** Ends the user's slow scan as unrecognised, with whatever was made out. */
+export function endScan(user, { kind = null, candidates = [] } = {}) {
+    return sql(
+        `update scans set status = 'failed', failure = 'unrecognised', kind = $2, candidates = $3
+         where user_id = $1`,
+        [user.id, kind, candidates],
+    );
+}
+
 export async function scanPhoto(askingPrice = "") {
     await tap(/Scan an item|Scan another/);
     await screen.findByRole("button", { name: "Take photo" });

@@ -1,23 +1,25 @@
+import { POLL_EVERY_MS } from "@tagworth/rules/scans";
 import {
     useInfiniteQuery,
     useMutation,
     useQuery,
     useQueryClient,
 } from "@tanstack/react-query";
-import { useAccountScope, useToast } from "../Config/contexts";
+import { useEffect, useState } from "react";
+import { useAccountScope } from "../Config/contexts";
 import { endpoints } from "../Config/endpoints";
 import { UPLOAD } from "./client";
-import { isTransient, retryDelay } from "./failures";
 import { KEPT_OFFLINE } from "./queryCache";
 import { USAGE_KEY } from "./usage";
 
 const LISTS_KEY = ["scanLists"];
 const RECENT_KEY = [...LISTS_KEY, "recent"];
+const HISTORY_KEY = [...LISTS_KEY, "all"];
 const scanKey = id => ["scan", id];
 
-// The server holds each poll for two seconds, or until the scan is done, so the next follows at once.
+const POLL_FOR_MS = 60_000;
+// The server has done the waiting by holding the last poll, so the next follows at once.
 const NEXT_POLL_MS = 20;
-const POLL_AFTER_ERROR_MS = 2000;
 const PENDING_LIST_REFRESH_MS = 3000;
 
 const isPending = scan => scan?.status === "pending";
@@ -25,6 +27,31 @@ const isPending = scan => scan?.status === "pending";
 function refreshListsAndUsage(queryClient) {
     queryClient.invalidateQueries({ queryKey: LISTS_KEY });
     queryClient.invalidateQueries({ queryKey: USAGE_KEY });
+}
+
+/** Shows the server's answer wherever the scan is, in case the signal goes before the lists reload. */
+function showScan(queryClient, scan) {
+    const listed = { ...scan, comps: undefined };
+    const replacedIn = scans =>
+        scans.map(other => (other.id === scan.id ? listed : other));
+
+    queryClient.setQueryData(scanKey(scan.id), scan);
+    queryClient.setQueryData(RECENT_KEY, scans => {
+        if (!scans) return;
+        const isNewest = scans.every(other => other.createdAt < scan.createdAt);
+        return isNewest ? [listed, ...scans] : replacedIn(scans);
+    });
+    queryClient.setQueryData(
+        HISTORY_KEY,
+        history =>
+            history && {
+                ...history,
+                pages: history.pages.map(page => ({
+                    ...page,
+                    scans: replacedIn(page.scans),
+                })),
+            },
+    );
 }
 
 /** Sends a scan from the phone's queue. Sending the same one again is charged once. */
@@ -42,7 +69,7 @@ export async function uploadScan(
                   await photoForm(photos, photoIds, fields),
                   UPLOAD,
               );
-        queryClient.setQueryData(scanKey(id), scan);
+        showScan(queryClient, scan);
     } finally {
         refreshListsAndUsage(queryClient);
     }
@@ -57,13 +84,42 @@ async function photoForm(photos, photoIds, fields) {
     return form;
 }
 
-/** The newest scans, without their comps. */
+/** Sends a change of asking price or platform, or of the comp `compId`. */
+export async function saveScanEdit(
+    { api },
+    queryClient,
+    { scanId, compId, changes },
+) {
+    const path = compId
+        ? endpoints.scanComp(scanId, compId)
+        : endpoints.scan(scanId);
+    showScan(queryClient, await api.patch(path, changes));
+
+    // A read that set out before the change would bring the old value back.
+    for (const queryKey of [scanKey(scanId), LISTS_KEY])
+        queryClient.invalidateQueries({ queryKey, fetchStatus: "fetching" });
+}
+
+/** The newest scans, without their comps. They are asked for again while any is pending. */
 export function useRecentScans() {
     const { api } = useAccountScope();
+    const queryClient = useQueryClient();
     return useQuery({
         ...KEPT_OFFLINE,
         queryKey: RECENT_KEY,
-        queryFn: async () => (await api.get(endpoints.scans)).scans,
+        async queryFn() {
+            const { scans } = await api.get(endpoints.scans);
+            const hasEnded = before =>
+                isPending(before) &&
+                !isPending(scans.find(({ id }) => id === before.id));
+
+            if (queryClient.getQueryData(RECENT_KEY)?.some(hasEnded)) {
+                queryClient.invalidateQueries({ queryKey: HISTORY_KEY });
+                // If it failed, its charge has come back.
+                queryClient.invalidateQueries({ queryKey: USAGE_KEY });
+            }
+            return scans;
+        },
         refetchInterval: ({ state }) =>
             state.data?.some(isPending) ? PENDING_LIST_REFRESH_MS : false,
     });
@@ -72,7 +128,7 @@ export function useRecentScans() {
 export function useScanHistory() {
     const { api } = useAccountScope();
     return useInfiniteQuery({
-        queryKey: [...LISTS_KEY, "all"],
+        queryKey: HISTORY_KEY,
         queryFn: ({ pageParam }) =>
             api.get(endpoints.scans, { params: { before: pageParam } }),
         initialPageParam: null,
@@ -81,78 +137,42 @@ export function useScanHistory() {
     });
 }
 
-/** One scan with its comps. With `polls`, it is asked for again until it is no longer pending. */
-export function useScan(id, { polls }) {
+/** One scan, which lacks its comps until they have loaded. A pending one is polled for a minute. */
+export function useScan(id) {
     const { api } = useAccountScope();
     const queryClient = useQueryClient();
-    return useQuery({
+    const listed = useRecentScans().data?.find(scan => scan.id === id);
+    const [isOverdue, setIsOverdue] = useState(false);
+    const isListedAsEnded = Boolean(listed) && !isPending(listed);
+
+    useEffect(() => {
+        const timer = setTimeout(() => setIsOverdue(true), POLL_FOR_MS);
+        return () => clearTimeout(timer);
+    }, []);
+
+    const { data, error, refetch } = useQuery({
         queryKey: scanKey(id),
         async queryFn() {
-            const before = queryClient.getQueryData(scanKey(id));
+            const before = queryClient.getQueryData(scanKey(id)) ?? listed;
             const scan = await api.get(endpoints.scan(id), {
                 params: { wait: true },
             });
-            if (scan.status !== before?.status)
+            if (isPending(before) && !isPending(scan)) {
+                showScan(queryClient, scan);
                 refreshListsAndUsage(queryClient);
+            }
             return scan;
         },
         refetchInterval({ state }) {
-            if (!polls || !isPending(state.data)) return false;
-            return state.error ? POLL_AFTER_ERROR_MS : NEXT_POLL_MS;
+            if (!isPending(state.data) || state.fetchStatus !== "idle")
+                return false;
+            if (isOverdue && !isListedAsEnded) return false;
+            return state.error ? POLL_EVERY_MS : NEXT_POLL_MS;
         },
     });
-}
 
-/** A change that shows at once and is saved in order behind the scenes, waiting for a signal if it must. */
-function useInstantEdit(id, { send, apply }) {
-    const { api } = useAccountScope();
-    const queryClient = useQueryClient();
-    const toast = useToast();
-    return useMutation({
-        scope: { id },
-        networkMode: "online",
-        retry: (failures, error) => isTransient(error),
-        retryDelay,
-        mutationFn: change => send(api, change),
-        onMutate(change) {
-            const edited = scan =>
-                scan?.id === id ? apply(scan, change) : scan;
-            queryClient.cancelQueries({
-                queryKey: scanKey(id),
-                predicate: query => query.state.data !== undefined,
-            });
-            queryClient.setQueryData(scanKey(id), edited);
-            queryClient.setQueryData(RECENT_KEY, scans => scans?.map(edited));
-        },
-        onError(error) {
-            toast(`Your change wasn't saved. ${error.message}`);
-            queryClient.invalidateQueries({ queryKey: scanKey(id) });
-        },
-        onSettled() {
-            queryClient.invalidateQueries({ queryKey: LISTS_KEY });
-        },
-    });
-}
-
-/** Changes the asking price or the platform. */
-export function useChangeScan(id) {
-    return useInstantEdit(id, {
-        send: (api, changes) => api.patch(endpoints.scan(id), changes),
-        apply: (scan, changes) => ({ ...scan, ...changes }),
-    });
-}
-
-export function useLeaveCompOut(id) {
-    return useInstantEdit(id, {
-        send: (api, { compId, leftOut }) =>
-            api.patch(endpoints.scanComp(id, compId), { leftOut }),
-        apply: (scan, { compId, leftOut }) => ({
-            ...scan,
-            comps: scan.comps?.map(comp =>
-                comp.id === compId ? { ...comp, leftOut } : comp,
-            ),
-        }),
-    });
+    const isListAhead = !data || (isPending(data) && isListedAsEnded);
+    return { scan: isListAhead ? listed : data, isOverdue, error, refetch };
 }
 
 /** A change that only the server can work out. It answers with the whole scan. */
@@ -161,7 +181,7 @@ function useServerEdit(id, path) {
     const queryClient = useQueryClient();
     return useMutation({
         mutationFn: body => api.post(path, body),
-        onSuccess: scan => queryClient.setQueryData(scanKey(id), scan),
+        onSuccess: scan => showScan(queryClient, scan),
         onSettled: () => refreshListsAndUsage(queryClient),
     });
 }

@@ -1,4 +1,4 @@
-import { useQuery } from "@tanstack/react-query";
+import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { useAccountScope } from "../Config/contexts";
 import { endpoints } from "../Config/endpoints";
 import { KEPT_OFFLINE } from "./queryCache";
@@ -13,4 +13,12 @@ export function useUsage() {
         queryKey: USAGE_KEY,
         queryFn: () => api.get(endpoints.usage),
     });
+}
+
+/** Asks the server once. A refetch would go on trying, and wait for a signal that has gone. */
+export function useFetchUsage() {
+    const { api } = useAccountScope();
+    const queryClient = useQueryClient();
+    return async () =>
+        queryClient.setQueryData(USAGE_KEY, await api.get(endpoints.usage));
 }

@@ -26,7 +26,7 @@ function describe(scan, judgement) {
     if (scan.status === "queued")
         return {
             title,
-            detail: scan.isSending ? "Uploading" : "Waiting to upload",
+            detail: scan.isOnItsWay ? "Uploading" : "Waiting to upload",
             tag: "Pending",
         };
     if (scan.status === "pending")

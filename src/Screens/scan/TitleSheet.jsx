@@ -5,11 +5,18 @@ import { fieldOf, useForm } from "../../Components/form/useForm";
 import FormSheet from "../../Components/FormSheet";
 
 /** `onSearch` is called once the sheet has gone, since a search may replace the screen under it. */
-const TitleSheet = ({ visible, startingTitle, hint, onSearch, onClose }) => {
+const TitleSheet = ({
+    visible,
+    startingTitle,
+    schema = titleSchema,
+    hint,
+    onSearch,
+    onClose,
+}) => {
     const submitted = useRef(null);
     const form = useForm({
         initialValues: { title: startingTitle },
-        schema: titleSchema,
+        schema,
         onSubmit({ title }) {
             submitted.current = title;
             onClose();

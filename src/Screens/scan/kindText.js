@@ -1,6 +1,9 @@
-/** "Looks like a dress", "Looks like an iron", "Looks like jeans". */
+const PLURAL_OR_UNCOUNTED = /([^s]s|ware)$/;
+const VOWEL_SOUND = /^([aeio]|um|MP3)/;
+
+/** "Looks like a dress", "Looks like an armchair", "Looks like jeans". */
 export function kindText(kind) {
-    const isPlural = /[^s]s$/.test(kind) && !kind.endsWith("lens");
-    if (isPlural) return `Looks like ${kind}`;
-    return `Looks like ${/^[aeio]|^u[mr]/i.test(kind) ? "an" : "a"} ${kind}`;
+    if (PLURAL_OR_UNCOUNTED.test(kind) && !kind.endsWith("lens"))
+        return `Looks like ${kind}`;
+    return `Looks like ${VOWEL_SOUND.test(kind) ? "an" : "a"} ${kind}`;
 }

@@ -1,6 +1,11 @@
+import { compFigures, withLeftOut } from "@tagworth/rules/compFigures";
 import { useContext } from "react";
 import { useStore } from "zustand";
-import { ScanQueueContext } from "./ScanQueueProvider";
+import { useIsOnline } from "../../Api/connection";
+import { useToast } from "../../Config/contexts";
+import { withEdits } from "./edits";
+import { isRefusal } from "./outbox";
+import { EditQueueContext, ScanQueueContext } from "./ScanQueueProvider";
 
 export { default as ScanQueueProvider } from "./ScanQueueProvider";
 
@@ -9,22 +14,55 @@ export const useScanQueue = () => useContext(ScanQueueContext);
 
 /** The scans that are still on the phone, newest first. */
 export function useQueuedScans() {
-    const { scans, refusals, sendingId } = useStore(useScanQueue().store);
-    return scans
-        .map(scan => ({
-            ...scan,
-            status: "queued",
-            refusal: refusals[scan.id],
-            isSending: scan.id === sendingId,
-        }))
+    const isOnline = useIsOnline();
+    const { entries, errors } = useStore(useScanQueue().store);
+    return entries
+        .map(scan => {
+            const error = errors[scan.id];
+            return {
+                ...scan,
+                status: "queued",
+                refusal: isRefusal(error) ? error : null,
+                isOnItsWay: isOnline && !error,
+            };
+        })
         .reverse();
 }
+
+export const useWaitingScanEdits = () =>
+    useStore(useContext(EditQueueContext).store).entries;
 
 /** The queued scans, then the server's. After a lost reply a scan is in both, and shows once. */
 export function useWithQueuedScans(serverScans = []) {
     const queued = useQueuedScans();
-    return [
-        ...queued,
-        ...serverScans.filter(scan => !queued.some(({ id }) => id === scan.id)),
-    ];
+    const edits = useWaitingScanEdits();
+    const accepted = serverScans
+        .filter(scan => !queued.some(({ id }) => id === scan.id))
+        .map(scan => withEdits(scan, edits));
+    return [...queued, ...accepted];
+}
+
+export function useWithWaitingEdits(serverScan) {
+    const edits = useWaitingScanEdits();
+    return serverScan && withEdits(serverScan, edits);
+}
+
+/** The edits that show at once, with or without a signal. */
+export function useScanEdits(scan) {
+    const editQueue = useContext(EditQueueContext);
+    const toast = useToast();
+    const add = edit =>
+        editQueue
+            .add({ scanId: scan.id, ...edit })
+            .catch(() => toast("Your change couldn't be saved on this phone."));
+
+    return {
+        setAskingPrice: askingPrice => add({ changes: { askingPrice } }),
+        setPlatform: platformId => add({ changes: { platformId } }),
+        setLeftOut(compId, leftOut) {
+            const comps = withLeftOut(scan.comps, compId, leftOut);
+            const figures = compFigures(comps, scan.appraisedOn);
+            return add({ compId, changes: { leftOut }, figures });
+        },
+    };
 }

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { chargeFor } from "@tagworth/rules/allowance";
 import { useEffect, useState } from "react";
 import { useIsOnline } from "../../../Api/connection";
-import { useUsage } from "../../../Api/usage";
+import { useFetchUsage, useUsage } from "../../../Api/usage";
 import { useToast } from "../../../Config/contexts";
 import { useScanQueue } from "../../../stores/scans";
 import { paywallParams } from "../paywallParams";
@@ -12,14 +12,17 @@ export function useScanDraft(start) {
     const navigation = useNavigation();
     const toast = useToast();
     const queue = useScanQueue();
-    const usage = useUsage();
+    const { data: usage } = useUsage();
+    const fetchUsage = useFetchUsage();
     const isOnline = useIsOnline();
 
     const [askingPrice, setAskingPrice] = useState(start?.askingPrice ?? null);
     const [deep, setDeep] = useState(start?.deep ?? false);
-    const [photoUris, setPhotoUris] = useState([]);
+    const [takenUris, setTakenUris] = useState([]);
     const [isBusy, setIsBusy] = useState(false);
     const [scanId, setScanId] = useState(null);
+    // Switching Deep Scan off sets the other photos aside, in case the tap was a slip.
+    const photoUris = deep ? takenUris : takenUris.slice(0, 1);
 
     useEffect(() => {
         if (scanId) navigation.replace("ScanResult", { scanId });
@@ -27,10 +30,9 @@ export function useScanDraft(start) {
 
     // Only a fresh answer opens the paywall. With no signal the scan is kept, and waits on Home.
     async function whyUnpaid() {
-        if (!isOnline || !usage.data || !chargeFor(usage.data, deep).refusal)
-            return null;
-        const fresh = await usage.refetch();
-        return fresh.isError ? null : chargeFor(fresh.data, deep).refusal;
+        if (!isOnline || !usage || !chargeFor(usage, deep).refusal) return null;
+        const fresh = await fetchUsage().catch(() => null);
+        return fresh && chargeFor(fresh, deep).refusal;
     }
 
     async function send(subject) {
@@ -50,28 +52,23 @@ export function useScanDraft(start) {
         setAskingPrice,
         deep,
         isDeepLocked: Boolean(
-            usage.data &&
-            chargeFor(usage.data, true).refusal === "deep_scan_locked",
+            usage && chargeFor(usage, true).refusal === "deep_scan_locked",
         ),
         photoUris,
         isBusy: isBusy || scanId !== null,
         hasUnsentPhotos: photoUris.length > 0 && scanId === null,
-
-        toggleDeep() {
-            if (deep) setPhotoUris(photoUris.slice(0, 1));
-            setDeep(!deep);
-        },
+        toggleDeep: () => setDeep(!deep),
 
         /** A standard scan goes as soon as it has its photo. A Deep Scan waits for more. */
         addPhoto: getPhoto =>
             busyWith(async () => {
                 const uri = await getPhoto();
                 if (!uri) return;
-                setPhotoUris(deep ? [...photoUris, uri] : [uri]);
+                setTakenUris(deep ? [...takenUris, uri] : [uri]);
                 if (!deep) await send({ photoUris: [uri] });
             }),
         removePhoto: position =>
-            setPhotoUris(photoUris.filter((uri, index) => index !== position)),
+            setTakenUris(takenUris.filter((uri, index) => index !== position)),
         sendPhotos: () => busyWith(() => send({ photoUris })),
         sendTitle: title => busyWith(() => send({ title })),
     };

@@ -1,32 +1,23 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useState } from "react";
 import { useIsOnline } from "../../../Api/connection";
 import { usePlatforms } from "../../../Api/platforms";
-import { useRecentScans, useScan } from "../../../Api/scans";
+import { useScan } from "../../../Api/scans";
 import Button from "../../../Components/Button";
 import EmptyState from "../../../Components/EmptyState";
 import NotLoaded from "../../../Components/NotLoaded";
 import Screen from "../../../Components/Screen";
+import { useWithWaitingEdits } from "../../../stores/scans";
 import DoneScan from "./DoneScan";
 import FailedScan from "./FailedScan";
 import Progress from "./Progress";
-
-const POLL_FOR_MS = 60_000;
 
 /** A scan that the server holds: pending, failed or done. */
 const AcceptedScan = ({ scanId }) => {
     const navigation = useNavigation();
     const isOnline = useIsOnline();
-    const [polls, setPolls] = useState(true);
-    const details = useScan(scanId, { polls });
+    const details = useScan(scanId);
     const platforms = usePlatforms();
-    const listed = useRecentScans().data?.find(({ id }) => id === scanId);
-    const scan = details.data ?? listed;
-
-    useEffect(() => {
-        const timer = setTimeout(() => setPolls(false), POLL_FOR_MS);
-        return () => clearTimeout(timer);
-    }, []);
+    const scan = useWithWaitingEdits(details.scan);
 
     const detailsPlaceholder = (
         <NotLoaded error={details.error} onRetry={details.refetch} />
@@ -44,7 +35,7 @@ const AcceptedScan = ({ scanId }) => {
                 />
             );
         if (scan.status === "failed") return <FailedScan scan={scan} />;
-        if (polls && isOnline) return <Progress scan={scan} />;
+        if (isOnline && !details.isOverdue) return <Progress scan={scan} />;
         return (
             <EmptyState
                 icon="clock"

@@ -2,10 +2,14 @@ import { StyleSheet } from "react-native";
 import Card from "../../../Components/Card";
 import LinkRow from "../../../Components/LinkRow";
 import Rows from "../../../Components/Rows";
+import Text from "../../../Components/Text";
 import { space } from "../../../Config/theme";
 
-const Candidates = ({ heading, titles, retitle }) => (
+const Candidates = ({ heading, hint, titles, retitle }) => (
     <Card title={heading} style={styles.card}>
+        <Text variant="caption" color="muted">
+            {hint}
+        </Text>
         <Rows>
             {titles.map(title => (
                 <LinkRow

@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { countText } from "@tagworth/rules/text";
 import { useState } from "react";
-import { useChangeScan } from "../../../Api/scans";
 import Card from "../../../Components/Card";
 import IconButton from "../../../Components/IconButton";
 import Notice from "../../../Components/Notice";
 import Screen from "../../../Components/Screen";
+import { useScanEdits } from "../../../stores/scans";
 import { askingPriceError } from "../askingPriceError";
 import TitleSheet from "../TitleSheet";
 import { useJudgement } from "../useJudgement";
@@ -29,7 +29,7 @@ function correctionHint({ correctionsLeft }) {
 /** `compsPlaceholder` shows until the comps have loaded; the figures come with the list of scans. */
 const DoneScan = ({ scan: savedScan, compsPlaceholder }) => {
     const navigation = useNavigation();
-    const change = useChangeScan(savedScan.id);
+    const edits = useScanEdits(savedScan);
     const retitle = useRetitle(savedScan.id);
     const [typedPrice, setTypedPrice] = useState();
     const [sheet, setSheet] = useState(null);
@@ -46,7 +46,7 @@ const DoneScan = ({ scan: savedScan, compsPlaceholder }) => {
     const closeSheet = () => setSheet(null);
     const changePrice = typed => {
         setTypedPrice(typed);
-        if (!askingPriceError(typed)) change.mutate({ askingPrice: typed });
+        if (!askingPriceError(typed)) edits.setAskingPrice(typed);
     };
 
     return (
@@ -85,7 +85,7 @@ const DoneScan = ({ scan: savedScan, compsPlaceholder }) => {
                             error: priceError,
                             onChange: changePrice,
                         }}
-                        onPlatform={platformId => change.mutate({ platformId })}
+                        onPlatform={edits.setPlatform}
                     />
                     {figures.variesWidely && (
                         <Notice
@@ -103,6 +103,7 @@ const DoneScan = ({ scan: savedScan, compsPlaceholder }) => {
             {scan.candidates.length > 0 && scan.correctionsLeft > 0 && (
                 <Candidates
                     heading="Or is it one of these?"
+                    hint={correctionHint(scan)}
                     titles={scan.candidates}
                     retitle={retitle}
                 />

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { titleBeyondKindSchema, titleSchema } from "@tagworth/rules/scans";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useDiscardScan } from "../../../Api/scans";
@@ -67,6 +68,7 @@ const FailedScan = ({ scan }) => {
             {scan.candidates.length > 0 && (
                 <Candidates
                     heading="Is it one of these?"
+                    hint="Choosing one uses a scan."
                     titles={scan.candidates}
                     retitle={retitle}
                 />
@@ -92,6 +94,9 @@ const FailedScan = ({ scan }) => {
             <TitleSheet
                 visible={isTyping}
                 startingTitle={scan.title ?? scan.kind ?? ""}
+                schema={
+                    scan.kind ? titleBeyondKindSchema(scan.kind) : titleSchema
+                }
                 hint="Include the brand or model. Searching uses a scan."
                 onSearch={retitle.search}
                 onClose={() => setIsTyping(false)}

@@ -18,6 +18,9 @@ const Progress = ({ scan }) => (
                 ? `Looking up sales of ${scan.title}`
                 : "Identifying your item"}
         </Text>
+        <Text color="muted" align="center">
+            You can go back. The result will show on Home.
+        </Text>
     </View>
 );
 

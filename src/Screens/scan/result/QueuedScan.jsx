@@ -15,7 +15,7 @@ const QueuedScan = ({ scan }) => {
     const isOnline = useIsOnline();
     const { refusal, askingPrice, deep } = scan;
 
-    if (scan.isSending) return <Progress scan={scan} />;
+    if (scan.isOnItsWay) return <Progress scan={scan} />;
 
     const discard = (
         <DiscardButton

@@ -1,16 +1,16 @@
 import { StyleSheet } from "react-native";
 import { useToday } from "../../../Api/account";
-import { useLeaveCompOut } from "../../../Api/scans";
 import Button from "../../../Components/Button";
 import Card from "../../../Components/Card";
 import Rows from "../../../Components/Rows";
 import Text from "../../../Components/Text";
 import { space } from "../../../Config/theme";
+import { useScanEdits } from "../../../stores/scans";
 import CompRow from "./CompRow";
 
 const SoldComps = ({ scan, onAddSale }) => {
     const today = useToday();
-    const { mutate } = useLeaveCompOut(scan.id);
+    const { setLeftOut } = useScanEdits(scan);
 
     return (
         <Card title="Sold comps" style={styles.card}>
@@ -25,9 +25,7 @@ const SoldComps = ({ scan, onAddSale }) => {
                         comp={comp}
                         currency={scan.currency}
                         today={today}
-                        onToggle={() =>
-                            mutate({ compId: comp.id, leftOut: !comp.leftOut })
-                        }
+                        onToggle={() => setLeftOut(comp.id, !comp.leftOut)}
                     />
                 ))}
             </Rows>
