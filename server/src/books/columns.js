@@ -74,7 +74,8 @@ export function locateColumns(layout, fileNames) {
     return located.filter(({ indexes }) => indexes.length > 0);
 }
 
-function indexesOf(wanted, fileNames) {
+/** Where the file has a column, which is `wanted` by its name or by a pattern. */
+export function indexesOf(wanted, fileNames) {
     const fits = name =>
         wanted instanceof RegExp ? wanted.test(name) : wanted === name;
     return [...fileNames.keys()].filter(index => fits(fileNames[index]));

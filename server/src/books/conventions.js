@@ -43,8 +43,12 @@ export function conventionsOf(rows, columns, usualDateOrder) {
 }
 
 /** Refuses a file that names another currency and never the account's. */
-export function checkCurrency({ headings, rows }, columns, currency) {
+export function checkCurrency(
+    { headings, rows },
+    { layout, columns, currency },
+) {
     const marked = [
+        layout.currency ?? "",
         ...(headings.join().match(CURRENCY_IN_HEADING) ?? []),
         ...distinctCells(rows, columns, ["amount", "currency"]),
     ].filter(currencyMark);

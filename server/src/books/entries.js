@@ -17,6 +17,9 @@ import { plainTitle } from "./titles.js";
 
 const TEXT_LIMITS = { ...ITEM_TEXT_LIMITS, platform: MAX_PLATFORM_NAME };
 
+// "Partially refunded", "No returns", or a "Return requested" that may yet be turned down.
+const SALE_STILL_STANDS =
+    /partial|request|pending|progress|denied|declined|\bnot?\b/i;
 const NO_SOLD_DATE = "The sale has no date.";
 
 export const UNPAID = "Unpaid";
@@ -47,10 +50,9 @@ export function skipped({ line, title }, reason) {
 
 /** "Cancelled" or "Refunded" if that is what an order's status says. */
 export function reversalIn(status) {
+    if (SALE_STILL_STANDS.test(status)) return undefined;
     if (/cancel|void/i.test(status)) return "Cancelled";
-    return /refund|return/i.test(status) && !/partial/i.test(status)
-        ? "Refunded"
-        : undefined;
+    return /refund|return/i.test(status) ? "Refunded" : undefined;
 }
 
 /** The entry, or its row left out if it would not make a valid item. */

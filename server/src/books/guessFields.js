@@ -19,14 +19,16 @@ export function countKnownHeadings(names) {
 /** The field that each column of a home-made sheet seems to hold, or null. */
 export function guessFields(names, rows) {
     const sample = rows.slice(0, ROWS_TO_SAMPLE);
-    const columns = names.map(headingWords).map((words, index) => ({
-        words,
-        guesses: guessesFor(
+    const columns = withBuyerNamed(names.map(headingWords)).map(
+        (words, index) => ({
             words,
-            sample.map(row => row.cells[index] ?? ""),
-        ),
-        field: null,
-    }));
+            guesses: guessesFor(
+                words,
+                sample.map(row => row.cells[index] ?? ""),
+            ),
+            field: null,
+        }),
+    );
     const isPlaced = field => columns.some(column => column.field === field);
 
     for (const guess of GUESSES) {
@@ -44,6 +46,16 @@ export function guessFields(names, rows) {
 
 function headingWords(name) {
     return name.replaceAll("_", " ").replace(/ (usd|cad|gbp|eur|aud)$/, "");
+}
+
+/** Beside an address, "Name" is the buyer's and not the item's. */
+function withBuyerNamed(headings) {
+    const hasAddress = headings.some(words =>
+        /\b(address|email)\b/.test(words),
+    );
+    return headings.map(words =>
+        hasAddress && words === "name" ? "buyer name" : words,
+    );
 }
 
 /** Where a heading such as "Sold" fits several guesses, the column's cells choose between them. */

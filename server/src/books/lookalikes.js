@@ -87,7 +87,12 @@ function oneNamesTheOther(words, otherWords, isSamePrice) {
     const [shorter, longer] = [words, otherWords].sort(
         (a, b) => a.length - b.length,
     );
+    // "Battery for Sony A7" is not the camera, but "Mario Kart for Wii" is Mario Kart Wii.
+    const subject = longer.includes("for")
+        ? longer.slice(0, longer.indexOf("for") + 1)
+        : longer;
     return (
+        subject.some(word => shorter.includes(word)) &&
         (isSamePrice || shorter.length >= FEWEST_WORDS_TO_NAME_AN_ITEM) &&
         shorter.every(word => longer.includes(word))
     );
@@ -137,10 +142,12 @@ function isSameSale({ origin, order, fields }, item) {
         return !order && fields.soldDate === item.soldDate;
     }
     const daysApart = Math.abs(daysBetween(fields.soldDate, item.soldDate));
-    return (
-        daysApart <=
-        (fields.soldPrice === item.soldPrice ? DAYS_TO_RECORD_A_SALE : 0)
+    // Sellers often note what the buyer paid, shipping included.
+    const { soldPrice, shippingCharged = 0 } = fields;
+    const isSamePrice = [soldPrice, soldPrice + shippingCharged].includes(
+        item.soldPrice,
     );
+    return daysApart <= (isSamePrice ? DAYS_TO_RECORD_A_SALE : 0);
 }
 
 function closeness(fields, item) {

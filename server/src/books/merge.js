@@ -14,11 +14,16 @@ export function mergeInto(item, { origin, fields, exportedId }, previous = {}) {
         previous.status === "sold" ||
         (exportedId === item.id && "soldPrice" in item.editedAt);
     const becomesSold = saysSold && !isSold && !wasUndone;
+    // The seller noted all that the buyer paid, so adding the shipping would count it twice.
+    const priceHoldsShipping =
+        item.soldPrice === fields.soldPrice + fields.shippingCharged &&
+        !mayOverwrite(item, "soldPrice", origin);
 
     const changes = {};
     const kept = [];
     for (const [field, value] of Object.entries(fields)) {
         if (value === item[field]) continue;
+        if (field === "shippingCharged" && priceHoldsShipping) continue;
         const isAmount = SALE_AMOUNTS.includes(field);
         const isOfSale = isAmount || THE_SALE.includes(field);
 

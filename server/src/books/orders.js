@@ -14,7 +14,7 @@ export function withEarlierEntries(entries, earlier) {
         entries.map(entry => [orderKeyOf(entry), entry.line]),
     );
 
-    const joined = entries.map(entry => {
+    const joined = withEarlierKeys(entries, earlier).map(entry => {
         const known = unseen.get(entry.key);
         unseen.delete(entry.key);
         return known?.fields ? join(known, entry) : entry;
@@ -23,6 +23,23 @@ export function withEarlierEntries(entries, earlier) {
         .filter(entry => lineOfOrder.has(orderKeyOf(entry)))
         .map(entry => ({ ...entry, line: lineOfOrder.get(orderKeyOf(entry)) }));
     return [...joined, ...recalled];
+}
+
+/** Two reports can word a sale's title differently. Its order and price still say which it is. */
+function withEarlierKeys(entries, earlier) {
+    const keysOf = list => new Set(list.map(entry => entry.key));
+    const [fileKeys, earlierKeys] = [keysOf(entries), keysOf(earlier)];
+    const saleOf = entry => `${orderKeyOf(entry)} ${entry.fields.soldPrice}`;
+    const unmatched = groupBy(
+        earlier.filter(entry => entry.fields && !fileKeys.has(entry.key)),
+        saleOf,
+    );
+
+    return entries.map(entry => {
+        if (!entry.fields || earlierKeys.has(entry.key)) return entry;
+        const sameSale = unmatched.get(saleOf(entry))?.pop();
+        return sameSale ? { ...entry, key: sameSale.key } : entry;
+    });
 }
 
 function join(known, entry) {
@@ -61,7 +78,7 @@ function settleOrder(entries) {
     return sales;
 }
 
-/** A refund of an item's whole price reverses its sale. A smaller one lowers the price. */
+/** A refund of the price, or of all that was paid, reverses a sale. Any other lowers its income. */
 function applyRefund(sales, { refund, fees, title }) {
     const named = sales.filter(
         ({ fields }) => title && plainTitle(fields.title) === plainTitle(title),
@@ -73,13 +90,19 @@ function applyRefund(sales, { refund, fees, title }) {
         ({ fields: { soldPrice, shippingCharged = 0 } }) =>
             [soldPrice, soldPrice + shippingCharged].includes(refund),
     );
+    const totalOf = field => sum(standing.map(sale => sale.fields[field]));
+    const price = totalOf("soldPrice");
 
     if (paidExactly) {
         paidExactly.reversed = "Refunded";
-    } else if (refund >= sum(standing.map(sale => sale.fields.soldPrice))) {
+    } else if (
+        refund === price ||
+        refund >= price + totalOf("shippingCharged")
+    ) {
         standing.forEach(sale => (sale.reversed = "Refunded"));
     } else {
         spread(standing, "fees", fees);
+        spread(standing, "shippingCharged", -Math.max(0, refund - price));
         spread(standing, "soldPrice", -refund);
     }
 }

@@ -12,6 +12,8 @@ const SLICE_BYTES = 256 * 1024;
 // Anything longer is a note or a description.
 const LONGEST_HEADING = 60;
 
+const isFigure = name => /^[\d_]+$/.test(name);
+
 /**
  * Reads a seller's file as entries. Where only the seller knows how to read it, the report has
  * a `question` and no entries until `choices` answers it.
@@ -19,11 +21,12 @@ const LONGEST_HEADING = 60;
 export async function readReport(file, currency, choices) {
     const table = await loadTable(file);
     const known = knownLayout(table.names);
+    if (!known) checkForHeader(table);
     const fields = known ? null : fieldsOf(table, choices);
     const layout = known ?? sheetLayout(fields, table.names);
     const columns = locateColumns(layout, fields ?? table.names);
     if (layout.platform) flagCutOffRow(table);
-    checkCurrency(table, columns, currency);
+    checkCurrency(table, { layout, columns, currency });
 
     const { doubtfulDate = null, ...conventions } = conventionsOf(
         table.rows,
@@ -90,9 +93,20 @@ function rateHeader(names) {
     );
     const wordy = headings.filter(name => !/\d/.test(name));
     // "Sold, Thrift store, 12.50, 3/4/26" has familiar words too, but its figures give it away.
-    const figures = headings.filter(name => /^[\d_]+$/.test(name));
+    const figures = headings.filter(isFigure);
     const known = countKnownHeadings(headings) - figures.length;
     return known > 1 ? known : wordy.length / (wordy.length + 1);
+}
+
+/** In a sheet without a header, an item would be taken for one and so be lost. */
+function checkForHeader({ names, rows }) {
+    if (names.some(isFigure) && !guessFields(names, rows).includes("title")) {
+        throw new Refusal(
+            400,
+            "no_header",
+            "This file has no header. Add a first row that names each column, such as Item, Cost and Sold for.",
+        );
+    }
 }
 
 /** A marketplace writes whole rows, so a short last one means that the download broke off. */

@@ -180,3 +180,44 @@ test("an item that is refunded and sold again stays one item", async () => {
         ["36.00", "2026-04-02"],
     ]);
 });
+
+test("a sale whose title differs between the two reports is one item", async () => {
+    const variation = ebayTransactions({ "Item title": "Hanes Tee[Blue,XL]" });
+    const seller = await sellerWith(
+        ebayOrders({ "Item Title": "Hanes Tee" }),
+        variation,
+        variation,
+    );
+    assert.deepEqual(await seller.books("title", "fees"), [
+        ["Hanes Tee", "6.50"],
+    ]);
+});
+
+test("the older sales history reads like the orders report", async () => {
+    const seller = await sellerWith(
+        ebayOrders({ Quantity: "2" }).replace("Sold For", "Sale Price"),
+    );
+    assert.deepEqual(await seller.books("sold_price", "platform"), [
+        ["80.00", "eBay"],
+    ]);
+});
+
+test("a partial refund above the price leaves the rest of the shipping as income", async () => {
+    const seller = await sellerWith(
+        ebayTransactions(
+            { "Item subtotal": "8", "Shipping and handling": "25" },
+            ebayMovement("Refund", "-10"),
+        ),
+    );
+    assert.deepEqual(await seller.books("sold_price", "shipping_charged"), [
+        ["0.00", "23.00"],
+    ]);
+});
+
+test("a lost payment dispute undoes its sale", async () => {
+    const seller = await sellerWith(
+        ebayTransactions({}),
+        ebayTransactions(ebayMovement("Payment dispute", "-50")),
+    );
+    assert.deepEqual(await seller.books("status"), [["sourced"]]);
+});

@@ -89,3 +89,17 @@ test("headings in camel case are understood", async () => {
         "soldPrice",
     ]);
 });
+
+test("a Name beside an address is the buyer's, not the title", async () => {
+    assert.deepEqual(
+        await guessesFor(
+            "Name,Address,Description",
+            "Made-up Buyer,9 Made-up Lane,Lamp",
+        ),
+        [null, null, "title"],
+    );
+});
+
+test("a sheet without a header is refused rather than losing its first item", async () => {
+    assert.equal((await previewOf("Lamp,4.50", "Vase,3")).code, "no_header");
+});

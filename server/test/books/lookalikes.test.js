@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { startTestServer } from "../support/server.js";
-import { poshmark, sheet, vendoo } from "./reports.js";
+import { ebayOrders, poshmark, sheet, vendoo } from "./reports.js";
 import { bookkeeper } from "./support.js";
 
 const server = await startTestServer();
@@ -113,4 +113,29 @@ test("a list of purchases gives an imported sale its cost", async () => {
     await seller.import(poshmark({}));
     await seller.import(sheet("Item,Bought,Cost", `${TOTE},2026-01-20,6`));
     assert.deepEqual(await seller.books("status", "cost"), [["sold", "6.00"]]);
+});
+
+test("an accessory for an item is not that item", async () => {
+    assert.equal(
+        await actionFor({}, { "Listing Title": `Strap for ${TOTE}` }),
+        "add",
+    );
+});
+
+test("a sale that the seller recorded with its shipping is not counted twice", async () => {
+    const seller = await sellerHolding({
+        status: "sold",
+        soldPrice: 50_00,
+        soldDate: "2026-03-05",
+    });
+    await seller.import(
+        ebayOrders({
+            "Item Title": TOTE,
+            "Sold For": "$40.00",
+            "Shipping And Handling": "$10.00",
+        }),
+    );
+    assert.deepEqual(await seller.books("sold_price", "shipping_charged"), [
+        ["50.00", "0.00"],
+    ]);
 });

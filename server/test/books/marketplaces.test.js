@@ -165,3 +165,22 @@ test("buyers' names and addresses are never stored", async () => {
     assert.equal(stored.length, 8);
     assert.doesNotMatch(JSON.stringify(stored), /made.up/i);
 });
+
+test("a return that was only requested leaves the sale standing", async () => {
+    const summary = await previewOf(
+        mercari({ "Order Status": "Return requested" }),
+    );
+    assert.equal(summary.counts.add, 1);
+});
+
+test("Mercari's unmarked dollars are refused by an account in pounds", async () => {
+    const seller = await bookkeeper(server, { currency: "GBP" });
+    assert.equal((await seller.import(mercari({}))).code, "other_currency");
+});
+
+test("a Depop report from before Depop Payments is recognised", async () => {
+    const summary = await previewOf(
+        depop({}).replace("Depop Payments fee", "Depop fee"),
+    );
+    assert.equal(summary.layout, "Depop sales report");
+});

@@ -8,7 +8,7 @@ import { splitByPrice, sum } from "../amounts.js";
 export const depop = {
     name: "Depop sales report",
     platform: "Depop",
-    signature: ["date_of_sale", "time_of_sale", "depop_payments_fee"],
+    signature: ["date_of_sale", "time_of_sale", /^depop_/],
     columns: {
         soldDate: date("date_of_sale"),
         time: label("time_of_sale"),
@@ -18,7 +18,7 @@ export const depop = {
         listedDate: date("date_of_listing"),
         price: required(amount("item_price")),
         fees: amount("depop_fee"),
-        paymentFee: amount("depop_payments_fee"),
+        paymentFee: amount(/^(depop_payments|payment|paypal)_fee$/),
         boostingFee: amount("boosting_fee"),
         shipping: amount("usps_cost"),
         refund: amount("refunded_to_buyer_amount"),

@@ -2,17 +2,20 @@ import { amount, count, date, label, required, text } from "../columns.js";
 import { reversalIn, sale, skipped, UNPAID } from "../entries.js";
 import { splitByPrice, sum } from "../amounts.js";
 
+// The older sales history says "Sale Price".
+const UNIT_PRICE = /^(sold_for|sale_price)$/;
+
 export const ebayOrders = {
     name: "eBay orders report",
     platform: "eBay",
-    signature: ["sales_record_number", "sold_for"],
+    signature: ["sales_record_number", UNIT_PRICE],
     columns: {
         record: label("sales_record_number"),
         order: label("order_number"),
         status: label("order_status"),
         title: required(text("item_title")),
         quantity: count("quantity"),
-        unitPrice: amount("sold_for"),
+        unitPrice: amount(UNIT_PRICE),
         shippingCharged: amount(
             "shipping_and_handling",
             "postage_and_packaging",

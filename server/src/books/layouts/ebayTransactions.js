@@ -87,7 +87,7 @@ function adjustmentIn(row) {
 function amountsIn({ type, gross, fees, title }) {
     if (/label/i.test(type)) return { shipping: -gross };
     if (/fee/i.test(type)) return { fees: -gross };
-    if (/refund|claim/i.test(type) && gross < 0) {
+    if (/refund|claim|dispute/i.test(type) && gross < 0) {
         return { refund: -gross, fees: -(fees ?? 0), title };
     }
     return null;

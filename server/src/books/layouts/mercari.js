@@ -6,6 +6,7 @@ import { reversalIn, sale } from "../entries.js";
 export const mercari = {
     name: "Mercari sales report",
     platform: "Mercari",
+    currency: "USD",
     signature: ["item_id", "mercari_selling_fee"],
     columns: {
         listing: label("item_id"),
