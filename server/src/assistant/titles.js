@@ -14,11 +14,14 @@ function indexTitles(items) {
             ` ${wordsOf(`${item.title} ${item.category}`).map(keyOf).join(" ")} `,
         ]),
     );
+    const known = new Set([...keys.values()].join(" ").split(" "));
     const allTexts = [...texts.values()].join("\n");
 
     return {
         words: [...keys.keys()],
-        has: key => allTexts.includes(` ${key} `),
+        has: key =>
+            key.split(" ").every(word => known.has(word)) &&
+            allTexts.includes(` ${key} `),
         itemHas: (item, key) => texts.get(item).includes(` ${key} `),
     };
 }

@@ -22,27 +22,40 @@ function groupByValue(items, field, keyOf) {
     return [...groupBy(byValue, ([value]) => keyOf(value))].map(
         ([key, alike]) => ({
             key,
-            values: alike.map(([value]) => value),
+
             items: alike.flatMap(([, group]) => group),
         }),
     );
 }
 
-function byName(items, field, filters, { platforms }) {
-    const isPlatform = field === "platform";
-    return groupByValue(items, isPlatform ? "platformId" : field, value =>
-        foldText(value ?? ""),
-    ).map(({ key, values, items: group }) => {
-        const label = isPlatform
-            ? platforms.find(({ id }) => id === values[0])?.name
-            : values[0];
-        const names = [
-            ...filters.names.filter(name => name.field !== field),
-            { field, label, values },
-        ];
-        return key
-            ? { label, items: group, focus: { names } }
-            : { label: `No ${field}`, items: group, isUnnamed: true };
+function byName(items, field, filters, summary) {
+    const column = field === "platform" ? "platformId" : field;
+    const keyOf = value => foldText(value ?? "");
+    const spellings = groupBy(
+        new Set(summary.items.map(item => item[column])),
+        keyOf,
+    );
+
+    return groupByValue(items, column, keyOf).map(({ key, items: group }) => {
+        if (!key)
+            return { label: `No ${field}`, items: group, isUnnamed: true };
+
+        const commonest = group[0][column];
+        const label =
+            field === "platform"
+                ? summary.platforms.find(({ id }) => id === commonest).name
+                : commonest;
+        const others = filters.names.filter(name => name.field !== field);
+        return {
+            label,
+            items: group,
+            focus: {
+                names: [
+                    ...others,
+                    { field, label, values: spellings.get(key) },
+                ],
+            },
+        };
     });
 }
 

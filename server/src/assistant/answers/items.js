@@ -75,11 +75,23 @@ function purchaseText({ cost, source, purchaseDate }, { currency, today }) {
 const storyText = (item, summary) =>
     `${purchaseText(item, summary)}; ${standingText(item, summary)}`;
 
-export function itemFigures(items, measure, summary) {
+function briefText(
+    { cost, listPrice, soldPrice, soldDate },
+    { currency, today },
+) {
+    const price = soldDate
+        ? `Sold ${dayText(soldDate, today)} for ${moneyText(soldPrice, currency)}`
+        : listPrice !== null && `List price ${moneyText(listPrice, currency)}`;
+    return [cost !== null && `Cost ${moneyText(cost, currency)}`, price]
+        .filter(Boolean)
+        .join(" · ");
+}
+
+export function itemFigures(items, measure, summary, detailOf = storyText) {
     return items.map(item => ({
         ...figureOf(measure, [item], summary),
         label: item.title,
-        detail: storyText(item, summary),
+        detail: detailOf(item, summary),
         itemId: item.id,
     }));
 }
@@ -191,7 +203,12 @@ export function answerItems(query, summary) {
     const shown = sorted(items, order).slice(0, length);
     const [first, second] = shown;
     const scope = `${itemCountText(items.length, filters)}${scopeText(filters, summary)}`;
-    const figures = itemFigures(shown, order.measure, summary);
+    const figures = itemFigures(
+        shown,
+        order.measure,
+        summary,
+        namesItems(filters) ? storyText : briefText,
+    );
     const notes = gapNotes([order.measure], items);
 
     if (!rank || order.valueOf(first) === null) {
@@ -216,6 +233,9 @@ export function answerItems(query, summary) {
         text: sentences(
             `${first.title} ${isTied ? "shares" : "has"} the ${order.words} of ${scope}.`,
             `${order.measure.label}: ${figures[0].text}. It ${first.status === "sold" ? "" : "is "}${standingText(first, summary)}.`,
+            query.length > 1 &&
+                order.measure.isSum &&
+                `The ${shown.length} below come to ${measureText(order.measure, shown, filters, summary)} in all.`,
             notes,
         ),
         figures,

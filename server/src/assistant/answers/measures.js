@@ -6,15 +6,15 @@ import {
     sellingSpeed,
     sumOf,
 } from "@tagworth/rules/analytics";
-import { percentile } from "@tagworth/rules/compFigures";
 import { daysBetween } from "@tagworth/rules/dates";
 import { estimatedProfit } from "@tagworth/rules/itemFigures";
 import { platformFor } from "@tagworth/rules/platforms";
 import { portfolioOf } from "@tagworth/rules/portfolio";
 
-const known = values => values.filter(value => value !== null);
+export const known = values => values.filter(value => value !== null);
 const sum = values => (values.length > 0 ? sumOf(values, Number) : null);
-const mean = values => (values.length > 0 ? sum(values) / values.length : null);
+export const mean = values =>
+    values.length > 0 ? sum(values) / values.length : null;
 
 export const percentOf = (part, whole) =>
     whole > 0 && part !== null ? (part * 100) / whole : null;
@@ -50,7 +50,7 @@ const expense = (label, says) => ({
     isExpense: true,
     isBetterLow: true,
 });
-const percent = (label, says, definition) => ({
+export const percent = (label, says, definition) => ({
     label,
     says,
     unit: "percent",
@@ -209,54 +209,3 @@ export const MEASURES = {
         definition: "Days listed is the average since listing.",
     },
 };
-
-function perItem(measure, word, middleOf) {
-    return {
-        ...measure,
-        isSum: false,
-        label: `${measure.label} per item (${word})`,
-        says: `${measure.says} per item (${word})`,
-        of(items, summary) {
-            const middle = middleOf(
-                known(items.map(item => measure.of([item], summary))),
-            );
-            return middle === null ? null : Math.floor(middle);
-        },
-    };
-}
-
-function overRevenue(measure) {
-    return {
-        ...percent(
-            `${measure.label} over revenue`,
-            `# of revenue in ${measure.label.toLowerCase()}`,
-        ),
-        needsCost: measure.needsCost,
-        of(sales, summary) {
-            const counted = measure.needsCost
-                ? sales.filter(sale => sale.cost !== null)
-                : sales;
-            return percentOf(
-                measure.of(counted, summary),
-                MEASURES.revenue.of(counted),
-            );
-        },
-    };
-}
-
-/** The measures of a query, in the form that it asks for: an average, a median or a part of revenue. */
-export function measuresIn({ measures, form }) {
-    return measures.map(key => {
-        const measure = MEASURES[key];
-        if (!measure.isSum || measure.unit !== "money") return measure;
-        if (form === "average")
-            return (
-                MEASURES[measure.average] ?? perItem(measure, "average", mean)
-            );
-        if (form === "median")
-            return perItem(measure, "median", values =>
-                percentile(values, 0.5),
-            );
-        return form === "ofRevenue" ? overRevenue(measure) : measure;
-    });
-}

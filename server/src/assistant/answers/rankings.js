@@ -2,7 +2,8 @@ import { isWithin } from "@tagworth/rules/periods";
 import { datesText, isCalendarUnit } from "../calendar.js";
 import { splitItems } from "./groups.js";
 import { answerNothing } from "./items.js";
-import { MEASURES, measuresIn, percentOf } from "./measures.js";
+import { measuresIn } from "./forms.js";
+import { MEASURES, percentOf } from "./measures.js";
 import { selectItems } from "./selection.js";
 import {
     figure,

@@ -5,7 +5,8 @@ import { addUnits, datesText } from "../calendar.js";
 import { CannotAnswer, namesItems } from "../planning/asked.js";
 import { IN_STOCK } from "../planning/status.js";
 import { answerNothing, describeItem, itemFigures } from "./items.js";
-import { MEASURES, measuresIn, percentOf } from "./measures.js";
+import { measuresIn } from "./forms.js";
+import { MEASURES, percentOf } from "./measures.js";
 import { dateFieldOf, selectItems } from "./selection.js";
 import {
     figure,

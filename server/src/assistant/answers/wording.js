@@ -36,7 +36,7 @@ const EVENTS = {
 const DURATIONS = {
     daysToSell: "sold in",
     daysHeld: "held",
-    daysListed: "on sale for",
+    daysListed: "up for",
 };
 
 export const listText = texts => new Intl.ListFormat("en-GB").format(texts);

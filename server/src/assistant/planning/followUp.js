@@ -1,3 +1,4 @@
+import { MEASURES } from "../answers/measures.js";
 import { CannotAnswer, familyOf, names, namesItems, says } from "./asked.js";
 import { IN_STOCK } from "./status.js";
 
@@ -53,6 +54,11 @@ function mergeNames(earlier, later) {
 
 /** "What about Depop?" is the last question again, with what this one says changed. */
 function varied({ asked: last, query }, asked) {
+    // After "listed over 90 days", "what about 60 days?" is another age and not a period.
+    const days = asked.periods[0]?.days;
+    const age = query.filters.bounds.find(({ unit }) => unit === "days");
+    if (days && age) return { ...last, bounds: [{ ...age, value: days }] };
+
     const addsSide =
         says(asked, "compare") &&
         asked.names.length + asked.periods.length === 1;
@@ -143,6 +149,23 @@ function aboutSameItems({ query, focus }, asked) {
 
 /** "And fees?" keeps the filters and the shape. "And how many sold?" keeps only the filters. */
 function continued({ asked: last, query }, asked) {
+    const keepsItems =
+        !asked.status &&
+        !says(
+            asked,
+            "buy",
+            "pay",
+            "sell",
+            "sale",
+            "make",
+            "list",
+            "inventory",
+        ) &&
+        asked.measures.every(
+            key =>
+                MEASURES[key]?.about !== "sold" ||
+                query.filters.status === "sold",
+        );
     const keepsShape =
         !says(asked, ...QUESTION_CUES) &&
         asked.groupings.length + asked.ranks.length === 0;
@@ -161,9 +184,10 @@ function continued({ asked: last, query }, asked) {
         }),
         names: mergeNames(last.names, asked.names),
         periods: orElse(asked.periods, undated(last.periods)),
-        earlierStatus: says(asked, "buy", "pay")
-            ? undefined
-            : query.filters.status,
+        ...(keepsItems && {
+            earlierStatus: query.filters.status,
+            bounds: orElse(asked.bounds, query.filters.bounds),
+        }),
     };
 }
 

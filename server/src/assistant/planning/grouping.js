@@ -3,7 +3,11 @@ import { CannotAnswer, names, namesItems, says, wanted } from "./asked.js";
 
 /** "Average monthly profit" is one figure, and "average profit by month" is one a month. */
 export function rateUnitOf(asked) {
-    if (asked.per) return asked.per;
+    // "The most in a month" ranks the months.
+    if (asked.per)
+        return asked.ranks.length > 0 && asked.groupings.includes(asked.per)
+            ? undefined
+            : asked.per;
     const isRate =
         says(asked, "average") &&
         !says(asked, "breakdown") &&

@@ -15,6 +15,12 @@ export function wantsList(asked, { bounds }) {
     if (asked.ranks.length > 0 || asked.length || asksForDetails(asked))
         return true;
     if (
+        namesItems(asked) &&
+        asked.measures.length === 0 &&
+        asked.cues.every(cue => ["howMuch", "one"].includes(cue))
+    )
+        return true;
+    if (
         asked.measures.length > 0 ||
         isWhatIf(asked) ||
         says(

@@ -69,6 +69,8 @@ function implied(asked, status, groupBy) {
     }
     if (says(asked, "worthIt") || (says(asked, "should") && !groupBy))
         return MERITS;
+    if (says(asked, "overview") && says(asked, "sell") && !rank)
+        return OVERVIEW;
     if (isByMerit) return ["profit"];
     if (says(asked, "sell", "sale")) {
         if (says(asked, "share")) return ["count", "revenue"];

@@ -1,5 +1,5 @@
 import { MEASURES } from "../answers/measures.js";
-import { says } from "./asked.js";
+import { says, wanted } from "./asked.js";
 import { filtersOf } from "./filters.js";
 import { groupingOf, rateUnitOf } from "./grouping.js";
 import { kindOf } from "./kind.js";
@@ -37,6 +37,23 @@ function withMargin(asked) {
     return { ...asked, measures: ["margin"] };
 }
 
+/** "Is eBay my best platform?" ranks them all. */
+function withRivals(asked) {
+    const candidates = wanted(asked.names).filter(({ field }) =>
+        asked.groupings.includes(field),
+    );
+    if (
+        candidates.length !== 1 ||
+        asked.ranks.length === 0 ||
+        says(asked, "what")
+    )
+        return asked;
+    return {
+        ...asked,
+        names: asked.names.filter(name => name !== candidates[0]),
+    };
+}
+
 function isLowestFirst(asked, [measure]) {
     const ranked = (...ranks) => ranks.some(rank => asked.ranks.includes(rank));
     if (says(asked, "loss") && measure === "profit")
@@ -54,7 +71,7 @@ function isLowestFirst(asked, [measure]) {
 
 /** Fills in what a question leaves unsaid, and gives the query that answers it. */
 export function planQuery(question, today) {
-    const asked = withMargin(question);
+    const asked = withRivals(withMargin(question));
     const groupBy = groupingOf(asked);
     const said = statusSaid(asked, groupBy);
     const measures = measuresOf(asked, said, groupBy);

@@ -35,8 +35,7 @@ function withPeriodBefore(period, today) {
 function asksForTrend(asked) {
     const comparesSomethingElse =
         asked.groupings.length > 0 ||
-        says(asked, "what", "where", "should", "need") ||
-        namesBuyingAndSelling(asked);
+        says(asked, "what", "where", "should", "need");
     return (
         says(asked, "trend") ||
         (says(asked, "comparative") && !comparesSomethingElse)
@@ -48,7 +47,8 @@ export function periodsOf(asked, today) {
     const periods = asked.periods.filter(
         period => period.kind !== "all" || says(asked, "compare"),
     );
-    if (asked.intent && !asked.earlierBy) return periods;
+    if ((asked.intent || namesBuyingAndSelling(asked)) && !asked.earlierBy)
+        return periods;
 
     const [period] = wanted(periods);
     const comparesNames =
@@ -73,6 +73,8 @@ export function periodsOf(asked, today) {
             ? withPeriodBefore(unitsEnding(today, TREND_DAYS, "day"), today)
             : periods;
 
+    if (period.since?.kind)
+        return [unitAround(period.since.kind, today), period.since];
     const isYardstick =
         says(asked, "compare") && period.kind && !isWithin(today, period);
     return isYardstick

@@ -1,17 +1,21 @@
 // Parts that act on their neighbours. Each step takes the parts and gives them with one kind joined up.
+import { EVERYDAY_WORDS } from "../vocabulary/synonyms.js";
 import { readAmount } from "./amounts.js";
 import { hasCue, settleLooseWords, unknown } from "./looseWords.js";
 import { titleName } from "./names.js";
+import { applyNegations } from "./negations.js";
 import { readPeriod } from "./periods.js";
 
 const isGoods = part => ["title", "category"].includes(part?.names?.[0].field);
+
+const isTitle = part => part.names?.[0].field === "title";
 
 /** "Nike shoes" is one thing, not Nike and also shoes. */
 function joinGoods(parts) {
     const joined = [];
     for (const part of parts) {
         const last = joined.at(-1);
-        if (isGoods(last) && isGoods(part) && last.end === part.start) {
+        if ([last, part].every(isGoods) && [last, part].some(isTitle)) {
             const words = [...last.words, ...part.words];
             joined.splice(-1, 1, {
                 ...last,
@@ -23,7 +27,14 @@ function joinGoods(parts) {
             joined.push(part);
         }
     }
-    return joined;
+    // "Big" is a title word in "big Nikes", but alone it is more likely something that was not understood.
+    return joined.map(part =>
+        isTitle(part) &&
+        part.words.length === 1 &&
+        EVERYDAY_WORDS.has(part.plain)
+            ? unknown(part)
+            : part,
+    );
 }
 
 /** In "stuff that sold" and "my shoes, what did they cost", the pronoun points at nothing earlier in the chat. */
@@ -72,65 +83,36 @@ function chooseFields(parts) {
     });
 }
 
-function negated(part) {
-    if (part?.name)
-        return { ...part, name: { ...part.name, isExcluded: true } };
-    if (part?.period)
-        return { ...part, period: { ...part.period, isExcluded: true } };
-    if (hasCue(part, "sell"))
-        return { ...part, cues: [], measure: undefined, status: "stock" };
-    if (hasCue(part, "list") || part?.status === "listed")
-        return { ...part, cues: [], status: "sourced" };
-    if (hasCue(part, "make") || part?.measure === "profit")
-        return { ...part, cues: ["loss"], measure: undefined };
-    if (hasCue(part, "loss")) return { ...part, cues: [], intent: "breakEven" };
-    return null;
-}
-
-/** "Not" turns the part after it, and every name of a list such as "not eBay or Depop". */
-function applyNegations(parts) {
-    const index = parts.findIndex(
-        part => hasCue(part, "not") && !part.isUnknown,
-    );
-    if (index === -1) return parts;
-
-    const [not, target, ...rest] = parts.slice(index);
-    const turned = negated(target);
-    if (!turned) return applyNegations(parts.with(index, unknown(not)));
-
-    const others = ["and", "or"].includes(rest[0]?.plain)
-        ? rest.slice(1)
-        : rest;
-    const listGoesOn =
-        target.name && others[0]?.name?.field === target.name.field;
-    return applyNegations([
-        ...parts.slice(0, index),
-        turned,
-        ...(listGoesOn ? [not, ...others] : rest),
-    ]);
-}
-
 /** "60 days" is an age in "sitting 60 days", a speed in "sold in 60 days" and otherwise the last 60 days. */
 function placeDurations(parts, today) {
     const isAboutAge = parts.some(
         part => part.status || hasCue(part, "sit", "list", "stale", "have"),
     );
     return parts.map((part, index) => {
-        const isOneUnit = part.per && isAboutAge;
-        const amount = isOneUnit ? readAmount(part.plain)?.amount : part.amount;
+        const isOneUnit =
+            part.per &&
+            isAboutAge &&
+            !parts.some(other => hasCue(other, "average", "habit"));
+        const amount = isOneUnit
+            ? readAmount(part.plain.replace(/^in /, ""))?.amount
+            : part.amount;
         if (amount?.unit !== "days") return part;
 
-        const bare = { ...part, amount: undefined, per: undefined };
+        const bare = {
+            ...part,
+            amount: undefined,
+            per: undefined,
+            groupBy: undefined,
+        };
         if (isAboutAge)
             return { ...bare, bounds: [{ ...amount, relation: "atLeast" }] };
         if (hasCue(parts[index - 1], "sell"))
             return { ...bare, bounds: [{ ...amount, relation: "atMost" }] };
-        return {
-            ...bare,
-            ...(readPeriod(`last ${amount.value} day`, { today }) ?? {
-                isUnknown: true,
-            }),
-        };
+        const { period } =
+            readPeriod(`last ${amount.value} day`, { today }) ?? {};
+        return period
+            ? { ...bare, period: { ...period, days: amount.value } }
+            : unknown(bare);
     });
 }
 

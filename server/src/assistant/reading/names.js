@@ -2,7 +2,7 @@
 // For the field "title", `values` are words that must all be in an item's title or category.
 import { PLATFORM_PRESETS } from "@tagworth/rules/platforms";
 import { WEEKDAYS } from "../calendar.js";
-import { EVERYDAY_WORDS, OTHER_MARKETPLACES } from "../vocabulary/synonyms.js";
+import { OTHER_MARKETPLACES } from "../vocabulary/synonyms.js";
 import { isCommonWord, isFiller } from "./meanings.js";
 import { nameKey, wordsOf } from "./words.js";
 
@@ -81,10 +81,13 @@ export function readPartOfName({ words }, entries) {
     return found.length > 0 ? { names: byField(found) } : null;
 }
 
-export function readTitle({ words, plain, wordBefore }, titles) {
-    if (EVERYDAY_WORDS.has(plain)) return null;
-    // "At Ross" names a store, even if some title has that word.
-    if (wordBefore === "at" || !couldBeName(words) || !titles.has(keyOf(words)))
+export function readTitle({ words, wordBefore }, titles) {
+    // "At Ross" names a store and "how fat" a degree, even if some title has that word.
+    if (
+        ["at", "how"].includes(wordBefore) ||
+        !couldBeName(words) ||
+        !titles.has(keyOf(words))
+    )
         return null;
     return { names: [titleName(words)] };
 }

@@ -12,6 +12,8 @@ import { readPeriod } from "./periods.js";
 import { respell } from "./spelling.js";
 import { phrasesOf, wordsOf } from "./words.js";
 
+// Each is held against every word of the account, so a question of gibberish must not take long.
+const MOST_TYPOS = 5;
 const MONTH_FIRST_CURRENCIES = ["USD", "CAD"];
 
 /** What would be lost in splitting a question into plain words. */
@@ -30,6 +32,13 @@ const SHORTHAND = [
     [/\b(total|my|all) costs\b/gi, "expenses"],
     [/^\W*((please|can you|now|and) )?list\b(?! price)/gi, "show"],
     [/\bcost of goods( sold)?/gi, "cogs"],
+    [/\b(difference|comparison|better) between\b/gi, "compare"],
+    [/\bp\/l\b/gi, "pnl"],
+    [
+        /(\d)(?:st|nd|rd|th)? (?:to|through|thru) (?:the )?(\d+)(?:st|nd|rd|th)\b(?! of)/gi,
+        "$1-$2",
+    ],
+    [/\bpays\b(?! off)/gi, "makes"],
     [/\bstocks\b/gi, "stock market"],
 ];
 
@@ -91,6 +100,7 @@ export function readParts(question, summary) {
     ];
     const respelled = cover(words, readWithTitles)
         .filter(part => part.isUnknown)
+        .slice(0, MOST_TYPOS)
         .map(({ words: [typed] }) => ({
             typed,
             meant: respell(typed, knownWords),

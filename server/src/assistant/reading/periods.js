@@ -1,4 +1,4 @@
-import { addDays, addMonths } from "@tagworth/rules/dates";
+import { addDays } from "@tagworth/rules/dates";
 import { ALL_TIME } from "@tagworth/rules/periods";
 import * as chrono from "chrono-node/en";
 import moment from "moment";
@@ -10,61 +10,11 @@ import {
     weekdayOf,
     WEEKDAYS,
 } from "../calendar.js";
+import { latestYearly, MONTHS, yearly, YEARLY_NAME, yearOf } from "./yearly.js";
 
-const MONTHS = moment.months().map(month => month.toLowerCase());
 const RECENT_DAYS = 30;
 
-const months = (first, count, kind) => year => {
-    const from = addMonths(`${year}-01-01`, first - 1);
-    return { kind, from, to: addDays(addMonths(from, count), -1) };
-};
-const afterThanksgiving = days => year => {
-    const fourthThursday = addDays(
-        `${year}-11-28`,
-        -((weekdayOf(`${year}-11-28`) + 4) % 7),
-    );
-    return unitAround("day", addDays(fourthThursday, days));
-};
-
-/** What comes round every year, each as a function of the year. */
-const YEARLY = {
-    ...Object.fromEntries(
-        MONTHS.map((name, index) => [name, months(index + 1, 1, "month")]),
-    ),
-    "q1|(?:first|1st) quarter": months(1, 3, "quarter"),
-    "q2|(?:second|2nd) quarter": months(4, 3, "quarter"),
-    "q3|(?:third|3rd) quarter": months(7, 3, "quarter"),
-    "q4|(?:fourth|4th) quarter": months(10, 3, "quarter"),
-    "h1|first half": months(1, 6),
-    "h2|second half": months(7, 6),
-    spring: months(3, 3),
-    summer: months(6, 3),
-    "fall|autumn": months(9, 3),
-    winter: months(12, 3),
-    "holiday|holiday season": months(11, 2),
-    thanksgiving: afterThanksgiving(0),
-    "black friday": afterThanksgiving(1),
-    "cyber monday": afterThanksgiving(4),
-    "christmas|christmas day": year => unitAround("day", `${year}-12-25`),
-    "new year|new year day": year => unitAround("day", `${year}-01-01`),
-};
-
 const UNIT = "(day|week|month|quarter|year)";
-const YEARLY_NAME = `(${Object.keys(YEARLY).join("|")})`;
-const yearOf = date => Number(date.slice(0, 4));
-
-function yearly(name, year) {
-    const names = Object.keys(YEARLY).find(pattern =>
-        new RegExp(`^(${pattern})$`).test(name),
-    );
-    return YEARLY[names](year);
-}
-
-function latestYearly(name, today, isAcceptable) {
-    return [0, 1, 2]
-        .map(back => yearly(name, yearOf(today) - back))
-        .find(isAcceptable);
-}
 
 function weekendBefore(date) {
     const sunday = addDays(date, -weekdayOf(date) - 1);
@@ -232,7 +182,8 @@ function readOpenEnded(plain, calendar) {
         /^(since|after|before|prior to) (.+)$/.exec(plain) ?? [];
     const period = rest && readSimple(rest, calendar);
     if (!period?.from) return null;
-    if (side === "since") return { from: period.from, to: calendar.today };
+    if (side === "since")
+        return { from: period.from, to: calendar.today, since: period };
     if (side === "after")
         return { from: addDays(period.to, 1), to: calendar.today };
     return { from: null, to: addDays(period.from, -1) };

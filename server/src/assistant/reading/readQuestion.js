@@ -37,36 +37,17 @@ function roleOfNumber({ amount: { value, unit }, wordBefore }, parts) {
     return isHypothetical || changesLastPrice ? "price" : null;
 }
 
-/** Too little to stand alone, like "last month", "on eBay in May" or "by ROI". */
-function isFragment(parts) {
-    const [first] = parts;
-    if (!first) return false;
-    if (hasCue(first, "compare") && parts.length === 2 && !parts[1].groupBy)
-        return true;
-    if (parts.length === 1 && first.plain === "how many") return true;
-
-    if (
-        parts.length === 2 &&
-        first.plain === "what" &&
-        (parts[1].groupBy || parts[1].rank) &&
-        !parts[1].status &&
-        !parts[1].measure
-    )
-        return true;
-
-    const opensWithPreposition =
-        first.start === 1 && OPENS_A_FRAGMENT.test(first.wordBefore);
-    if (opensWithPreposition)
-        return (
-            parts.length === 1 || parts.every(part => part.name || part.period)
-        );
-    const standsAlone =
-        first.measure ||
-        first.intent ||
-        first.status ||
-        (first.groupBy && first.rank) ||
+function standsAlone(part) {
+    if (part.plain === "how many") return false;
+    const namesSubject =
+        part.measure ||
+        part.intent ||
+        part.status ||
+        (part.groupBy && part.rank);
+    return (
+        Boolean(namesSubject) ||
         hasCue(
-            first,
+            part,
             "overview",
             "statement",
             "inventory",
@@ -74,8 +55,33 @@ function isFragment(parts) {
             "stale",
             "loss",
             "trend",
-        );
-    return parts.length === 1 && !standsAlone && !hasCue(first, "compare");
+            "compare",
+        )
+    );
+}
+
+/** Too little to be a question by itself. */
+function isFragment(parts) {
+    const [first, second] = parts;
+    // "By ROI" and "on eBay in May".
+    if (first?.start === 1 && OPENS_A_FRAGMENT.test(first.wordBefore)) {
+        if (parts.length === 1 || parts.every(part => part.name || part.period))
+            return true;
+    }
+    if (parts.length !== 2) return parts.length === 1 && !standsAlone(first);
+
+    // "Vs May", "how much did I pay?" and "which store?".
+    if (["vs", "compare"].includes(first.plain)) return !second.groupBy;
+    if (
+        hasCue(first, "what", "howMuch") &&
+        ["pay", "asking"].includes(second.words.join(" "))
+    )
+        return true;
+    return (
+        first.plain === "what" &&
+        Boolean(second.groupBy || second.rank) &&
+        !standsAlone(second)
+    );
 }
 
 /** What a question says, with nothing assumed yet. */

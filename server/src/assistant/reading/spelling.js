@@ -11,7 +11,6 @@ const sortedLetters = word => [...word].sort().join("");
 const undoubled = word => word.replace(/(.)\1+/g, "$1");
 
 function isSlipFor(typed, word) {
-    if (typed[0] !== word[0]) return false;
     if (undoubled(typed) === undoubled(word)) return true;
 
     const edits = distance(typed, word);
@@ -38,6 +37,7 @@ export function respell(typed, knownWords) {
     if (knownWords.includes(typed)) return null;
 
     const slips = knownWords
+        .filter(word => word[0] === typed[0] && !/\d/.test(word))
         .flatMap(word => [word, `${word}s`])
         .filter(word => isSlipFor(typed, word));
     const unlikeliness = word =>

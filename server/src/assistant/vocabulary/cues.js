@@ -12,7 +12,7 @@ export const STATUS_PHRASES = {
 /** Questions with an answer of their own kind. */
 export const INTENT_PHRASES = {
     goal: `(monthly )?goal, (my|monthly|profit|sale|on|hit|the) target, (on|off) (track|pace), pace, pacing,
-        (am|are) i (ahead or )?behind, progress, how (close|far)( away| off)?, to go, run rate`,
+        (am|are) i (ahead or )?behind, progress, am i close, how (close|far)( away| off)?, to go, run rate`,
     roiTarget:
         "roi ((above|below|over|under|at) )?(my )?(target|goal), target roi",
     breakEven: `break ?even( price| point)?, (lowest|least|minimum|min)( price| offer)? i (can|will|should)( take| go| accept| do| sell)?,
@@ -36,13 +36,13 @@ export const CUE_PHRASES = {
     item: "(new )?item, something, everything",
     flip: "flip, deal, score",
     sell: "(do i )?sell, sells, move, (sell|sells|go) for, sell (something|any|(a |one )?item) for, before (they |it )?(sell|sells), (best|top|worst) (sell|seller)",
-    habit: "sells, do i (sell|buy|make), (best|top|worst) seller",
+    habit: "sells, do i (sell|buy|make|list), (best|top|worst) seller",
     sale: "sale",
-    buy: "(do i )?buy, find, pick(ed)? up, pickup, (came|come) from, (i|to) (source|thrift|shop), thrifting, shopping, stop go, (last|should i) go( to)?, look for",
-    pay: "pay, cost me, run me, set me back, (put|sunk) (in|into), shell(ed)? out",
+    buy: "(do i )?buy, find, pick(ed)? up, pickup, get my, (came|come) from, (i|to) (source|thrift|shop), thrifting, shopping, stop go, (last|should i) go( to)?, look for",
+    pay: "pay, cost me, run me, set me back, (put|sunk) (in|into), go into, shell(ed)? out",
     get: "get",
     take: "take",
-    list: "(did i |have i )?list, (new )?listing, put up",
+    list: "(do i |did i |have i )?list, (new )?listing, put up",
     make: "(do i )?make, pull, bring",
     have: "(do )?i (currently )?(have|own), am i (hold|carrying)",
     inventory: "(new )?inventory, closet",
@@ -84,7 +84,7 @@ export const CUE_PHRASES = {
     many: "those, them, these, they, em, their, what one",
     narrows: "just, only",
     continues:
-        "(what|how) about, wb, wbu, just, only, tho, though, instead, same( item| question)?, also, but, break (it|that|this) down",
+        "(what|how) about, wb, wbu, just, only, tho, though, instead, same( item| question)?, also, but, make it, break (it|that|this) down",
 };
 
 /** Words and phrases that change no answer. */
@@ -95,4 +95,4 @@ export const FILLER = `i, me, my, mine, you, your, a, the, this, is, are, am, be
     remind, please, pls, plz, thank( you)?, thx, ty, hey, hi, hello, yo, ok, okay, cool, nice, great, awesome, lol, bro, dude, man, um, hmm, wait, well, good,
     damn, heck, hell, wtf, honestly, literally, basically, quick question, real quick, business, side hustle, reselling, resale, status, single, someone, somebody,
     (is|are) there, end(ed)? up, sorted, wise, in term of, based on, anyway, or not, or what, come, coming, came, using, use, keep, happened, personally, whole, entire,
-    my (store|shop), actual, hit, it (go|all), do it take, regular, one, make it, (across|from|on|in) (all|every) (of )?(my |the )?(platform|site|app|category|source|store), at the (thrift|store|thrift store), that (i|is|are|have|did)`;
+    my (store|shop), actual, hit, it (go|all), do it take, regular, one, (across|from|on|in) (all|every) (of )?(my |the )?(platform|site|app|category|source|store), at the (thrift|store|thrift store), that (i|is|are|have|did)`;

@@ -38,7 +38,7 @@ export const SYNONYMS = {
     invest: "investing",
     is: "was",
     it: "its",
-    item: "thing stuff product piece pair unit goods",
+    item: "thing stuff product piece pair sets unit goods",
     keep: "kept keeping",
     kind: "kinda",
     list: "listed post posted",
@@ -144,7 +144,8 @@ export const NEAR_WORDS = {
 
 /** Words that titles hold by chance. Alone, one of these is not understood rather than taken for an item. */
 export const EVERYDAY_WORDS = new Set(
-    `after ago almost always another around away back bad before big bit double early easy enough extra fast few full half hard high
+    `above auction below close dead deep different free hit huge main normal poor strong weak wrong
+    after ago almost always another around away back bad before big bit double early easy enough extra fast few full half hard high
     home how kind late least life line little long lot low much new next no nothing now old once open over part play point power pretty
     right run same second set short side since slow small soon special start super sure third time too triple true try turn twice
     type under used very way while why work world zero`.split(/\s+/),

@@ -44,7 +44,7 @@ export const TOPICS = {
         reply: "I only see your own records, so I have no data on other sellers.",
     },
     market: {
-        phrases: `trending, hot, in demand, market (price|value|rate), go rate, comp, bolo, retail,
+        phrases: `trending, hot, in demand, market (price|value|rate), go rate, (sell|go) for (right now|now|these day|online), comp, bolo, retail,
             should i (price|charge|ask), should i (list|sell) .* (for|at)`,
         reply: "I only see your own records, not the market. Scan an item to see what it has sold for.",
     },
@@ -80,7 +80,7 @@ export const TOPICS = {
     ),
     hours: notRecorded(
         "hours or times of day",
-        "hour, hourly, hr, wage, time of (the )?day, what time, much time (do|did|have) i pay",
+        "hour, hourly, hr, wage, time of (the )?day, what time, (best|good) time to list, much time (do|did|have) i pay",
     ),
     returns: notRecorded(
         "returns or refunds",

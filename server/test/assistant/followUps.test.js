@@ -1,0 +1,79 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { leadOf, textOf } from "./shop.js";
+
+test("a new name replaces its like and keeps the period", () => {
+    assert.equal(
+        leadOf("eBay revenue in March", "how about posh"),
+        "Revenue $30.00",
+    );
+});
+
+test("a new period keeps the names", () => {
+    assert.equal(leadOf("revenue from shoes", "february?"), "Revenue $125.00");
+});
+
+test("a new measure keeps the filters", () => {
+    assert.equal(
+        leadOf("eBay revenue in March", "and the fees?"),
+        "Fees $10.00",
+    );
+});
+
+test("a new measure keeps the ranking", () => {
+    assert.equal(leadOf("top source", "by ROI"), "Goodwill 500%");
+});
+
+test("a new rank keeps the grouping", () => {
+    assert.equal(
+        leadOf("top category", "and the weakest one"),
+        "Home & Kitchen −$5.00",
+    );
+});
+
+test("“it” is the item that came first", () => {
+    assert.equal(leadOf("biggest sale", "what did it cost"), "Cost $70.00");
+});
+
+test("“those” are the items of the last answer", () => {
+    assert.equal(
+        leadOf("what did I buy in March", "how many of those sold"),
+        "Items 1",
+    );
+});
+
+test("“there” is the store that won, not only its sales", () => {
+    assert.equal(
+        leadOf("source with the best ROI", "what have I spent there"),
+        "Cost $36.00",
+    );
+});
+
+test("a price alone is an offer on the last item", () => {
+    assert.equal(
+        leadOf("is the coat listed", "what if I take 50"),
+        "Profit if sold at $50.00 $20.00",
+    );
+});
+
+test("a whole question starts afresh", () => {
+    assert.equal(
+        leadOf("eBay revenue in March", "what is my profit"),
+        "Profit $95.00",
+    );
+});
+
+test("“that” inside a question does not point back", () => {
+    assert.equal(leadOf("biggest sale", "how many items that sold"), "Items 4");
+});
+
+test("a follow-up that was not understood can be tried again", () => {
+    assert.equal(
+        leadOf("eBay revenue in March", "and zorp?", "and posh?"),
+        "Revenue $30.00",
+    );
+});
+
+test("“those” with nothing before it is asked about", () => {
+    assert.match(textOf("what did those cost"), /not sure which items/);
+});
