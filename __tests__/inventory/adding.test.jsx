@@ -81,7 +81,7 @@ test("a photo that the server refuses does not take its item along", async () =>
     await screen.findByRole("button", { name: "View or change photo" });
     await tap("Save item");
     expect(
-        await screen.findByText(/Your change to “Mug” wasn't saved/),
+        await screen.findByText(/The photo of “Mug” wasn't saved/),
     ).toBeVisible();
     await expectOnServer(user, [{ title: "Mug", photoId: null }]);
 });

@@ -45,7 +45,7 @@ const NewItemScreen = ({ navigation }) => {
         enableReinitialize: false,
         async onSubmit({ photoId, ...fields }, { resetForm }) {
             await addItem({ ...fields, id, currency });
-            // An edit of its own, so that a photo that the server refuses does not take the item along.
+            // The item neither waits for its photo nor is refused with it.
             if (photoId) await editItem(id, { photoId });
             toast("Added to your inventory");
             if (!wantsAnother.current) return setIsFinished(true);

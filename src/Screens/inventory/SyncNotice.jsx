@@ -19,6 +19,7 @@ function whatWasUndone({ kind, title, fields }) {
             : `“${title}”`;
     if (kind === "add") return `${item} wasn't added.`;
     if (kind === "delete") return `${item} wasn't deleted.`;
+    if (fields.photoId) return `The photo of ${item} wasn't saved.`;
     if (!fields.soldDate) return `Your change to ${item} wasn't saved.`;
     const sale = `${decimalText(fields.soldPrice)} on ${dayText(fields.soldDate)}`;
     return `The sale of ${item} (${sale}) wasn't saved.`;

@@ -10,6 +10,9 @@ import {
 } from "@tagworth/rules/items";
 import { ValidationError } from "yup";
 
+export const isPhotoEdit = ({ kind, fields }) =>
+    kind === "change" && "photoId" in fields;
+
 /** The item as it stands after an edit, or undefined if there is none. */
 export function afterEdit(item, { kind, itemId, fields, updatedAt }) {
     if (kind === "delete") return undefined;

@@ -45,6 +45,14 @@ export function createInventory({ storage, api, newId, now = Date.now }) {
         syncer.sync();
     }
 
+    function queueChanges(itemId, changes) {
+        return queue(itemId, item => {
+            const fields = checkedChanges(item, changes);
+            const isEmpty = Object.keys(fields).length === 0;
+            return !isEmpty && { kind: "change", title: item.title, fields };
+        });
+    }
+
     return {
         ...syncer,
         store,
@@ -59,14 +67,11 @@ export function createInventory({ storage, api, newId, now = Date.now }) {
             return id;
         },
 
-        editItem: (id, changes) =>
-            queue(id, item => {
-                const fields = checkedChanges(item, changes);
-                const isEmpty = Object.keys(fields).length === 0;
-                return (
-                    !isEmpty && { kind: "change", title: item.title, fields }
-                );
-            }),
+        /** A photo is an edit of its own, so that nothing waits for it or is refused with it. */
+        async editItem(id, { photoId, ...changes }) {
+            await queueChanges(id, changes);
+            if (photoId !== undefined) await queueChanges(id, { photoId });
+        },
 
         deleteItem: id =>
             queue(id, item => item && { kind: "delete", title: item.title }),

@@ -19,11 +19,14 @@ export function createLedger(storage, onChange) {
     let lastTurn = Promise.resolve();
 
     const waitingEdits = () => edits.filter(edit => !edit.rejection);
+    const waitingEditsOf = itemId =>
+        edits.filter(edit => edit.itemId === itemId && !edit.rejection);
 
     function layEditsOver(itemId) {
-        const item = waitingEdits()
-            .filter(edit => edit.itemId === itemId)
-            .reduce(afterEdit, confirmed.get(itemId));
+        const item = waitingEditsOf(itemId).reduce(
+            afterEdit,
+            confirmed.get(itemId),
+        );
         if (shallow(item, shown.get(itemId))) return;
 
         if (item) shown.set(itemId, item);
@@ -102,12 +105,13 @@ export function createLedger(storage, onChange) {
 
         /** `item` is the server's answer, which a delete lacks. */
         accept: inTurn(async (edit, item) => {
-            await confirm(
-                edit.kind === "delete"
-                    ? { deletedIds: [edit.itemId] }
-                    : { items: [item] },
-            );
-            await forget(edit);
+            if (edit.kind !== "delete") {
+                await confirm({ items: [item] });
+                return forget(edit);
+            }
+            await confirm({ deletedIds: [edit.itemId] });
+            // The delete may have overtaken a photo, which now has nowhere to go.
+            for (const done of waitingEditsOf(edit.itemId)) await forget(done);
         }),
 
         /** Rolls an edit back, but keeps it until the user has read why. */

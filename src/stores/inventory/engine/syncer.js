@@ -1,4 +1,5 @@
 import { ApiError, isTransient, retryDelay } from "../../../Api/failures.js";
+import { isPhotoEdit } from "./edits.js";
 
 // An ended session does not judge an edit. Nor does a proxy's error page, which has no code.
 function isRejection(error) {
@@ -12,6 +13,7 @@ function isRejection(error) {
 
 /**
  * Sends the ledger's edits one at a time, oldest first, then reads the server's change feed.
+ * Photos go last, since a signal too weak for them can still carry a sale.
  * Only one request is ever out, so no answer can be older than the one before it.
  */
 export function createSyncer({ ledger, api, now, onChange }) {
@@ -35,9 +37,19 @@ export function createSyncer({ ledger, api, now, onChange }) {
 
     async function push() {
         while (isRunning) {
-            const [edit] = await ledger.waitingEdits();
-            if (!edit) return;
-            await send(edit);
+            const edits = await ledger.waitingEdits();
+            const next = edits.find(edit => !isPhotoEdit(edit));
+            if (!next) return;
+            await send(next);
+        }
+    }
+
+    /** Gives way to an edit made meanwhile, which has asked for a pass of its own. */
+    async function pushPhotos() {
+        while (isRunning) {
+            const edits = await ledger.waitingEdits();
+            if (edits.length === 0 || !edits.every(isPhotoEdit)) return;
+            await send(edits[0]);
         }
     }
 
@@ -56,6 +68,7 @@ export function createSyncer({ ledger, api, now, onChange }) {
         try {
             // An edit that cannot be sent yet must not keep other phones' changes out.
             await push().finally(pull);
+            await pushPhotos();
             failures = 0;
             onChange({ syncError: null });
         } catch (error) {
