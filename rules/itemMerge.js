@@ -13,15 +13,24 @@ export const laterOf = (a, b) => (a > b ? a : b);
  * win or lose together, and lose only to a later word on the sale: not to Mark listed on a
  * phone that had not heard of it.
  */
-export function winningChanges({ editedAt, stockStatus }, changes, instant) {
+export function winningChanges(
+    { status, editedAt, stockStatus },
+    changes,
+    instant,
+) {
     const isOvertaken = field => field in editedAt && editedAt[field] > instant;
     const isSaleOvertaken = isOvertaken("soldPrice") || isOvertaken("soldDate");
     const undoesSale = changes.soldPrice === null;
     // An undo that comes too late must not clear the fees of the sale that stands.
     if (undoesSale && isSaleOvertaken) return {};
 
+    // Where the item sold replaces wherever another phone has listed it since.
+    const sellsStock = changes.status === "sold" && status !== "sold";
+    const saleFields = sellsStock
+        ? [...SALE_FIELDS, "platformId"]
+        : SALE_FIELDS;
     const wins = field =>
-        touchesSale(changes) && SALE_FIELDS.includes(field)
+        touchesSale(changes) && saleFields.includes(field)
             ? !isSaleOvertaken
             : !isOvertaken(field);
     const winning = Object.fromEntries(

@@ -1,8 +1,8 @@
 import * as yup from "yup";
 import { calendarDate, cents, currencyCode, id, text } from "./fields.js";
-import { whyNotMoved } from "./itemStatus.js";
+import { STATUS_NAMES, whyNotMoved } from "./itemStatus.js";
 
-export const ITEM_STATUSES = ["sourced", "listed", "sold", "unsold"];
+export const ITEM_STATUSES = Object.keys(STATUS_NAMES);
 
 export const ITEM_TEXT_LIMITS = {
     title: 300,

@@ -75,6 +75,18 @@ test("a sale made offline beats a later Mark unsold that arrived first", async (
     assert.deepEqual(saleOf(await read()), SALE);
 });
 
+test("a sale made offline keeps its platform though the item was listed elsewhere since", async () => {
+    const { user, edit, read } = await sellerWithItem(server);
+    const addPlatform = async name =>
+        (await user.post("/platforms", { name, feePct: 10 })).body.id;
+    const ebay = await addPlatform("eBay");
+    const stall = await addPlatform("Stall");
+
+    await edit({ ...LISTING, platformId: ebay, updatedAt: minutesAgo(1) });
+    await edit({ ...SALE, platformId: stall, updatedAt: minutesAgo(2) });
+    assert.equal((await read()).platformId, stall);
+});
+
 test("a sale made and undone offline leaves a later Mark unsold standing", async () => {
     const { edit, read } = await sellerWithItem(server, LISTING);
     await edit({ status: "unsold", updatedAt: minutesAgo(1) });
