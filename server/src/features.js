@@ -8,6 +8,7 @@ import { bookRoutes } from "./books/routes.js";
 import { compsJobs } from "./comps/jobs.js";
 import { goalRoutes } from "./goals/routes.js";
 import { healthRoutes } from "./health/routes.js";
+import { itemJobs } from "./items/jobs.js";
 import { itemRoutes } from "./items/routes.js";
 import { pageRoutes } from "./pages/routes.js";
 import { passkeyJobs } from "./passkeys/jobs.js";
@@ -44,6 +45,7 @@ export const JOBS = [
     authJobs,
     billingJobs,
     compsJobs,
+    itemJobs,
     passkeyJobs,
     photoJobs,
     recognitionJobs,

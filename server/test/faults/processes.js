@@ -5,7 +5,7 @@ import pg from "pg";
 import { until } from "../scans/helpers.js";
 import { apiClient } from "../support/client.js";
 
-const API_SETTINGS = {
+export const API_SETTINGS = {
     HOST: "127.0.0.1",
     PORT: "0",
     PUBLIC_URL: "https://tagworth.example",
