@@ -45,5 +45,6 @@ create index own_sales on items (user_id, sold_date) where sold_date is not null
 create table item_edits (
     user_id uuid not null references users on delete cascade,
     id uuid not null,
+    received_at timestamptz not null,
     primary key (user_id, id)
 );

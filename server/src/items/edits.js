@@ -5,7 +5,8 @@ import { BLANK_ITEM, brokenRule, problemWithEdit } from "@tagworth/rules/items";
 import { lockUser } from "../account/store.js";
 import { notFound, Refusal } from "../core/refusal.js";
 import { checkLinks } from "./links.js";
-import { findRecords, newRecord, noteEdit, writeRecords } from "./store.js";
+import { noteEdit } from "./repeats.js";
+import { findRecords, newRecord, writeRecords } from "./store.js";
 
 export async function addItem(tx, edit, fields) {
     const { user, itemId, now } = edit;
@@ -34,7 +35,7 @@ export async function changeItem(tx, edit, changes) {
     const record = await lockRecord(tx, edit);
     if (!record) throw notFound("item");
     if (record.deletedAt) throw alreadyDeleted();
-    const isRepeat = editId && !(await noteEdit(tx, user.id, editId));
+    const isRepeat = editId && !(await noteEdit(tx, user.id, editId, now));
     if (isRepeat) return record;
 
     const instant = instantOf(edit, record);

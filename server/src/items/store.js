@@ -116,12 +116,3 @@ export async function saveItems(tx, userId, items, now) {
         });
     await writeRecords(tx, userId, records, now);
 }
-
-/** Notes that an edit is being made. Gives false if it was made before. */
-export async function noteEdit(tx, userId, editId) {
-    const added = await tx.run(
-        "insert into item_edits values ($1, $2) on conflict do nothing",
-        [userId, editId],
-    );
-    return added === 1;
-}
