@@ -6,6 +6,7 @@ import {
     dateOrderOf,
 } from "../csv/cells.js";
 import { readRecords } from "../csv/records.js";
+import { inBatches } from "./inBatches.js";
 import { SALE_COLUMNS, readSale } from "./saleRecord.js";
 
 // How far ahead a date like 25/04/2026 may lie and still settle how 03/04/2026 is read.
@@ -47,16 +48,4 @@ function soleOrder(ordersSeen) {
         ordersSeen.has(order),
     );
     return orders.length === 1 ? orders[0] : undefined;
-}
-
-async function* inBatches(rows, size) {
-    let batch = [];
-    for await (const row of rows) {
-        batch.push(row);
-        if (batch.length === size) {
-            yield batch;
-            batch = [];
-        }
-    }
-    yield batch;
 }

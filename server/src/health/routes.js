@@ -1,6 +1,8 @@
+import { newestSaleDate } from "../comps/store.js";
+
 export async function healthRoutes(app, { db }) {
-    app.get("/health", { config: { public: true } }, async () => {
-        await db.run("select 1");
-        return { status: "ok" };
-    });
+    app.get("/health", { config: { public: true } }, async () => ({
+        status: "ok",
+        newestSaleDate: await newestSaleDate(db),
+    }));
 }

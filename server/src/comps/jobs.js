@@ -1,0 +1,41 @@
+import { compWindow } from "@tagworth/rules/compFigures";
+import { addDays, dateIn } from "@tagworth/rules/dates";
+import { pullFeed } from "./feeds.js";
+import { deleteSalesBefore } from "./store.js";
+
+export function compsJobs({ db, clock, settings, log }) {
+    const today = () => dateIn("UTC", clock.now());
+    // As far back as a Deep Scan looks, from wherever it is still yesterday.
+    const oldestUsefulDate = () => addDays(today(), -compWindow(true).days - 1);
+
+    async function pullFeeds() {
+        for (const [index, feed] of settings.COMPS_FEEDS.entries()) {
+            // Only the host, since the rest of an address can hold a key.
+            const feedLog = log.child({
+                feed: index,
+                host: new URL(feed.url).host,
+            });
+            try {
+                const counts = await pullFeed(db, feed, {
+                    today: today(),
+                    since: oldestUsefulDate(),
+                    log: feedLog,
+                });
+                if (counts) feedLog.info(counts, "Pulled a comps feed");
+            } catch (error) {
+                feedLog.warn(
+                    `A comps feed failed and will be tried again: ${error.cause?.message ?? error.message}`,
+                );
+            }
+        }
+    }
+
+    return [
+        { name: "pull_feeds", schedule: "17 * * * *", run: pullFeeds },
+        {
+            name: "prune_sales",
+            schedule: "47 3 * * *",
+            run: () => deleteSalesBefore(db, oldestUsefulDate()),
+        },
+    ];
+}

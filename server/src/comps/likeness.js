@@ -1,0 +1,69 @@
+import {
+    amountRatioOf,
+    areIncomparable,
+    differencesOf,
+    traitsOf,
+} from "./traits.js";
+import { placesOf, wordsOf } from "./words.js";
+
+// Sellers lead with the name, so the twentieth word weighs half as much as the first.
+const WEIGHT_LOSS_PER_PLACE = 0.05;
+// A listing that adds words is closer than one that lacks them.
+const EXTRA_WORDS_SHARE = 0.3;
+// What is left of a likeness for each trait that differs.
+const DIFFERENCE_FACTOR = 0.75;
+// A set of six says much of a set of four, and under a third of the amount is another product.
+const AMOUNT = { power: 0.3, minRatio: 1 / 3 };
+
+/** A title as the matcher sees it. `words` replaces its own once they are respelled. */
+export function readListing({ title, condition, words = wordsOf(title) }) {
+    return {
+        words,
+        places: placesOf(words),
+        traits: traitsOf(title, condition),
+    };
+}
+
+/**
+ * How like the `wanted` listing another is: a `likeness` from 0 to 1, which is 1 only for the same
+ * words, and whether it `isVariant`, such as a lot, an accessory or another generation.
+ */
+export function compare(wanted, other, rarityOf) {
+    if (areIncomparable(wanted.traits, other.traits))
+        return { likeness: 0, isVariant: true };
+
+    const differences = [
+        ...differencesOf(wanted.traits, other.traits),
+        isMadeFor(other, wanted) || isMadeFor(wanted, other),
+    ].filter(Boolean).length;
+    const amountRatio = amountRatioOf(wanted.traits, other.traits);
+    return {
+        likeness:
+            shareFoundIn(other, wanted, rarityOf) ** (1 - EXTRA_WORDS_SHARE) *
+            shareFoundIn(wanted, other, () => 1) ** EXTRA_WORDS_SHARE *
+            amountRatio ** AMOUNT.power *
+            DIFFERENCE_FACTOR ** differences,
+        isVariant: differences > 0 || amountRatio < AMOUNT.minRatio,
+    };
+}
+
+/** The share of `listing`'s words, by weight, that `holder` has too. */
+function shareFoundIn(holder, listing, rarityOf) {
+    let found = 0;
+    let total = 0;
+    for (const [word, place] of listing.places) {
+        const weight = rarityOf(word) / (1 + WEIGHT_LOSS_PER_PLACE * place);
+        total += weight;
+        if (holder.places.has(word)) found += weight;
+    }
+    return total > 0 ? found / total : 0;
+}
+
+/** "Grip for Canon AE-1" is made for "Canon AE-1". */
+function isMadeFor(listing, product) {
+    const afterFor = word =>
+        listing.places.get(word) > listing.places.get("for");
+    return (
+        !product.places.has("for") && product.words.slice(0, 2).every(afterFor)
+    );
+}

@@ -1,0 +1,103 @@
+import assert from "node:assert/strict";
+import { after, beforeEach, test } from "node:test";
+import { CAMERA, emptyStore, openStore, pricesFrom } from "./helpers.js";
+
+const store = await openStore();
+const { sell, lookUp } = store;
+after(store.close);
+beforeEach(() => emptyStore(store.db));
+
+const CARD = "1980 Topps Rickey Henderson Rookie Card";
+const OTHER_PRODUCTS = [
+    ["a lot", CAMERA, `Lot of 3 ${CAMERA}s`],
+    ["several at once", CARD, `3x ${CARD}`],
+    [
+        "a much larger set",
+        "Waterford Lismore Goblets set of 2",
+        "Waterford Lismore Goblets set of 12",
+    ],
+    ["a broken one", CAMERA, `${CAMERA} not working`],
+    ["an empty box", CAMERA, `${CAMERA} BOX ONLY`],
+    ["an accessory", CAMERA, `${CAMERA} Strap`],
+    ["something made for it", CAMERA, `Grip for ${CAMERA}`],
+    ["a graded copy", CARD, `${CARD} PSA9`],
+    ["a pick-your-own listing", CARD, `${CARD} you pick`],
+    [
+        "another generation",
+        "Sony Alpha A7 Camera Body",
+        "Sony Alpha A7II Camera Body",
+    ],
+    ["another model", CAMERA, "Canon A-1 35mm Film Camera"],
+    [
+        "another model number",
+        "Pyrex 403 Butterprint Mixing Bowl",
+        "Pyrex 402 Butterprint Mixing Bowl",
+    ],
+    ["a plainer model", "Canon AE-1 Program 35mm Film Camera", CAMERA],
+    [
+        "another of its series",
+        "Nintendo Game Boy Advance Pokémon Ruby",
+        "Nintendo Game Boy Advance Pokémon Emerald",
+    ],
+];
+
+for (const [what, title, otherTitle] of OTHER_PRODUCTS) {
+    test(`${what} is no comp beside a product's own sales`, async () => {
+        await sell(title, pricesFrom(140, 3));
+        await sell(otherTitle, pricesFrom(300));
+
+        assert.deepEqual((await lookUp(title)).titles, [title]);
+    });
+
+    test(`${what} alone never makes a product confident`, async () => {
+        await sell(otherTitle, pricesFrom(300));
+
+        assert.equal((await lookUp(title)).confidence, "low");
+    });
+}
+
+test("a sale whose condition is for parts is no comp", async () => {
+    await sell(CAMERA, pricesFrom(30), {
+        condition: "For parts or not working",
+    });
+
+    assert.equal((await lookUp(CAMERA)).compCount, 0);
+});
+
+test("a broken item is priced from broken ones", async () => {
+    await sell(CAMERA, pricesFrom(140));
+    await sell(`${CAMERA} for parts`, pricesFrom(30));
+
+    assert.deepEqual((await lookUp("Canon AE-1 for parts")).titles, [
+        `${CAMERA} for parts`,
+    ]);
+});
+
+test("a longer title with a price of its own is another product", async () => {
+    await sell("Nintendo Wii Sports", pricesFrom(20, 3));
+    await sell("Nintendo Wii Sports Resort", pricesFrom(35, 10));
+
+    assert.deepEqual((await lookUp("Nintendo Wii Sports")).titles, [
+        "Nintendo Wii Sports",
+    ]);
+});
+
+test("loose matches whose prices disagree give a small sample that still varies widely", async () => {
+    const prices = {
+        brass: 20,
+        nickel: 35,
+        plated: 60,
+        railroad: 240,
+        hunter: 400,
+        platinum: 1800,
+    };
+    for (const [word, price] of Object.entries(prices))
+        await sell(`Elgin Pocket Watch ${word}`, [price]);
+
+    const { compCount, variesWidely } = await lookUp("Elgin Pocket Watch");
+
+    assert.deepEqual(
+        { compCount, variesWidely },
+        { compCount: 4, variesWidely: true },
+    );
+});
