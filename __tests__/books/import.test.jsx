@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { screen } from "@testing-library/react-native";
 import { openApp, tap, type } from "../support/app";
 import { newUser } from "../support/backend";
-import { goOffline, goOnline } from "../support/signal";
+import { goOffline, goOnline, wiredFetch } from "../support/signal";
 
 const SALES =
     "Item,Platform,Sold for,Date sold\nBrass desk lamp,eBay,40,2026-03-04";
@@ -118,4 +118,26 @@ test("a failed save says so and can be tried again", async () => {
 
     goOnline();
     expect(await saveAndGetItems(user)).toHaveLength(1);
+});
+
+test("the preview warns of a sale that lacks a date", async () => {
+    await pickFile(`${SALES}\nVase,eBay,25,June`);
+    expect(await screen.findByText(/^1 sale will be left out/)).toBeVisible();
+});
+
+test("a save retried after a lost reply still reports its items as added", async () => {
+    await pickFile(SALES);
+    await screen.findByText("Spreadsheet");
+    const lostReplies = jest
+        .spyOn(global, "fetch")
+        .mockImplementation(async (...request) => {
+            await wiredFetch(...request);
+            throw new TypeError("fetch failed");
+        });
+    await tap("Import 1 item");
+    await screen.findByRole("alert");
+    lostReplies.mockRestore();
+
+    await tap("Import 1 item");
+    expect(await screen.findByText("1 item added.")).toBeVisible();
 });

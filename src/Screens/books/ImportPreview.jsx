@@ -67,7 +67,8 @@ const ImportPreview = ({ file, onSaved, onStartOver }) => {
                     busy={save.isPending || preview.isFetching}
                     onPress={() =>
                         save.mutate(choices, {
-                            onSuccess: saved => onSaved(saved.counts),
+                            // The preview's counts: after a lost reply, the retry finds nothing to add.
+                            onSuccess: () => onSaved(summary.counts),
                         })
                     }
                 />

@@ -17,6 +17,7 @@ const PreviewSummary = ({ fileName, summary, choices, onChoose }) => {
         doubtfulDate,
         withoutCost,
     } = summary;
+    const undated = summary.rows.filter(row => row.needsSoldDate).length;
     return (
         <>
             <Card>
@@ -27,6 +28,12 @@ const PreviewSummary = ({ fileName, summary, choices, onChoose }) => {
                 />
                 {question?.code === "choose_columns" && (
                     <Notice tone="caution" message={question.message} />
+                )}
+                {undated > 0 && (
+                    <Notice
+                        tone="caution"
+                        message={`${countText(undated, "sale")} will be left out for lack of a date. Choose dates under Skip, below.`}
+                    />
                 )}
                 {estimatedFees > 0 && (
                     <Notice
