@@ -1,9 +1,12 @@
 import { screen } from "@testing-library/react-native";
 import { createFakeBilling } from "../../dev/billing";
+import { fakePurchase } from "../../dev/billing/receipts";
 import { openApp, tap } from "../support/app";
 import { newUser } from "../support/backend";
-import { goOffline, goOnline } from "../support/signal";
+import { goOffline, goOnline, wiredFetch } from "../support/signal";
 import { BUY_PACK, buyBeforehand, openPaywall, payOnly } from "./steps";
+
+afterEach(() => jest.spyOn(global, "fetch").mockRestore());
 
 async function buyAsTheSignalDrops() {
     const user = await newUser();
@@ -48,6 +51,20 @@ test("a purchase that lost the signal is credited when it returns", async () => 
     expect(await screen.findByText("10 credits added.")).toBeVisible();
 });
 
+test("a payment that the server has yet to confirm cannot be made again", async () => {
+    const user = await newUser();
+    await payOnly(user, "credits_10");
+    jest.spyOn(global, "fetch").mockImplementation(async request =>
+        request.url.endsWith("/billing/verify")
+            ? new Response(null, { status: 503 })
+            : wiredFetch(request),
+    );
+    await openPaywall(user);
+
+    await screen.findByText(/Your payment went through/);
+    expect(screen.getByRole("button", { name: BUY_PACK })).toBeDisabled();
+});
+
 test("a receipt that the server refuses does not hold up the next", async () => {
     const user = await newUser();
     const paid = await payOnly(user, "credits_10");
@@ -84,6 +101,18 @@ test("Restore says when the subscription is another account's", async () => {
     await buyBeforehand(await newUser(), "plan_monthly");
     await restoreInSettings(await newUser());
     expect(await screen.findByText(/another Tagworth account/)).toBeVisible();
+});
+
+test("Restore says when the server refused a receipt", async () => {
+    const user = await newUser();
+    const unknown = {
+        ...fakePurchase("plan_monthly", user.id),
+        store: "unknown",
+    };
+    const billing = { ...createFakeBilling(), restore: async () => [unknown] };
+
+    await restoreInSettings(user, { billing });
+    expect(await screen.findByText(/couldn't confirm/)).toBeVisible();
 });
 
 test("Restore says when there is nothing to restore", async () => {

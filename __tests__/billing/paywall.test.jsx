@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { openApp, tap } from "../support/app";
 import { newUser, sql } from "../support/backend";
 import { goOffline } from "../support/signal";
@@ -49,6 +49,17 @@ test("subscribing returns to Settings, which shows the plan", async () => {
 
     expect(await screen.findByText("Subscriber")).toBeVisible();
     expect(paywall()).toBeNull();
+});
+
+test("a double tap buys once", async () => {
+    const { billing } = await openPaywall(await newUser());
+    jest.spyOn(billing, "purchase");
+    const button = screen.getByRole("button", { name: BUY_PACK });
+    fireEvent.press(button);
+    fireEvent.press(button);
+
+    await screen.findByText("10 credits added.");
+    expect(billing.purchase).toHaveBeenCalledTimes(1);
 });
 
 test("a refused purchase stays on the paywall with the store's message", async () => {

@@ -86,7 +86,7 @@ export function useBuy() {
     });
 }
 
-/** Gives "restored", "other_account" or "nothing_to_restore". */
+/** Gives "restored", "other_account", "refused" or "nothing_to_restore". */
 export function useRestore() {
     const { billing } = useServices();
     const deliverAll = useDelivery();
@@ -100,6 +100,7 @@ export function useRestore() {
             const outcomes = delivered.map(purchase => purchase.outcome);
             if (outcomes.includes("granted")) return "restored";
             if (outcomes.includes("other_account")) return "other_account";
+            if (outcomes.includes("refused")) return "refused";
             return "nothing_to_restore";
         },
     });

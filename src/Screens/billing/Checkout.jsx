@@ -16,7 +16,6 @@ const Checkout = ({ product, checkout }) => {
     const isOnline = useIsOnline();
     const notice = checkout.notice ?? (isOnline ? null : OFFLINE);
     const action = product.period ? "Subscribe" : `Buy ${product.name}`;
-    const hasPaid = checkout.buy.data === "unconfirmed";
 
     // A Notice speaks only errors by itself.
     useAnnouncement(notice?.tone !== "loss" && notice?.message);
@@ -26,9 +25,11 @@ const Checkout = ({ product, checkout }) => {
             {notice && <Notice {...notice} />}
             <Button
                 label={`${action} for ${billedText(product)}`}
-                busy={checkout.buy.isPending}
-                disabled={checkout.isBusy || hasPaid || !isOnline}
-                onPress={() => checkout.buy.mutate(product.id)}
+                busy={checkout.isBuying}
+                disabled={
+                    checkout.isBusy || checkout.isUnconfirmed || !isOnline
+                }
+                onPress={() => checkout.buy(product.id)}
             />
             <Text variant="caption" color="muted" align="center">
                 {product.period

@@ -64,9 +64,9 @@ const PaywallScreen = ({ route }) => {
                 <Button
                     label="Restore purchases"
                     variant="link"
-                    busy={checkout.restore.isPending}
+                    busy={checkout.isRestoring}
                     disabled={checkout.isBusy}
-                    onPress={() => checkout.restore.mutate()}
+                    onPress={checkout.restore}
                 />
                 {!isSubscriber && (
                     <Text variant="caption" color="muted" align="center">

@@ -14,7 +14,7 @@ const NOTICES = {
     refused: {
         tone: "loss",
         message:
-            "We couldn't confirm this purchase. If you were charged, tap Restore purchases.",
+            "We couldn't confirm this purchase. We'll try again when you next open Tagworth.",
     },
     ended: {
         tone: "loss",

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect } from "react";
+import { useEffect, useRef } from "react";
 import { useBuy, useLatePurchases, useRestore } from "../../Api/billing";
+import { isTransient } from "../../Api/failures";
 import { useToast } from "../../Config/contexts";
 import { grantedText, noticeFor } from "./purchaseText";
 
@@ -11,6 +12,19 @@ export function useCheckout() {
     const buy = useBuy();
     const restore = useRestore();
     const late = useLatePurchases();
+    const isBuying = useRef(false);
+
+    // The second of a double tap can land before the button has turned busy.
+    function buyOnce(productId) {
+        if (isBuying.current) return;
+        isBuying.current = true;
+        buy.mutate(productId, { onSettled: () => (isBuying.current = false) });
+    }
+
+    // The payment may also be from an earlier visit to the paywall.
+    const isUnconfirmed =
+        buy.data === "unconfirmed" ||
+        (late.failureReason !== null && isTransient(late.failureReason));
 
     const cameLate =
         late.dataUpdatedAt > buy.submittedAt &&
@@ -27,12 +41,14 @@ export function useCheckout() {
         navigation.goBack();
     }, [success, navigation, toast]);
 
+    const lastTry = restore.submittedAt > buy.submittedAt ? restore : buy;
     return {
-        buy,
-        restore,
+        buy: buyOnce,
+        restore: () => restore.mutate(),
+        isBuying: buy.isPending,
+        isRestoring: restore.isPending,
+        isUnconfirmed,
         isBusy: buy.isPending || restore.isPending || success !== null,
-        notice: noticeFor(
-            restore.submittedAt > buy.submittedAt ? restore : buy,
-        ),
+        notice: noticeFor(isUnconfirmed ? { data: "unconfirmed" } : lastTry),
     };
 }
