@@ -197,7 +197,7 @@ export function answerItems(query, summary) {
 
     const order = orderOf(query, summary);
     const length = Math.min(
-        query.length ?? (rank ? USUAL_LENGTH : UNRANKED_LENGTH),
+        query.listLength ?? (rank ? USUAL_LENGTH : UNRANKED_LENGTH),
         LONGEST_LIST,
     );
     const shown = sorted(items, order).slice(0, length);
@@ -233,7 +233,7 @@ export function answerItems(query, summary) {
         text: sentences(
             `${first.title} ${isTied ? "shares" : "has"} the ${order.words} of ${scope}.`,
             `${order.measure.label}: ${figures[0].text}. It ${first.status === "sold" ? "" : "is "}${standingText(first, summary)}.`,
-            query.length > 1 &&
+            query.listLength > 1 &&
                 order.measure.isSum &&
                 `The ${shown.length} below come to ${measureText(order.measure, shown, filters, summary)} in all.`,
             notes,

@@ -114,7 +114,7 @@ export function answerGroups(query, summary) {
               .map(({ label }) => ranking.find(group => group.label === label))
         : ranking.slice(
               0,
-              Math.min(query.length ?? MOST_RANKED, MOST_IN_SEQUENCE),
+              Math.min(query.listLength ?? MOST_RANKED, MOST_IN_SEQUENCE),
           );
 
     const scope = scopeText(filters, summary);

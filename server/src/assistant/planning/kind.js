@@ -9,49 +9,51 @@ import { asksForDetails } from "./grouping.js";
 import { isWhatIf } from "./status.js";
 
 const ONE_AT_A_TIME = "That's two questions in one. Ask them one at a time.";
+const NO_DECISIONS =
+    "I can't make that decision for you, but I can tell you how your own buying and selling has gone.";
 
+const ASKS_FOR_A_FIGURE = [
+    "howMuch",
+    "average",
+    "median",
+    "overview",
+    "statement",
+    "breakdown",
+];
+const ASKS_FOR_ITEMS = [
+    "show",
+    "item",
+    "sell",
+    "buy",
+    "list",
+    "have",
+    "sit",
+    "many",
+    "when",
+];
+
+/** "How much was the lamp?" could mean its cost or its price, so it gets both. */
+function asksVaguePrice(asked) {
+    return (
+        namesItems(asked) &&
+        asked.cues.every(cue => ["howMuch", "one"].includes(cue))
+    );
+}
+
+/** True when the items themselves are wanted, rather than a figure about them. */
 export function wantsList(asked, { bounds }) {
     if (asked.measures.includes("expenses")) return false;
-    if (asked.ranks.length > 0 || asked.length || asksForDetails(asked))
-        return true;
-    if (
-        namesItems(asked) &&
-        asked.measures.length === 0 &&
-        asked.cues.every(cue => ["howMuch", "one"].includes(cue))
-    )
-        return true;
-    if (
-        asked.measures.length > 0 ||
-        isWhatIf(asked) ||
-        says(
-            asked,
-            "howMuch",
-            "average",
-            "median",
-            "overview",
-            "statement",
-            "breakdown",
-        )
-    )
-        return false;
+    if (asked.ranks.length > 0 || asked.listLength) return true;
+    if (asked.measures.length > 0 || isWhatIf(asked)) return false;
+    if (asksForDetails(asked) || asksVaguePrice(asked)) return true;
+    if (says(asked, ...ASKS_FOR_A_FIGURE)) return false;
     if (bounds.length > 0) return true;
     if (says(asked, "make", "pay", "take", "loss")) return false;
     if (says(asked, "sale", "inventory")) return says(asked, "show");
     return (
         Boolean(asked.status) ||
         namesItems(asked) ||
-        says(
-            asked,
-            "show",
-            "item",
-            "sell",
-            "buy",
-            "list",
-            "have",
-            "sit",
-            "many",
-            "when",
-        )
+        says(asked, ...ASKS_FOR_ITEMS)
     );
 }
 
@@ -70,53 +72,69 @@ function setsBuyingAgainstSelling(asked) {
     );
 }
 
-/** Which kind of answer the question wants. */
-export function kindOf(asked, { filters, groupBy, sides, per, form }) {
-    if (asked.intent === "goal" && asked.measures.includes("roi"))
-        return "roiTarget";
-    if (asked.wantedProfit !== undefined) return "breakEven";
-    if (asked.intent) return asked.intent;
-    if (asked.price !== undefined) return "offer";
-    if (
-        says(asked, "need") &&
-        !asked.status &&
-        (says(asked, "howMuch", "comparative") ||
-            asked.measures.includes("count") ||
-            per)
-    )
-        return "goal";
-    if (says(asked, "will", "if") && !isWhatIf(asked) && !says(asked, "should"))
-        throw new CannotAnswer(TOPICS.forecast.reply);
+/** The kinds that have an answer of their own, such as a goal or a price. */
+function specialKindOf(asked) {
+    const { intent, measures, price, wantedProfit } = asked;
+    if (intent === "goal" && measures.includes("roi")) return "roiTarget";
+    if (wantedProfit !== undefined) return "breakEven";
+    if (intent) return intent;
+    if (price !== undefined) return "offer";
 
-    const comparesPeriods = sides.some(side => side.period);
-    if ((groupBy || sides.length > 0) && per)
-        throw new CannotAnswer(ONE_AT_A_TIME);
-    if (groupBy && comparesPeriods && says(asked, "compare", "trend"))
+    // "How many more do I need?"
+    const asksAmount =
+        says(asked, "howMuch", "comparative") ||
+        measures.includes("count") ||
+        asked.per;
+    return says(asked, "need") && asksAmount && !asked.status ? "goal" : null;
+}
+
+/** Refuses parts that no one answer could honour together. */
+function checkCombination(asked, { groupBy, sides, per, form }) {
+    if (
+        says(asked, "will", "if") &&
+        !isWhatIf(asked) &&
+        !says(asked, "should")
+    ) {
+        throw new CannotAnswer(TOPICS.forecast.reply);
+    }
+    const comparesPeriods =
+        sides.some(side => side.period) && says(asked, "compare", "trend");
+    if (groupBy && comparesPeriods) {
         throw new CannotAnswer(
             `I can split by ${groupBy} or compare two periods, but not both at once.`,
         );
-    if (setsBuyingAgainstSelling(asked)) {
-        if (
-            groupBy ||
-            per ||
-            form ||
-            (asked.ranks.length > 0 && !says(asked, "comparative"))
-        )
-            throw new CannotAnswer(ONE_AT_A_TIME);
-        return "inAndOut";
     }
-    if (groupBy) return "groups";
-    if (
-        sides.length > 0 &&
-        (says(asked, "compare", "comparative", "trend", "should", "worthIt") ||
-            !wantsList(asked, filters))
-    )
-        return "comparison";
-    if (per) return "rate";
-    if (form === "share") return "share";
-    if ((says(asked, "should") && !asked.status) || says(asked, "must"))
-        throw new CannotAnswer(
-            "I can't make that decision for you, but I can tell you how your own buying and selling has gone.",
-        );
-    return wantsList(asked, filters) ? "items" : "total";
+
+    const isRanked = asked.ranks.length > 0 && !says(asked, "comparative");
+    const splitsRate = per && (groupBy || sides.length > 0);
+    const refinesBoth =
+        setsBuyingAgainstSelling(asked) && (groupBy || per || form || isRanked);
+    if (splitsRate || refinesBoth) throw new CannotAnswer(ONE_AT_A_TIME);
+}
+
+/** Which kind of answer the question wants. */
+export function kindOf(asked, query) {
+    const specialKind = specialKindOf(asked);
+    if (specialKind) return specialKind;
+    checkCombination(asked, query);
+
+    const isList = wantsList(asked, query.filters);
+    const weighsSides = says(
+        asked,
+        "compare",
+        "comparative",
+        "trend",
+        "should",
+        "worthIt",
+    );
+    if (setsBuyingAgainstSelling(asked)) return "inAndOut";
+    if (query.groupBy) return "groups";
+    if (query.sides.length > 0 && (weighsSides || !isList)) return "comparison";
+    if (query.per) return "rate";
+    if (query.form === "share") return "share";
+
+    const asksWhatToDo =
+        (says(asked, "should") && !asked.status) || says(asked, "must");
+    if (asksWhatToDo) throw new CannotAnswer(NO_DECISIONS);
+    return isList ? "items" : "total";
 }

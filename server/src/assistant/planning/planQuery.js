@@ -97,7 +97,7 @@ export function planQuery(question, today) {
             asked.ranks[0],
         isLowestFirst: isLowestFirst(asked, measures),
         hasPeriod: asked.periods.length > 0,
-        length: asked.length,
+        listLength: asked.listLength,
         price: asked.price,
         wantedProfit: asked.wantedProfit,
     };

@@ -39,17 +39,23 @@ const kinds = {
     })),
 };
 
+const sources = [
+    filler.source,
+    ...[...cues, ...Object.values(kinds).flat()].map(
+        ({ pattern }) => pattern.source,
+    ),
+];
+// Most runs of words mean nothing, and one test tells that far sooner than a hundred.
+const anyMeaning = new RegExp(sources.join("|"));
+
 /** Every word that has a meaning without the account's own names. */
 export const VOCABULARY = new Set(
     [
-        ...[...cues, ...Object.values(kinds).flat()].map(
-            ({ pattern }) => pattern.source,
-        ),
+        ...sources,
         ...Object.entries(SYNONYMS).flat(),
         ...EVERYDAY_WORDS,
         PERIOD_WORDS,
         BOUND_WORDS,
-        FILLER,
     ]
         .join(" ")
         .match(/[a-z]+/g),
@@ -68,6 +74,8 @@ export function isCommonWord(word) {
  * both a measure and a rank.
  */
 export function meaningOf(plain) {
+    if (!anyMeaning.test(plain)) return null;
+
     const matching = patterns =>
         patterns
             .filter(({ pattern }) => pattern.test(plain))
@@ -79,5 +87,5 @@ export function meaningOf(plain) {
     const foundCues = matching(cues);
     if (found.length + foundCues.length > 0)
         return { ...Object.fromEntries(found), cues: foundCues };
-    return filler.test(plain) ? { isFiller: true } : null;
+    return { isFiller: true };
 }

@@ -30,7 +30,7 @@ function roleOfNumber({ amount: { value, unit }, wordBefore }, parts) {
     );
     const isRanked = parts.some(part => part.rank || hasCue(part, "show"));
     if (isRanked && unit === null && Number.isInteger(value) && value > 0)
-        return "length";
+        return "listLength";
     const changesLastPrice = parts.every(
         part => part.amount || hasCue(part, "continues", "and"),
     );
@@ -117,7 +117,7 @@ export function readQuestion(question, summary) {
             per: all("per")[0],
             ...(role && {
                 [role]:
-                    role === "length"
+                    role === "listLength"
                         ? number.amount.value
                         : Math.round(number.amount.value * 100),
             }),
