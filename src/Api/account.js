@@ -1,7 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import moment from "moment";
-import { useEffect } from "react";
-import { useAccountScope, useSession } from "../Config/contexts";
+import { useEffect, useRef } from "react";
+import { useAccountScope, useSession, useToast } from "../Config/contexts";
 import { endpoints } from "../Config/endpoints";
 import { useIsAppActive, useIsOnline } from "./connection";
 import { KEPT_OFFLINE } from "./queryCache";
@@ -65,8 +65,20 @@ export function useTimeZoneSync() {
 export function useDeleteAccount() {
     const scope = useAccountScope();
     const end = useSession(session => session.end);
+    const toast = useToast();
+    const hasFailedBefore = useRef(false);
+
     return useMutation({
-        mutationFn: () => scope.api.delete(endpoints.account),
-        onSuccess: () => end(scope),
+        mutationFn: () =>
+            scope.api.delete(endpoints.account).catch(error => {
+                // When an earlier try lost only its reply, the session went with the account.
+                const isGone = hasFailedBefore.current && error.status === 401;
+                hasFailedBefore.current = true;
+                if (!isGone) throw error;
+            }),
+        onSuccess() {
+            toast("Your account is deleted.");
+            return end(scope);
+        },
     });
 }

@@ -4,20 +4,19 @@ import { useUsage } from "../../Api/usage";
 import Group from "../../Components/Group";
 import LinkRow from "../../Components/LinkRow";
 import NotLoaded from "../../Components/NotLoaded";
-import { useServices, useToast } from "../../Config/contexts";
+import { useToast } from "../../Config/contexts";
 import PlanSummary from "./PlanSummary";
 import { noticeFor } from "./purchaseText";
+import { useManageSubscription } from "./useManageSubscription";
 
 const PlanSection = () => {
     const navigation = useNavigation();
-    const { billing } = useServices();
     const toast = useToast();
     const { data: usage, error: usageError, refetch } = useUsage();
     const restore = useRestore();
+    const manage = useManageSubscription();
 
     const openPaywall = focus => navigation.navigate("Paywall", { focus });
-    const manage = () =>
-        billing.manageSubscription().catch(error => toast(error.message));
     const restoreAndTell = () =>
         restore.mutate(undefined, {
             onSettled: (data, error) =>

@@ -1,14 +1,18 @@
 import { useState } from "react";
 import { useAccount, useDeleteAccount } from "../../Api/account";
+import { useUsage } from "../../Api/usage";
 import Button from "../../Components/Button";
 import Card from "../../Components/Card";
 import ConfirmDialog from "../../Components/ConfirmDialog";
 import Notice from "../../Components/Notice";
 import Screen from "../../Components/Screen";
 import Text from "../../Components/Text";
+import { useManageSubscription } from "../billing/useManageSubscription";
 
 const DeleteAccountScreen = ({ navigation }) => {
     const { email } = useAccount();
+    const { data: usage } = useUsage();
+    const manageSubscription = useManageSubscription();
     const { mutate, isPending, error } = useDeleteAccount();
     const [isAsking, setIsAsking] = useState(false);
 
@@ -33,8 +37,16 @@ const DeleteAccountScreen = ({ navigation }) => {
                 </Text>
                 <Notice
                     tone="caution"
-                    message="A subscription keeps billing until you cancel it in the App Store or Google Play."
+                    message="A subscription keeps billing until you cancel it in your store account."
                 />
+                {usage?.plan === "subscriber" && (
+                    <Button
+                        label="Manage subscription"
+                        icon="credit-card"
+                        variant="outline"
+                        onPress={manageSubscription}
+                    />
+                )}
             </Card>
             <Card title="Keep your books">
                 <Text color="muted">You may need your sales at tax time.</Text>
