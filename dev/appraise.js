@@ -102,6 +102,14 @@ async function appraiseRecord({ title, photo, currency }, problem) {
     );
 }
 
-function openRecogniser() {
-    return loadDevRecogniser({ db, log });
+async function openRecogniser() {
+    const opened = await loadDevRecogniser({ db, log, waitForLook: true });
+    // No worker may have run since the last import.
+    let total = 0;
+    let tried;
+    while ((tried = await opened.indexPictures(systemClock.now())) > 0) {
+        total += tried;
+        log.info(`Indexing the sales' pictures: ${total} so far`);
+    }
+    return opened;
 }

@@ -1,37 +1,78 @@
 // When the evidence is enough to name a product. Each rule gives a lead or null.
-// The likenesses were measured with SigLIP base: see `npm run bench:photos`.
+// The likenesses are SigLIP base's, and `npm run bench:photos` measures a change to any of them.
+import { differInFormat } from "./formats.js";
 
-const CLEAR_FIT = 0.5;
+// A winner must reach `floor` and be `margin` ahead of every other product.
+// Plain garments of one kind can be 0.94 alike, whoever made them.
+const SAME_PICTURE = { floor: 0.98, margin: 0.02 };
+// Below this, another flavour of the same pack scores as high as the pack itself.
+const SAME_ARTWORK = { floor: 0.89, margin: 0.02 };
+// Titles that merely share some words with the print stay under 0.4.
+const SAME_TITLE = { floor: 0.4, margin: 0.1 };
+// A cover's likeness to its own title is 0.13 or more, and to a similar title about 0.1.
+const SAME_COVER = { floor: 0.16, margin: 0.03 };
+
+const MIN_AGREEMENT = 0.3;
+// The look model reads numbers poorly, so only a picture can stand in for an unread one.
+const MIN_SEQUEL_LIKENESS = 0.7;
+// Fit and agreement run from 0 to 1, while the likenesses that matter differ by about a tenth.
+const PRINT_WEIGHT = 0.1;
+// Weaker leads are no better than chance.
 const MIN_FIT = 0.15;
-const FIT_LEAD = 0.1;
-const AGREEMENT_WEIGHT = 0.1;
-const SURE_PICTURE = 0.84;
-const PICTURE_LEAD = 0.02;
-const MIN_PICTURE = 0.6;
-const MAX_CANDIDATES = 3;
+const MIN_PICTURE_SCORE = 0.58;
+const MIN_SHARE_OF_BEST = 0.12;
+const SHORTLIST = 3;
 
-const pictureScore = lead => lead.likeness + AGREEMENT_WEIGHT * lead.agreement;
+const pictureScore = lead => lead.likeness + PRINT_WEIGHT * lead.agreement;
+const promiseOf = lead =>
+    Math.max(0, lead.fit - MIN_FIT) +
+    Math.max(0, pictureScore(lead) - MIN_PICTURE_SCORE) * 2;
 
-export function clearByPicture(leads) {
-    return clearWinner(leads, pictureScore, SURE_PICTURE, PICTURE_LEAD);
+export function sureByPicture(leads) {
+    return clearWinner(leads, pictureScore, SAME_PICTURE);
 }
 
-export function clearByPrint(leads) {
-    const winner = clearWinner(leads, lead => lead.fit, CLEAR_FIT, FIT_LEAD);
-    return winner?.hasUnreadNumber ? null : winner;
+/** For covers and packs, whose artwork is their own. */
+export function sureByArtwork(leads) {
+    const winner = clearWinner(leads, pictureScore, SAME_ARTWORK);
+    return winner?.agreement >= MIN_AGREEMENT ? winner : null;
 }
 
+export function sureByPrint(leads) {
+    const winner = clearWinner(leads, lead => lead.fit, SAME_TITLE);
+    if (!winner?.isNameRead || winner.hasUnreadNumber) return null;
+    // The print may be a neighbour's, if a picture points elsewhere.
+    return areOneProduct(winner, shortlist(leads)[0]) ? winner : null;
+}
+
+/** For shortlisted leads with a `titleLikeness`: how well the look model finds their title to describe the item. */
+export function sureByCover(leads) {
+    const winner = clearWinner(leads, coverScore, SAME_COVER);
+    return winner?.hasUnreadNumber && winner.likeness < MIN_SEQUEL_LIKENESS
+        ? null
+        : winner;
+}
+
+export const coverScore = lead =>
+    lead.titleLikeness + PRINT_WEIGHT * promiseOf(lead);
+
+/** The few leads worth a closer look, or a question to the user. */
 export function shortlist(leads) {
-    const promise = lead =>
-        Math.max(lead.fit - MIN_FIT, 2 * (pictureScore(lead) - MIN_PICTURE));
-    return leads
-        .filter(lead => promise(lead) > 0)
-        .sort((a, b) => promise(b) - promise(a))
-        .slice(0, MAX_CANDIDATES);
+    const ranked = leads
+        .filter(lead => promiseOf(lead) > 0)
+        .sort((a, b) => promiseOf(b) - promiseOf(a));
+    const distinct = [];
+    for (const lead of ranked)
+        if (!distinct.some(other => areOneProduct(lead, other)))
+            distinct.push(lead);
+    return distinct
+        .slice(0, SHORTLIST)
+        .filter(
+            lead => promiseOf(lead) >= MIN_SHARE_OF_BEST * promiseOf(ranked[0]),
+        );
 }
 
-/** The best lead, if it scores `floor` and is `margin` ahead of every other product. */
-function clearWinner(leads, scoreOf, floor, margin) {
+function clearWinner(leads, scoreOf, { floor, margin }) {
     const [best, ...others] = leads.toSorted((a, b) => scoreOf(b) - scoreOf(a));
     if (!best || scoreOf(best) < floor) return null;
     const rival = others.find(other => !areOneProduct(best, other));
@@ -39,8 +80,16 @@ function clearWinner(leads, scoreOf, floor, margin) {
 }
 
 // Sellers list one product under many titles, some fuller than others.
-function areOneProduct(a, b) {
-    const holds = (fuller, shorter) =>
-        shorter.words.every(word => fuller.words.includes(word));
-    return holds(a, b) || holds(b, a);
+function areOneProduct(...pair) {
+    const [shorter, fuller] = pair.sort(
+        (a, b) => a.words.length - b.words.length,
+    );
+    const added = fuller.words.filter(word => !shorter.words.includes(word));
+    // The text reader often misses the lone digit that marks a sequel.
+    const mayBeSequel = /^\d$/.test(added.join(" ")) && fuller.hasUnreadNumber;
+    return (
+        shorter.words.every(word => fuller.words.includes(word)) &&
+        !mayBeSequel &&
+        !differInFormat(shorter.title, fuller.title)
+    );
 }

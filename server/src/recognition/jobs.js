@@ -6,7 +6,14 @@ const AFTER_OTHER_JOBS = 100;
 
 export function recognitionJobs({ db, clock, recogniser }) {
     async function run() {
-        const tried = await recogniser.indexPictures(clock.now());
+        // Two runs at once would pick the same pictures.
+        const tried = await db.transaction(async tx => {
+            const { isAlone } = await tx.row(
+                "select pg_try_advisory_xact_lock(hashtext($1)) as is_alone",
+                [NAME],
+            );
+            return isAlone ? recogniser.indexPictures(clock.now()) : 0;
+        });
         if (tried > 0)
             await addJob(
                 db,

@@ -1,28 +1,51 @@
 import { KINDS, NOT_FOR_SALE } from "./kindList.js";
-import { likeness } from "./vectors.js";
+import { bestLikeness } from "./vectors.js";
 
+/** Everything that a photo could show. */
 const SIGHTS = [...KINDS, ...NOT_FOR_SALE.map(name => ({ name }))];
-// Under this, the best of the kinds is only the least wrong.
-const MIN_LIKENESS = 0.03;
-
 export const KIND_PHRASES = SIGHTS.map(({ name }) => `a photo of a ${name}.`);
 
-/** Everything that a picture could show, each with its `likeness`, the likeliest first. */
-export function rankSights(look, vector) {
+// Under this, the likeliest kind is only the least wrong.
+const MIN_LIKENESS = 0.03;
+// Things in these categories are their cover: the same title and art mean the same product.
+const COVER_CATEGORIES = [
+    "Books",
+    "Music and film",
+    "Video games",
+    "Board games",
+];
+// A cover can look a little more like what it depicts than like a cover.
+const MAX_COVER_BEHIND = 0.02;
+
+const byLikeness = (a, b) => b.likeness - a.likeness;
+
+/** Every sight with its `likeness` to the views, the likeliest first. */
+export function rankSights(look, views) {
     return SIGHTS.map((sight, place) => ({
         ...sight,
-        likeness: likeness(vector, look.kindVectors[place]),
+        likeness: bestLikeness(views, look.kindVectors[place]),
     })).sort(byLikeness);
 }
 
-/** The kind of thing in the clearest of an item's pictures, or null if none shows a thing for sale. */
-export function kindOf(look, views) {
-    const likeliest = views.map(view => rankSights(look, view.vector)[0]);
+/** The kind of thing in the clearest view of an item, or null if none shows a thing for sale. */
+export function kindIn(look, views) {
+    const likeliest = views
+        .map(view => rankSights(look, [view])[0])
+        .sort(byLikeness);
     return (
-        likeliest
-            .filter(sight => sight.category && sight.likeness >= MIN_LIKENESS)
-            .sort(byLikeness)[0] ?? null
+        likeliest.find(
+            sight => sight.category && sight.likeness >= MIN_LIKENESS,
+        ) ?? null
     );
 }
 
-const byLikeness = (a, b) => b.likeness - a.likeness;
+export function isCover(sights) {
+    const cover = sights.find(
+        sight =>
+            sight.knownBy === "title" &&
+            COVER_CATEGORIES.includes(sight.category),
+    );
+    return sights[0].likeness - cover.likeness <= MAX_COVER_BEHIND;
+}
+
+export const isPack = sights => sights[0].category === "Groceries";

@@ -1,10 +1,10 @@
 // A lead is a stored title that the item could be, with the evidence for it.
 import { traitsOf } from "../comps/traits.js";
 import { picturesNear } from "./pictureStore.js";
-import { printOn, shareExplained } from "./print.js";
+import { printOn, shareExplained, textOf } from "./print.js";
 import { fitOf } from "./titleFit.js";
 import { titlesLike } from "./titleSearch.js";
-import { likeness } from "./vectors.js";
+import { bestLikeness } from "./vectors.js";
 
 /**
  * A view of the item: one picture's `print` and `vector`, and the stored `titles` and
@@ -52,11 +52,7 @@ export function leadsFrom(views) {
         .filter(lead => lead.read === 1 || isOneOrdinaryItem(lead.title));
 }
 
-export const bestLikeness = (views, vector) =>
-    Math.max(...views.map(view => likeness(view.vector, vector)));
-
 function compare({ title, category, vector, print }, views) {
-    const textOf = lines => lines.map(line => line.text).join(" ");
     const itemInPicture = Math.max(
         ...views.map(view =>
             shareExplained(view.print, `${textOf(print)} ${title}`),

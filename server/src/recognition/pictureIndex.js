@@ -1,6 +1,6 @@
 import { loadPicture } from "./pictureSource.js";
 import { picturesToIndex, saveFailure, saveLook } from "./pictureStore.js";
-import { decodePicture, trimmed } from "./pixels.js";
+import { decodePicture } from "./pixels.js";
 import { printOn } from "./print.js";
 
 // A few seconds' work, after which waiting scans get their turn.
@@ -13,9 +13,7 @@ export async function indexPictures({ db, text, look, log }, now) {
 
     async function open(picture) {
         try {
-            return await trimmed(
-                await decodePicture(await loadPicture(picture)),
-            );
+            return await decodePicture(await loadPicture(picture));
         } catch (error) {
             log.warn(
                 `Can't index the picture ${picture.source}: ${error.message}`,

@@ -2,7 +2,8 @@ import { readFile } from "node:fs/promises";
 import axios from "axios";
 import { useAgent } from "request-filtering-agent";
 
-const LIMITS = { maxBytes: 15 * 1024 * 1024, timeoutMs: 10_000 };
+const MAX_BYTES = 15 * 1024 * 1024;
+const TIMEOUT_MS = 10_000;
 const MAX_REDIRECTS = 3;
 
 /**
@@ -11,7 +12,7 @@ const MAX_REDIRECTS = 3;
  */
 export async function loadPicture(
     { source, feedHost },
-    { maxBytes, timeoutMs } = LIMITS,
+    { maxBytes = MAX_BYTES, timeoutMs = TIMEOUT_MS } = {},
 ) {
     if (!feedHost && !/^https?:/i.test(source)) return readFile(source);
 

@@ -5,8 +5,6 @@ const MAX_SIDE = 1280;
 // Above any phone camera's usual output. A larger picture would take gigabytes to decode.
 const MAX_INPUT_PIXELS = 64_000_000;
 
-export const BLANK_PICTURE = { data: new Uint8Array(3), width: 1, height: 1 };
-
 /** Decodes a picture once for every reader: upright RGB, as `{data, width, height}`. */
 export function decodePicture(bytes) {
     return pixelsOf(
@@ -33,7 +31,3 @@ export async function pixelsOf(pipeline) {
         .toBuffer({ resolveWithObject: true });
     return { data, width: info.width, height: info.height };
 }
-
-/** Cuts the plain margin off a catalogue picture, as a close-up cuts the surroundings off a photo. */
-export const trimmed = picture =>
-    pixelsOf(edit(picture).trim({ background: "white" }));

@@ -43,11 +43,16 @@ export function printOn(picture, lines) {
     }));
 }
 
-export const wordingOf = text => ({
+const wordingOf = text => ({
     text,
     words: splitWords(text),
     letters: squeeze(text),
 });
+
+/** Whether a line is more than a price or a smudge. */
+export const isWording = line => /[a-z]{3}/.test(line.letters);
+
+export const textOf = print => print.map(line => line.text).join(" ");
 
 /** How much of `word` is in the print, from 0 to 1. */
 export function shareRead(word, print) {

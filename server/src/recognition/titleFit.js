@@ -1,28 +1,33 @@
 import { wordsOf } from "../comps/words.js";
-import { isFormat } from "./formats.js";
+import { isFormatWord } from "./formats.js";
 import { shareExplained, shareRead, splitWords } from "./print.js";
 
 const YEAR = /^(19|20)\d\d$/;
 const SELLER_WORDS =
-    /^(a|very|like|sealed|edition|widescreen|fullscreen|nwt|nib|euc|cib)$/;
+    /^(a|book|ray|very|like|sealed|edition|widescreen|fullscreen|nwt|nib|euc|cib)$/;
 // This many letters match some title by chance, so a title must show several times as many.
 const CHANCE_LETTERS = 3;
+// Sellers lead with the name. The author, the subtitle and the sales talk come later.
+const WEIGHT_KEPT_PER_WORD = 0.75;
+const NAME_WORDS = 2;
+
+const sum = numbers => numbers.reduce((total, number) => total + number, 0);
 
 /**
  * How well a title fits the print on an item's pictures, a print for each. `fit` runs from 0 to 1,
  * and is high when the title is in the print (`read`) and the print is in the title (`explained`).
  */
 export function fitOf(title, prints) {
-    const words = weighWords(title, prints.flat()).filter(({ word }) =>
-        isPrintedOnItems(word),
+    const words = weighWords(title, prints.flat()).filter(isPrintedOnItems);
+    const lettersRead = sum(
+        words.map(({ word, share }) => word.length * share),
     );
-    const letters = words.reduce((sum, { word }) => sum + word.length, 0);
-    const lettersRead = words.reduce(
-        (sum, { word, share }) => sum + word.length * share,
-        0,
+    const weights = words.map(
+        ({ word }, place) => word.length * WEIGHT_KEPT_PER_WORD ** place,
     );
-
-    const read = lettersRead / Math.max(letters, 1);
+    const read =
+        sum(words.map(({ share }, place) => share * weights[place])) /
+        (sum(weights) || 1);
     const explained = Math.max(
         ...prints.map(print => shareExplained(print, title)),
     );
@@ -32,7 +37,7 @@ export function fitOf(title, prints) {
             (read * Math.sqrt(explained) * lettersRead) /
             (lettersRead + CHANCE_LETTERS),
         read,
-        explained,
+        isNameRead: words.slice(0, NAME_WORDS).every(({ share }) => share > 0),
         words: words.map(({ word }) => word),
         hasUnreadNumber: words.some(
             ({ word, share }) => /\d/.test(word) && share === 0,
@@ -63,7 +68,9 @@ function weighWords(title, print) {
 
 const numbersIn = text => text.match(/\d+/g) ?? [];
 
-function isPrintedOnItems(word) {
+function isPrintedOnItems({ word }, place) {
     const isFiller = wordsOf(word).length === 0 || SELLER_WORDS.test(word);
-    return !isFiller && !isFormat(word) && !YEAR.test(word);
+    // A year that leads a title, as on a coin or a card, is part of the name.
+    const isReleaseYear = place > 0 && YEAR.test(word);
+    return !isFiller && !isReleaseYear && !isFormatWord(word);
 }

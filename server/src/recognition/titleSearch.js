@@ -6,7 +6,7 @@ const WORD_LENGTHS = [3, 16];
 // Misreadings are put right only in the lines that are likely to hold the name.
 const MAIN_LINES = 3;
 // Shorter words are one letter from too many others.
-const CORRECTABLE = /^[a-z]{4,12}$/;
+const CORRECTABLE = /^[a-z]{4,14}$/;
 // The rarest words are followed up first, until this many titles are in hand.
 const TITLES_TO_RANK = 2500;
 const TITLES_TO_KEEP = 60;

@@ -4,3 +4,8 @@ export function likeness(a, b) {
     for (let at = 0; at < a.length; at++) sum += a[at] * b[at];
     return sum;
 }
+
+/** The likeness of `vector` to whichever view of an item it is most like. */
+export function bestLikeness(views, vector) {
+    return Math.max(...views.map(view => likeness(view.vector, vector)));
+}

@@ -3,8 +3,7 @@ import { existsSync } from "node:fs";
 import { mkdir, readFile, rename, writeFile } from "node:fs/promises";
 import { dirname, join, resolve } from "node:path";
 import { KIND_PHRASES } from "../kinds.js";
-import { BLANK_PICTURE } from "../pixels.js";
-import { startThread } from "./thread.js";
+import { startThreads } from "./threads.js";
 
 const PROGRESS_EVERY_MS = 3000;
 
@@ -13,19 +12,26 @@ export async function loadLookModel(
     { LOOK_MODEL: name, MODEL_CACHE_DIR: cacheFolder },
     log,
 ) {
-    const thread = startThread(
-        import.meta.resolve("./lookThread.js"),
-        { model: existsSync(name) ? resolve(name) : name, cacheFolder },
-        downloadReporter(log),
-    );
+    const { call, close } = await startThreads({
+        moduleUrl: import.meta.resolve("./lookThread.js"),
+        count: 1,
+        workerData: {
+            model: existsSync(name) ? resolve(name) : name,
+            cacheFolder,
+        },
+        warmUp: "embedPicture",
+        onMessage: downloadReporter(log),
+    }).catch(cause => {
+        throw new Error(`Can't load LOOK_MODEL (${name}): ${cause.message}`, {
+            cause,
+        });
+    });
     const look = {
         name,
-        embedPicture: picture => thread.call("embedPicture", picture),
-        embedPhrase: phrase => thread.call("embedPhrase", phrase),
-        close: thread.close,
+        embedPicture: picture => call("embedPicture", picture),
+        embedPhrase: phrase => call("embedPhrase", phrase),
+        close,
     };
-    // The first call waits for the weights.
-    await look.embedPicture(BLANK_PICTURE);
     return {
         ...look,
         kindVectors: await kindVectorsOf(look, cacheFolder, log),

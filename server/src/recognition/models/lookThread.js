@@ -14,6 +14,8 @@ import { edit, pixelsOf } from "../pixels.js";
 
 // The model was trained on phrases padded to this length, and misreads any other.
 const PHRASE_TOKENS = 64;
+// A larger machine is better used by more worker processes.
+const MAX_CORES = 4;
 
 const { model, cacheFolder } = workerData;
 const options = {
@@ -21,7 +23,7 @@ const options = {
     // 8-bit weights save only a quarter of the time, and blur the differences between look-alikes.
     dtype: "fp32",
     session_options: {
-        intraOpNumThreads: +process.env.LT || availableParallelism(),
+        intraOpNumThreads: Math.min(availableParallelism(), MAX_CORES),
         // Idle threads would otherwise spin on the cores that the text reader needs.
         extra: { session: { intra_op: { allow_spinning: "0" } } },
     },

@@ -1,7 +1,10 @@
 import { readdir } from "node:fs/promises";
+import { availableParallelism } from "node:os";
 import { join } from "node:path";
-import { BLANK_PICTURE } from "../pixels.js";
-import { startThread } from "./thread.js";
+import { startThreads } from "./threads.js";
+
+// Each reads a photo on one core. Under four cores, the look model needs the rest.
+const THREADS = availableParallelism() < 4 ? 1 : 2;
 
 /** Loads the text reader from OCR_MODEL_DIR, or throws. */
 export async function loadTextModel({ OCR_MODEL_DIR: folder }) {
@@ -13,16 +16,19 @@ export async function loadTextModel({ OCR_MODEL_DIR: folder }) {
         return join(folder, name);
     }
 
-    const thread = startThread(import.meta.resolve("./textThread.js"), {
+    const files = {
         detector: find(/det.*\.onnx$/, "text detector (*det*.onnx)"),
         reader: find(/rec.*\.onnx$/, "text reader (*rec*.onnx)"),
         dictionary: find(
             /(keys|dict).*\.txt$/,
             "character list (*keys*.txt or *dict*.txt)",
         ),
+    };
+    const { call, close } = await startThreads({
+        moduleUrl: import.meta.resolve("./textThread.js"),
+        count: THREADS,
+        workerData: files,
+        warmUp: "readText",
     });
-    const read = picture => thread.call("readText", picture);
-    // Broken weights should stop the worker now, not fail the first scan.
-    await read(BLANK_PICTURE);
-    return { read, close: thread.close };
+    return { read: picture => call("readText", picture), close };
 }

@@ -1,4 +1,6 @@
+// Other views of a photo, for when it is not enough as taken.
 import { edit, pixelsOf } from "./pixels.js";
+import { isWording } from "./print.js";
 
 // A name spans most of the width of a cover or a pack, which is taller than it is wide.
 const WIDTH_PER_NAME = 1.45;
@@ -19,8 +21,7 @@ export async function closeUp(picture, print) {
         .map(line => ({ ...line, offset: offsetAlong(line, picture) }))
         .filter(
             line =>
-                /[a-z]{3}/.test(line.letters) &&
-                Math.abs(line.offset) < MAX_OFFSET * side,
+                isWording(line) && Math.abs(line.offset) < MAX_OFFSET * side,
         )
         .sort((a, b) => prominenceOf(b) - prominenceOf(a));
 
@@ -35,6 +36,12 @@ export async function closeUp(picture, print) {
         0,
     );
     return pixelsOf(edit(upright).extract({ left, top, width, height }));
+}
+
+/** The whole picture on its side, since the text detector misses some print that runs up or down. */
+export function quarterTurned(picture, print) {
+    const runsUp = print.some(line => line.weight === 1 && line.degrees > 180);
+    return pixelsOf(edit(picture).rotate(runsUp ? 90 : -90));
 }
 
 /** How far a line lies to the right of the picture's middle, once it is upright. */

@@ -1,0 +1,30 @@
+import { Piscina } from "piscina";
+
+const BLANK_PICTURE = { data: new Uint8Array(3), width: 1, height: 1 };
+
+/**
+ * Runs a model's module on threads of its own, because ONNX Runtime blocks its caller.
+ * `call(name, input)` runs one of the module's exports, and calls wait their turn.
+ * The export named `warmUp` is tried at once, so that missing weights fail here and not in a scan.
+ */
+export async function startThreads({
+    moduleUrl,
+    count,
+    workerData,
+    warmUp,
+    onMessage = () => {},
+}) {
+    // The runtime reads this when it loads, and only the main thread can set it.
+    process.env.ORT_DISABLE_TELEMETRY = "1";
+    const pool = new Piscina({
+        workerData,
+        minThreads: count,
+        maxThreads: count,
+    });
+    pool.on("message", onMessage);
+
+    const call = (name, input) =>
+        pool.run(input, { filename: moduleUrl, name });
+    await Promise.all(pool.threads.map(() => call(warmUp, BLANK_PICTURE)));
+    return { call, close: () => pool.close() };
+}

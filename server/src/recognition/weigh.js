@@ -1,0 +1,81 @@
+// Weighing an item's views gives the `product`, if the evidence is enough, or else the few
+// leads that stay `open`.
+import {
+    coverScore,
+    shortlist,
+    sureByArtwork,
+    sureByCover,
+    sureByPicture,
+    sureByPrint,
+} from "./certainty.js";
+import { isWrongFormat } from "./formats.js";
+import { isCover, isPack, rankSights } from "./kinds.js";
+import { leadsFrom } from "./leads.js";
+import { bestLikeness } from "./vectors.js";
+
+// A title less like the item than this is of something else, such as the film on a T-shirt.
+const MIN_TITLE_LIKENESS = 0.08;
+// Off a cover, one unread word can be another flavour, colour or model.
+const MIN_READ_ON_THINGS = 0.85;
+
+export function weighByPrint(views) {
+    const leads = leadsFrom(views);
+    return { product: sureByPrint(leads), open: shortlist(leads) };
+}
+
+/** Weighs with the look model too. Make one for each item: it keeps the titles that it has embedded. */
+export function weigherWith(look) {
+    const titleVectors = new Map();
+
+    // Each title costs a third as much as a photo, so this is kept for the last few leads.
+    async function withTitleLikeness(lead, views) {
+        if (!titleVectors.has(lead.title))
+            titleVectors.set(lead.title, await look.embedPhrase(lead.title));
+        return {
+            ...lead,
+            titleLikeness: bestLikeness(views, titleVectors.get(lead.title)),
+        };
+    }
+
+    async function weighCover(leads, views) {
+        const named = sureByPrint(leads);
+        if (named) return { product: named };
+
+        const open = await Promise.all(
+            shortlist(leads).map(lead => withTitleLikeness(lead, views)),
+        );
+        return {
+            product: sureByCover(open),
+            open: open
+                .filter(lead => coverScore(lead) >= MIN_TITLE_LIKENESS)
+                .sort((a, b) => coverScore(b) - coverScore(a)),
+        };
+    }
+
+    async function weighThing(leads, views) {
+        const named = sureByPrint(leads);
+        if (!named || named.read < MIN_READ_ON_THINGS)
+            return { open: shortlist(leads) };
+
+        const { titleLikeness } = await withTitleLikeness(named, views);
+        return titleLikeness >= MIN_TITLE_LIKENESS
+            ? { product: named }
+            : { open: [] };
+    }
+
+    return function weigh(views) {
+        const sights = rankSights(look, views);
+        const print = views.flatMap(view => view.print);
+        const leads = leadsFrom(views).filter(
+            lead => !isWrongFormat(lead.title, sights, print),
+        );
+
+        const hasArtwork = isCover(sights) || isPack(sights);
+        const pictured =
+            sureByPicture(leads) ?? (hasArtwork && sureByArtwork(leads));
+        if (pictured) return { product: pictured };
+        return isCover(sights)
+            ? weighCover(leads, views)
+            : weighThing(leads, views);
+    };
+}

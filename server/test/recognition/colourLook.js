@@ -1,0 +1,61 @@
+// Stands in for the look model, which needs a hub. It goes by the colour of a picture's ground:
+// each colour is a kind of thing, and only pictures of one colour look alike.
+import sharp from "sharp";
+import { KIND_PHRASES } from "../../src/recognition/kinds.js";
+import { edit } from "../../src/recognition/pixels.js";
+import { plain } from "./drawings.js";
+
+export const DRESS = "pink";
+export const OTHER_DRESS = "violet";
+export const WOOL_SHIRT = "tan";
+export const FILM_CAMERA = "silver";
+export const DVD = "skyblue";
+export const CARE_LABEL = "yellow";
+export const WALL = "white";
+
+const KINDS = [
+    [DRESS, "dress"],
+    [OTHER_DRESS, "dress"],
+    [WOOL_SHIRT, "wool shirt"],
+    [FILM_CAMERA, "film camera"],
+    [DVD, "DVD"],
+    [CARE_LABEL, "clothing care label"],
+    [WALL, "blank wall"],
+];
+/** The film whose cover every DVD has. */
+export const FILM_ON_COVER = "Winter Harbour Lights";
+// About what the real model gives a picture and a phrase that describes it.
+const LIKENESS_TO_PHRASE = 0.16;
+
+const groundOf = async image => JSON.stringify((await image.stats()).dominant);
+const GROUNDS = await Promise.all(
+    KINDS.map(async ([colour]) => groundOf(sharp(await plain(colour)))),
+);
+const axisOf = kind =>
+    KIND_PHRASES.findIndex(phrase => phrase.endsWith(` a ${kind}.`));
+
+function vectorOf(valuesByAxis) {
+    return Object.assign(
+        new Float32Array(KIND_PHRASES.length + KINDS.length),
+        valuesByAxis,
+    );
+}
+
+export const colourLook = {
+    name: "colours",
+    kindVectors: KIND_PHRASES.map((_, axis) => vectorOf({ [axis]: 1 })),
+
+    async embedPicture(picture) {
+        const place = GROUNDS.indexOf(await groundOf(edit(picture)));
+        return vectorOf({
+            [axisOf(KINDS[place][1])]: LIKENESS_TO_PHRASE,
+            [KIND_PHRASES.length + place]: Math.sqrt(
+                1 - LIKENESS_TO_PHRASE ** 2,
+            ),
+        });
+    },
+
+    embedPhrase: async title =>
+        vectorOf(title.startsWith(FILM_ON_COVER) ? { [axisOf("DVD")]: 1 } : {}),
+    close() {},
+};

@@ -1,0 +1,119 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import {
+    CARE_LABEL,
+    colourLook,
+    DRESS,
+    DVD,
+    FILM_CAMERA,
+    FILM_ON_COVER,
+    OTHER_DRESS,
+    WALL,
+    WOOL_SHIRT,
+} from "./colourLook.js";
+import { plain, printed } from "./drawings.js";
+import { startRecogniser } from "./helpers.js";
+
+const { recognise, sell, saved, indexPictures } = await startRecogniser({
+    look: colourLook,
+});
+const titleOf = async (...photos) => (await recognise(...photos)).title;
+
+async function sellPictured(title, colour) {
+    await sell(title, { photo: await saved(await plain(colour)) });
+    await indexPictures();
+}
+
+test("a kind alone gives a category but no title", async () => {
+    assert.deepEqual(await recognise(await plain(DRESS)), {
+        title: null,
+        category: "Clothing",
+        barcode: null,
+        kind: "dress",
+        candidates: [],
+    });
+});
+
+test("a wall has no kind", async () => {
+    assert.equal((await recognise(await plain(WALL))).kind, null);
+});
+
+test("a care label is no product, even when its print is a title", async () => {
+    await sell("Pure Cashmere Made in Scotland");
+    const { title, candidates } = await recognise(
+        await printed("Pure Cashmere\nMade in Scotland", CARE_LABEL),
+    );
+    assert.deepEqual([title, candidates], [null, []]);
+});
+
+test("a brand on a label and the kind from another photo make a title", async () => {
+    assert.equal(
+        await titleOf(
+            await plain(WOOL_SHIRT),
+            await printed("PENDLETON", CARE_LABEL),
+        ),
+        "Pendleton wool shirt",
+    );
+});
+
+test("a brand's name inside a sentence is not the maker", async () => {
+    assert.equal(
+        await titleOf(await printed("Best coach in town", WOOL_SHIRT)),
+        null,
+    );
+});
+
+test("a camera is not named by its brand alone", async () => {
+    assert.equal(await titleOf(await printed("Nikon", FILM_CAMERA)), null);
+});
+
+test("a model number that sellers list with the brand joins the title, and a serial number doesn't", async () => {
+    await sell("Nikon FM2 35mm SLR body, chrome");
+    assert.equal(
+        await titleOf(await printed("Nikon\nN7341\nFM2", FILM_CAMERA)),
+        "Nikon FM2 film camera",
+    );
+});
+
+test("a film's name on a dress is not the film", async () => {
+    await sell(FILM_ON_COVER);
+    assert.equal(
+        await titleOf(await printed("Winter\nHarbour Lights", DRESS)),
+        null,
+    );
+});
+
+test("a disc is not priced as the tape of the same film", async () => {
+    await sell("Robot Holiday VHS");
+    assert.equal(await titleOf(await printed("ROBOT\nHOLIDAY", DVD)), null);
+});
+
+test("the look chooses among titles that the print leaves open", async () => {
+    await sell("Winter Harbour Ghosts DVD");
+    await sell(`${FILM_ON_COVER} DVD`);
+    assert.equal(
+        await titleOf(await printed("Winter Harbour", DVD)),
+        `${FILM_ON_COVER} DVD`,
+    );
+});
+
+test("an item is named after the sale whose picture it matches", async () => {
+    await sellPictured("Gunne Sax prairie dress", DRESS);
+    await sellPictured("Zara wrap dress", OTHER_DRESS);
+    assert.equal(await titleOf(await plain(DRESS)), "Gunne Sax prairie dress");
+});
+
+test("a picture of another thing of the same kind names nothing", async () => {
+    await sellPictured("Zara wrap dress", OTHER_DRESS);
+    assert.equal(await titleOf(await plain(DRESS)), null);
+});
+
+test("two products that look the same are both offered", async () => {
+    await sellPictured("Gunne Sax prairie dress", DRESS);
+    await sellPictured("Zara wrap dress", DRESS);
+    const { candidates } = await recognise(await plain(DRESS));
+    assert.deepEqual(candidates.sort(), [
+        "Gunne Sax prairie dress",
+        "Zara wrap dress",
+    ]);
+});
