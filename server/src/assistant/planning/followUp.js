@@ -8,12 +8,7 @@ import {
 import { IN_STOCK } from "./status.js";
 
 const SUBJECT_CUES = [
-    "what",
-    "where",
-    "when",
-    "show",
-    "howMuch",
-    "overview",
+    ...QUESTION_CUES,
     "statement",
     "make",
     "pay",
@@ -25,8 +20,6 @@ const SUBJECT_CUES = [
     "loss",
     "inventory",
     "stale",
-    "flip",
-    "item",
 ];
 const NARROWING_CUES = ["narrows", "continues", "and", "list", "stale", "item"];
 
