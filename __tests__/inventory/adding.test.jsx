@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { tap, type } from "../support/app";
 import { samplePhoto } from "../support/device";
 import { goOffline, goOnline } from "../support/signal";
@@ -60,6 +60,16 @@ test("the next item of a haul keeps its source", async () => {
         { title: "Mug", source: "Goodwill" },
         { title: "Teapot", source: "Goodwill" },
     ]);
+});
+
+test("a second tap on Save & next does not say that the item wasn't saved", async () => {
+    await startAdding();
+    await tap("Save & next");
+    await screen.findByText("Added to your inventory");
+    await act(async () =>
+        fireEvent.press(screen.getByRole("button", { name: "Save & next" })),
+    );
+    expect(screen.queryByText(/^Not saved/)).toBeNull();
 });
 
 test("a photo taken offline outlasts a restart and is uploaded", async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { CANON, scanPhoto } from "../scan/scanning";
 import { openApp, tap, type } from "../support/app";
 import { newUser } from "../support/backend";
@@ -52,6 +52,19 @@ test("a double tap adds one item", async () => {
     fireEvent.press(button);
     fireEvent.press(button);
     await screen.findByText("Added to your inventory");
+
+    await phone.restart();
+    await tap(/^Inventory/);
+    expect(await screen.findByRole("radio", { name: "All 1" })).toBeVisible();
+});
+
+test("a second tap while the cost sheet slides away adds no second item", async () => {
+    const { phone } = await scanCanon("");
+    await tap("Add to inventory");
+    await type("Cost", "20");
+    const button = await screen.findByRole("button", { name: "Add item" });
+    await act(async () => fireEvent.press(button));
+    await act(async () => fireEvent.press(button));
 
     await phone.restart();
     await tap(/^Inventory/);

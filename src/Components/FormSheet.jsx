@@ -5,6 +5,7 @@ import Sheet from "./Sheet";
 
 /** A short form in a sheet. It shows a failed save, and asks before it drops what was typed. */
 const FormSheet = ({
+    visible,
     form,
     submitLabel,
     onClose,
@@ -13,6 +14,11 @@ const FormSheet = ({
     ...sheet
 }) => {
     const [isAsking, setIsAsking] = useState(false);
+
+    // The second tap of a double tap can land while the sheet slides away.
+    const submit = () => {
+        if (visible) form.submitForm();
+    };
 
     const reset = () => {
         setIsAsking(false);
@@ -40,7 +46,7 @@ const FormSheet = ({
             <Button
                 label={submitLabel}
                 busy={form.isSubmitting}
-                onPress={form.submitForm}
+                onPress={submit}
             />
         </>
     );
@@ -48,6 +54,7 @@ const FormSheet = ({
     return (
         <Sheet
             {...sheet}
+            visible={visible}
             footer={footer}
             onClose={form.dirty ? () => setIsAsking(true) : onClose}
             onHidden={reset}

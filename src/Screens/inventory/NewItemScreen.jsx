@@ -57,6 +57,7 @@ const NewItemScreen = ({ navigation }) => {
         },
     });
 
+    const canSave = form.dirty && !form.isSubmitting;
     const save = andAnother => () => {
         wantsAnother.current = andAnother;
         form.submitForm();
@@ -72,12 +73,12 @@ const NewItemScreen = ({ navigation }) => {
             <ButtonPair
                 lesser={{
                     label: "Save & next",
-                    disabled: form.isSubmitting,
+                    disabled: !canSave,
                     onPress: save(true),
                 }}
                 main={{
                     label: "Save item",
-                    disabled: form.isSubmitting,
+                    disabled: !canSave,
                     onPress: save(false),
                 }}
             />
