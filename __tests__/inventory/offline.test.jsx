@@ -1,5 +1,6 @@
-import { screen } from "@testing-library/react-native";
-import { signInByCode, tap, type } from "../support/app";
+import { screen, waitFor } from "@testing-library/react-native";
+import { openAccountStorage } from "../../src/stores/accountStorage";
+import { openApp, signInByCode, tap, type } from "../support/app";
 import { newEmail, newUser } from "../support/backend";
 import { goOffline, goOnline } from "../support/signal";
 import {
@@ -37,6 +38,23 @@ test("an inventory that was never downloaded is not shown as empty", async () =>
     goOffline();
     await openInventory(user);
     expect(await screen.findByText("You're offline")).toBeVisible();
+});
+
+test("a sale made offline has its platform's fees though only Home was opened online", async () => {
+    const user = await sellerWith(LISTING);
+    await user.post("/platforms", { name: "Poshmark", feePct: 20 });
+    await openApp(user);
+    const storage = openAccountStorage(user.session.account.id);
+    await waitFor(async () => {
+        expect(await storage.getItem("queries")).toContain("Poshmark");
+        expect(await storage.getItem("inventory/v1/feed")).not.toBeNull();
+    });
+
+    goOffline();
+    await tap(/^Inventory/);
+    await tap(/^Brass lamp/);
+    await tap("Mark sold");
+    expect(await screen.findByLabelText("Fees")).toHaveDisplayValue("9.00");
 });
 
 test("a rejected edit names its item and says why", async () => {

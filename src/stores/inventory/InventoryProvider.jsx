@@ -2,6 +2,7 @@ import { createContext, useEffect, useState } from "react";
 import { v4 as newId } from "uuid";
 import { useIsAppActive, useIsOnline } from "../../Api/connection";
 import { itemCalls } from "../../Api/items";
+import { usePlatforms } from "../../Api/platforms";
 import { useAccountScope, useToast } from "../../Config/contexts";
 import { createInventory } from "./engine/inventory";
 
@@ -22,6 +23,9 @@ const InventoryProvider = ({ children }) => {
             newId,
         }),
     );
+
+    // Fetched now, since estimates and sales need their fees once the signal has gone.
+    usePlatforms();
 
     useEffect(() => {
         inventory.start();
