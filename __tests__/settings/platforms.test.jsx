@@ -50,6 +50,17 @@ test("a name that is taken is pointed out beside the field", async () => {
     ).toBeVisible();
 });
 
+test("a platform that turns out to be saved already joins the list", async () => {
+    const user = await openPlatforms();
+    await fillInPlatform("Booth", "1");
+    await user.post("/platforms", { name: "Booth", feePct: 1 });
+    await tap("Save");
+    await screen.findByText("You already have a platform with this name.");
+    await tap("Close");
+    await tap("Discard changes");
+    expect(await screen.findByRole("button", { name: /^Booth/ })).toBeVisible();
+});
+
 test("a save with no signal says so and keeps what was typed", async () => {
     await openPlatforms();
     await fillInPlatform("Booth", "1");

@@ -20,17 +20,23 @@ export function usePlatforms() {
 export function useSavePlatform() {
     const { api } = useAccountScope();
     const queryClient = useQueryClient();
+    // Adding or archiving can change the account's default platform.
+    const refresh = () =>
+        Promise.all(
+            [PLATFORMS_KEY, ACCOUNT_KEY].map(queryKey =>
+                queryClient.invalidateQueries({ queryKey }),
+            ),
+        );
+
     return useMutation({
         mutationFn: ({ id, ...fields }) =>
             id
                 ? api.patch(endpoints.platform(id), fields)
                 : api.post(endpoints.platforms, fields),
-        // Adding or archiving can change the account's default platform.
-        onSuccess: () =>
-            Promise.all(
-                [PLATFORMS_KEY, ACCOUNT_KEY].map(queryKey =>
-                    queryClient.invalidateQueries({ queryKey }),
-                ),
-            ),
+        onSuccess: refresh,
+        // It may be saved with only the reply lost. The error shows without waiting to find out.
+        onError() {
+            refresh();
+        },
     });
 }
