@@ -14,6 +14,8 @@ const Photo = ({ photoId, size = 56, isFullSize = false, style }) => {
         queryFn: () => photos.uriOf(photoId),
         enabled: Boolean(photoId),
         networkMode: "always",
+        // The phone's copy goes as soon as it has been uploaded.
+        staleTime: 0,
         gcTime: 0,
     });
     const remoteUri =
