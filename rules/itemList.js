@@ -46,19 +46,10 @@ export const ITEM_ORDERS = {
 };
 
 // An iPhone's keyboard types curly quotes, and a marketplace's report has straight ones.
-const searchable = text => foldText(text).replace(/['‘’"“”]/g, "");
+const searchable = text => foldText(text.replace(/['‘’"“”]/g, ""));
 
-// No item can hold this character.
-const SEPARATOR = "\0";
-
-// Folding one long text is far quicker than folding thousands of short ones.
-function searchTextsOf(items) {
-    const texts = items.map(
-        ({ title, category, source, notes }) =>
-            `${title} ${category} ${source} ${notes}`,
-    );
-    return searchable(texts.join(SEPARATOR)).split(SEPARATOR);
-}
+const searchTextOf = ({ title, category, source, notes }) =>
+    searchable(`${title} ${category} ${source} ${notes}`);
 
 /**
  * Gives a function that finds the items holding every word of a query. No character has a
@@ -69,27 +60,33 @@ export function searchOver(items) {
     return query => {
         const words = searchable(query).split(/\s+/).filter(Boolean);
         if (words.length === 0) return items;
-        texts ??= searchTextsOf(items);
+        texts ??= items.map(searchTextOf);
         return items.filter((item, index) =>
             words.every(word => texts[index].includes(word)),
         );
     };
 }
 
+const rising = (a, b) => (a < b ? -1 : Number(a > b));
+const falling = (a, b) => rising(b, a);
+
+/** Many items share a day or a price, so the ranks are sorted rather than every item. */
 export function sortItems(items, order, profitOf) {
-    const direction = order.isFalling ? -1 : 1;
-    const compare = (a, b) => (a < b ? -1 : Number(a > b));
-    return items
-        .map(item => ({ item, rank: order.rankOf(item, profitOf) }))
-        .sort(
-            (a, b) =>
-                compare(a.rank === null, b.rank === null) ||
-                direction * compare(a.rank, b.rank) ||
-                // Ties keep one order, so that a row stays put when it is edited.
-                direction * compare(a.item.createdAt, b.item.createdAt) ||
-                compare(a.item.id, b.item.id),
-        )
-        .map(({ item }) => item);
+    const itemsByRank = new Map([[null, []]]);
+    for (const item of items) {
+        const rank = order.rankOf(item, profitOf);
+        if (!itemsByRank.has(rank)) itemsByRank.set(rank, []);
+        itemsByRank.get(rank).push(item);
+    }
+
+    const compare = order.isFalling ? falling : rising;
+    // Ties keep one order, so that a row stays put when it is edited.
+    const compareTied = (a, b) =>
+        compare(a.createdAt, b.createdAt) || rising(a.id, b.id);
+    const ranks = [...itemsByRank.keys()].filter(rank => rank !== null);
+    return [...ranks.sort(compare), null].flatMap(rank =>
+        itemsByRank.get(rank).sort(compareTied),
+    );
 }
 
 /** The categories or sources in use, commonest first, so that one shop gets one spelling. */
