@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useAccount, useUpdateAccount } from "../../Api/account";
 import { useSavePlatform } from "../../Api/platforms";
 import Button from "../../Components/Button";
+import FieldPair from "../../Components/form/FieldPair";
 import MoneyField from "../../Components/form/MoneyField";
 import NumberField from "../../Components/form/NumberField";
 import TextField from "../../Components/form/TextField";
@@ -40,42 +41,42 @@ const PlatformSheet = ({ platform, visible, onClose }) => {
             onClose={onClose}
         >
             <TextField label="Name" {...fieldOf(form, "name")} />
-            <View style={styles.pair}>
+            <FieldPair>
                 <NumberField
                     label="Fee"
                     suffix="%"
-                    style={styles.half}
+                    selectTextOnFocus
                     {...fieldOf(form, "feePct")}
                 />
                 <MoneyField
                     label="Fee per order"
                     currency={currency}
-                    style={styles.half}
+                    selectTextOnFocus
                     {...fieldOf(form, "feeFixed")}
                 />
-            </View>
-            <View style={styles.pair}>
+            </FieldPair>
+            <FieldPair>
                 <MoneyField
                     label="Minimum fee"
                     currency={currency}
-                    style={styles.half}
+                    selectTextOnFocus
                     {...fieldOf(form, "feeMinimum")}
                 />
                 <MoneyField
                     label="Shipping you pay"
                     currency={currency}
-                    style={styles.half}
+                    selectTextOnFocus
                     {...fieldOf(form, "shippingDefault")}
                 />
-            </View>
+            </FieldPair>
             {id && (
-                <View style={styles.pair}>
+                <View style={styles.actions}>
                     {!archived && id !== defaultPlatformId && (
                         <Button
                             label="Make default"
                             variant="link"
                             disabled={form.dirty}
-                            style={styles.half}
+                            style={styles.action}
                             onPress={() =>
                                 updateAccount.mutate(
                                     { defaultPlatformId: id },
@@ -88,7 +89,7 @@ const PlatformSheet = ({ platform, visible, onClose }) => {
                         label={archived ? "Restore" : "Archive"}
                         variant="link"
                         disabled={form.dirty}
-                        style={styles.half}
+                        style={styles.action}
                         onPress={() =>
                             save.mutate({ id, archived: !archived }, closing)
                         }
@@ -102,6 +103,6 @@ const PlatformSheet = ({ platform, visible, onClose }) => {
 export default PlatformSheet;
 
 const styles = StyleSheet.create({
-    pair: { flexDirection: "row", gap: space.md },
-    half: { flex: 1 },
+    actions: { flexDirection: "row", gap: space.md },
+    action: { flex: 1 },
 });

@@ -1,9 +1,9 @@
 import Card from "../../../Components/Card";
 import DateField from "../../../Components/form/DateField";
+import FieldPair from "../../../Components/form/FieldPair";
 import MoneyField from "../../../Components/form/MoneyField";
 import TextField from "../../../Components/form/TextField";
 import { fieldOf } from "../../../Components/form/useForm";
-import FieldPair from "../fields/FieldPair";
 import NotesField from "../fields/NotesField";
 import PlatformField from "../fields/PlatformField";
 import SuggestingField from "../fields/SuggestingField";

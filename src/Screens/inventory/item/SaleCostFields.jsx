@@ -1,6 +1,6 @@
+import FieldPair from "../../../Components/form/FieldPair";
 import MoneyField from "../../../Components/form/MoneyField";
 import { fieldOf } from "../../../Components/form/useForm";
-import FieldPair from "../fields/FieldPair";
 
 const SaleCostFields = ({ form, currency, feesHint, onTyped }) => {
     const amount = name => ({

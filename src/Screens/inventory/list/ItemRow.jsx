@@ -21,6 +21,8 @@ function historyOf(item, platformName, today) {
     return days > 0 ? countText(days, "day") : "today";
 }
 
+const unbroken = text => text.replaceAll(" ", "\u00a0");
+
 const ItemRow = ({ item, profit, platformName, today, onPress }) => {
     const { title, status, cost, currency } = item;
     const isWaiting = useHasWaitingEdit(item.id);
@@ -52,7 +54,7 @@ const ItemRow = ({ item, profit, platformName, today, onPress }) => {
                 <View style={styles.details}>
                     <View style={styles.facts}>
                         <Text variant="caption" color="muted">
-                            {facts.join(" · ")}
+                            {facts.map(unbroken).join(" · ")}
                         </Text>
                         <ItemTags status={status} isWaiting={isWaiting} />
                     </View>

@@ -1,6 +1,6 @@
 import { Children } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { space } from "../../../Config/theme";
+import { space } from "../../Config/theme";
 
 // Room for a five-figure amount. With larger text the fields stack.
 const NARROWEST_FIELD = 120;
