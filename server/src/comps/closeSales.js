@@ -6,7 +6,7 @@ import { isNumber } from "./words.js";
 const MIN_LIKENESS = 0.22;
 // The share of the closest sale's likeness that any other needs. It rises with that likeness,
 // except for a sale that has the whole name and its model number.
-const BAR = { base: 0.45, rise: 0.3, sameModel: 0.55 };
+const BAR = { base: 0.45, rise: 0.3, sameModel: 0.6 };
 // A title sold this often, at this far from the wanted title's price, is a product of its own.
 const OWN_PRICE = { sales: 3, gap: 0.2 };
 

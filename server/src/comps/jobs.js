@@ -23,8 +23,11 @@ export function compsJobs({ db, clock, settings, log }) {
                 });
                 if (counts) feedLog.info(counts, "Pulled a comps feed");
             } catch (error) {
+                const reason = (
+                    error.cause?.message || error.message
+                ).replaceAll(feed.url, "its address");
                 feedLog.warn(
-                    `A comps feed failed and will be tried again: ${error.cause?.message ?? error.message}`,
+                    `A comps feed failed and will be tried again: ${reason}`,
                 );
             }
         }

@@ -9,11 +9,11 @@ import { placesOf, wordsOf } from "./words.js";
 // Sellers lead with the name, so the twentieth word weighs half as much as the first.
 const WEIGHT_LOSS_PER_PLACE = 0.05;
 // A listing that adds words is closer than one that lacks them.
-const EXTRA_WORDS_SHARE = 0.3;
+const EXTRA_WORDS_SHARE = 1 / 3;
 // What is left of a likeness for each trait that differs.
 const DIFFERENCE_FACTOR = 0.75;
-// A set of six says much of a set of four, and under a third of the amount is another product.
-const AMOUNT = { power: 0.3, minRatio: 1 / 3 };
+// A set of six says much of a set of four, and under a quarter of the amount is another product.
+const AMOUNT = { power: 0.15, minRatio: 0.25 };
 
 /** A title as the matcher sees it. `words` replaces its own once they are respelled. */
 export function readListing({ title, condition, words = wordsOf(title) }) {
@@ -64,6 +64,8 @@ function isMadeFor(listing, product) {
     const afterFor = word =>
         listing.places.get(word) > listing.places.get("for");
     return (
-        !product.places.has("for") && product.words.slice(0, 2).every(afterFor)
+        listing.places.has("for") &&
+        !product.places.has("for") &&
+        product.words.slice(0, 2).every(afterFor)
     );
 }

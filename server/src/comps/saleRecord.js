@@ -58,7 +58,7 @@ function readCurrency(text) {
     const code = text.toUpperCase();
     if (!Object.hasOwn(CURRENCIES, code)) {
         throw new CellError(
-            `The currency must be one of ${Object.keys(CURRENCIES).join(", ")}.`,
+            `The currency ${JSON.stringify(text.slice(0, 20))} must be one of ${Object.keys(CURRENCIES).join(", ")}.`,
         );
     }
     return code;
@@ -79,7 +79,9 @@ function readPrice(text, currency) {
 
 function readSoldDate(text, order, latestDate) {
     const date = readDate(text, order);
-    if (date === null) throw new CellError("The sold_date is missing.");
+    // Some exporters write an unknown date as the year 0 or 1.
+    if (date === null || date.startsWith("0"))
+        throw new CellError("The sold_date is missing.");
     if (date > latestDate)
         throw new CellError(`The sold_date ${date} is in the future.`);
     return date;

@@ -28,27 +28,32 @@ function probesFor(terms) {
         rarest.slice(0, PROBED.together),
         ...rarest
             .slice(0, PROBED.alone)
-            .filter(term => term.count <= NEWEST_TITLES)
+            .filter(term => !abounds(term))
             .map(term => [term]),
+        // Words that abound lead to the same titles, so each needs only one partner.
         ...paired.flatMap((first, at) =>
-            paired.slice(at + 1).map(second => [first, second]),
+            paired
+                .slice(at + 1, abounds(first) ? at + 2 : undefined)
+                .map(second => [first, second]),
         ),
     ];
 }
 
-function tsqueryOf(terms) {
-    return terms
-        .map(
-            ({ spellings }) =>
-                `(${spellings.map(words => words.join(" & ")).join(" | ")})`,
-        )
-        .join(" & ");
+function abounds(term) {
+    return term.count > NEWEST_TITLES;
 }
 
+/** Words hold only letters, digits and points, so they need no quoting. */
+function tsqueryOf(terms) {
+    const anySpelling = ({ spellings }) =>
+        spellings.map(words => words.join(" & ")).join(" | ");
+    return terms.map(term => `(${anySpelling(term)})`).join(" & ");
+}
+
+/** PostgreSQL stops each probe at its limit, so it reads the index only if the newest titles fall short. */
 async function findTitleIds(db, terms, { currency, since }) {
     const probes = probesFor(terms);
-    const newestToRead = probe =>
-        probe.every(term => term.count > NEWEST_TITLES) ? NEWEST_TITLES : 0;
+    const newestToRead = probe => (probe.every(abounds) ? NEWEST_TITLES : 0);
     const titles = await db.rows(
         `select id
          from unnest($1::tsquery[], $2::integer[]) as probes (probe, newest_to_read),

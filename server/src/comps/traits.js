@@ -23,6 +23,7 @@ const GENERATION = anyOf("ii, iii, iv, pro, max, plus, mini, lite", "g");
 
 // "Camera with strap" is a camera, and "camera strap" is not.
 const EXTRAS = /(\b(with|w|and|in|no|extra|bonus|incl\w*)\b|[+&,]).*/;
+// "set of 4", "12 pcs", "(3) …" and "3x".
 const QUANTITY =
     /\b(?:lot|set|pack|box|bundle|case) of (\d+)|\b(\d{1,3})[ -]?(?:pcs?|pieces?|pack|pk|pairs?|ct)\b|^\(?(\d{1,2})(?:x\b|\))|\b([2-9])x\b(?! ?\d)/;
 const WEIGHT = /\b(\d+(?:\.\d+)?)[ +-]*(lb|pound|kg|gram)s?\b/;

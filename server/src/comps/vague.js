@@ -29,20 +29,27 @@ export function isVague({ words }, sales) {
             (knownBy !== "brand" && words.length - brand.length <= FEW_WORDS)
         );
     }
-    if (others.length > FEW_WORDS || brand.length > 0 || hasModelNumber(words))
-        return false;
+    const saysEnough =
+        others.length > FEW_WORDS || brand.length > 0 || hasModelNumber(words);
+    if (saysEnough) return false;
 
     const listings = sales
         .map(sale => sale.listing)
         .filter(({ places }) => others.every(word => places.has(word)));
-    if (knownBy === "brand" || knownBy === "model")
-        return !leadsMost(others[0], listings);
-    if (
+    const needsBrand = knownBy === "brand" || knownBy === "model";
+    return needsBrand
+        ? !leadsMost(others[0], listings)
+        : isLoosePhrase(words, listings);
+}
+
+/** One word of a longer title, or two that all sorts of listings use. */
+function isLoosePhrase(words, listings) {
+    if (words.length > FEW_WORDS) return false;
+
+    const isFragment =
         words.length === 1 &&
-        listings.every(listing => listing.words.length > 1)
-    )
-        return true;
-    return words.length <= FEW_WORDS && agreementOf(listings) < MIN_AGREEMENT;
+        listings.every(listing => listing.words.length > 1);
+    return isFragment || agreementOf(listings) < MIN_AGREEMENT;
 }
 
 /** The 501 of "501 jeans", but not the 35 of "35mm camera". */

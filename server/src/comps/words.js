@@ -12,8 +12,8 @@ const FILLER = new Set(
 // A shoe or a shirt is the same product in any size.
 const SIZE =
     /\b(?:size|sz)[ :.]*(?:\d{1,2}(?:[.,]5)?|x*[sl]|m|small|medium|large)\b/g;
-// Letters and digits part, so that "AE-1", "AE 1" and "ae1" read alike.
-const WORD = /\p{L}+|\d+(?:[.,]\d{1,2}(?!\d))?/gu;
+// Letters and digits part, so that "AE-1", "AE 1" and "ae1" read alike. The index limits a word's length.
+const WORD = /\p{L}{1,50}|\d{1,50}(?:[.,]\d{1,2}(?!\d))?/gu;
 // Up to this many letters beside a number are part of a code or a unit: "ms64", "16gb".
 const MAX_CODE_LETTERS = 3;
 
