@@ -1,4 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
+import { openAccountStorage } from "../../src/stores/accountStorage";
 import { openApp, tap } from "../support/app";
 import { newUser } from "../support/backend";
 import { createDevice } from "../support/device";
@@ -62,4 +63,17 @@ test("a scan that waits behind a slow upload is not said to be cut off", async (
     await tap("Back");
 
     expect(await screen.findAllByText("Uploading")).toHaveLength(2);
+});
+
+test("what the phone kept is checked again at the next start, however soon", async () => {
+    const user = await newUser();
+    const phone = await openApp(user);
+    const storage = openAccountStorage(user.id);
+    await waitFor(async () =>
+        expect(await storage.getItem("queries")).toContain("freeLeft"),
+    );
+
+    await spendFreeScans(user);
+    await phone.restart();
+    expect(await screen.findByText("0 scans left")).toBeVisible();
 });

@@ -25,9 +25,21 @@ export function createQueryClient() {
     });
 }
 
+// The row is written at most once a second, so even a recent one may lack the last change.
+function readAsStale(row) {
+    const cache = JSON.parse(row);
+    for (const query of cache.clientState.queries)
+        query.state.isInvalidated = true;
+    return cache;
+}
+
 export function persistOptionsFor(storage) {
     return {
-        persister: createAsyncStoragePersister({ storage, key: "queries" }),
+        persister: createAsyncStoragePersister({
+            storage,
+            key: "queries",
+            deserialize: readAsStale,
+        }),
         buster: CACHE_FORMAT,
         maxAge: Infinity,
         dehydrateOptions: {
