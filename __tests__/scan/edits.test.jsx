@@ -41,6 +41,13 @@ test("of several prices typed with no signal, only the last is sent", async () =
     expect(methods.filter(method => method === "PATCH")).toHaveLength(1);
 });
 
+test("the clear start of an unclear price is not kept as the price", async () => {
+    await loseSignalOnResult();
+    for (const typed of ["1.29", "1.299"]) await type("Asking price", typed);
+    await tap("Back");
+    expect(await screen.findByText("Sells for about $50")).toBeVisible();
+});
+
 test("Home shows the verdict that follows from a comp left out with no signal", async () => {
     await loseSignalOnResult();
     await tap("Leave out the $52.00 sale");

@@ -28,10 +28,12 @@ export async function readNewScan(request) {
     return { ...scan, photos };
 }
 
-// A form holds only text. Whatever is not digits stays text, for the schema to refuse.
-function centsInForm(text) {
+function centsInForm(text = "") {
     if (text === "") return null;
-    return /^\d+$/.test(text) ? Number(text) : text;
+    if (/^\d+$/.test(text)) return Number(text);
+    throw new Refusal(400, "invalid", "Send the asking price in whole cents.", {
+        field: "askingPrice",
+    });
 }
 
 /** Holds the charge, stores the scan and queues it, all or nothing. A repeat changes nothing. */

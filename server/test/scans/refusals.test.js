@@ -38,7 +38,7 @@ const REFUSED = [
         "an asking price that is not in cents",
         { askingPrice: "12.50" },
         400,
-        /amount/,
+        /whole cents/,
     ],
     ["an id that is not a UUID", { id: "7" }, 400, /UUID/],
     ["a title with no word in it", { title: " ?! " }, 400, /what the item is/],

@@ -25,9 +25,7 @@ const CompRow = ({ comp, currency, today, onToggle }) => {
 
     const words = (
         <>
-            <Text numberOfLines={2} {...wording}>
-                {title}
-            </Text>
+            <Text {...wording}>{title}</Text>
             <Text variant="caption" color="muted">
                 {facts.join(" · ")}{" "}
                 {url && <Icon name="external-link" size={12} color="primary" />}

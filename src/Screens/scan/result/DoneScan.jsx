@@ -46,7 +46,8 @@ const DoneScan = ({ scan: savedScan, compsPlaceholder }) => {
     const closeSheet = () => setSheet(null);
     const changePrice = typed => {
         setTypedPrice(typed);
-        if (!askingPriceError(typed)) edits.setAskingPrice(typed);
+        // On the way to an unclear "1.299" the field held 1.29, which must not stay saved.
+        edits.setAskingPrice(askingPriceError(typed) ? null : typed);
     };
 
     return (
