@@ -21,8 +21,8 @@ configure({ asyncUtilTimeout: 10_000 });
 timeoutManager.setTimeoutProvider({
     setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
     setInterval: (callback, delay) => setInterval(callback, delay).unref(),
-    clearTimeout,
-    clearInterval,
+    clearTimeout: timer => clearTimeout(timer),
+    clearInterval: timer => clearInterval(timer),
 });
 
 beforeEach(() => {

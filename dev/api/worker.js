@@ -7,6 +7,7 @@ const services = openDevServices();
 let worker = null;
 
 const { close } = closeWithGrace({ delay: 10_000 }, async ({ err }) => {
+    process.off("disconnect", close);
     if (err) console.error(err);
     await worker?.stop();
 });
