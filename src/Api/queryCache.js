@@ -1,10 +1,13 @@
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
-import { QueryClient } from "@tanstack/react-query";
+import { notifyManager, QueryClient } from "@tanstack/react-query";
 import { isTransient, retryDelay } from "./failures";
 
 // The cache only copies the server, so a new format simply drops the old one.
 const CACHE_FORMAT = "1";
 const RETRIES = 2;
+
+// By default screens hear of a change on a timer, and a second tap can beat a button turning busy.
+notifyManager.setScheduler(queueMicrotask);
 
 /** Query options that keep the answer on the phone. They all share one row, so keep them small. */
 export const KEPT_OFFLINE = { meta: { keptOffline: true }, gcTime: Infinity };
