@@ -1,13 +1,11 @@
 import { POLL_EVERY_MS } from "@tagworth/rules/scans";
-import { QueryClientProvider, timeoutManager } from "@tanstack/react-query";
+import { QueryClientProvider } from "@tanstack/react-query";
 import { act, renderHook } from "@testing-library/react-native";
 import { createQueryClient } from "../../src/Api/queryCache";
 import { useScan } from "../../src/Api/scans";
 import { AccountScopeContext } from "../../src/Config/contexts";
 import { endpoints } from "../../src/Config/endpoints";
 
-// react-query must find the fake timers, and not the real ones that the shared setup gave it.
-timeoutManager.setTimeoutProvider(global);
 beforeEach(() => jest.useFakeTimers({ now: 0 }));
 afterEach(() => jest.useRealTimers());
 
