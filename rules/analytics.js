@@ -63,18 +63,21 @@ const averageOf = (total, count) =>
  * shipping, and in nothing that needs a cost.
  */
 export function salesTotals(sales) {
-    const { soldPrice, ...sums } = addUp(sales);
+    const { soldPrice, revenue, cost, fees, shipping, profit } = addUp(sales);
     const uncosted = sales.filter(sale => sale.cost === null);
-    const costedRevenue = sums.revenue - sumOf(uncosted, itemRevenue);
+    const costedRevenue = revenue - sumOf(uncosted, itemRevenue);
 
     return {
-        ...sums,
+        revenue,
+        cost,
+        fees,
+        shipping,
+        profit,
         itemsSold: sales.length,
         unknownCostCount: uncosted.length,
-        roiPct: roiOf(sums.profit, sums.cost),
-        marginPct:
-            costedRevenue > 0 ? (sums.profit * 100) / costedRevenue : null,
-        averageProfit: averageOf(sums.profit, sales.length - uncosted.length),
+        roiPct: roiOf(profit, cost),
+        marginPct: costedRevenue > 0 ? (profit * 100) / costedRevenue : null,
+        averageProfit: averageOf(profit, sales.length - uncosted.length),
         averageSoldPrice: averageOf(soldPrice, sales.length),
     };
 }

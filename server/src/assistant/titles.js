@@ -1,33 +1,46 @@
-import { nameKey, wordsOf } from "./reading/words.js";
+import { foldWords, nameKey, stemsOf, wordsOf } from "./reading/words.js";
 
-const indexes = new WeakMap();
+function searchOf(items) {
+    const titles = items.map(item => ({
+        item,
+        text: foldWords(`${item.title} ${item.category}`),
+        keys: null,
+    }));
+    const found = new Map([["", titles]]);
 
-function indexTitles(items) {
-    const keys = new Map();
-    function keyOf(word) {
-        if (!keys.has(word)) keys.set(word, nameKey(word));
-        return keys.get(word);
+    // Splitting a title into words is slow, so it is done only for those that could match.
+    function titlesWith(keys) {
+        const key = keys.join(" ");
+        if (found.has(key)) return found.get(key);
+
+        const stems = stemsOf(keys.at(-1));
+        const matches = titlesWith(keys.slice(0, -1))
+            .filter(({ text }) => stems.some(stem => text.includes(stem)))
+            .filter(title => {
+                title.keys ??= ` ${wordsOf(title.text).map(nameKey).join(" ")} `;
+                return title.keys.includes(` ${key} `);
+            });
+        found.set(key, matches);
+        return matches;
     }
-    const texts = new Map(
-        items.map(item => [
-            item,
-            ` ${wordsOf(`${item.title} ${item.category}`).map(keyOf).join(" ")} `,
-        ]),
-    );
-    const known = new Set([...keys.values()].join(" ").split(" "));
-    const allTexts = [...texts.values()].join("\n");
 
     return {
-        words: [...keys.keys()],
-        has: key =>
-            key.split(" ").every(word => known.has(word)) &&
-            allTexts.includes(` ${key} `),
-        itemHas: (item, key) => texts.get(item).includes(` ${key} `),
+        /** The items whose title or category has these `nameKey`s side by side. */
+        itemsWith: key => titlesWith(key.split(" ")).map(({ item }) => item),
+        allWords: () =>
+            new Set(
+                titles
+                    .map(({ text }) => text)
+                    .join(" ")
+                    .match(/\p{L}+/gu),
+            ),
     };
 }
 
-/** The words of every title and category. Most questions need none, so they are read on first use. */
+const searches = new WeakMap();
+
+/** Searches titles and categories. Most questions need none, so they are read on first use. */
 export function titlesOf(summary) {
-    if (!indexes.has(summary)) indexes.set(summary, indexTitles(summary.items));
-    return indexes.get(summary);
+    if (!searches.has(summary)) searches.set(summary, searchOf(summary.items));
+    return searches.get(summary);
 }

@@ -39,14 +39,18 @@ function anyOfEachKind(filters, kindOf, matches) {
 export function selectItems(filters, summary) {
     const { status, names, periods, bounds, itemIds } = filters;
     const dateField = dateFieldOf(filters);
+    const itemsByTitleKey = new Map(
+        names
+            .filter(({ field }) => field === "title")
+            .flatMap(({ values }) => values)
+            .map(key => [key, new Set(titlesOf(summary).itemsWith(key))]),
+    );
     const hasNames = anyOfEachKind(
         names,
         familyOf,
         (item, { field, values }) => {
             if (field === "title")
-                return values.every(key =>
-                    titlesOf(summary).itemHas(item, key),
-                );
+                return values.every(key => itemsByTitleKey.get(key).has(item));
             if (field === "weekday")
                 return (
                     item[dateField] !== null &&

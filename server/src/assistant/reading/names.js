@@ -11,16 +11,15 @@ const BEFORE_A_NAME =
 
 const keyOf = words => words.map(nameKey).join(" ");
 const unspaced = key => key.replace(/^the |\s/g, "");
-const contains = (key, part) => ` ${key} `.includes(` ${part} `);
+const contains = (key, part) =>
+    key.includes(part) && ` ${key} `.includes(` ${part} `);
 
 /** Every platform, category and source of the account, and the marketplaces that it lacks. */
 export function namesIn({ items, platforms }) {
-    const entry = (field, label, value) => ({
-        field,
-        label,
-        value,
-        key: keyOf(wordsOf(label)),
-    });
+    function entry(field, label, value) {
+        const key = keyOf(wordsOf(label));
+        return { field, label, value, key, unspacedKey: unspaced(key) };
+    }
     const used = field =>
         [...new Set(items.map(item => item[field]))]
             .filter(Boolean)
@@ -55,16 +54,16 @@ function byField(entries) {
 }
 
 /** The names that a phrase spells in full. One like "Target" counts only after a word like "at". */
-export function readWholeName({ words, wordBefore }, names) {
+export function readWholeName({ words, key, wordBefore }, names) {
     if (
         words.length === 1 &&
         isCommonWord(words[0]) &&
         !BEFORE_A_NAME.test(wordBefore)
     )
         return null;
-    const spellings = [keyOf(words), keyOf([words.join("")])];
+    const unspacedKey = nameKey(words.join(""));
     const found = names.own.filter(
-        ({ key }) => key === spellings[0] || unspaced(key) === spellings[1],
+        name => name.key === key || name.unspacedKey === unspacedKey,
     );
     return found.length > 0 ? { names: byField(found) } : null;
 }
@@ -75,18 +74,19 @@ const couldBeName = words =>
     !words.every(isCommonWord);
 
 /** The names that hold a phrase, as "Goodwill Bins" holds "bins". */
-export function readPartOfName({ words }, entries) {
-    if (!couldBeName(words)) return null;
-    const found = entries.filter(({ key }) => contains(key, keyOf(words)));
-    return found.length > 0 ? { names: byField(found) } : null;
+export function readPartOfName({ words, key }, entries) {
+    const found = entries.filter(name => contains(name.key, key));
+    return found.length > 0 && couldBeName(words)
+        ? { names: byField(found) }
+        : null;
 }
 
-export function readTitle({ words, wordBefore }, titles) {
+export function readTitle({ words, key, wordBefore }, titles) {
     // "At Ross" names a store and "how fat" a degree, even if some title has that word.
     if (
         ["at", "how"].includes(wordBefore) ||
         !couldBeName(words) ||
-        !titles.has(keyOf(words))
+        titles.itemsWith(key).length === 0
     )
         return null;
     return { names: [titleName(words)] };

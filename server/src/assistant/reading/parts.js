@@ -12,7 +12,8 @@ import { readPeriod } from "./periods.js";
 import { respell } from "./spelling.js";
 import { phrasesOf, wordsOf } from "./words.js";
 
-// Each is held against every word of the account, so a question of gibberish must not take long.
+// Each such word is held against every title. A question with more is gibberish, and is refused at once.
+const MOST_TITLE_WORDS = 20;
 const MOST_TYPOS = 5;
 const MONTH_FIRST_CURRENCIES = ["USD", "CAD"];
 
@@ -86,21 +87,27 @@ export function readParts(question, summary) {
         readPartOfName(phrase, names.own) ??
         readPartOfName(phrase, names.lacking);
     const withoutTitles = cover(words, read);
-    if (!withoutTitles.some(part => part.isUnknown || part.topic))
+    const unexplained = withoutTitles.filter(
+        part => part.isUnknown || part.topic,
+    );
+    if (unexplained.length === 0 || unexplained.length > MOST_TITLE_WORDS)
         return { parts: withoutTitles, respelled: [] };
 
     const titles = titlesOf(summary);
     const readWithTitles = phrase => read(phrase) ?? readTitle(phrase, titles);
+    const asTyped = cover(words, readWithTitles);
+    const typos = asTyped.filter(part => part.isUnknown);
+    if (typos.length === 0 || typos.length > MOST_TYPOS)
+        return { parts: asTyped, respelled: [] };
+
     const knownWords = [
         ...[...names.own, ...names.lacking].flatMap(({ label }) =>
             wordsOf(label),
         ),
         ...VOCABULARY,
-        ...titles.words,
+        ...titles.allWords(),
     ];
-    const respelled = cover(words, readWithTitles)
-        .filter(part => part.isUnknown)
-        .slice(0, MOST_TYPOS)
+    const respelled = typos
         .map(({ words: [typed] }) => ({
             typed,
             meant: respell(typed, knownWords),

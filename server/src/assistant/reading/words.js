@@ -16,13 +16,9 @@ function lookupOf(table) {
 const synonyms = lookupOf(SYNONYMS);
 const nicknames = lookupOf({ ...NICKNAMES, and: "&" });
 
-export function wordsOf(text) {
-    return (
-        foldText(text)
-            .replace(/['’‘`]/g, "")
-            .match(WORD) ?? []
-    );
-}
+export const foldWords = text => foldText(text).replace(/['’‘`]/g, "");
+
+export const wordsOf = text => foldWords(text).match(WORD) ?? [];
 
 export function singular(word) {
     if (/\ds$/.test(word)) return word.slice(0, -1);
@@ -43,9 +39,18 @@ export function nameKey(word) {
         .replace(/(?<=[a-z])(?=\d)/g, " ");
 }
 
+/** A text that holds none of these has no word with this `nameKey`. */
+export function stemsOf(key) {
+    const others = [...nicknames.keys()].filter(
+        word => nicknames.get(word) === key,
+    );
+    return [key.replace(/y$/, ""), ...others];
+}
+
 /** Every run of neighbouring words, longest first. */
 export function phrasesOf(words) {
     const plain = words.map(plainWord);
+    const keys = words.map(nameKey);
     const phrases = [];
     for (
         let length = Math.min(words.length, LONGEST_PHRASE);
@@ -59,6 +64,7 @@ export function phrasesOf(words) {
                 end,
                 words: words.slice(start, end),
                 plain: plain.slice(start, end).join(" "),
+                key: keys.slice(start, end).join(" "),
                 wordBefore: plain[start - 1] ?? "",
             });
         }
