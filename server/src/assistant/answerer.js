@@ -13,11 +13,12 @@ import { figure, listText, sentences } from "./answers/wording.js";
 import { CannotAnswer } from "./planning/asked.js";
 import { isFollowUp, withFollowUp } from "./planning/followUp.js";
 import { planQuery } from "./planning/planQuery.js";
+import { unusedPart } from "./planning/unused.js";
 import { readQuestion } from "./reading/readQuestion.js";
 import { TOPICS } from "./vocabulary/topics.js";
 
 // A stored context of another format is ignored, which costs one follow-up.
-const CONTEXT_FORMAT = 1;
+const CONTEXT_FORMAT = 2;
 
 const HELP =
     "Ask about your profit, sales, costs, stock or goals. Add a period, a platform, a category, a store or an item, as in “profit on shoes last month”.";
@@ -55,11 +56,21 @@ function refuseIfUnanswerable({ topic, unknown, isEmpty, asked }) {
     if (isEmpty || asked.intent === "help") throw new CannotAnswer(HELP);
 }
 
+function refuseIfMisread(parts, query) {
+    const unused = unusedPart(parts, query);
+    if (!unused) return;
+    throw new CannotAnswer(
+        `I didn't understand how ${quoted(unused.words.join(" "))} fits the rest of your question. Ask one thing at a time, or try other words.`,
+    );
+}
+
 function answerQuestion(reading, summary, previous) {
     refuseIfUnanswerable(reading);
 
     const asked = withFollowUp(reading, previous);
     const query = planQuery(asked, summary.today);
+    refuseIfMisread(reading.parts, query);
+
     const { text, figures, focus = {} } = ANSWERS[query.kind](query, summary);
     return {
         text: sentences(
@@ -93,7 +104,9 @@ export const ruleAnswerer = {
             return {
                 text: error.message,
                 figures: [],
-                context: isFollowUp(reading) ? previous : null,
+                context: isFollowUp(reading)
+                    ? previous
+                    : { format: CONTEXT_FORMAT, wasRefused: true },
             };
         }
     },

@@ -1,4 +1,4 @@
-import { salesTotals, soldIn } from "@tagworth/rules/analytics";
+import { groupBy, salesTotals, soldIn } from "@tagworth/rules/analytics";
 import { daysBetween, monthOf, monthText } from "@tagworth/rules/dates";
 import { goalFor, goalProgress } from "@tagworth/rules/goals";
 import { percentText } from "@tagworth/rules/money";
@@ -119,10 +119,19 @@ function answerMonths(period, summary) {
         .flatMap(({ month }) =>
             targetsOf(month, summary).map(target => ({ month, ...target })),
         );
-    const reached = rows.filter(({ standing }) => standing === "reached");
+    const tallies = [...groupBy(rows, ({ name }) => name)].map(
+        ([name, months]) => {
+            const count = wanted =>
+                months.filter(({ standing }) => standing === wanted).length;
+            return `You reached your ${name} goal in ${countText(count("reached"), "month")} and missed it in ${count("missed")}.`;
+        },
+    );
 
     return {
-        text: `Goals are set by the month. You reached ${reached.length} of ${countText(rows.length, "goal")}, ${datesText(period)}.`,
+        text: sentences(
+            `Monthly goals, ${datesText(period)}.`,
+            rows.length === 0 ? "You set none." : tallies,
+        ),
         figures: rows.map(
             ({ month, name, unit, achieved, target, standing }) => ({
                 ...figure(monthText(month), achieved, unit, summary),

@@ -3,8 +3,9 @@ import { moneyText } from "@tagworth/rules/money";
 import { namesItems } from "../planning/asked.js";
 import { measureFor } from "../planning/measures.js";
 import { IN_STOCK } from "../planning/status.js";
+import { measuresIn } from "./forms.js";
 import { MEASURES } from "./measures.js";
-import { dateFieldOf, selectItems } from "./selection.js";
+import { dateFieldOf, fromPlace, selectItems } from "./selection.js";
 import {
     figureOf,
     gapNotes,
@@ -150,7 +151,11 @@ function orderOf({ rank, isLowestFirst, measures: [key], filters }, summary) {
             MEASURES[
                 key === "count" ? measureFor("profit", filters.status) : key
             ];
-        const words = `${isLowestFirst ? "lowest" : "highest"} ${nounOf(measure)}`;
+        const [least, most] =
+            measure.unit === "days"
+                ? ["fewest", "most"]
+                : ["lowest", "highest"];
+        const words = `${isLowestFirst ? least : most} ${nounOf(measure)}`;
         return {
             measure,
             words,
@@ -200,7 +205,7 @@ export function answerItems(query, summary) {
         query.listLength ?? (rank ? USUAL_LENGTH : UNRANKED_LENGTH),
         LONGEST_LIST,
     );
-    const shown = sorted(items, order).slice(0, length);
+    const shown = fromPlace(sorted(items, order), query.place).slice(0, length);
     const [first, second] = shown;
     const scope = `${itemCountText(items.length, filters)}${scopeText(filters, summary)}`;
     const figures = itemFigures(
@@ -228,14 +233,29 @@ export function answerItems(query, summary) {
         };
     }
 
+    const measures = [
+        ...new Set([
+            order.measure,
+            ...query.reported.map(key => MEASURES[key]),
+        ]),
+    ];
+    const totals = (
+        query.reported.length > 0
+            ? measuresIn({ ...query, measures: query.reported })
+            : measures.filter(({ isSum }) => isSum)
+    ).map(measure => measureText(measure, shown, filters, summary));
     const isTied = second && order.valueOf(second) === order.valueOf(first);
     return {
         text: sentences(
-            `${first.title} ${isTied ? "shares" : "has"} the ${order.words} of ${scope}.`,
-            `${order.measure.label}: ${figures[0].text}. It ${first.status === "sold" ? "" : "is "}${standingText(first, summary)}.`,
+            `${first.title} ${isTied ? "shares" : "has"} the ${sentences(query.place, order.words)} of ${scope}.`,
+            measures.map(
+                measure =>
+                    `${measure.label}: ${figureOf(measure, [first], summary).text}.`,
+            ),
+            `${storyText(first, summary)}.`,
             query.listLength > 1 &&
-                order.measure.isSum &&
-                `The ${shown.length} below come to ${measureText(order.measure, shown, filters, summary)} in all.`,
+                totals.length > 0 &&
+                `The ${shown.length} below come to ${listText(totals)}.`,
             notes,
         ),
         figures,

@@ -1,10 +1,11 @@
 import { isWithin } from "@tagworth/rules/periods";
+import { countText } from "@tagworth/rules/text";
 import { datesText, isCalendarUnit } from "../calendar.js";
 import { splitItems } from "./groups.js";
 import { answerNothing } from "./items.js";
 import { measuresIn } from "./forms.js";
 import { MEASURES, percentOf } from "./measures.js";
-import { selectItems } from "./selection.js";
+import { fromPlace, selectItems } from "./selection.js";
 import {
     figure,
     figureOf,
@@ -21,6 +22,11 @@ import {
     valueText,
 } from "./wording.js";
 
+const PLURALS = {
+    platform: "platforms",
+    category: "categories",
+    source: "sources",
+};
 const MOST_RANKED = 12;
 const MOST_IN_SEQUENCE = 31;
 
@@ -98,16 +104,30 @@ function extraDetails(group, { groupBy, form, filters }, total, summary) {
     ];
 }
 
+/** "across 5 platforms" or "by month". */
+function splitText(groups, groupBy) {
+    if (!(groupBy in PLURALS)) return `by ${groupBy}`;
+    const named = groups.filter(group => !group.isUnnamed);
+    return `across ${countText(named.length, groupBy, PLURALS[groupBy])}`;
+}
+
 export function answerGroups(query, summary) {
     const { filters, groupBy } = query;
     const items = selectItems(filters, summary);
     if (items.length === 0) return answerNothing(query, summary);
 
-    const measures = measuresIn(query);
+    const measures = [
+        ...new Set([
+            ...measuresIn(query),
+            ...query.reported.map(key => MEASURES[key]),
+        ]),
+    ];
     const groups = splitItems(items, query, summary);
     const ranking = ranked(groups, measures[0], query, summary);
     const isSequence = isCalendarUnit(groupBy) && !query.rank;
-    const winners = isSequence ? [] : winnersOf(ranking);
+    const winners = isSequence
+        ? []
+        : winnersOf(fromPlace(ranking, query.place));
     const shown = isSequence
         ? groups
               .slice(-MOST_IN_SEQUENCE)
@@ -119,14 +139,28 @@ export function answerGroups(query, summary) {
 
     const scope = scopeText(filters, summary);
     const [winner, ...tied] = winners;
+    const [topWord, bottomWord] = query.isLowestFirst
+        ? ["lowest", "highest"]
+        : ["highest", "lowest"];
+    const standingText = (group, word) =>
+        `${group.label} is ${word}, with ${resultText(measures, group.items, filters, summary)}`;
     const winnerText =
-        winner &&
-        `${winner.label} ${query.isLowestFirst ? "is lowest" : "is highest"}, with ${resultText(measures, winner.items, filters, summary)}`;
+        winner && standingText(winner, sentences(query.place, topWord));
+    const [loser] = query.wantsBothEnds
+        ? winnersOf(
+              ranked(
+                  groups,
+                  measures[0],
+                  { isLowestFirst: !query.isLowestFirst },
+                  summary,
+              ),
+          )
+        : [];
     const lead =
         winner && query.rank
             ? `${winnerText}${scope}.`
             : [
-                  `${resultText(measures, items, filters, summary)}${scope}, by ${groupBy}.`,
+                  `${resultText(measures, items, filters, summary)}${scope}, ${splitText(groups, groupBy)}.`,
                   winner && `${winnerText}.`,
               ];
     const total = measures[0].of(items, summary);
@@ -136,6 +170,7 @@ export function answerGroups(query, summary) {
             lead,
             tied.length > 0 &&
                 `It ties with ${tied.length > 2 ? `${tied.length} others` : listText(tied.map(({ label }) => label))}.`,
+            loser && `${standingText(loser, bottomWord)}.`,
             shown.length < groups.length &&
                 `Here are ${isSequence ? "the last " : ""}${shown.length} of ${groups.length}.`,
             notesOn(measures, items),

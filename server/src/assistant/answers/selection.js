@@ -2,7 +2,7 @@ import { groupBy } from "@tagworth/rules/analytics";
 import { isWithin } from "@tagworth/rules/periods";
 import { isInStock } from "@tagworth/rules/portfolio";
 import { weekdayOf } from "../calendar.js";
-import { familyOf, wanted } from "../planning/asked.js";
+import { CannotAnswer, familyOf, wanted } from "../planning/asked.js";
 import { titlesOf } from "../titles.js";
 import { MEASURES } from "./measures.js";
 
@@ -90,6 +90,14 @@ export function selectItems(filters, summary) {
             hasNames(item) &&
             isInBounds(item),
     );
+}
+
+/** A ranking from its "second" or "third" place on, or all of it. */
+export function fromPlace(ranking, place) {
+    const rest = ranking.slice({ second: 1, third: 2 }[place]);
+    if (place && rest.length === 0)
+        throw new CannotAnswer(`There are too few to have a ${place} place.`);
+    return rest;
 }
 
 /** The date that places an item in time, for the kind of item that the filters select. */

@@ -163,9 +163,9 @@ export function answerRate(query, summary) {
     };
 }
 
-function wholeOf(filters) {
-    if (filters.names.length + filters.bounds.length > 0) {
-        // In "what share of my shoe sales were on eBay", only the last filter picks the part.
+/** Only the last filter picks the part: "what share of shoe sales were on eBay", "what share of shoes have sold". */
+function wholeOf({ filters, endsInStatus }) {
+    if (!endsInStatus && filters.names.length + filters.bounds.length > 0) {
         return filters.bounds.length > 0
             ? { ...filters, bounds: [] }
             : { ...filters, names: filters.names.slice(0, -1) };
@@ -184,7 +184,7 @@ function wholeOf(filters) {
 /** The selected items as a part of all those like them. */
 export function answerShare(query, summary) {
     const { filters } = query;
-    const whole = wholeOf(filters);
+    const whole = wholeOf(query);
     const [partItems, wholeItems] = [filters, whole].map(each =>
         selectItems(each, summary),
     );

@@ -1,4 +1,4 @@
-import { sellingSpeed } from "@tagworth/rules/analytics";
+import { groupBy, sellingSpeed } from "@tagworth/rules/analytics";
 import { moneyText, percentText } from "@tagworth/rules/money";
 import { countText } from "@tagworth/rules/text";
 import { datesText } from "../calendar.js";
@@ -93,8 +93,14 @@ export function resultText(measures, items, filters, summary) {
 export const nameLabel = ({ field, label }) =>
     field === "title" ? `“${label}”` : label;
 
-const nameText = name =>
-    `${name.isExcluded ? "not " : ""}${PREPOSITIONS[name.field]} ${nameLabel(name)}`;
+/** "on eBay or Depop" and "not in Shoes". */
+function nameTexts(names) {
+    const leadOf = name =>
+        `${name.isExcluded ? "not " : ""}${PREPOSITIONS[name.field]}`;
+    return [...groupBy(names, leadOf)].map(
+        ([lead, alike]) => `${lead} ${alike.map(nameLabel).join(" or ")}`,
+    );
+}
 
 function boundText(bound, summary) {
     const measure = MEASURES[bound.measure];
@@ -120,7 +126,7 @@ function periodsText({ periods, status }) {
 /** " in Shoes on Poshmark", or nothing when there are no such filters. */
 export function narrowingText({ names, bounds, itemIds }, summary) {
     const texts = [
-        ...names.map(nameText),
+        ...nameTexts(names),
         ...bounds.map(bound => boundText(bound, summary)),
         itemIds && "from the last answer",
     ];

@@ -40,6 +40,7 @@ function withoutRanking({ asked, query }) {
         cues,
         groupings: [],
         ranks: [],
+        reported: [],
         measures: query.measures,
     };
 }
@@ -88,6 +89,7 @@ export function varied(previous, asked) {
         earlierBy:
             asked.earlierBy ??
             (periods.length > 0 ? undefined : last.earlierBy),
+        place: asked.ranks.length > 0 ? asked.place : last.place,
         per: asked.per ?? last.per,
         listLength: asked.listLength ?? last.listLength,
         price: asked.price ?? last.price,
@@ -157,7 +159,7 @@ export function continued({ asked: last, query }, asked) {
         ...(keepsShape && {
             groupings: query.groupBy ? [query.groupBy] : [],
             ranks: last.ranks,
-            length: last.listLength,
+            listLength: last.listLength,
             itemIds: last.itemIds,
             earlierBy: last.earlierBy,
             cues: [

@@ -37,6 +37,11 @@ function pointsBack(asked) {
 export const isFollowUp = ({ asked, isFragment }) =>
     isFragment || pointsBack(asked) || says(asked, "continues");
 
+const hasSubject = asked =>
+    Boolean(asked.intent) ||
+    asked.measures.length > 0 ||
+    says(asked, ...SUBJECT_CUES);
+
 function variesLast(previous, { asked, isFragment }) {
     // "And the slowest?" names a measure, but only the one already in use.
     const onlyReranks =
@@ -44,10 +49,9 @@ function variesLast(previous, { asked, isFragment }) {
         asked.measures.every(measure =>
             previous.asked.measures.includes(measure),
         );
-    const hasSubject =
-        asked.intent ||
-        (asked.measures.length > 0 && !onlyReranks) ||
-        says(asked, ...SUBJECT_CUES);
+    const isNewSubject = hasSubject(
+        onlyReranks ? { ...asked, measures: [] } : asked,
+    );
     const comparesWithLast =
         pointsBack(asked) &&
         says(asked, "compare", "trend") &&
@@ -58,18 +62,28 @@ function variesLast(previous, { asked, isFragment }) {
         IN_STOCK.includes(previous.query.filters.status) &&
         asked.measures.length === 0 &&
         asked.cues.every(cue => NARROWING_CUES.includes(cue));
-    return !hasSubject || comparesWithLast || reranksGroups || narrowsStock;
+    return !isNewSubject || comparesWithLast || reranksGroups || narrowsStock;
 }
 
 /** The question in full: as it stands, or filled in from the last one if it leans on that. */
 export function withFollowUp(reading, previous) {
     const { asked, isFragment } = reading;
-    if (!previous && pointsBack(asked) && asked.names.length === 0) {
+    const hasAnswer = Boolean(previous?.query);
+    if (!hasAnswer && pointsBack(asked) && asked.names.length === 0) {
         throw new CannotAnswer(
             "I'm not sure which items you mean. Name an item, a category, a platform or a store.",
         );
     }
-    if (!previous || !isFollowUp(reading)) return asked;
+    if (
+        previous?.wasRefused &&
+        says(asked, "continues") &&
+        !hasSubject(asked)
+    ) {
+        throw new CannotAnswer(
+            "I couldn't answer your last question, so ask this one in full.",
+        );
+    }
+    if (!hasAnswer || !isFollowUp(reading)) return asked;
 
     if (variesLast(previous, reading)) return varied(previous, asked);
 

@@ -58,6 +58,11 @@ function implied(asked, status, groupBy) {
     if (says(asked, "statement") || (says(asked, "breakdown") && !groupBy))
         return STATEMENT;
     if (groupBy === "status") return ["count"];
+    if (
+        says(asked, "share") &&
+        (says(asked, "loss") || asked.bounds.length > 0)
+    )
+        return ["count"];
     if (says(asked, "make", "loss")) return ["profit"];
     if (isPaidToPlatform(asked, groupBy)) return ["fees"];
     if (says(asked, "pay")) return ["cost"];
@@ -92,9 +97,17 @@ function withoutRedundant(asked) {
     const has = key => asked.measures.includes(key);
     const isRedundant = {
         cost: (has("fees") || has("shipping")) && !says(asked, "and"),
-        value: has("cost") || has("listPrice") || has("revenue"),
+        value:
+            (has("cost") && !says(asked, "and", "compare")) ||
+            has("listPrice") ||
+            has("revenue"),
         age: has("daysToSell") || has("daysHeld") || has("daysToList"),
         profit: has("potential"),
+        // "Best selling, by revenue".
+        count:
+            asked.ranks.length > 0 &&
+            asked.measures.length > 1 &&
+            !says(asked, "and"),
     };
     return asked.measures.filter(key => !isRedundant[key]);
 }

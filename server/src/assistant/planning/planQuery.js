@@ -3,7 +3,7 @@ import { says, wanted } from "./asked.js";
 import { filtersOf } from "./filters.js";
 import { groupingOf, rateUnitOf } from "./grouping.js";
 import { kindOf } from "./kind.js";
-import { measuresOf } from "./measures.js";
+import { measureFor, measuresOf } from "./measures.js";
 import { sidesOf } from "./sides.js";
 import { statusSaid } from "./status.js";
 
@@ -26,9 +26,14 @@ function formOf(asked, measures, groupBy) {
 function withMargin(asked) {
     const isOfProfit = asked.measures.includes("profit") || says(asked, "make");
     const isShareOfPart =
-        asked.names.length + asked.bounds.length + asked.groupings.length > 0;
+        asked.names.length +
+            asked.bounds.length +
+            asked.groupings.length +
+            asked.reported.length >
+        0;
     if (
         !says(asked, "share") ||
+        says(asked, "trend") ||
         !isOfProfit ||
         isShareOfPart ||
         asked.measures.some(key => MEASURES[key]?.isExpense)
@@ -37,11 +42,16 @@ function withMargin(asked) {
     return { ...asked, measures: ["margin"] };
 }
 
-/** "Is eBay my best platform?" ranks them all. */
+/** "Is eBay my best platform?" and "was May my best month?" rank them all. */
 function withRivals(asked) {
-    const candidates = wanted(asked.names).filter(({ field }) =>
-        asked.groupings.includes(field),
-    );
+    const candidates = [
+        ...wanted(asked.names).filter(({ field }) =>
+            asked.groupings.includes(field),
+        ),
+        ...wanted(asked.periods).filter(({ kind }) =>
+            asked.groupings.includes(kind),
+        ),
+    ];
     if (
         candidates.length !== 1 ||
         asked.ranks.length === 0 ||
@@ -51,7 +61,21 @@ function withRivals(asked) {
     return {
         ...asked,
         names: asked.names.filter(name => name !== candidates[0]),
+        periods: asked.periods.filter(period => period !== candidates[0]),
     };
+}
+
+/** The measures to give of whatever ranks first, besides the one that it is ranked by. */
+function reportedOf(asked, measures, { status }) {
+    const isByDate = asked.ranks.some(rank =>
+        ["newest", "oldest"].includes(rank),
+    );
+    if (!isByDate) return asked.reported.map(word => measureFor(word, status));
+    const isNamed =
+        asked.measures.length > 0 || says(asked, "price", "pay", "make");
+    return measures.filter(
+        key => isNamed && ["money", "percent"].includes(MEASURES[key].unit),
+    );
 }
 
 function isLowestFirst(asked, [measure]) {
@@ -68,6 +92,17 @@ function isLowestFirst(asked, [measure]) {
         return ranked("worst") !== Boolean(MEASURES[measure].isBetterLow);
     return ranked("newest");
 }
+
+const OPPOSITE_RANKS = [
+    ["best", "worst"],
+    ["most", "fewest"],
+    ["highest", "lowest"],
+];
+
+const wantsBothEnds = asked =>
+    says(asked, "and") &&
+    asked.measures.length < 2 &&
+    OPPOSITE_RANKS.some(pair => pair.every(rank => asked.ranks.includes(rank)));
 
 /** Fills in what a question leaves unsaid, and gives the query that answers it. */
 export function planQuery(question, today) {
@@ -87,6 +122,7 @@ export function planQuery(question, today) {
             form === "ofRevenue"
                 ? measures.filter(key => MEASURES[key].isExpense)
                 : measures,
+        reported: reportedOf(asked, measures, filters),
         form,
         filters,
         groupBy,
@@ -96,6 +132,9 @@ export function planQuery(question, today) {
             asked.ranks.find(rank => rank === "newest" || rank === "oldest") ??
             asked.ranks[0],
         isLowestFirst: isLowestFirst(asked, measures),
+        endsInStatus: asked.endsInStatus,
+        wantsBothEnds: wantsBothEnds(asked),
+        place: asked.place,
         hasPeriod: asked.periods.length > 0,
         listLength: asked.listLength,
         price: asked.price,

@@ -2,6 +2,7 @@
 import { addDays, daysBetween } from "@tagworth/rules/dates";
 import { isWithin } from "@tagworth/rules/periods";
 import {
+    isCalendarUnit,
     shiftPeriod,
     unitAround,
     unitsEnding,
@@ -33,6 +34,9 @@ function withPeriodBefore(period, today) {
 
 /** "Am I selling more?" compares with the past, but "what sells more?" ranks. */
 function asksForTrend(asked) {
+    // A figure for each month shows a trend already.
+    if (asked.groupings.some(isCalendarUnit) && asked.ranks.length === 0)
+        return false;
     const comparesSomethingElse =
         asked.groupings.length > 0 ||
         says(asked, "what", "where", "should", "need");
@@ -65,7 +69,9 @@ export function periodsOf(asked, today) {
             ? soFar(period, today)
             : unitSoFar(asked.earlierBy, today);
         const earlier = shiftPeriod(later, -1, asked.earlierBy);
-        return isComparison ? [later, earlier] : [earlier];
+        return isComparison || says(asked, "compare")
+            ? [later, earlier]
+            : [earlier];
     }
     if (!isComparison || periods.length > 1) return periods;
     if (!period?.from)
@@ -73,6 +79,9 @@ export function periodsOf(asked, today) {
             ? withPeriodBefore(unitsEnding(today, TREND_DAYS, "day"), today)
             : periods;
 
+    // "The change from May to June".
+    if (period.ends?.every(({ kind }) => kind && kind !== "day"))
+        return period.ends;
     if (period.since?.kind)
         return [unitAround(period.since.kind, today), period.since];
     const isYardstick =
@@ -99,7 +108,7 @@ function namesCompared(asked) {
 }
 
 export function sidesOf(asked, { names, periods }) {
-    if (says(asked, "combined")) return [];
+    if (says(asked, "combined") && !says(asked, "others")) return [];
     const without = (list, taken) =>
         list.filter(entry => !taken.includes(entry));
 

@@ -1,10 +1,16 @@
 // Parts that act on their neighbours. Each step takes the parts and gives them with one kind joined up.
 import { EVERYDAY_WORDS } from "../vocabulary/synonyms.js";
 import { readAmount } from "./amounts.js";
-import { hasCue, settleLooseWords, unknown } from "./looseWords.js";
+import {
+    hasCue,
+    opensSecondQuestion,
+    settleLooseWords,
+    unknown,
+} from "./looseWords.js";
 import { titleName } from "./names.js";
 import { applyNegations } from "./negations.js";
 import { readPeriod } from "./periods.js";
+import { SUPERLATIVE_STEPS } from "./superlatives.js";
 
 const isGoods = part => ["title", "category"].includes(part?.names?.[0].field);
 
@@ -60,7 +66,13 @@ function dropLocalPronouns(parts) {
             );
         return !(
             /^(it|they|them|their)$/.test(part.plain) &&
-            parts.slice(0, index).some(isThings)
+            parts
+                .slice(0, index)
+                .some(
+                    (other, at) =>
+                        isThings(other) ||
+                        (at > 0 && opensSecondQuestion(other, parts[at + 1])),
+                )
         );
     });
 }
@@ -230,6 +242,7 @@ export function linkParts(parts, today) {
         placeDurations,
         attachBounds,
         attachPeriods,
+        ...SUPERLATIVE_STEPS,
     ];
     return steps.reduce((linked, step) => step(linked, today), parts);
 }

@@ -4,11 +4,16 @@ import { isCalendarUnit } from "../calendar.js";
 export const hasCue = (part, ...cues) =>
     cues.some(cue => part?.cues.includes(cue));
 
+export const opensSecondQuestion = (part, next) =>
+    hasCue(part, "and") &&
+    (hasCue(next, "what", "where", "when", "howMuch") ||
+        next?.plain === "how many");
+
 export const unknown = part => ({ ...part, isUnknown: true });
 
 /** "Up" is a trend in "are sales up?", and filler in "what makes up my profit?". */
 function settleDirection(part, before) {
-    return before?.measure || hasCue(before, "sale", "overview")
+    return !before || before.measure || hasCue(before, "sale", "overview")
         ? { ...part, cues: ["trend"] }
         : [];
 }
@@ -16,9 +21,14 @@ function settleDirection(part, before) {
 /** "Get" is buying in "what did I get at Goodwill?", and owning in "how many have I got?". */
 function settleGet(part, parts) {
     const measures = parts.flatMap(other => other.measure ?? []);
+    const getsItems = parts.some(
+        other =>
+            other.plain === "item" && /cheap|expensive/.test(other.wordBefore),
+    );
+    const says = (...cues) => parts.some(other => hasCue(other, ...cues));
     if (
         measures.some(measure => measure !== "count") ||
-        parts.some(other => hasCue(other, "price", "sale"))
+        (says("price", "sale") && !getsItems)
     )
         return [];
 
@@ -29,8 +39,7 @@ function settleGet(part, parts) {
             other.names?.some(({ field }) => field === "source"),
     );
     if (hasPlace) return { ...part, cues: ["buy"] };
-    if (parts.some(other => hasCue(other, "howMuch")))
-        return { ...part, cues: ["sell"] };
+    if (says("howMuch")) return { ...part, cues: ["sell"] };
     return {
         ...part,
         cues: [
@@ -70,8 +79,67 @@ function settleWeekdays(part, parts) {
         : part;
 }
 
+/** "Profitable" picks out sales in "how many were profitable?", and is a total in "am I profitable?". */
+function settleProfitable(part, parts) {
+    const picksSales =
+        !parts.some(other => other.rank) &&
+        parts.some(
+            other =>
+                other.measure === "count" ||
+                hasCue(other, "item", "flip", "share"),
+        );
+    return picksSales
+        ? {
+              ...part,
+              measure: undefined,
+              cues: ["sell"],
+              bounds: [
+                  {
+                      measure: "profit",
+                      relation: "over",
+                      value: 0,
+                      unit: "money",
+                  },
+              ],
+          }
+        : part;
+}
+
+/** Beside a measure, "make" is usually just a verb. In "what did I make and what were my fees?" it is one too. */
+function settleMake(part, parts) {
+    const join = parts.find((other, index) =>
+        opensSecondQuestion(other, parts[index + 1]),
+    );
+    if (!join) return part;
+    const clause = parts.filter(other =>
+        part.start < join.start
+            ? other.start < join.start
+            : other.start > join.start,
+    );
+    const hasMeasure = group => group.some(other => other.measure);
+    return hasMeasure(parts) && !hasMeasure(clause)
+        ? { ...part, measure: "profit" }
+        : part;
+}
+
 export function settleLooseWords(parts) {
     return parts.flatMap((part, index) => {
+        if (part.plain === "profitable") return settleProfitable(part, parts);
+        // "Take in" is revenue, but not in "what did eBay take in fees?"
+        if (
+            part.measure === "revenue" &&
+            part.plain.endsWith(" in") &&
+            (parts[index - 1]?.measure || parts[index + 1]?.measure)
+        )
+            return [];
+        if (hasCue(part, "make")) return settleMake(part, parts);
+        // "How much of my revenue goes to fees?"
+        if (
+            part.plain === "how much of" &&
+            (parts[index + 1]?.measure ||
+                hasCue(parts[index + 1], "sale", "inventory"))
+        )
+            return { ...part, cues: ["share"] };
         if (hasCue(part, "direction"))
             return settleDirection(part, parts[index - 1]);
         // "My eBay store" is not a source.

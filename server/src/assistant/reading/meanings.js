@@ -8,6 +8,7 @@ import {
     GROUP_PHRASES,
     MEASURE_PHRASES,
     PER_PHRASES,
+    PLACE_PHRASES,
     RANK_PHRASES,
 } from "../vocabulary/measures.js";
 import { EVERYDAY_WORDS, SYNONYMS } from "../vocabulary/synonyms.js";
@@ -29,6 +30,7 @@ const cues = patternsOf(CUE_PHRASES);
 const kinds = {
     measure: patternsOf(MEASURE_PHRASES),
     rank: patternsOf(RANK_PHRASES),
+    place: patternsOf(PLACE_PHRASES),
     groupBy: patternsOf(GROUP_PHRASES),
     per: patternsOf(PER_PHRASES),
     status: patternsOf(STATUS_PHRASES),

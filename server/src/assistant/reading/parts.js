@@ -29,6 +29,7 @@ const SHORTHAND = [
         /(?<=\d|jan|feb|mar|apr|may|jun|jul|aug|sept?|oct|nov|ber|ary) ?[-–] ?(?=jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)/gi,
         " to ",
     ],
+    [/\b(christmas|xmas|thanksgiving|black friday) week\b/gi, "week of $1"],
     [/\byoy\b/gi, "year over year"],
     [/\b(total|my|all) costs\b/gi, "expenses"],
     [/^\W*((please|can you|now|and) )?list\b(?! price)/gi, "show"],

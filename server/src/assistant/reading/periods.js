@@ -159,13 +159,13 @@ function readRange(plain, calendar) {
         isRelative ? calendar : { ...calendar, today: end.to },
     );
     return start?.from && start.from <= end.to
-        ? { from: start.from, to: end.to }
+        ? { from: start.from, to: end.to, ends: [end, start] }
         : null;
 }
 
 function readWeekOf(plain, calendar) {
     const [, which, rest] =
-        /^(?:the )?(first |last |)week of (.+)$/.exec(plain) ?? [];
+        /^(?:over )?(?:the )?(first |last |)week of (.+)$/.exec(plain) ?? [];
     const period = rest && readSimple(rest, calendar);
     if (!period?.from) return null;
     if (which === "")

@@ -70,11 +70,12 @@ function isFragment(parts) {
     }
     if (parts.length !== 2) return parts.length === 1 && !standsAlone(first);
 
-    // "Vs May", "how much did I pay?" and "which store?".
+    // "Vs May", "how much did I pay?", "what were the fees?" and "which store?".
     if (["vs", "compare"].includes(first.plain)) return !second.groupBy;
     if (
         hasCue(first, "what", "howMuch") &&
-        ["pay", "asking"].includes(second.words.join(" "))
+        (["pay", "asking"].includes(second.words.join(" ")) ||
+            (second.measure && second.wordBefore === "the"))
     )
         return true;
     return (
@@ -83,6 +84,9 @@ function isFragment(parts) {
         !standsAlone(second)
     );
 }
+
+const isStatus = part =>
+    !part?.bounds && Boolean(part?.status || hasCue(part, "sell", "list"));
 
 /** What a question says, with nothing assumed yet. */
 export function readQuestion(question, summary) {
@@ -97,6 +101,7 @@ export function readQuestion(question, summary) {
     );
 
     return {
+        parts,
         topic: Object.keys(TOPICS).find(topic => all("topic").includes(topic)),
         unknown: unknownPhrases(unexplained),
         respelled: read.respelled,
@@ -108,12 +113,14 @@ export function readQuestion(question, summary) {
                 all("intent").find(intent => intent !== "goal") ??
                 all("intent")[0],
             measures: all("measure"),
+            reported: all("reported"),
             cues: [
                 ...all("cues"),
                 ...(parts[0]?.plain === "and" ? ["continues"] : []),
             ],
             groupings: all("groupBy"),
             ranks: all("rank"),
+            place: all("place")[0],
             per: all("per")[0],
             ...(role && {
                 [role]:
@@ -124,6 +131,11 @@ export function readQuestion(question, summary) {
             status:
                 all("status").find(status => status !== "stock") ??
                 all("status")[0],
+            endsInStatus: isStatus(
+                parts.findLast(
+                    part => part.name || part.bounds || isStatus(part),
+                ),
+            ),
             names: all("name"),
             periods: all("period"),
             earlierBy: all("earlierBy")[0],

@@ -66,6 +66,9 @@ export function phrasesOf(words) {
                 plain: plain.slice(start, end).join(" "),
                 key: keys.slice(start, end).join(" "),
                 wordBefore: plain[start - 1] ?? "",
+                twoWordsBefore: plain
+                    .slice(Math.max(start - 2, 0), start)
+                    .join(" "),
             });
         }
     }

@@ -11,7 +11,7 @@ export const STATUS_PHRASES = {
 
 /** Questions with an answer of their own kind. */
 export const INTENT_PHRASES = {
-    goal: `(monthly )?goal, (my|monthly|profit|sale|on|hit|the) target, (on|off) (track|pace), pace, pacing,
+    goal: `(monthly )?goal, miss(ed)? (my |the |a )?(profit )?(goal|target), (my|monthly|profit|sale|on|hit|the) target, (on|off) (track|pace), pace, pacing,
         (am|are) i (ahead or )?behind, progress, am i close, how (close|far)( away| off)?, to go, run rate`,
     roiTarget:
         "roi ((above|below|over|under|at) )?(my )?(target|goal), target roi",
@@ -28,12 +28,12 @@ const POINTS_BACK =
 
 /** Words whose meaning depends on the rest of the question. */
 export const CUE_PHRASES = {
-    howMuch: "how much, total, amount, sum, add up, money, dollar",
+    howMuch: "how much( of)?, total, amount, sum, add up, money, dollar",
     what: "what, who",
     where: "where, place",
     when: "when, what date",
     show: "show, see, any, name, look up, pull up, list of, what one, detail",
-    item: "(new )?item, something, everything",
+    item: "(new )?item, seller, something, everything",
     flip: "flip, deal, score",
     sell: "(do i )?sell, sells, move, (sell|sells|go) for, sell (something|any|(a |one )?item) for, before (they |it )?(sell|sells), (best|top|worst) (sell|seller)",
     habit: "sells, do i (sell|buy|make|list), (best|top|worst) seller",

@@ -61,11 +61,16 @@ export const RANK_PHRASES = {
     oldest: `oldest, (very )?first, earliest, ${MARK_DOWN}`,
 };
 
+export const PLACE_PHRASES = {
+    second: "second, 2nd, next",
+    third: "third, 3rd",
+};
+
 export const GROUP_PHRASES = {
     platform:
         "(sell |sale )?(platform|channel), per platform, site, website, what marketplace, by marketplace, app, venue",
     category:
-        "category, (kind|type)( of)?, sort of, per category, bread and butter, item to (flip|buy|sell|resell|source), item type",
+        "category, (kind|type)( of)?, sort of, per category, bread and butter, item to (flip|buy|sell|resell|source), item type, what make up",
     source: "(buy )?source, (thrift )?(store|shop), (buy )?(spot|location), supplier, thrift, per (source|store)",
     status: "by status",
     weekday: `day of (the )?week, weekday, ${BEST_DAY_TO_SELL}`,

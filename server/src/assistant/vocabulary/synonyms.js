@@ -59,6 +59,7 @@ export const SYNONYMS = {
     pull: "pulled pulling",
     quarter: "qtr",
     rake: "raked raking",
+    records: "records",
     revenue: "rev grossed grossing",
     sale: "order transaction solds",
     sell: "sold selling sellin",

@@ -45,7 +45,7 @@ export const TOPICS = {
     },
     market: {
         phrases: `trending, hot, in demand, market (price|value|rate), go rate, (sell|go) for (right now|now|these day|online), comp, bolo, retail,
-            should i (price|charge|ask), should i (list|sell) .* (for|at)`,
+            should i (price|charge|ask|pay), should i (list|sell) .* (for|at)`,
         reply: "I only see your own records, not the market. Scan an item to see what it has sold for.",
     },
     forecast: {
@@ -96,7 +96,7 @@ export const TOPICS = {
     ),
     balances: notRecorded(
         "bank or platform balances",
-        "(the|my) bank, bank account, balance, paypal, venmo, deposit",
+        "(the|my) bank, bank account, balance, net worth, paypal, venmo, deposit",
     ),
     attributes: {
         phrases: "brand, size, colou?r",
