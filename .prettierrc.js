@@ -1,5 +1,6 @@
 module.exports = {
     arrowParens: "avoid",
+    proseWrap: "never",
     tabWidth: 4,
     trailingComma: "all",
 };
