@@ -1,8 +1,9 @@
 import { countText } from "@tagworth/rules/text";
+import { answerComparison } from "./answers/comparisons.js";
 import { answerGoal, answerRoiTarget } from "./answers/goals.js";
 import { answerItems } from "./answers/items.js";
 import { answerBreakEven, answerOffer } from "./answers/pricing.js";
-import { answerComparison, answerGroups } from "./answers/rankings.js";
+import { answerGroups } from "./answers/rankings.js";
 import {
     answerInAndOut,
     answerRate,

@@ -19,6 +19,10 @@ const NOT_UNDERSTOOD = {
     "two statuses added up": "how many listed and unlisted",
     "a median that is not worked out": "median ROI",
     "a total asked for as a date": "when did I lose money",
+    "a price used as a filter": "do expensive items sell slower",
+    "the cost of a whole trip": "what did I spend last time at Goodwill",
+    "free shipping": "sales with free shipping",
+    "days counted from the start": "profit in my first 90 days",
     "a goal for a week": "did I hit my goal last week",
     "a split of a fixed answer": "which platform hits my ROI target",
     "a selling platform used as a source": "what did I buy on eBay",
@@ -113,6 +117,17 @@ test("a change from one month to another compares the two", () => {
     assert.match(
         textOf("how did profit change from February to March"),
         /^March 2027 has the higher profit, by \$40\.00/,
+    );
+});
+
+test("“best sell-through” is not “best selling”", () => {
+    assert.equal(leadOf("category with the best sell through"), "Shoes 100%");
+});
+
+test("“over a month ago” is an age, not last month", () => {
+    assert.match(
+        textOf("unsold items bought over a month ago"),
+        /^1 item in stock held over 30 days/,
     );
 });
 

@@ -1,9 +1,13 @@
-import { dayText } from "@tagworth/rules/dates";
-import { moneyText } from "@tagworth/rules/money";
 import { namesItems } from "../planning/asked.js";
 import { measureFor } from "../planning/measures.js";
 import { IN_STOCK } from "../planning/status.js";
 import { measuresIn } from "./forms.js";
+import {
+    briefText,
+    purchaseText,
+    standingText,
+    storyText,
+} from "./itemWording.js";
 import { MEASURES } from "./measures.js";
 import { dateFieldOf, fromPlace, selectItems } from "./selection.js";
 import {
@@ -43,50 +47,6 @@ const DATE_WORDS = {
     purchaseDate: "purchase",
     listedDate: "listed",
 };
-
-/** "sold for $40.00 on eBay on Jan 4". */
-function standingText(item, { platforms, currency, today }) {
-    const platform = platforms.find(({ id }) => id === item.platformId);
-    const placed = (what, price, date) =>
-        sentences(
-            `${what} ${moneyText(price, currency)}`,
-            platform && `on ${platform.name}`,
-            date && `on ${dayText(date, today)}`,
-        );
-
-    if (item.status === "sold")
-        return placed("sold for", item.soldPrice, item.soldDate);
-    if (item.status === "listed")
-        return placed("in stock, listed at", item.listPrice, item.listedDate);
-    return item.status === "sourced"
-        ? "in stock, not listed yet"
-        : "in stock, marked unsold";
-}
-
-function purchaseText({ cost, source, purchaseDate }, { currency, today }) {
-    return sentences(
-        cost === null
-            ? "Bought at an unknown cost"
-            : `Bought for ${moneyText(cost, currency)}`,
-        source && `from ${source}`,
-        purchaseDate && `on ${dayText(purchaseDate, today)}`,
-    );
-}
-
-const storyText = (item, summary) =>
-    `${purchaseText(item, summary)}; ${standingText(item, summary)}`;
-
-function briefText(
-    { cost, listPrice, soldPrice, soldDate },
-    { currency, today },
-) {
-    const price = soldDate
-        ? `Sold ${dayText(soldDate, today)} for ${moneyText(soldPrice, currency)}`
-        : listPrice !== null && `List price ${moneyText(listPrice, currency)}`;
-    return [cost !== null && `Cost ${moneyText(cost, currency)}`, price]
-        .filter(Boolean)
-        .join(" · ");
-}
 
 export function itemFigures(items, measure, summary, detailOf = storyText) {
     return items.map(item => ({
@@ -147,10 +107,7 @@ export function answerNothing({ filters }, summary) {
 function orderOf({ rank, isLowestFirst, measures: [key], filters }, summary) {
     const isStock = IN_STOCK.includes(filters.status);
     if (rank && rank !== "newest" && rank !== "oldest") {
-        const measure =
-            MEASURES[
-                key === "count" ? measureFor("profit", filters.status) : key
-            ];
+        const measure = MEASURES[key];
         const [least, most] =
             measure.unit === "days"
                 ? ["fewest", "most"]

@@ -1,21 +1,15 @@
-import { isWithin } from "@tagworth/rules/periods";
 import { countText } from "@tagworth/rules/text";
-import { datesText, isCalendarUnit } from "../calendar.js";
+import { isCalendarUnit } from "../calendar.js";
 import { splitItems } from "./groups.js";
 import { answerNothing } from "./items.js";
 import { measuresIn } from "./forms.js";
 import { MEASURES, percentOf } from "./measures.js";
 import { fromPlace, selectItems } from "./selection.js";
 import {
-    figure,
     figureOf,
-    lackingPlatformNotes,
     listText,
     measureText,
-    nameLabel,
-    narrowingText,
     notesOn,
-    nounOf,
     resultText,
     scopeText,
     sentences,
@@ -31,7 +25,7 @@ const MOST_RANKED = 12;
 const MOST_IN_SEQUENCE = 31;
 
 /** A row for a group, with the other figures that help to judge it underneath. */
-function groupFigure(
+export function groupFigure(
     { label, items },
     [main, ...others],
     filters,
@@ -60,7 +54,7 @@ function groupFigure(
 }
 
 /** Best first. A group with no name or no figure cannot win, and a month that is not over cannot lose. */
-function ranked(groups, measure, { isLowestFirst }, summary) {
+export function ranked(groups, measure, { isLowestFirst }, summary) {
     return groups
         .map(group => ({ ...group, value: measure.of(group.items, summary) }))
         .map(group => ({
@@ -185,85 +179,5 @@ export function answerGroups(query, summary) {
             ),
         ),
         focus: { one: winner?.focus, many: winner?.focus },
-    };
-}
-
-function sideLabel({ period, name }) {
-    if (period) return datesText(period);
-    return name.isExcluded ? "Everything else" : nameLabel(name);
-}
-
-/** The filters that every side shares. */
-function sharedScope({ filters, sides }, summary) {
-    if (sides[0].period)
-        return (
-            narrowingText(filters, summary) +
-            {
-                purchaseDate: ", by purchase date",
-                listedDate: ", by listed date",
-                soldDate: "",
-            }[sides[0].period.on]
-        );
-    return scopeText(
-        {
-            ...filters,
-            names: sides[0].names.filter(name => name !== sides[0].name),
-        },
-        summary,
-    );
-}
-
-function verdictText(ranking, measure, { isLowestFirst }, summary) {
-    const [first, second] = ranking;
-    const noun = measure.unit === "count" ? "count" : nounOf(measure);
-    if (!second.canWin) return "There is too little to compare";
-    if (first.value === second.value)
-        return `${first.label} and ${second.label} are level on ${noun}`;
-    const gap =
-        measure.unit === "percent"
-            ? ""
-            : `, by ${valueText(Math.abs(first.value - second.value), measure.unit, summary)}`;
-    return `${first.label} has the ${isLowestFirst ? "lower" : "higher"} ${noun}${gap}`;
-}
-
-export function answerComparison(query, summary) {
-    const { filters } = query;
-    const measures = measuresIn(query);
-    const [main] = measures;
-    const sides = query.sides.map(side => ({
-        ...side,
-        label: sideLabel(side),
-        items: selectItems({ ...filters, ...side }, summary),
-    }));
-    const running = sides.find(
-        ({ period }) =>
-            period?.to > summary.today && isWithin(summary.today, period),
-    );
-    const all = [...new Set(sides.flatMap(side => side.items))];
-
-    return {
-        text: sentences(
-            `${verdictText(ranked(sides, main, query, summary), main, query, summary)}${sharedScope(query, summary)}.`,
-            sides.map(
-                side =>
-                    `${side.label}: ${resultText([main], side.items, filters, summary)}.`,
-            ),
-            running && `${running.label} isn't over yet.`,
-            lackingPlatformNotes(filters),
-            notesOn(measures, all),
-        ),
-        figures: [
-            ...sides.map(side => groupFigure(side, measures, filters, summary)),
-            ...(main.isSum
-                ? [
-                      figure(
-                          "Together",
-                          main.of(all, summary),
-                          main.unit,
-                          summary,
-                      ),
-                  ]
-                : []),
-        ],
     };
 }

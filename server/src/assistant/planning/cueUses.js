@@ -76,6 +76,12 @@ export const CUE_USES = {
     /** "How many did I list and sell?" counts two things. */
     list: (part, { query, later }) =>
         query.filters.status !== "sold" || !hasCue(later[0], "and"),
+    price: (part, { query }) =>
+        ["items", "offer", "breakEven"].includes(query.kind) ||
+        query.filters.bounds.length > 0 ||
+        query.measures.some(
+            key => MEASURES[key].unit === "money" && key !== "profit",
+        ),
     pay: (part, { query }) =>
         !isOneFigure(query) ||
         namesItems(query.filters) ||

@@ -31,6 +31,7 @@ function usesMeasure(part, { query, earlier }) {
         return FIXED_MEASURES[query.kind].includes(part.measure);
     if (["offer", "breakEven"].includes(query.kind))
         return !["count", "roi", "margin"].includes(part.measure);
+    if (part.plain === "how many" && query.kind === "items") return false;
     if (query.form === "ofRevenue")
         return [...query.measures, "revenue"].includes(part.measure);
 
@@ -75,10 +76,16 @@ function usesRank(part, { query, earlier, later }) {
         )
     )
         return false;
-    const isByDate = ["newest", "oldest"].includes(part.rank);
-    return isByDate
-        ? query.kind === "items"
-        : ["items", "groups", "comparison", "breakEven"].includes(query.kind);
+    if (["newest", "oldest"].includes(part.rank)) {
+        // A shopping trip is several items, and the answer would price only one.
+        const meansTrip =
+            part.plain === "last time" || later[0]?.words[0] === "haul";
+        return (
+            query.kind === "items" && !(meansTrip && query.reported.length > 0)
+        );
+    }
+    if (query.kind === "items") return query.measures[0] !== "count";
+    return ["groups", "comparison", "breakEven"].includes(query.kind);
 }
 
 const usesPlace = (part, { query, later }) =>
@@ -106,7 +113,9 @@ const usesRate = (part, { query }) =>
     (query.kind === "goal" && part.per === "day");
 
 /** A limit picks items. "Months over $500" and "did I make over $500?" set one on a total. */
-function usesBounds({ bounds: [{ unit }] }, { query, parts }) {
+function usesBounds({ plain, bounds: [{ unit }] }, { query, parts, later }) {
+    if (plain === "free" && later[0]?.plain === "shipping") return false;
+
     const isAboutItems =
         unit === "days" ||
         parts.some(
@@ -158,7 +167,9 @@ function usesName({ name }, { query, earlier }) {
     );
 }
 
-function usesPeriod({ period }, { query, earlier }) {
+function usesPeriod({ period, wordBefore }, { query, earlier }) {
+    // "My first 90 days" are not the last 90.
+    if (period.days && wordBefore === "first") return false;
     if (query.kind === "goal") return period.kind !== "week";
     return (
         query.kind !== "settings" &&

@@ -30,6 +30,8 @@ const SHORTHAND = [
         " to ",
     ],
     [/\b(christmas|xmas|thanksgiving|black friday) week\b/gi, "week of $1"],
+    [/(?<!\bi )\bsell[ -]?(through|thru)\b/gi, "sellthrough"],
+    [/(?<=\b(last|this|on) )sat\b/gi, "saturday"],
     [/\byoy\b/gi, "year over year"],
     [/\b(total|my|all) costs\b/gi, "expenses"],
     [/^\W*((please|can you|now|and) )?list\b(?! price)/gi, "show"],

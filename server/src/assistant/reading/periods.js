@@ -141,7 +141,7 @@ function readSimple(plain, calendar) {
         const match = pattern.exec(plain);
         if (match) return periodFrom(calendar.today, ...match.slice(1));
     }
-    const [, rest] = /^(?:over(?= \D)|the) (.+)$/.exec(plain) ?? [];
+    const [, rest] = /^(?:over(?= \D)(?!.* ago)|the) (.+)$/.exec(plain) ?? [];
     return rest ? readSimple(rest, calendar) : readDays(plain, calendar);
 }
 

@@ -6,13 +6,15 @@ import { readParts } from "./parts.js";
 const OPENS_A_FRAGMENT = /^(on|in|at|for|from|by|as|per|with|now)$/;
 
 /** Neighbouring unknown words, joined: "value village". */
-function unknownPhrases(parts) {
+function unknownPhrases(parts, respelled) {
+    const asTyped = word =>
+        respelled.find(({ meant }) => meant === word)?.typed ?? word;
     const phrases = [];
     parts.forEach((part, index) => {
         const continuesLast = parts[index - 1]?.end === part.start;
         phrases.push([...(continuesLast ? phrases.pop() : []), ...part.words]);
     });
-    return phrases.map(words => words.join(" "));
+    return phrases.map(words => words.map(asTyped).join(" "));
 }
 
 /** A number is a price in "if I take 25", a profit in "and still make 10" and the length of a list in "top 5". */
@@ -103,7 +105,7 @@ export function readQuestion(question, summary) {
     return {
         parts,
         topic: Object.keys(TOPICS).find(topic => all("topic").includes(topic)),
-        unknown: unknownPhrases(unexplained),
+        unknown: unknownPhrases(unexplained, read.respelled),
         respelled: read.respelled,
         isEmpty: parts.length === 0,
         isFragment: isFragment(parts),

@@ -1,4 +1,4 @@
-import { MARK_DOWN, TIED_UP } from "./measures.js";
+import { CHEAP_TO_SELL, MARK_DOWN, TIED_UP } from "./measures.js";
 
 export const STATUS_PHRASES = {
     stock: `unsold, in (my )?inventory, on hand, still (have|get|own), (current|remaining) inventory, remaining,
@@ -12,7 +12,7 @@ export const STATUS_PHRASES = {
 /** Questions with an answer of their own kind. */
 export const INTENT_PHRASES = {
     goal: `(monthly )?goal, miss(ed)? (my |the |a )?(profit )?(goal|target), (my|monthly|profit|sale|on|hit|the) target, (on|off) (track|pace), pace, pacing,
-        (am|are) i (ahead or )?behind, progress, am i close, how (close|far)( away| off)?, to go, run rate`,
+        (am|are) i (ahead or )?behind, progress, am i close, how (close|far)( away| off| behind| ahead)?, to go, run rate`,
     roiTarget:
         "roi ((above|below|over|under|at) )?(my )?(target|goal), target roi",
     breakEven: `break ?even( price| point)?, (lowest|least|minimum|min)( price| offer)? i (can|will|should)( take| go| accept| do| sell)?,
@@ -36,13 +36,13 @@ export const CUE_PHRASES = {
     item: "(new )?item, seller, something, everything",
     flip: "flip, deal, score",
     sell: "(do i )?sell, sells, move, (sell|sells|go) for, sell (something|any|(a |one )?item) for, before (they |it )?(sell|sells), (best|top|worst) (sell|seller)",
-    habit: "sells, do i (sell|buy|make|list), (best|top|worst) seller",
+    habit: "sells, mostly, most of, do i (sell|buy|make|list), (best|top|worst) seller",
     sale: "sale",
     buy: "(do i )?buy, find, pick(ed)? up, pickup, get my, (came|come) from, (i|to) (source|thrift|shop), thrifting, shopping, stop go, (last|should i) go( to)?, look for",
     pay: "pay, cost me, run me, set me back, (put|sunk) (in|into), go into, shell(ed)? out",
     get: "get",
     take: "take",
-    list: "(do i |did i |have i )?list, (new )?listing, put up",
+    list: "(do i |did i |have i )?list, (new )?listing, put up, priced",
     make: "(do i )?make, pull, bring",
     have: "(do )?i (currently )?(have|own), am i (hold|carrying)",
     inventory: "(new )?inventory, closet",
@@ -59,13 +59,13 @@ export const CUE_PHRASES = {
     worthIt:
         "worth (it|my (time|while)|the (time|effort|trip|hassle|drive)|keep|go to|sell on|buy|using|do), worthwhile, bother, pay off, any good, waste of (my )?(time|money)",
     compare:
-        "am i (up|down)( or down)? (from|on|vs), vs, or, than, compare, difference( between)?, between, beat, beating, stack up",
+        "am i (up|down)( or down)? (from|on|vs), (am i )?ahead of, vs, or, than, compare, difference( between)?, between, beat, beating, stack up",
     slow: "slowest, slower",
     comparative:
         "more, less, fewer, better, worse, higher, lower, faster, quicker, slower",
     others: "(the |my )?other( platform| category| source| one)?, the rest, (everything|everywhere|anywhere) else",
     trend: `trend, grow, improving, improved?, increasing, increased?, decreasing, decreased?, declining, dropping, changed?,
-        (go|trending) (up|down)( or down)?, am i (up|down)( or down)? (from|on|vs), get (better|worse), slowing( down)?, picking up, ahead of`,
+        (go|trending) (up|down)( or down)?, am i (up|down)( or down)? (from|on|vs), get (better|worse), slowing( down)?, picking up, (am i )?ahead of`,
     combined: "combined, together, altogether",
     and: "and",
     not: `not( counting| including| include)?, except, excluding, exclude, excl, without, beside, other than, (apart|aside) from,
@@ -73,7 +73,7 @@ export const CUE_PHRASES = {
     average:
         "average, (per|a|each|every) (item|flip), (per|each) (sale|listing), apiece, in a average (day|week|month|year)",
     median: "median",
-    share: "percent, share, portion, fraction, proportion, rate",
+    share: `percent, share, portion, fraction, proportion, rate, ${CHEAP_TO_SELL}`,
     should: "should, recommend, suggest",
     need: "(do i )?need, short",
     must: "do i need",

@@ -3,6 +3,7 @@ const DEDUCTION = "(all )?(my |the )?(fee|shipping|cost|expense|everything)";
 const DEDUCTIONS = `${DEDUCTION}( (and )?${DEDUCTION})*`;
 
 const BEST_DAY_TO_SELL = "best day (to sell|for sale)";
+export const CHEAP_TO_SELL = "(cheapest|cheaper) to sell";
 const FAST = "fastest, faster, quickest, quicker, soonest";
 const SLOW = "slowest, slower";
 export const TIED_UP = "tied up, stuck, locked up";
@@ -13,7 +14,7 @@ export const MARK_DOWN = `${OUGHT} (mark(ed)? ?down|discount|reprice|relist|liqu
 
 export const MEASURE_PHRASES = {
     profit: `(net |gross )?profit, profitable, profitability, net( income)?, income, take home, bottom line, clear,
-        pocket, gain, in the (green|black|red), (am|are) i (up or down|up|down|ahead), after ${DEDUCTIONS},
+        pocket, gain, in the (green|black|red), (am|are) i (up or down|up|down|ahead), (left )?after ${DEDUCTIONS},
         money ?maker, turn(ed)? a profit, (did|have|am) i break even, after all is said and do, lucrative, come out ahead, walk(ed)? away with, (did|do) i (actually )?keep`,
     revenue: `revenue, gross( sale| revenue| income)?, gmv, in (dollar|money), proceed, turnover, (did|have) (buyer|customer) pay( me)?, (make|get) back, recouped, (bring|take|pull|rake|came|come) in, top line,
         before ${DEDUCTIONS}, (total|dollar|in) sale, sale (total|dollar|amount)`,
@@ -21,7 +22,7 @@ export const MEASURE_PHRASES = {
     count: "how many, number of, count, volume, how often, how big, my (go to|main), busiest, quietest, most (popular|often), (best|top|worst) (sell|seller)",
     roi: "roi( percent)?, (rate of |percent |kind of )?return, return on (my )?(investment|money), (double|doubling) my money, bang for (my|the) dollar, (per|for every) dollar( i)?( pay)?",
     margin: "(net |gross )?(profit )?margin( percent)?, of (each|every) (sale|dollar) do i keep",
-    fees: `(sell |seller |final value )?fee, commission, (take|make) (from|off|off of) me, charge me, cut,
+    fees: `(sell |seller |final value )?fee, commission, (take|make) (from|off|off of) me, charge me, cut, ${CHEAP_TO_SELL},
         take the (most|least)( money)?( from me)?`,
     shipping: "shipping( cost| fee| expense| shipping)?, cost (of|to) shipping",
     shippingCharged:
@@ -43,7 +44,7 @@ export const MEASURE_PHRASES = {
     daysToList: "(day|time|(do it )?take( me)?) to list",
     daysHeld: "(day |time )?(from|between) buy (to|and)",
     sellThrough:
-        "sell ?through( rate| percent)?, str, (inventory )?turnover rate, inventory turnover",
+        "sellthrough( rate| percent)?, str, (inventory )?turnover rate, inventory turnover",
     age: "how (long|old)( ago)?, how (long|many day)( have it been)? since, age, how many day, day (list|hold|in inventory|on hand), longest, longer, shortest",
 };
 
@@ -52,11 +53,11 @@ export const RANK_PHRASES = {
         focus, double down, (best|top) (sell|seller), best to worst, ${BEST_DAY_TO_SELL}`,
     worst: `worst, worse, bottom, stop( go)?, avoid, quit, drop, ditch, skip, flop, dud, suck( the most)?, dragging( me down)?, (biggest|worst) (flop|dud|mistake|fail|regret), stay away, underperforming,
         worst (sell|seller), worst to best`,
-    most: "most, more, mostly, my (go to|main), busiest, most (popular|often), take the most( money)?( from me)?",
+    most: "most( of)?, more, mostly, my (go to|main), busiest, most (popular|often), take the most( money)?( from me)?",
     fewest: "fewest, fewer, least, less, quietest, take the least( money)?( from me)?",
     highest: `highest, higher, biggest, bigger, largest, max, maximum, record, peak, longest, longer, priciest,
         (most|more) expensive, ${SLOW}`,
-    lowest: `lowest, lower, smallest, min, minimum, shortest, cheapest, cheaper, least expensive, ${FAST}`,
+    lowest: `lowest, lower, smallest, min, minimum, shortest, cheapest, cheaper, least expensive, ${CHEAP_TO_SELL}, ${FAST}`,
     newest: "last( time| go( to)?)?, latest, newest, (most )?recent, most recently, (how long|how many day|day)( have it been)? since",
     oldest: `oldest, (very )?first, earliest, ${MARK_DOWN}`,
 };
