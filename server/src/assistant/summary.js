@@ -28,11 +28,24 @@ async function itemsOf(db, userId) {
          from (select * from items where user_id = $1 and deleted_at is null order by revision desc) as newest_first`,
         [userId],
     );
-    return columns.id.map((_, index) => {
-        const item = {};
-        for (const name in columns) item[name] = columns[name][index];
-        return item;
-    });
+    return columns.id.map((id, index) => ({
+        id,
+        title: columns.title[index],
+        category: columns.category[index],
+        source: columns.source[index],
+        status: columns.status[index],
+        currency: columns.currency[index],
+        platformId: columns.platformId[index],
+        cost: columns.cost[index],
+        purchaseDate: columns.purchaseDate[index],
+        listPrice: columns.listPrice[index],
+        listedDate: columns.listedDate[index],
+        soldPrice: columns.soldPrice[index],
+        soldDate: columns.soldDate[index],
+        fees: columns.fees[index],
+        shipping: columns.shipping[index],
+        shippingCharged: columns.shippingCharged[index],
+    }));
 }
 
 /** All that an answerer may know: every item's figures, without notes, photos or who the owner is. */

@@ -53,6 +53,10 @@ function dropLocalPronouns(parts) {
         part.groupBy ||
         hasCue(part, "show", "sale", "list", "flip");
 
+    const joinAt = parts.findIndex((part, index) =>
+        opensSecondQuestion(part, parts[index + 1]),
+    );
+
     return parts.filter((part, index) => {
         if (
             part.plain === "it" &&
@@ -64,16 +68,10 @@ function dropLocalPronouns(parts) {
             return !(
                 parts[index - 1]?.end === part.start && isNoun(parts[index - 1])
             );
-        return !(
-            /^(it|they|them|their)$/.test(part.plain) &&
-            parts
-                .slice(0, index)
-                .some(
-                    (other, at) =>
-                        isThings(other) ||
-                        (at > 0 && opensSecondQuestion(other, parts[at + 1])),
-                )
-        );
+        const hasReferent =
+            parts.slice(0, index).some(isThings) ||
+            (joinAt > 0 && joinAt < index);
+        return !(/^(it|they|them|their)$/.test(part.plain) && hasReferent);
     });
 }
 

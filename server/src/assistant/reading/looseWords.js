@@ -105,7 +105,7 @@ function settleProfitable(part, parts) {
         : part;
 }
 
-/** Beside a measure, "make" is usually just a verb. In "what did I make and what were my fees?" it is one too. */
+/** Beside a measure, "make" is usually just a verb, but in "what did I make and what were my fees?" it is profit. */
 function settleMake(part, parts) {
     const join = parts.find((other, index) =>
         opensSecondQuestion(other, parts[index + 1]),
