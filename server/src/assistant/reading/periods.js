@@ -13,6 +13,8 @@ import {
 import { latestYearly, MONTHS, yearly, YEARLY_NAME, yearOf } from "./yearly.js";
 
 const RECENT_DAYS = 30;
+// As in "nov 15 2026". chrono is slow, so it is spared a longer run of numbers.
+const MOST_NUMBERS_IN_A_DAY = 2;
 
 const UNIT = "(day|week|month|quarter|year)";
 
@@ -114,6 +116,8 @@ const NAMES_A_DAY = new RegExp(
 function readDays(plain, { today, isDayFirst }) {
     if (
         !NAMES_A_DAY.test(plain) ||
+        plain.split(" ").filter(word => /\d/.test(word)).length >
+            MOST_NUMBERS_IN_A_DAY ||
         /\b(to|through|at|in|on|for|from)\b/.test(plain)
     )
         return null;
