@@ -1,6 +1,7 @@
 import { BRANDS } from "../comps/brands.js";
 import { wordsOf } from "../comps/words.js";
-import { shareExplained, splitWords } from "./print.js";
+import { KINDS } from "./kindList.js";
+import { shareExplained, splitWords, textOf } from "./print.js";
 
 // A maker's name stands nearly alone on its line, unlike "gap" or "coach" in a sentence.
 const MIN_SHARE_OF_LINE = 0.4;
@@ -14,7 +15,16 @@ export async function brandedTitle(db, kind, print) {
 
     const model = await modelNumberIn(db, print, brand);
     if (!model && kind.knownBy === "model") return null;
-    return [brand, model, kind.name].filter(Boolean).join(" ");
+    return [brand, model, asPrinted(kind, print).name]
+        .filter(Boolean)
+        .join(" ");
+}
+
+/** A label that says "wool" knows better than the look model what sort of shirt it is on. */
+function asPrinted(kind, print) {
+    const noun = kind.name.split(" ").at(-1);
+    const names = splitWords(textOf(print)).map(word => `${word} ${noun}`);
+    return KINDS.find(({ name }) => names.includes(name)) ?? kind;
 }
 
 function brandIn(print) {
@@ -34,14 +44,21 @@ function brandIn(print) {
 
 // Labels also carry serial and batch numbers. A model number is one that sellers list with the brand.
 async function modelNumberIn(db, print, brand) {
-    for (const number of print.flatMap(
-        line => line.text.match(MODEL_NUMBER) ?? [],
-    )) {
-        const isListed = await db.row(
-            "select from comp_titles where word_vector @@ $1::tsquery limit 1",
-            [wordsOf(`${brand} ${number}`).join(" & ")],
+    const numbers = print
+        .flatMap(line => line.text.match(MODEL_NUMBER) ?? [])
+        // "ON6" is "on 6 discs" without its space, and the store would look up only the 6.
+        .filter(
+            number => wordsOf(number).join("") === splitWords(number).join(""),
         );
-        if (isListed) return number.toUpperCase();
+    for (const number of numbers) {
+        const query = wordsOf(`${brand} ${number}`).join(" & ");
+        if (
+            await db.row(
+                "select from comp_titles where word_vector @@ $1::tsquery limit 1",
+                [query],
+            )
+        )
+            return number.toUpperCase();
     }
     return null;
 }

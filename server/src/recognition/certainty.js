@@ -2,16 +2,16 @@
 // The likenesses are SigLIP base's, and `npm run bench:photos` measures a change to any of them.
 import { differInFormat } from "./formats.js";
 
-// A winner must reach `floor` and be `margin` ahead of every other product.
 // Plain garments of one kind can be 0.94 alike, whoever made them.
 const SAME_PICTURE = { floor: 0.98, margin: 0.02 };
-// Below this, another flavour of the same pack scores as high as the pack itself.
+// Lower names more packs, but also takes more unknown flavours for a known one.
 const SAME_ARTWORK = { floor: 0.89, margin: 0.02 };
-// Titles that merely share some words with the print stay under 0.4.
+// Titles that merely share some words with the print seldom reach this.
 const SAME_TITLE = { floor: 0.4, margin: 0.1 };
 // A cover's likeness to its own title is 0.13 or more, and to a similar title about 0.1.
 const SAME_COVER = { floor: 0.16, margin: 0.03 };
 
+// Artwork with none of the same print is another product in the same style.
 const MIN_AGREEMENT = 0.3;
 // The look model reads numbers poorly, so only a picture can stand in for an unread one.
 const MIN_SEQUEL_LIKENESS = 0.7;
@@ -20,13 +20,16 @@ const PRINT_WEIGHT = 0.1;
 // Weaker leads are no better than chance.
 const MIN_FIT = 0.15;
 const MIN_PICTURE_SCORE = 0.58;
+// Picture scores span half the range that fits do.
+const PICTURE_WEIGHT = 2;
+// A lead this far behind the best is not worth the look model's time.
 const MIN_SHARE_OF_BEST = 0.12;
 const SHORTLIST = 3;
 
 const pictureScore = lead => lead.likeness + PRINT_WEIGHT * lead.agreement;
 const promiseOf = lead =>
     Math.max(0, lead.fit - MIN_FIT) +
-    Math.max(0, pictureScore(lead) - MIN_PICTURE_SCORE) * 2;
+    Math.max(0, pictureScore(lead) - MIN_PICTURE_SCORE) * PICTURE_WEIGHT;
 
 export function sureByPicture(leads) {
     return clearWinner(leads, pictureScore, SAME_PICTURE);
@@ -40,7 +43,7 @@ export function sureByArtwork(leads) {
 
 export function sureByPrint(leads) {
     const winner = clearWinner(leads, lead => lead.fit, SAME_TITLE);
-    if (!winner?.isNameRead || winner.hasUnreadNumber) return null;
+    if (!winner?.isNameRead || winner.isVersionInDoubt) return null;
     // The print may be a neighbour's, if a picture points elsewhere.
     return areOneProduct(winner, shortlist(leads)[0]) ? winner : null;
 }
@@ -48,7 +51,7 @@ export function sureByPrint(leads) {
 /** For shortlisted leads with a `titleLikeness`: how well the look model finds their title to describe the item. */
 export function sureByCover(leads) {
     const winner = clearWinner(leads, coverScore, SAME_COVER);
-    return winner?.hasUnreadNumber && winner.likeness < MIN_SEQUEL_LIKENESS
+    return winner?.isVersionInDoubt && winner.likeness < MIN_SEQUEL_LIKENESS
         ? null
         : winner;
 }
@@ -72,6 +75,7 @@ export function shortlist(leads) {
         );
 }
 
+/** The best lead, if it reaches `floor` and is `margin` ahead of every other product. */
 function clearWinner(leads, scoreOf, { floor, margin }) {
     const [best, ...others] = leads.toSorted((a, b) => scoreOf(b) - scoreOf(a));
     if (!best || scoreOf(best) < floor) return null;
@@ -86,7 +90,7 @@ function areOneProduct(...pair) {
     );
     const added = fuller.words.filter(word => !shorter.words.includes(word));
     // The text reader often misses the lone digit that marks a sequel.
-    const mayBeSequel = /^\d$/.test(added.join(" ")) && fuller.hasUnreadNumber;
+    const mayBeSequel = /^\d$/.test(added.join(" ")) && fuller.isVersionInDoubt;
     return (
         shorter.words.every(word => fuller.words.includes(word)) &&
         !mayBeSequel &&

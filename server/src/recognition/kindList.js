@@ -24,14 +24,14 @@ const KNOWN_BY_BRAND = {
         microwave, blender, stand mixer, food processor, slow cooker, air fryer, waffle maker, bread machine,
         frying pan, cast iron skillet, dutch oven, saucepan, casserole dish, mixing bowl, plate, pitcher,
         wine glass, drinking glass, shot glass, tumbler, water bottle, cookie jar, salt and pepper shakers,
-        kitchen knife, flatware`),
+        kitchen knife, flatware, travel mug, thermos`),
     Furniture: list(`
         chair, armchair, office chair, rocking chair, stool, sofa, table, coffee table, side table,
         dining table, desk, cabinet, display cabinet, filing cabinet, dresser, bookcase, bed frame`),
     Home: list(`
         lamp, table lamp, desk lamp, floor lamp, oil lamp, chandelier, electric fan, ceiling fan, space heater,
         vacuum cleaner, steam iron, sewing machine, clock, mirror, picture frame, vase, candle holder,
-        basket, rug, quilt, blanket, pillow`),
+        basket, rug, quilt, blanket, pillow, tablecloth, ceiling lamp, stained glass lamp, handheld fan`),
     Office: list(
         `stapler, typewriter, calculator, fountain pen, printer, pencil sharpener, globe`,
     ),
@@ -41,7 +41,7 @@ const KNOWN_BY_BRAND = {
         sleeping bag, binoculars, stroller`),
     Tools: list(`
         power drill, circular saw, sander, hand plane, hammer, wrench, socket set, pliers, screwdriver,
-        toolbox, pocket knife, flashlight, multimeter`),
+        toolbox, pocket knife, flashlight, multimeter, battery charger`),
     "Musical instruments": list(`
         acoustic guitar, electric guitar, guitar pedal, guitar amplifier, violin, trumpet, saxophone, flute,
         synthesizer, drum, harmonica, microphone`),
@@ -90,7 +90,9 @@ export const KINDS = [
     ...kindsKnownBy("title", KNOWN_BY_TITLE),
 ];
 
+export const BLUR = "blurry out of focus scene";
+
 /** What a photo shows when it shows nothing to sell. */
 export const NOT_FOR_SALE = list(`
-    blank wall, bare floor, ceiling, blurry out of focus scene, dark empty frame, clothing care label,
+    blank wall, bare floor, ceiling, ${BLUR}, dark empty frame, clothing care label,
     fabric content tag, barcode, receipt, page of text, person's face, pet, street, landscape`);

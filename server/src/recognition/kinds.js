@@ -1,4 +1,4 @@
-import { KINDS, NOT_FOR_SALE } from "./kindList.js";
+import { BLUR, KINDS, NOT_FOR_SALE } from "./kindList.js";
 import { bestLikeness } from "./vectors.js";
 
 /** Everything that a photo could show. */
@@ -7,6 +7,8 @@ export const KIND_PHRASES = SIGHTS.map(({ name }) => `a photo of a ${name}.`);
 
 // Under this, the likeliest kind is only the least wrong.
 const MIN_LIKENESS = 0.03;
+// The model sees some kind of thing in any smear. Sharp photos score under this as a blur.
+const MAX_BLUR = 0.055;
 // Things in these categories are their cover: the same title and art mean the same product.
 const COVER_CATEGORIES = [
     "Books",
@@ -29,14 +31,16 @@ export function rankSights(look, views) {
 
 /** The kind of thing in the clearest view of an item, or null if none shows a thing for sale. */
 export function kindIn(look, views) {
-    const likeliest = views
-        .map(view => rankSights(look, [view])[0])
+    const [kind = null] = views
+        .map(view => rankSights(look, [view]))
+        .filter(
+            sights =>
+                sights.find(({ name }) => name === BLUR).likeness < MAX_BLUR,
+        )
+        .map(([likeliest]) => likeliest)
+        .filter(sight => sight.category && sight.likeness >= MIN_LIKENESS)
         .sort(byLikeness);
-    return (
-        likeliest.find(
-            sight => sight.category && sight.likeness >= MIN_LIKENESS,
-        ) ?? null
-    );
+    return kind;
 }
 
 export function isCover(sights) {

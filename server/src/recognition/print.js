@@ -14,7 +14,7 @@ export function splitWords(text) {
     );
 }
 
-export const squeeze = text => splitWords(text).join("");
+const squeeze = text => splitWords(text).join("");
 
 /** Every stretch of `letters` from `shortest` to `longest` characters long. */
 export function stretchesOf(letters, shortest, longest = shortest) {

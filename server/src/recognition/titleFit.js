@@ -3,6 +3,9 @@ import { isFormatWord } from "./formats.js";
 import { shareExplained, shareRead, splitWords } from "./print.js";
 
 const YEAR = /^(19|20)\d\d$/;
+const VERSION = /^([2-9]|ii|iii|iv|pro|max|plus|mini|lite)$/;
+const COUNTING_WORD =
+    /^(one|two|three|four|five|six|seven|eight|nine|first|second|third|fourth|fifth|sixth|seventh|eighth|ninth)$/;
 const SELLER_WORDS =
     /^(a|book|ray|very|like|sealed|edition|widescreen|fullscreen|nwt|nib|euc|cib)$/;
 // This many letters match some title by chance, so a title must show several times as many.
@@ -39,9 +42,9 @@ export function fitOf(title, prints) {
         read,
         isNameRead: words.slice(0, NAME_WORDS).every(({ share }) => share > 0),
         words: words.map(({ word }) => word),
-        hasUnreadNumber: words.some(
-            ({ word, share }) => /\d/.test(word) && share === 0,
-        ),
+        isVersionInDoubt:
+            words.some(isUnreadVersion) ||
+            printsAnotherVersion(title, prints.flat()),
     };
 }
 
@@ -63,6 +66,27 @@ function weighWords(title, print) {
             pair => pair.length === 2 && isPrinted(pair.join("")),
         );
         return { word, share: isPaired ? 1 : shareRead(word, print) };
+    });
+}
+
+function isUnreadVersion({ word, share }) {
+    return (
+        share === 0 &&
+        (/\d/.test(word) || VERSION.test(word) || COUNTING_WORD.test(word))
+    );
+}
+
+/** Whether the print goes on where the title stops, as "Rocky II" does for "Rocky". */
+function printsAnotherVersion(title, print) {
+    const inTitle = word => wordsOf(title).includes(word);
+    return print.some(line => {
+        const words = wordsOf(line.text);
+        return words.some(
+            (word, place) =>
+                VERSION.test(word) &&
+                !inTitle(word) &&
+                inTitle(words[place - 1]),
+        );
     });
 }
 

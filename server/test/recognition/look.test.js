@@ -56,6 +56,13 @@ test("a brand on a label and the kind from another photo make a title", async ()
     );
 });
 
+test("the label knows better than the look what sort of shirt it is", async () => {
+    assert.equal(
+        await titleOf(await printed("WRANGLER\nDenim", WOOL_SHIRT)),
+        "Wrangler denim shirt",
+    );
+});
+
 test("a brand's name inside a sentence is not the maker", async () => {
     assert.equal(
         await titleOf(await printed("Best coach in town", WOOL_SHIRT)),

@@ -83,6 +83,21 @@ test("print that fits a film and its sequel offers both", async () => {
     assert.deepEqual(candidates, ["Robot Holiday DVD", "Robot Holiday 2 DVD"]);
 });
 
+test("a sequel is not taken for the first film", async () => {
+    await sell("Robot Holiday DVD");
+    assert.equal(await titleOf(await printed("ROBOT\nHOLIDAY 2")), null);
+});
+
+test("one season is not taken for another", async () => {
+    await sell("Robot Holiday: The Complete Third Season DVD");
+    assert.equal(
+        await titleOf(
+            await printed("ROBOT HOLIDAY\nThe Complete\nSecond Season"),
+        ),
+        null,
+    );
+});
+
 test("no more than three candidates are offered", async () => {
     for (const format of ["DVD", "VHS", "Blu-ray", "Paperback"])
         await sell(`Robot Holiday ${format}`);
