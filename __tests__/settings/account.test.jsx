@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { CANON, scanPhoto, scanTitle } from "../scan/scanning";
-import { openApp, signInByCode, tap } from "../support/app";
+import { openApp, signInByCode, tap, type } from "../support/app";
 import { newEmail, newUser } from "../support/backend";
 import { goOffline } from "../support/signal";
 
@@ -39,6 +39,18 @@ test("signing out with something unsynced warns first", async () => {
     await tap("Back");
     await tap(/^Settings/);
     await tap(/^Sign out, /);
+    expect(await screen.findByText(/1 unsynced change/)).toBeOnTheScreen();
+});
+
+test("a price changed with no signal counts as unsynced", async () => {
+    await openApp(await newUser());
+    await scanTitle(CANON);
+    goOffline();
+    await type("Asking price", "12");
+    await tap("Back");
+    await tap(/^Settings/);
+    await tap(/^Sign out, /);
+
     expect(await screen.findByText(/1 unsynced change/)).toBeOnTheScreen();
 });
 

@@ -7,7 +7,7 @@ import ConfirmDialog from "../../Components/ConfirmDialog";
 import Group from "../../Components/Group";
 import LinkRow from "../../Components/LinkRow";
 import { useWaitingEditCount } from "../../stores/inventory";
-import { useQueuedScans } from "../../stores/scans";
+import { useQueuedScans, useWaitingScanEdits } from "../../stores/scans";
 
 function signOutQuestion(unsynced) {
     if (unsynced === 0)
@@ -26,7 +26,10 @@ const AccountGroup = () => {
     const navigation = useNavigation();
     const { email } = useAccount();
     const signOut = useSignOut();
-    const unsynced = useWaitingEditCount() + useQueuedScans().length;
+    const unsynced =
+        useWaitingEditCount() +
+        useQueuedScans().length +
+        useWaitingScanEdits().length;
     const [isAsking, setIsAsking] = useState(false);
 
     return (
