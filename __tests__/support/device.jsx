@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { useImperativeHandle } from "react";
-import { Image, TextInput } from "react-native";
+import { Image, TextInput, View } from "react-native";
 import { createFakeBilling } from "../../dev/billing";
 
 /** The path of a drawn sample, such as "canon-box". */
@@ -14,9 +14,9 @@ export function createDevice() {
     const keptPhotos = new Map();
     const capture = jest.fn(async () => samplePhoto("canon-box"));
 
-    const Viewfinder = ({ ref }) => {
+    const Viewfinder = ({ ref, isActive }) => {
         useImperativeHandle(ref, () => ({ capture }));
-        return null;
+        return <View testID={isActive ? "running camera" : "stopped camera"} />;
     };
 
     return {

@@ -1,5 +1,5 @@
 import { clearAllMockStorages } from "@react-native-async-storage/async-storage";
-import { timeoutManager } from "@tanstack/react-query";
+import { focusManager, timeoutManager } from "@tanstack/react-query";
 import { configure } from "@testing-library/react-native";
 import { resetSignal } from "./signal";
 
@@ -30,4 +30,5 @@ beforeEach(() => {
     global.IS_REACT_ACT_ENVIRONMENT = false;
     clearAllMockStorages();
     resetSignal();
+    focusManager.setFocused(true);
 });

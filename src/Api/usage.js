@@ -12,6 +12,8 @@ export function useUsage() {
         ...KEPT_OFFLINE,
         queryKey: USAGE_KEY,
         queryFn: () => api.get(endpoints.usage),
+        // Even a moment away, in the store's own app, can change the plan.
+        refetchOnWindowFocus: "always",
     });
 }
 
