@@ -55,8 +55,8 @@ test("a double tap buys once", async () => {
     const { billing } = await openPaywall(await newUser());
     jest.spyOn(billing, "purchase");
     const button = screen.getByRole("button", { name: BUY_PACK });
-    fireEvent.press(button);
-    fireEvent.press(button);
+    await act(async () => fireEvent.press(button));
+    await act(async () => fireEvent.press(button));
 
     await screen.findByText("10 credits added.");
     expect(billing.purchase).toHaveBeenCalledTimes(1);

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useRef } from "react";
+import { useEffect } from "react";
 import { useBuy, useLatePurchases, useRestore } from "../../Api/billing";
 import { isTransient } from "../../Api/failures";
 import { useToast } from "../../Config/contexts";
@@ -12,14 +12,6 @@ export function useCheckout() {
     const buy = useBuy();
     const restore = useRestore();
     const late = useLatePurchases();
-    const isBuying = useRef(false);
-
-    // The second of a double tap can land before the button has turned busy.
-    function buyOnce(productId) {
-        if (isBuying.current) return;
-        isBuying.current = true;
-        buy.mutate(productId, { onSettled: () => (isBuying.current = false) });
-    }
 
     // The payment may also be from an earlier visit to the paywall.
     const isUnconfirmed =
@@ -43,7 +35,7 @@ export function useCheckout() {
 
     const lastTry = restore.submittedAt > buy.submittedAt ? restore : buy;
     return {
-        buy: buyOnce,
+        buy: buy.mutate,
         restore: () => restore.mutate(),
         isBuying: buy.isPending,
         isRestoring: restore.isPending,
