@@ -26,6 +26,7 @@ const NOT_UNDERSTOOD = {
     "a goal for a week": "did I hit my goal last week",
     "a split of a fixed answer": "which platform hits my ROI target",
     "a selling platform used as a source": "what did I buy on eBay",
+    "one period for two events": "profit from things bought and sold in March",
 };
 
 for (const [arrangement, question] of Object.entries(NOT_UNDERSTOOD)) {

@@ -15,6 +15,29 @@ test("a store is not mistaken for a word in a title", () => {
     );
 });
 
+test("a verb is not mistaken for a word in a title", () => {
+    const items = [{ ...ITEMS[0], title: "Hoka running shoes" }];
+    assert.match(
+        askWith({ items }, "what are fees running").text,
+        /didn't understand “running”/,
+    );
+});
+
+test("time in business is not answered with days to sell", () => {
+    assert.match(
+        textOf("how long have I been selling"),
+        /doesn't record when you started/,
+    );
+});
+
+test("cash in hand is not answered with the value of stock", () => {
+    assert.match(textOf("how much cash do I have"), /doesn't record bank/);
+});
+
+test("cash that is in stock is not taken for a balance", () => {
+    assert.match(textOf("how much cash do I have tied up"), /^\$34\.00 spent/);
+});
+
 test("a short word is not respelled into another product", () => {
     assert.match(textOf("profit on books"), /didn't understand “books”/);
 });

@@ -73,6 +73,17 @@ export const CUE_USES = {
             !later.some(other => other.rank || other.groupBy)
         );
     },
+    /** "Profit on what I bought and sold" means the items that were both, not buying beside selling. */
+    buy(part, { query, earlier, later }) {
+        const namesBoth = hasCue(later[0], "and") && hasCue(later[1], "sell");
+        const asksForFigure = earlier.some(
+            other =>
+                hasCue(other, "make") ||
+                (other.measure && other.measure !== "count"),
+        );
+        return !(query.kind === "inAndOut" && namesBoth && asksForFigure);
+    },
+
     /** "How many did I list and sell?" counts two things. */
     list: (part, { query, later }) =>
         query.filters.status !== "sold" || !hasCue(later[0], "and"),

@@ -33,14 +33,21 @@ function joinGoods(parts) {
             joined.push(part);
         }
     }
-    // "Big" is a title word in "big Nikes", but alone it is more likely something that was not understood.
-    return joined.map(part =>
-        isTitle(part) &&
-        part.words.length === 1 &&
-        EVERYDAY_WORDS.has(part.plain)
-            ? unknown(part)
-            : part,
-    );
+    return joined;
+}
+
+/** Titles hold "big" and "running", but alone such a word is more likely one that was not understood. */
+function doubtLoneTitleWords(parts) {
+    return parts.map((part, index) => {
+        if (!isTitle(part) || part.words.length > 1) return part;
+        const before = parts[index - 1];
+        // "What are fees running?"
+        const isVerb =
+            part.words[0].endsWith("ing") &&
+            before?.end === part.start &&
+            (before.names || (before.measure && before.measure !== "count"));
+        return isVerb || EVERYDAY_WORDS.has(part.plain) ? unknown(part) : part;
+    });
 }
 
 /** In "stuff that sold" and "my shoes, what did they cost", the pronoun points at nothing earlier in the chat. */
@@ -232,6 +239,7 @@ function shareYear(parts) {
 export function linkParts(parts, today) {
     const steps = [
         joinGoods,
+        doubtLoneTitleWords,
         dropLocalPronouns,
         settleLooseWords,
         chooseFields,

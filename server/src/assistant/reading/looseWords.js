@@ -122,8 +122,22 @@ function settleMake(part, parts) {
         : part;
 }
 
+/** "How much cash do I have?" asks for a balance, unless it says what the money is in. */
+function settleMoney(part, parts) {
+    const isOwning = other =>
+        hasCue(other, "have", "get") ||
+        ["on hand", "left"].includes(other.plain);
+    const asksBalance =
+        parts.some(isOwning) &&
+        parts.every(
+            other => isOwning(other) || hasCue(other, "howMuch", "what"),
+        );
+    return asksBalance ? { ...part, topic: "balances" } : part;
+}
+
 export function settleLooseWords(parts) {
     return parts.flatMap((part, index) => {
+        if (part.plain === "money") return settleMoney(part, parts);
         if (part.plain === "profitable") return settleProfitable(part, parts);
         // "Take in" is revenue, but not in "what did eBay take in fees?"
         if (

@@ -39,7 +39,7 @@ export const CUE_PHRASES = {
     habit: "sells, mostly, most of, do i (sell|buy|make|list), (best|top|worst) seller",
     sale: "sale",
     buy: "(do i )?buy, find, pick(ed)? up, pickup, get my, (came|come) from, (i|to) (source|thrift|shop), thrifting, shopping, stop go, (last|should i) go( to)?, look for",
-    pay: "pay, cost me, run me, set me back, (put|sunk) (in|into), go into, shell(ed)? out",
+    pay: "pay, cost me, run(ning)? me, set me back, (put|sunk) (in|into), go into, shell(ed)? out",
     get: "get",
     take: "take",
     list: "(do i |did i |have i )?list, (new )?listing, put up, priced",

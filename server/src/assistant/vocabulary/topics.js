@@ -98,6 +98,11 @@ export const TOPICS = {
         "bank or platform balances",
         "(the|my) bank, bank account, balance, net worth, paypal, venmo, deposit",
     ),
+    timeInBusiness: {
+        phrases:
+            "how (long|many (day|week|month|year)) have i been (sell|flip|reselling|do this|at this|in business)",
+        reply: "Tagworth doesn't record when you started. Ask “when was my first sale?”.",
+    },
     attributes: {
         phrases: "brand, size, colou?r",
         reply: "Tagworth doesn't record brands, sizes or colours on their own. Name one that is in your titles, as in “profit on Nike”.",
