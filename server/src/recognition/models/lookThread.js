@@ -20,7 +20,7 @@ const MAX_CORES = 4;
 const { model, cacheFolder } = workerData;
 const options = {
     cache_dir: cacheFolder,
-    // 8-bit weights save only a quarter of the time, and blur the differences between look-alikes.
+    // 8-bit weights save only a quarter of the time, and give a vector just 0.95 like this one.
     dtype: "fp32",
     session_options: {
         intraOpNumThreads: Math.min(availableParallelism(), MAX_CORES),
