@@ -7,8 +7,8 @@ import Text from "./Text";
 import { useAnnouncement } from "./useAnnouncement";
 
 const SHOWN_MS = 3500;
-const FOOTER_CLEARANCE = 112;
 
+/** Shows toasts over the header. At the foot of the screen, the keyboard would hide them. */
 const ToastHost = ({ children }) => {
     const insets = useSafeAreaInsets();
     const [toast, setToast] = useState(null);
@@ -25,12 +25,7 @@ const ToastHost = ({ children }) => {
         <ToastContext value={show}>
             {children}
             {toast && (
-                <View
-                    style={[
-                        styles.toast,
-                        { bottom: insets.bottom + FOOTER_CLEARANCE },
-                    ]}
-                >
+                <View style={[styles.toast, { top: insets.top + space.xs }]}>
                     <Text color="inverse" align="center">
                         {toast.message}
                     </Text>
@@ -49,6 +44,9 @@ const styles = StyleSheet.create({
         maxWidth: "90%",
         paddingHorizontal: space.lg,
         paddingVertical: space.md,
+        // The edge sets it off from the camera's black.
+        borderWidth: 1,
+        borderColor: colors.muted,
         borderRadius: radius.control,
         backgroundColor: colors.ink,
         boxShadow: lift.floating,
