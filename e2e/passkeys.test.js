@@ -27,7 +27,7 @@ async function phoneWithPasskey() {
     });
 
     await tap(page, "Create a passkey");
-    await page.getByText("Passkey created").waitFor();
+    await page.getByText("Passkey created.").waitFor();
     await page.evaluate(() => localStorage.clear());
     await page.reload();
     return { page, email };

@@ -134,8 +134,8 @@ test("only the platform with the most profit is marked best", async () => {
     }
     await openAnalytics(user);
 
-    expect(await figure("eBay, best: $30.00, 1 sold, 300% ROI")).toBeVisible();
-    expect(await figure("Depop: $10.00, 1 sold, 100% ROI")).toBeVisible();
+    expect(await figure("eBay, best: $30.00, 1 sold, ROI 300%")).toBeVisible();
+    expect(await figure("Depop: $10.00, 1 sold, ROI 100%")).toBeVisible();
 });
 
 test("profit is broken down by category and by source", async () => {

@@ -86,9 +86,7 @@ test("offline, a typed question is kept but cannot be sent", async () => {
     await type("Your question", "profit");
     goOffline();
 
-    expect(
-        await screen.findByText(/You can ask when you have a signal/),
-    ).toBeOnTheScreen();
+    expect(await screen.findByText(/Asking needs a signal/)).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Send" })).toBeDisabled();
     expect(screen.getByDisplayValue("profit")).toBeOnTheScreen();
 });

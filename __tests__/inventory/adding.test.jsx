@@ -52,7 +52,7 @@ test("the next item of a haul keeps its source", async () => {
     const { user } = await startAdding();
     await type("Source", "Goodwill");
     await tap("Save & next");
-    await screen.findByText("Added to your inventory");
+    await screen.findByText("Added to your inventory.");
     await type("Title", "Teapot");
     await type("Cost", "6");
     await tap("Save item");
@@ -65,7 +65,7 @@ test("the next item of a haul keeps its source", async () => {
 test("a second tap on Save & next does not say that the item wasn't saved", async () => {
     await startAdding();
     await tap("Save & next");
-    await screen.findByText("Added to your inventory");
+    await screen.findByText("Added to your inventory.");
     await act(async () =>
         fireEvent.press(screen.getByRole("button", { name: "Save & next" })),
     );

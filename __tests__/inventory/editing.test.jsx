@@ -16,7 +16,7 @@ test("the list shows an edit after going back to it", async () => {
     await openLamp(await sellerWith({}));
     await type("Cost", "12");
     await tap("Save changes");
-    await screen.findByText("Changes saved");
+    await screen.findByText("Changes saved.");
     await tap("Back");
     expect(await row(/^Brass lamp.*Cost \$12\.00/)).toBeVisible();
 });

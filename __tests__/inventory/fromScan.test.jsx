@@ -12,6 +12,17 @@ async function scanCanon(askingPrice) {
     return { user, ebay, phone };
 }
 
+test("from Home, a bought item takes three taps", async () => {
+    const user = await newUser();
+    await openApp(user);
+    await tap(/Scan an item/);
+    await type("Asking price", "35");
+    await tap("Take photo");
+    await tap("Add to inventory");
+
+    await expectOnServer(user, [{ title: CANON }]);
+});
+
 test("one tap carries the scan over, with the asking price as the cost", async () => {
     const { user, ebay } = await scanCanon("35");
     await tap("Add to inventory");
@@ -51,7 +62,7 @@ test("a double tap adds one item", async () => {
     });
     fireEvent.press(button);
     fireEvent.press(button);
-    await screen.findByText("Added to your inventory");
+    await screen.findByText("Added to your inventory.");
 
     await phone.restart();
     await tap(/^Inventory/);

@@ -19,7 +19,7 @@ async function repriceOffline() {
     goOffline();
     await type("List price", "39");
     await tap("Save changes");
-    await screen.findByText("Changes saved");
+    await screen.findByText("Changes saved.");
     return { user, phone };
 }
 

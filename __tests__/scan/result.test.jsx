@@ -32,7 +32,7 @@ test("acceptance 3: raising the minimum profit turns a past BUY into a PASS", as
     await tap(/^Settings/);
     await tap(/^Minimum profit/);
     await type("Minimum profit", "15");
-    await tap("Save");
+    await tap("Save targets");
     await tap("Back");
     await tap(new RegExp(title));
 

@@ -22,10 +22,10 @@ async function fillInPlatform(name, fee) {
 test("a preset brings its fees and becomes the default", async () => {
     await openPlatforms();
     await tap(/^Poshmark/);
-    await tap("Save");
+    await tap("Save platform");
     expect(
         await screen.findByRole("button", {
-            name: "Poshmark, Default, 20% fee, at least $2.95",
+            name: "Poshmark, 20% fee, at least $2.95, Default",
         }),
     ).toBeVisible();
 });
@@ -33,7 +33,7 @@ test("a preset brings its fees and becomes the default", async () => {
 test("a platform can have any name, and a fee typed with a comma", async () => {
     const user = await openPlatforms();
     await fillInPlatform("Antique mall booth", "12,5");
-    await tap("Save");
+    await tap("Save platform");
     await waitFor(async () =>
         expect((await user.get("/platforms")).platforms).toMatchObject([
             { name: "Antique mall booth", feePct: 12.5 },
@@ -44,7 +44,7 @@ test("a platform can have any name, and a fee typed with a comma", async () => {
 test("a name that is taken is pointed out beside the field", async () => {
     await openPlatforms("Booth");
     await fillInPlatform("booth", "1");
-    await tap("Save");
+    await tap("Save platform");
     expect(
         await screen.findByText("You already have a platform with this name."),
     ).toBeVisible();
@@ -54,7 +54,7 @@ test("a platform that turns out to be saved already joins the list", async () =>
     const user = await openPlatforms();
     await fillInPlatform("Booth", "1");
     await user.post("/platforms", { name: "Booth", feePct: 1 });
-    await tap("Save");
+    await tap("Save platform");
     await screen.findByText("You already have a platform with this name.");
     await tap("Close");
     await tap("Discard changes");
@@ -65,7 +65,7 @@ test("a save with no signal says so and keeps what was typed", async () => {
     await openPlatforms();
     await fillInPlatform("Booth", "1");
     goOffline();
-    await tap("Save");
+    await tap("Save platform");
 
     expect(await screen.findByText(/Can't reach Tagworth/)).toBeVisible();
     expect(screen.getByLabelText("Name")).toHaveDisplayValue("Booth");
@@ -83,7 +83,7 @@ test("another platform can be made the default", async () => {
     await tap(/^Stall/);
     await tap("Make default");
     expect(
-        await screen.findByRole("button", { name: /^Stall, Default/ }),
+        await screen.findByRole("button", { name: /^Stall, .*Default$/ }),
     ).toBeVisible();
 });
 

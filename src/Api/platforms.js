@@ -4,7 +4,7 @@ import { endpoints } from "../Config/endpoints";
 import { ACCOUNT_KEY } from "./account";
 import { KEPT_OFFLINE } from "./queryCache";
 
-export const PLATFORMS_KEY = ["platforms"];
+const PLATFORMS_KEY = ["platforms"];
 
 /** Every platform of the account, archived ones too, since past sales still name them. */
 export function usePlatforms() {

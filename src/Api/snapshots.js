@@ -4,15 +4,13 @@ import { endpoints } from "../Config/endpoints";
 import { useAccount } from "./account";
 import { KEPT_OFFLINE } from "./queryCache";
 
-export const SNAPSHOTS_KEY = ["snapshots"];
-
 /** The portfolio's recorded value on each day, in the account's currency. */
 export function useSnapshots() {
     const { api } = useAccountScope();
     const { currency } = useAccount();
     return useQuery({
         ...KEPT_OFFLINE,
-        queryKey: [...SNAPSHOTS_KEY, currency],
+        queryKey: ["snapshots", currency],
         queryFn: async () => (await api.get(endpoints.snapshots)).snapshots,
     });
 }

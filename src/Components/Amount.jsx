@@ -1,5 +1,5 @@
-import { moneyText } from "@tagworth/rules/money";
 import Text from "./Text";
+import { amountText } from "./wording";
 
 /** The colour of a profit or an ROI. A loss also carries a minus sign, so colour is never alone. */
 export function profitColor(value) {
@@ -14,7 +14,7 @@ const Amount = ({ cents, currency, isProfit = false, ...props }) => (
         color={isProfit ? profitColor(cents) : "ink"}
         {...props}
     >
-        {cents === null ? "–" : moneyText(cents, currency)}
+        {amountText(cents, currency)}
     </Text>
 );
 

@@ -1,21 +1,14 @@
 import { StyleSheet, View } from "react-native";
 import { colors, lift, radius, space } from "../Config/theme";
-import Text from "./Text";
+import Heading from "./Heading";
 
 /** `aside` sits at the far end of the title's line. */
 const Card = ({ title, aside, style, children }) => (
     <View style={[styles.card, style]}>
         {title && (
             <View style={styles.titleLine}>
-                <Text
-                    variant="heading"
-                    role="heading"
-                    aria-level={2}
-                    style={styles.title}
-                >
-                    {title}
-                </Text>
-                {aside}
+                <Heading style={styles.title}>{title}</Heading>
+                {aside && <View style={styles.aside}>{aside}</View>}
             </View>
         )}
         {children}
@@ -35,4 +28,6 @@ const styles = StyleSheet.create({
     card: { ...cardSurface, padding: space.lg, gap: space.md },
     titleLine: { flexDirection: "row", alignItems: "center", gap: space.sm },
     title: { flex: 1 },
+    // A button's tall target must not make the line taller than its title.
+    aside: { marginVertical: -space.md },
 });

@@ -1,14 +1,12 @@
-import { useRef } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { colors, radius, space } from "../Config/theme";
 import Button from "./Button";
+import Heading from "./Heading";
 import Overlay from "./Overlay";
 import Text from "./Text";
+import { useCloseThen } from "./useCloseThen";
 
-/**
- * Asks a yes-or-no question. Either answer calls `onClose`. A yes then calls `onConfirm` once the
- * dialog has gone, since iOS can freeze when a screen is removed from under a modal.
- */
+/** Asks a yes-or-no question. Either answer calls `onClose`, and a yes then `onConfirm`. */
 const ConfirmDialog = ({
     visible,
     title,
@@ -19,18 +17,7 @@ const ConfirmDialog = ({
     onConfirm,
     onClose,
 }) => {
-    const pendingAnswer = useRef(null);
-
-    const confirm = () => {
-        pendingAnswer.current ??= onConfirm;
-        onClose();
-    };
-
-    const deliverAnswer = () => {
-        const answer = pendingAnswer.current;
-        pendingAnswer.current = null;
-        answer?.();
-    };
+    const { closeThen, onHidden } = useCloseThen(onClose);
 
     return (
         <Overlay
@@ -42,22 +29,20 @@ const ConfirmDialog = ({
             animationOutTiming={150}
             style={styles.modal}
             onClose={onClose}
-            onHidden={deliverAnswer}
+            onHidden={onHidden}
         >
             <ScrollView
                 style={styles.dialog}
                 contentContainerStyle={styles.content}
             >
-                <Text variant="title" role="heading" aria-level={2}>
-                    {title}
-                </Text>
+                <Heading variant="title">{title}</Heading>
                 <Text color="muted" style={styles.message}>
                     {message}
                 </Text>
                 <Button
                     label={confirmLabel}
                     variant={isDestructive ? "danger" : "filled"}
-                    onPress={confirm}
+                    onPress={() => closeThen(onConfirm)}
                 />
                 <Button label={cancelLabel} variant="link" onPress={onClose} />
             </ScrollView>

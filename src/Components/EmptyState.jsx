@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { space } from "../Config/theme";
+import Heading from "./Heading";
 import IconTile from "./IconTile";
 import Text from "./Text";
 
@@ -7,15 +8,9 @@ import Text from "./Text";
 const EmptyState = ({ icon, tone, title, message, children }) => (
     <View style={styles.state}>
         <IconTile icon={icon} tone={tone} size={64} />
-        <Text
-            variant="heading"
-            align="center"
-            role="heading"
-            aria-level={2}
-            style={styles.title}
-        >
+        <Heading align="center" style={styles.title}>
             {title}
-        </Text>
+        </Heading>
         {message && (
             <Text color="muted" align="center">
                 {message}

@@ -1,21 +1,15 @@
 import { StyleSheet, View } from "react-native";
 import { space } from "../Config/theme";
 import Card from "./Card";
+import Heading from "./Heading";
 import Rows from "./Rows";
-import Text from "./Text";
 
 /** A titled card of rows, as in Settings. */
 const Group = ({ title, children }) => (
     <View style={styles.group}>
-        <Text
-            variant="strong"
-            color="muted"
-            role="heading"
-            aria-level={2}
-            style={styles.title}
-        >
+        <Heading variant="strong" color="muted" style={styles.title}>
             {title}
-        </Text>
+        </Heading>
         <Card style={styles.card}>
             <Rows>{children}</Rows>
         </Card>

@@ -8,7 +8,7 @@ import Touchable from "./Touchable";
 /** A row of a menu or of a settings group. */
 const LinkRow = ({ icon, tone, title, detail, value, ...props }) => (
     <Touchable
-        aria-label={[title, value, detail].filter(Boolean).join(", ")}
+        aria-label={[title, detail, value].filter(Boolean).join(", ")}
         style={styles.row}
         {...props}
     >

@@ -1,13 +1,10 @@
-import { ActivityIndicator, StyleSheet, View } from "react-native";
-import { colors, space } from "../Config/theme";
+import { StyleSheet, View } from "react-native";
+import { space } from "../Config/theme";
+import Spinner from "./Spinner";
 
 const Loading = () => (
     <View style={styles.loading}>
-        <ActivityIndicator
-            size="large"
-            color={colors.primary}
-            aria-label="Loading"
-        />
+        <Spinner label="Loading" />
     </View>
 );
 

@@ -6,9 +6,9 @@ import {
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radius, space } from "../Config/theme";
+import Heading from "./Heading";
 import IconButton from "./IconButton";
 import Overlay from "./Overlay";
-import Text from "./Text";
 
 /**
  * A bottom sheet. iOS shows one modal at a time, so whatever opens next (another sheet, a system
@@ -37,14 +37,9 @@ const Sheet = ({ visible, title, footer, onClose, onHidden, children }) => {
                 >
                     <View style={styles.handle} />
                     <View style={styles.titleLine}>
-                        <Text
-                            variant="title"
-                            role="heading"
-                            aria-level={2}
-                            style={styles.title}
-                        >
+                        <Heading variant="title" style={styles.title}>
                             {title}
-                        </Text>
+                        </Heading>
                         <IconButton
                             icon="x"
                             label="Close"

@@ -41,7 +41,7 @@ export const tones = {
     night: { ink: colors.inverse, tint: colors.nightRaised },
 };
 
-export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 
 export const radius = { control: 12, card: 16, sheet: 24, pill: 999 };
 

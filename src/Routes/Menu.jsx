@@ -99,10 +99,6 @@ const styles = StyleSheet.create({
     menu: { flex: 1 },
     header: { padding: space.lg, alignItems: "flex-start" },
     email: { marginBottom: space.sm, maxWidth: "100%" },
-    links: {
-        paddingHorizontal: space.lg,
-        paddingVertical: space.sm,
-        gap: space.xs,
-    },
+    links: { paddingHorizontal: space.lg, paddingVertical: space.xs },
     upgrade: { margin: space.lg },
 });

@@ -10,19 +10,18 @@ const ChoiceField = ({
     error,
     options,
     value,
-    placeholder = "Choose",
-    style,
+
     onChange,
 }) => {
     const [isOpen, setIsOpen] = useState(false);
     const chosen = options.find(option => option.value === value);
 
     return (
-        <Labelled label={label} hint={hint} error={error} style={style}>
+        <Labelled label={label} hint={hint} error={error}>
             <PickerBox
                 label={label}
                 text={chosen?.label}
-                placeholder={placeholder}
+                placeholder="Choose"
                 icon="chevron-down"
                 error={error}
                 isOpen={isOpen}

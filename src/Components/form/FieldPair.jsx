@@ -10,8 +10,10 @@ const FieldPair = ({ children }) => {
     const half = [styles.half, { flexBasis: NARROWEST_FIELD * fontScale }];
     return (
         <View style={styles.pair}>
-            {Children.map(children, field => (
-                <View style={half}>{field}</View>
+            {Children.toArray(children).map(field => (
+                <View key={field.key} style={half}>
+                    {field}
+                </View>
             ))}
         </View>
     );

@@ -6,6 +6,7 @@ import Card from "../../Components/Card";
 import ShortList from "../../Components/ShortList";
 import Tag from "../../Components/Tag";
 import Text from "../../Components/Text";
+import { factsText } from "../../Components/wording";
 import { colors, radius, space } from "../../Config/theme";
 
 const FIRST_ROWS = 5;
@@ -13,7 +14,7 @@ const FIRST_ROWS = 5;
 function detailsOf({ itemsSold, roiPct, unknownCostCount }) {
     return [
         countText(itemsSold, "sold", "sold"),
-        roiPct !== null && `${percentText(roiPct)} ROI`,
+        roiPct !== null && `ROI ${percentText(roiPct)}`,
         unknownCostCount > 0 && `${unknownCostCount} with no cost`,
     ].filter(Boolean);
 }
@@ -49,7 +50,7 @@ const GroupRow = ({ group, share, isBest, currency }) => {
                 </Text>
             </View>
             <Text variant="caption" color="muted">
-                {details.join(" · ")}
+                {factsText(details)}
             </Text>
             <View
                 style={[

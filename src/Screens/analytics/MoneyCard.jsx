@@ -2,14 +2,14 @@ import { moneyText } from "@tagworth/rules/money";
 import { StyleSheet, View } from "react-native";
 import { profitColor } from "../../Components/Amount";
 import Card from "../../Components/Card";
-import Text from "../../Components/Text";
+import FigureRow from "../../Components/FigureRow";
 import { colors, space } from "../../Config/theme";
 
 /** The sum that leads from revenue to profit. */
 const MoneyCard = ({ totals, currency }) => {
     const { revenue, cost, fees, shipping, profit, unknownCostCount } = totals;
     const lines = [
-        ["Revenue", revenue],
+        ["Revenue from sales", revenue],
         ["Cost of the items", -cost],
         ["Fees", -fees],
         ["Shipping", -shipping],
@@ -24,20 +24,20 @@ const MoneyCard = ({ totals, currency }) => {
     return (
         <Card title="Where the money went">
             {lines.map(([label, cents]) => (
-                <View key={label} accessible style={styles.line}>
-                    <Text color="muted" style={styles.label}>
-                        {label}
-                    </Text>
-                    <Text variant="label">{moneyText(cents, currency)}</Text>
-                </View>
+                <FigureRow
+                    key={label}
+                    label={label}
+                    value={moneyText(cents, currency)}
+                />
             ))}
-            <View accessible style={[styles.line, styles.total]}>
-                <Text variant="strong" style={styles.label}>
-                    Profit
-                </Text>
-                <Text variant="strong" color={profitColor(profit)}>
-                    {moneyText(profit, currency)}
-                </Text>
+            <View style={styles.total}>
+                <FigureRow
+                    label="Left as profit"
+                    labelColor="ink"
+                    value={moneyText(profit, currency)}
+                    variant="strong"
+                    color={profitColor(profit)}
+                />
             </View>
         </Card>
     );
@@ -46,8 +46,6 @@ const MoneyCard = ({ totals, currency }) => {
 export default MoneyCard;
 
 const styles = StyleSheet.create({
-    line: { flexDirection: "row", gap: space.sm },
-    label: { flex: 1 },
     total: {
         paddingTop: space.md,
         borderTopWidth: 1,

@@ -3,12 +3,13 @@ import { moneyText, percentText } from "@tagworth/rules/money";
 import { periodText } from "@tagworth/rules/periods";
 import { StyleSheet, View } from "react-native";
 import Figures from "../../Components/Figures";
-import Gradient from "../../Components/Gradient";
+import GradientCard from "../../Components/GradientCard";
+import Heading from "../../Components/Heading";
 import HeadlineProfit from "../../Components/HeadlineProfit";
 import IconButton from "../../Components/IconButton";
 import LeftOutSales from "../../Components/LeftOutSales";
 import Text from "../../Components/Text";
-import { colors, radius, space, TOUCH_TARGET } from "../../Config/theme";
+import { colors, space, TOUCH_TARGET } from "../../Config/theme";
 
 function profitCaption({ totals, totalsBefore }, period, currency, today) {
     const canCompare =
@@ -31,7 +32,7 @@ const PeriodCard = ({ report, period, currency, firstDay, today, onStep }) => {
     const canStep = period.kind !== "all";
 
     return (
-        <Gradient style={styles.card}>
+        <GradientCard style={styles.card}>
             <View style={styles.stepper}>
                 {canStep && (
                     <IconButton
@@ -42,16 +43,14 @@ const PeriodCard = ({ report, period, currency, firstDay, today, onStep }) => {
                         onPress={() => onStep(-1)}
                     />
                 )}
-                <Text
+                <Heading
                     variant="label"
                     color="inverse"
                     align="center"
-                    role="heading"
-                    aria-level={2}
                     style={styles.title}
                 >
                     {periodText(period)}
-                </Text>
+                </Heading>
                 {canStep && (
                     <IconButton
                         icon="chevron-right"
@@ -87,18 +86,14 @@ const PeriodCard = ({ report, period, currency, firstDay, today, onStep }) => {
                 />
                 <LeftOutSales totals={totals} align="center" />
             </View>
-        </Gradient>
+        </GradientCard>
     );
 };
 
 export default PeriodCard;
 
 const styles = StyleSheet.create({
-    card: {
-        padding: space.lg,
-        paddingTop: space.xs,
-        borderRadius: radius.card,
-    },
+    card: { gap: 0, paddingTop: space.xs },
     stepper: {
         minHeight: TOUCH_TARGET,
         flexDirection: "row",

@@ -59,7 +59,7 @@ const PortfolioCard = ({ line, stock, currency, today }) => {
                     message="Your daily history hasn't loaded, so earlier days are estimated from your items."
                     action={
                         snapshots.isError && {
-                            label: "Retry",
+                            label: "Try again",
                             onPress: () => snapshots.refetch(),
                         }
                     }

@@ -1,9 +1,9 @@
-import { moneyText } from "@tagworth/rules/money";
 import { countText } from "@tagworth/rules/text";
 import { profitColor } from "../../Components/Amount";
 import Card from "../../Components/Card";
 import Figures from "../../Components/Figures";
 import Text from "../../Components/Text";
+import { amountText } from "../../Components/wording";
 
 const TypicalSaleCard = ({
     totals: { averageSoldPrice, averageProfit },
@@ -15,14 +15,11 @@ const TypicalSaleCard = ({
             figures={[
                 {
                     label: "Avg. price",
-                    value: moneyText(averageSoldPrice, currency),
+                    value: amountText(averageSoldPrice, currency),
                 },
                 {
                     label: "Avg. profit",
-                    value:
-                        averageProfit === null
-                            ? "–"
-                            : moneyText(averageProfit, currency),
+                    value: amountText(averageProfit, currency),
                     color: profitColor(averageProfit),
                 },
                 { label: "Days to sell", value: String(medianDays ?? "–") },

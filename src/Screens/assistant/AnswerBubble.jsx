@@ -1,5 +1,6 @@
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Card from "../../Components/Card";
+import Spinner from "../../Components/Spinner";
 import Text from "../../Components/Text";
 import { colors, space } from "../../Config/theme";
 import CitedFigure from "./CitedFigure";
@@ -35,10 +36,7 @@ export default AnswerBubble;
 
 export const AwaitedAnswer = () => (
     <Card style={[styles.bubble, styles.awaited]}>
-        <ActivityIndicator
-            color={colors.primary}
-            aria-label="Working out the answer"
-        />
+        <Spinner label="Working out the answer" size="small" />
     </Card>
 );
 

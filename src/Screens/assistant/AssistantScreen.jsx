@@ -18,6 +18,7 @@ import EmptyState from "../../Components/EmptyState";
 import LeaveGuard from "../../Components/LeaveGuard";
 import Notice from "../../Components/Notice";
 import NotLoaded from "../../Components/NotLoaded";
+import OfflineNotice from "../../Components/OfflineNotice";
 import Pills from "../../Components/Pills";
 import Screen from "../../Components/Screen";
 import Text from "../../Components/Text";
@@ -63,13 +64,7 @@ const AssistantScreen = () => {
         if (questionsLeft === 0)
             return <Notice tone="caution" message={DAILY_LIMIT_MESSAGE} />;
         if (!isOnline)
-            return (
-                <Notice
-                    tone="caution"
-                    icon="cloud-off"
-                    message="You're offline. You can ask when you have a signal."
-                />
-            );
+            return <OfflineNotice message="Asking needs a signal." />;
         if (ask.isError) {
             return (
                 <Notice

@@ -1,20 +1,15 @@
 import { useIsOnline } from "../../Api/connection";
 import Button from "../../Components/Button";
 import Notice from "../../Components/Notice";
+import OfflineNotice from "../../Components/OfflineNotice";
 import Text from "../../Components/Text";
 import { useAnnouncement } from "../../Components/useAnnouncement";
 import { billedText } from "./purchaseText";
 
-const OFFLINE = {
-    tone: "caution",
-    icon: "cloud-off",
-    message: "Offline. Buying needs a signal.",
-};
-
 /** The paywall's footer: how the last try ended, and the button that buys `product`. */
 const Checkout = ({ product, checkout }) => {
     const isOnline = useIsOnline();
-    const notice = checkout.notice ?? (isOnline ? null : OFFLINE);
+    const { notice } = checkout;
     const action = product.period ? "Subscribe" : `Buy ${product.name}`;
 
     // A Notice speaks only errors by itself.
@@ -22,7 +17,11 @@ const Checkout = ({ product, checkout }) => {
 
     return (
         <>
-            {notice && <Notice {...notice} />}
+            {notice ? (
+                <Notice {...notice} />
+            ) : (
+                <OfflineNotice message="Buying needs a signal." />
+            )}
             <Button
                 label={`${action} for ${billedText(product)}`}
                 busy={checkout.isBuying}

@@ -1,6 +1,7 @@
 import { DEEP_SCAN_CREDITS, FAIR_USE_SCANS } from "@tagworth/rules/allowance";
 import { yearlySavingPct } from "@tagworth/rules/products";
 import { StyleSheet, View } from "react-native";
+import Heading from "../../Components/Heading";
 import Text from "../../Components/Text";
 import { space } from "../../Config/theme";
 import Offer from "./Offer";
@@ -31,9 +32,7 @@ const Offers = ({ kind, products, selected, onSelect }) => (
         style={styles.offers}
     >
         <View style={styles.words}>
-            <Text variant="heading" role="heading" aria-level={2}>
-                {WORDS[kind].title}
-            </Text>
+            <Heading>{WORDS[kind].title}</Heading>
             <Text variant="caption" color="muted">
                 {WORDS[kind].detail}
             </Text>

@@ -2,11 +2,10 @@ import { FAIR_USE_SCANS, FREE_SCANS } from "@tagworth/rules/allowance";
 import { compWindow } from "@tagworth/rules/compFigures";
 import { dayText } from "@tagworth/rules/dates";
 import { MAX_DEEP_PHOTOS } from "@tagworth/rules/scans";
-import { StyleSheet } from "react-native";
 import { useToday } from "../../Api/account";
-import Gradient from "../../Components/Gradient";
+import GradientCard from "../../Components/GradientCard";
+import Heading from "../../Components/Heading";
 import Text from "../../Components/Text";
-import { radius, space } from "../../Config/theme";
 
 function wordsFor(reason, resetDay) {
     switch (reason) {
@@ -40,17 +39,13 @@ const Pitch = ({ reason, resetsOn }) => {
     const { title, detail } = wordsFor(reason, resetDay);
 
     return (
-        <Gradient style={styles.card}>
-            <Text variant="title" color="inverse" role="heading" aria-level={2}>
+        <GradientCard>
+            <Heading variant="title" color="inverse">
                 {title}
-            </Text>
+            </Heading>
             <Text color="inverse">{detail}</Text>
-        </Gradient>
+        </GradientCard>
     );
 };
 
 export default Pitch;
-
-const styles = StyleSheet.create({
-    card: { gap: space.xs, padding: space.lg, borderRadius: radius.card },
-});

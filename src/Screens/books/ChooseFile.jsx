@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { useCsvPicker } from "../../Api/books";
 import Button from "../../Components/Button";
 import Card from "../../Components/Card";
-import Notice from "../../Components/Notice";
+import ErrorNotice from "../../Components/ErrorNotice";
 import Rows from "../../Components/Rows";
 import Screen from "../../Components/Screen";
 import Text from "../../Components/Text";
@@ -25,9 +25,7 @@ const ChooseFile = ({ onPicked }) => {
             title="Import"
             footer={
                 <>
-                    {pick.error && (
-                        <Notice tone="loss" message={pick.error.message} />
-                    )}
+                    <ErrorNotice error={pick.error} />
                     <Button
                         label="Choose a CSV file"
                         icon="folder"

@@ -7,8 +7,10 @@ import { useIsOnline } from "../../Api/connection";
 import Button from "../../Components/Button";
 import Card from "../../Components/Card";
 import EmptyState from "../../Components/EmptyState";
+import ErrorNotice from "../../Components/ErrorNotice";
 import Notice from "../../Components/Notice";
 import NotLoaded from "../../Components/NotLoaded";
+import OfflineNotice from "../../Components/OfflineNotice";
 import Pills from "../../Components/Pills";
 import Screen from "../../Components/Screen";
 import Text from "../../Components/Text";
@@ -56,9 +58,7 @@ const ExportScreen = () => {
 
     const footer = (
         <>
-            {exporting.error && (
-                <Notice tone="loss" message={exporting.error.message} />
-            )}
+            <ErrorNotice error={exporting.error} />
             <Button
                 label="Share CSV file"
                 icon="share"
@@ -71,13 +71,7 @@ const ExportScreen = () => {
 
     return (
         <Screen title="Export" footer={footer}>
-            {!isOnline && (
-                <Notice
-                    tone="caution"
-                    icon="cloud-off"
-                    message="You're offline. Exporting needs a signal."
-                />
-            )}
+            <OfflineNotice message="Exporting needs a signal." />
             {waitingEdits > 0 && (
                 <Notice
                     tone="caution"

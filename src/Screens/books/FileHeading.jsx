@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import Heading from "../../Components/Heading";
 import IconTile from "../../Components/IconTile";
 import Text from "../../Components/Text";
 import { space } from "../../Config/theme";
@@ -7,9 +8,7 @@ const FileHeading = ({ icon, title, detail }) => (
     <View style={styles.heading}>
         <IconTile icon={icon} />
         <View style={styles.words}>
-            <Text variant="heading" role="heading" aria-level={2}>
-                {title}
-            </Text>
+            <Heading>{title}</Heading>
             <Text variant="caption" color="muted" numberOfLines={2}>
                 {detail}
             </Text>

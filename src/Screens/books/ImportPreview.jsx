@@ -4,9 +4,11 @@ import { useImportPreview, useSaveImport } from "../../Api/books";
 import { isTransient } from "../../Api/failures";
 import Button from "../../Components/Button";
 import EmptyState from "../../Components/EmptyState";
+import ErrorNotice from "../../Components/ErrorNotice";
 import LeaveGuard from "../../Components/LeaveGuard";
 import Notice from "../../Components/Notice";
 import NotLoaded from "../../Components/NotLoaded";
+import OfflineNotice from "../../Components/OfflineNotice";
 import Screen from "../../Components/Screen";
 import PreviewList from "./PreviewList";
 import PreviewSummary from "./PreviewSummary";
@@ -46,14 +48,8 @@ const ImportPreview = ({ file, onSaved, onStartOver }) => {
     const itemCount = summary.counts.add + summary.counts.update;
     const footer = (
         <>
-            {save.error && <Notice tone="loss" message={save.error.message} />}
-            {preview.isPaused && (
-                <Notice
-                    tone="caution"
-                    icon="cloud-off"
-                    message="You're offline. The preview will update when you have a signal."
-                />
-            )}
+            <ErrorNotice error={save.error} />
+            <OfflineNotice message="Importing needs a signal." />
             {summary.hasNews || summary.question ? (
                 <Button
                     label={

@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
         ...cardSurface,
         padding: space.lg,
         gap: space.xs,
-        marginTop: space.sm,
+        marginTop: space.md,
     },
     titleLine: { flexDirection: "row", alignItems: "baseline", gap: space.sm },
     title: { flex: 1 },

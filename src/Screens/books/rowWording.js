@@ -2,6 +2,7 @@ import { SHEET_FIELDS } from "@tagworth/rules/books";
 import { dayText } from "@tagworth/rules/dates";
 import { STATUS_NAMES } from "@tagworth/rules/itemStatus";
 import { moneyText } from "@tagworth/rules/money";
+import { factsText, unbroken } from "../../Components/wording";
 
 const AMOUNTS = {
     cost: "Cost",
@@ -12,9 +13,6 @@ const AMOUNTS = {
 };
 const DATES = { purchaseDate: "Bought", listedDate: "Listed" };
 
-const joined = phrases => phrases.filter(Boolean).join(" · ");
-const unbroken = phrase => phrase.replaceAll(" ", "\u00a0");
-
 /** "Sold for $40.00 · Mar 4, 2026 · eBay" */
 export function outcomeText(
     { status, soldPrice, soldDate, platform },
@@ -24,7 +22,7 @@ export function outcomeText(
         soldPrice === undefined
             ? STATUS_NAMES[status]
             : `Sold for ${moneyText(soldPrice, currency)}`;
-    return joined([outcome, soldDate && dayText(soldDate), platform]);
+    return factsText([outcome, soldDate && dayText(soldDate), platform]);
 }
 
 /** "Cost $5.00 · Fees $6.50 · Bought Jan 5, 2026". A new item's zeros are not worth a mention. */
@@ -38,7 +36,7 @@ export function detailText({ action, changes }, currency) {
             .map(field =>
                 unbroken(`${labels[field]} ${textOf(changes[field])}`),
             );
-    return joined([
+    return factsText([
         ...phrases(AMOUNTS, cents => moneyText(cents, currency)),
         ...phrases(DATES, dayText),
         changes.source,

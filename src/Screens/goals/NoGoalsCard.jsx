@@ -4,7 +4,7 @@ import { useSaveGoal } from "../../Api/goals";
 import Button from "../../Components/Button";
 import Card from "../../Components/Card";
 import EmptyState from "../../Components/EmptyState";
-import Notice from "../../Components/Notice";
+import ErrorNotice from "../../Components/ErrorNotice";
 
 /** A month without goals. With an `offer` of earlier ones, a tap takes those up again. */
 const NoGoalsCard = ({ month, offer }) => {
@@ -29,9 +29,7 @@ const NoGoalsCard = ({ month, offer }) => {
                     />
                 )}
             </EmptyState>
-            {saveGoal.error && (
-                <Notice tone="loss" message={saveGoal.error.message} />
-            )}
+            <ErrorNotice error={saveGoal.error} />
         </Card>
     );
 };

@@ -2,12 +2,12 @@ import { percentText, shortMoneyText } from "@tagworth/rules/money";
 import { monthName } from "@tagworth/rules/periods";
 import { countText } from "@tagworth/rules/text";
 import { StyleSheet, View } from "react-native";
-import Gradient from "../../Components/Gradient";
+import GradientCard from "../../Components/GradientCard";
 import HeadlineProfit from "../../Components/HeadlineProfit";
 import LeftOutSales from "../../Components/LeftOutSales";
 import ProgressBar from "../../Components/ProgressBar";
 import Text from "../../Components/Text";
-import { radius, space } from "../../Config/theme";
+import { space } from "../../Config/theme";
 
 function goalLine({ progress: { profit, itemsSold }, currency, lacksGoals }) {
     if (profit)
@@ -22,7 +22,7 @@ const MonthCard = ({ thisMonth }) => {
     const mainGoal = progress.profit ?? progress.itemsSold;
 
     return (
-        <Gradient style={styles.card}>
+        <GradientCard style={styles.card}>
             <View>
                 <Text variant="label" color="inverse">
                     {monthName(month)} profit
@@ -45,14 +45,14 @@ const MonthCard = ({ thisMonth }) => {
                 </Text>
             </View>
             <LeftOutSales totals={totals} />
-        </Gradient>
+        </GradientCard>
     );
 };
 
 export default MonthCard;
 
 const styles = StyleSheet.create({
-    card: { gap: space.sm, padding: space.lg, borderRadius: radius.card },
+    card: { gap: space.sm },
     line: {
         flexDirection: "row",
         flexWrap: "wrap",

@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { shortMoneyText } from "@tagworth/rules/money";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useAccount } from "../../Api/account";
+import Card from "../../Components/Card";
 import LinkRow from "../../Components/LinkRow";
 import { space } from "../../Config/theme";
 
@@ -10,20 +11,19 @@ const TargetsRow = () => {
     const navigation = useNavigation();
     const { roiTargetPct, minProfit, currency } = useAccount();
     return (
-        <View style={styles.row}>
+        <Card style={styles.card}>
             <LinkRow
-                icon="sliders"
-                tone="neutral"
+                icon="settings"
                 title="Settings"
                 detail={`You buy for at least ${shortMoneyText(minProfit, currency)} profit and ${roiTargetPct}% return on cost (ROI)`}
                 onPress={() => navigation.navigate("Settings")}
             />
-        </View>
+        </Card>
     );
 };
 
 export default TargetsRow;
 
 const styles = StyleSheet.create({
-    row: { paddingHorizontal: space.md },
+    card: { paddingVertical: space.xs },
 });

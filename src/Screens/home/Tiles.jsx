@@ -8,6 +8,7 @@ import { cardSurface } from "../../Components/Card";
 import IconTile from "../../Components/IconTile";
 import Text from "../../Components/Text";
 import Touchable from "../../Components/Touchable";
+import { unbroken } from "../../Components/wording";
 import { space } from "../../Config/theme";
 import { useItems } from "../../stores/inventory";
 
@@ -25,7 +26,8 @@ function goalsDetail({ progress, currency, lacksGoals }) {
     if (lacksGoals) return "Set a goal";
     const kinds = Object.keys(GOAL_TEXTS).filter(kind => progress[kind]);
     const open = kinds.find(kind => progress[kind].left > 0);
-    if (open) return `${GOAL_TEXTS[open].left(progress[open], currency)} to go`;
+    if (open)
+        return `${GOAL_TEXTS[open].left(progress[open], currency)} ${unbroken("to go")}`;
     return kinds.length > 0 ? "Reached" : null;
 }
 

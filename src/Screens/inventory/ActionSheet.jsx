@@ -1,31 +1,21 @@
-import { useRef } from "react";
 import LinkRow from "../../Components/LinkRow";
 import Rows from "../../Components/Rows";
 import Sheet from "../../Components/Sheet";
+import { useCloseThen } from "../../Components/useCloseThen";
 
-/** A menu of `{ icon, title, onPress }` actions. One runs once the sheet has gone, as iOS needs. */
+/** A menu of `{ icon, title, onPress }` actions. One runs once the sheet has gone. */
 const ActionSheet = ({ actions, children, ...sheet }) => {
-    const chosen = useRef(null);
-
-    const choose = action => {
-        chosen.current = action;
-        sheet.onClose();
-    };
-
-    const runChosen = () => {
-        chosen.current?.onPress();
-        chosen.current = null;
-    };
+    const { closeThen, onHidden } = useCloseThen(sheet.onClose);
 
     return (
-        <Sheet {...sheet} onHidden={runChosen}>
+        <Sheet {...sheet} onHidden={onHidden}>
             {children}
             <Rows>
                 {actions.map(action => (
                     <LinkRow
                         key={action.title}
                         {...action}
-                        onPress={() => choose(action)}
+                        onPress={() => closeThen(action.onPress)}
                     />
                 ))}
             </Rows>

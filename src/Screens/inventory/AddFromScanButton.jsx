@@ -43,7 +43,7 @@ const AddFromScanButton = ({
         });
         setNextId(newId());
         setIsAskingCost(false);
-        toast("Added to your inventory");
+        toast("Added to your inventory.");
     };
 
     const form = useForm({

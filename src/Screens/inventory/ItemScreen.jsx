@@ -16,7 +16,7 @@ const ItemScreen = ({ navigation, route }) => {
     // It may have been deleted here or on another phone.
     useEffect(() => {
         if (!isDeleted) return;
-        toast("Item deleted");
+        toast("Item deleted.");
         navigation.goBack();
     }, [isDeleted, navigation, toast]);
 

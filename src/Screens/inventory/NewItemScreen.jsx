@@ -47,7 +47,7 @@ const NewItemScreen = ({ navigation }) => {
             await addItem({ ...fields, id, currency });
             // The item neither waits for its photo nor is refused with it.
             if (photoId) await editItem(id, { photoId });
-            toast("Added to your inventory");
+            toast("Added to your inventory.");
             if (!wantsAnother.current) return setIsFinished(true);
 
             // The next item is likely from the same haul.
@@ -109,13 +109,8 @@ const NewItemScreen = ({ navigation }) => {
                     label="Purchase date"
                     {...fieldOf(form, "purchaseDate")}
                 />
-                <SuggestingField
-                    form={form}
-                    name="source"
-                    label="Source"
-                    placeholder="Where you found it"
-                />
-                <SuggestingField form={form} name="category" label="Category" />
+                <SuggestingField form={form} name="source" />
+                <SuggestingField form={form} name="category" />
                 <MoneyField
                     label="List price"
                     hint="What you plan to ask for it"

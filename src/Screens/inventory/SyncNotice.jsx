@@ -3,6 +3,7 @@ import { decimalText } from "@tagworth/rules/money";
 import { countText } from "@tagworth/rules/text";
 import { useIsOnline } from "../../Api/connection";
 import Notice from "../../Components/Notice";
+import OfflineNotice from "../../Components/OfflineNotice";
 import {
     useInventoryActions,
     useInventoryState,
@@ -47,20 +48,13 @@ const SyncNotice = () => {
     }
 
     const outlook = `${waitingCount > 0 ? countText(waitingCount, "change") : "Any changes"} will sync later.`;
-    if (!isOnline)
-        return (
-            <Notice
-                tone="caution"
-                icon="cloud-off"
-                message={`Offline. ${outlook}`}
-            />
-        );
+    if (!isOnline) return <OfflineNotice message={outlook} />;
     if (!hasFailed) return null;
     return (
         <Notice
             tone="caution"
             message={`Can't sync right now. ${outlook}`}
-            action={{ label: "Retry", onPress: sync }}
+            action={{ label: "Try again", onPress: sync }}
         />
     );
 };

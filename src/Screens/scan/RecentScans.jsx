@@ -56,5 +56,5 @@ const RecentScans = () => {
 export default RecentScans;
 
 const styles = StyleSheet.create({
-    card: { gap: 0, paddingVertical: space.xs },
+    card: { gap: 0, paddingBottom: space.xs },
 });

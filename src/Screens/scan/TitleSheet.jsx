@@ -1,8 +1,8 @@
 import { titleSchema } from "@tagworth/rules/scans";
-import { useRef } from "react";
 import TextField from "../../Components/form/TextField";
 import { fieldOf, useForm } from "../../Components/form/useForm";
 import FormSheet from "../../Components/FormSheet";
+import { useCloseThen } from "../../Components/useCloseThen";
 
 /** `onSearch` is called once the sheet has gone, since a search may replace the screen under it. */
 const TitleSheet = ({
@@ -13,20 +13,12 @@ const TitleSheet = ({
     onSearch,
     onClose,
 }) => {
-    const submitted = useRef(null);
+    const { closeThen, onHidden } = useCloseThen(onClose);
     const form = useForm({
         initialValues: { title: startingTitle },
         schema,
-        onSubmit({ title }) {
-            submitted.current = title;
-            onClose();
-        },
+        onSubmit: ({ title }) => closeThen(() => onSearch(title)),
     });
-
-    const searchIfSubmitted = () => {
-        if (submitted.current) onSearch(submitted.current);
-        submitted.current = null;
-    };
 
     return (
         <FormSheet
@@ -35,7 +27,7 @@ const TitleSheet = ({
             submitLabel="Search"
             form={form}
             onClose={onClose}
-            onHidden={searchIfSubmitted}
+            onHidden={onHidden}
         >
             <TextField
                 label="Title"

@@ -4,6 +4,7 @@ import { useUsage } from "../../Api/usage";
 import Button from "../../Components/Button";
 import Card from "../../Components/Card";
 import ConfirmDialog from "../../Components/ConfirmDialog";
+import ErrorNotice from "../../Components/ErrorNotice";
 import Notice from "../../Components/Notice";
 import Screen from "../../Components/Screen";
 import Text from "../../Components/Text";
@@ -18,7 +19,7 @@ const DeleteAccountScreen = ({ navigation }) => {
 
     const footer = (
         <>
-            {error && <Notice tone="loss" message={error.message} />}
+            <ErrorNotice error={error} />
             <Button
                 label="Delete my account"
                 variant="danger"

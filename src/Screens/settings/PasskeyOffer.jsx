@@ -7,8 +7,8 @@ import {
 } from "../../Api/passkeys";
 import Button from "../../Components/Button";
 import Card from "../../Components/Card";
+import ErrorNotice from "../../Components/ErrorNotice";
 import IconButton from "../../Components/IconButton";
-import Notice from "../../Components/Notice";
 import Text from "../../Components/Text";
 import { useSession, useToast } from "../../Config/contexts";
 import { space } from "../../Config/theme";
@@ -32,7 +32,7 @@ const PasskeyOffer = () => {
 
     const create = () =>
         mutate(null, {
-            onSuccess: passkey => passkey && toast("Passkey created"),
+            onSuccess: passkey => passkey && toast("Passkey created."),
         });
     return (
         <Card
@@ -51,7 +51,7 @@ const PasskeyOffer = () => {
                 A passkey signs you in with your face, fingerprint or screen
                 lock.
             </Text>
-            {error && <Notice tone="loss" message={error.message} />}
+            <ErrorNotice error={error} />
             <Button
                 label="Create a passkey"
                 icon="key"
@@ -66,5 +66,5 @@ const PasskeyOffer = () => {
 export default PasskeyOffer;
 
 const styles = StyleSheet.create({
-    dismiss: { margin: -space.md },
+    dismiss: { marginRight: -space.md },
 });

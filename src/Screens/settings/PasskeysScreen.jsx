@@ -12,6 +12,7 @@ import Button from "../../Components/Button";
 import Card from "../../Components/Card";
 import ConfirmDialog from "../../Components/ConfirmDialog";
 import EmptyState from "../../Components/EmptyState";
+import ErrorNotice from "../../Components/ErrorNotice";
 import IconButton from "../../Components/IconButton";
 import IconTile from "../../Components/IconTile";
 import Notice from "../../Components/Notice";
@@ -41,12 +42,8 @@ const PasskeysScreen = () => {
 
     return (
         <Screen title="Passkeys" footer={footer}>
-            {create.error && (
-                <Notice tone="loss" message={create.error.message} />
-            )}
-            {remove.error && (
-                <Notice tone="loss" message={remove.error.message} />
-            )}
+            <ErrorNotice error={create.error} />
+            <ErrorNotice error={remove.error} />
             {!passkeys && <NotLoaded error={error} onRetry={refetch} />}
             {passkeys?.length === 0 && (
                 <EmptyState

@@ -36,7 +36,7 @@ const PlatformSheet = ({ platform, visible, onClose }) => {
         <FormSheet
             visible={visible}
             title={id ? "Edit platform" : "Add a platform"}
-            submitLabel="Save"
+            submitLabel="Save platform"
             form={form}
             onClose={onClose}
         >
@@ -63,7 +63,7 @@ const PlatformSheet = ({ platform, visible, onClose }) => {
                     {...fieldOf(form, "feeMinimum")}
                 />
                 <MoneyField
-                    label="Shipping you pay"
+                    label="Shipping cost"
                     currency={currency}
                     selectTextOnFocus
                     {...fieldOf(form, "shippingDefault")}

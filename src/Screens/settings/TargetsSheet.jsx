@@ -21,7 +21,7 @@ const TargetsSheet = ({ visible, onClose }) => {
         <FormSheet
             visible={visible}
             title="Buying targets"
-            submitLabel="Save"
+            submitLabel="Save targets"
             form={form}
             onClose={onClose}
         >

@@ -4,6 +4,8 @@ import { BackHandler, StyleSheet, View } from "react-native";
 import { OtpInput } from "react-native-otp-entry";
 import { useRequestCode, useVerifyCode } from "../../Api/auth";
 import Button from "../../Components/Button";
+import ErrorNotice from "../../Components/ErrorNotice";
+import Heading from "../../Components/Heading";
 import Notice from "../../Components/Notice";
 import Text from "../../Components/Text";
 import { colors, radius, space, textStyles } from "../../Config/theme";
@@ -47,9 +49,7 @@ const CodeStep = ({ email, onBack }) => {
     return (
         <>
             <View>
-                <Text variant="heading" role="heading" aria-level={2}>
-                    Check your email
-                </Text>
+                <Heading>Check your email</Heading>
                 <Text color="muted">
                     We sent a code to {email}. It works for {CODE_MINUTES}{" "}
                     minutes.
@@ -69,7 +69,7 @@ const CodeStep = ({ email, onBack }) => {
                 onTextChange={setCode}
                 onFilled={submit}
             />
-            {error && <Notice tone="loss" message={error.message} />}
+            <ErrorNotice error={error} />
             {resend.isSuccess && (
                 <Notice tone="gain" message="We sent a new code." />
             )}

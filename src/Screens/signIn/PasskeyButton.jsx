@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { usePasskeySignIn, useSupportsPasskeys } from "../../Api/passkeys";
 import Button from "../../Components/Button";
-import Notice from "../../Components/Notice";
+import ErrorNotice from "../../Components/ErrorNotice";
 import Text from "../../Components/Text";
 import { colors, space } from "../../Config/theme";
 
@@ -19,7 +19,7 @@ const PasskeyButton = () => {
                 </Text>
                 <View style={styles.line} />
             </View>
-            {error && <Notice tone="loss" message={error.message} />}
+            <ErrorNotice error={error} />
             <Button
                 label={
                     error ? "Try the passkey again" : "Sign in with a passkey"

@@ -44,7 +44,7 @@ const InventoryProvider = ({ children }) => {
         () =>
             inventory.store.subscribe((state, before) => {
                 if (state.rejected.length > before.rejected.length) {
-                    toast("An inventory change wasn't saved");
+                    toast("An inventory change wasn't saved.");
                 }
             }),
         [inventory, toast],

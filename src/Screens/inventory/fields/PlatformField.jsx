@@ -1,6 +1,6 @@
-import { feesText } from "@tagworth/rules/platforms";
 import { useAccount } from "../../../Api/account";
 import ChoiceField from "../../../Components/form/ChoiceField";
+import { platformOptions } from "../../../Components/form/platformOptions";
 import { useItemPlatforms } from "../useItemPlatforms";
 
 const NONE = {
@@ -12,13 +12,7 @@ const NONE = {
 const PlatformField = ({ value, ...field }) => {
     const { currency } = useAccount();
     const { platforms } = useItemPlatforms();
-    const options = platforms
-        .filter(platform => !platform.archived || platform.id === value)
-        .map(platform => ({
-            value: platform.id,
-            label: platform.name,
-            detail: feesText(platform, currency),
-        }));
+    const options = platformOptions(platforms, value, currency);
 
     return (
         <ChoiceField

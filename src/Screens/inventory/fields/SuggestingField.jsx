@@ -9,9 +9,14 @@ import { space } from "../../../Config/theme";
 import { useItems } from "../../../stores/inventory";
 
 const MAX_SUGGESTIONS = 6;
+const WORDS = {
+    category: { label: "Category", placeholder: "Shoes, toys, tools" },
+    source: { label: "Source", placeholder: "Where you found it" },
+};
 
 /** A text field that offers what other items have in it. */
-const SuggestingField = ({ form, name, label, placeholder }) => {
+const SuggestingField = ({ form, name }) => {
+    const { label, placeholder } = WORDS[name];
     const { items } = useItems();
     const usual = useMemo(() => usualValues(items, name), [items, name]);
     const field = fieldOf(form, name);

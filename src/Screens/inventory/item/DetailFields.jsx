@@ -48,16 +48,11 @@ const DetailFields = ({ form, item: { status, currency } }) => (
                 label="Purchase date"
                 {...fieldOf(form, "purchaseDate")}
             />
-            <SuggestingField
-                form={form}
-                name="source"
-                label="Source"
-                placeholder="Where you found it"
-            />
+            <SuggestingField form={form} name="source" />
         </Card>
         <Card title="About">
             <TextField label="Title" {...fieldOf(form, "title")} />
-            <SuggestingField form={form} name="category" label="Category" />
+            <SuggestingField form={form} name="category" />
             <NotesField form={form} />
         </Card>
     </>

@@ -66,7 +66,7 @@ const ItemEditor = ({ item, onDelete }) => {
             <ConfirmDialog
                 visible={isAskingToDelete}
                 title="Delete this item?"
-                message="It leaves your inventory and your totals on every device. This can't be undone."
+                message="It leaves your inventory and your totals on every phone. This can't be undone."
                 confirmLabel="Delete"
                 isDestructive
                 onConfirm={onDelete}

@@ -1,6 +1,6 @@
 import { expectedSaleCosts, itemProfit } from "@tagworth/rules/itemFigures";
 import { saleFormSchema } from "@tagworth/rules/itemForms";
-import { moneyText, percentText, roiOf } from "@tagworth/rules/money";
+import { percentText, roiOf } from "@tagworth/rules/money";
 import { platformFor } from "@tagworth/rules/platforms";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -12,6 +12,7 @@ import FieldPair from "../../../Components/form/FieldPair";
 import MoneyField from "../../../Components/form/MoneyField";
 import { fieldOf, useForm } from "../../../Components/form/useForm";
 import FormSheet from "../../../Components/FormSheet";
+import { amountText } from "../../../Components/wording";
 import { colors, radius, space } from "../../../Config/theme";
 import PlatformField from "../fields/PlatformField";
 import { useItemPlatforms } from "../useItemPlatforms";
@@ -24,12 +25,10 @@ function outcomeOf(sale) {
         Number.isInteger,
     );
     const profit = isClear ? itemProfit(sale) : null;
-    const amountText = cents =>
-        cents === null ? "–" : moneyText(cents, currency);
     const color = profitColor(profit);
     return [
-        { label: "You paid", value: amountText(cost) },
-        { label: "Profit", value: amountText(profit), color },
+        { label: "You paid", value: amountText(cost, currency) },
+        { label: "Profit", value: amountText(profit, currency), color },
         {
             label: "ROI",
             value: percentText(profit === null ? null : roiOf(profit, cost)),

@@ -3,9 +3,11 @@ import { percentText, roiOf } from "@tagworth/rules/money";
 import { StyleSheet, View } from "react-native";
 import Amount from "../../../Components/Amount";
 import Card from "../../../Components/Card";
+import FigureRow from "../../../Components/FigureRow";
 import Notice from "../../../Components/Notice";
 import Tag from "../../../Components/Tag";
 import Text from "../../../Components/Text";
+import { amountText } from "../../../Components/wording";
 import { colors, space } from "../../../Config/theme";
 import { useItemPlatforms } from "../useItemPlatforms";
 
@@ -17,7 +19,7 @@ const saleLines = item => [
         isOptional: true,
     },
     { label: "You paid", cents: -item.cost },
-    { label: "Selling fees", cents: -item.fees },
+    { label: "Fees", cents: -item.fees },
     { label: "Shipping", cents: -item.shipping, isOptional: true },
 ];
 
@@ -58,7 +60,7 @@ const ProfitCard = ({ item }) => {
     return (
         <Card>
             <View style={styles.line}>
-                <View accessible style={styles.label}>
+                <View accessible>
                     <Text variant="caption" color="muted">
                         {isSold ? "Profit" : "Estimated profit"}
                     </Text>
@@ -80,16 +82,11 @@ const ProfitCard = ({ item }) => {
                         ({ cents, isOptional }) => cents !== 0 || !isOptional,
                     )
                     .map(({ label, cents }) => (
-                        <View key={label} accessible style={styles.line}>
-                            <Text color="muted" style={styles.label}>
-                                {label}
-                            </Text>
-                            <Amount
-                                variant="label"
-                                cents={cents}
-                                currency={item.currency}
-                            />
-                        </View>
+                        <FigureRow
+                            key={label}
+                            label={label}
+                            value={amountText(cents, item.currency)}
+                        />
                     ))}
             </View>
         </Card>
@@ -99,8 +96,13 @@ const ProfitCard = ({ item }) => {
 export default ProfitCard;
 
 const styles = StyleSheet.create({
-    line: { flexDirection: "row", alignItems: "center", gap: space.sm },
-    label: { flex: 1 },
+    line: {
+        flexDirection: "row",
+        flexWrap: "wrap",
+        alignItems: "center",
+        justifyContent: "space-between",
+        columnGap: space.sm,
+    },
     sum: {
         gap: space.xs,
         paddingTop: space.md,

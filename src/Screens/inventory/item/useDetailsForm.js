@@ -23,7 +23,7 @@ export function useDetailsForm(item) {
             await editItem(item.id, changedFields(shownItem, values));
             resetForm({ values });
             Keyboard.dismiss();
-            toast("Changes saved");
+            toast("Changes saved.");
         },
     });
     if (!form.dirty && shownItem !== item) setShownItem(item);

@@ -8,6 +8,7 @@ import { cardSurface } from "../../../Components/Card";
 import Photo from "../../../Components/Photo";
 import Text from "../../../Components/Text";
 import Touchable from "../../../Components/Touchable";
+import { factsText, unbroken } from "../../../Components/wording";
 import { space } from "../../../Config/theme";
 import { useHasWaitingEdit } from "../../../stores/inventory";
 import ItemTags from "../ItemTags";
@@ -15,22 +16,22 @@ import ItemTags from "../ItemTags";
 /** Where a sold item went, or how long one in stock has been held. */
 function historyOf(item, platformName, today) {
     if (item.status === "sold")
-        return platformName ?? dayText(item.soldDate, today);
+        return platformName ?? unbroken(dayText(item.soldDate, today));
     if (item.purchaseDate === null) return null;
     const days = daysBetween(item.purchaseDate, today);
-    return days > 0 ? countText(days, "day") : "today";
+    return days > 0 ? unbroken(countText(days, "day")) : "today";
 }
-
-const unbroken = text => text.replaceAll(" ", "\u00a0");
 
 const ItemRow = ({ item, profit, platformName, today, onPress }) => {
     const { title, status, cost, currency } = item;
     const isWaiting = useHasWaitingEdit(item.id);
     const isSold = status === "sold";
     const facts = [
-        `Cost ${cost === null ? "unknown" : moneyText(cost, currency)}`,
+        unbroken(
+            `Cost ${cost === null ? "unknown" : moneyText(cost, currency)}`,
+        ),
         historyOf(item, platformName, today),
-    ].filter(Boolean);
+    ];
     const profitName = isSold ? "profit" : "est. profit";
     const spoken = [
         title,
@@ -54,7 +55,7 @@ const ItemRow = ({ item, profit, platformName, today, onPress }) => {
                 <View style={styles.details}>
                     <View style={styles.facts}>
                         <Text variant="caption" color="muted">
-                            {facts.map(unbroken).join(" · ")}
+                            {factsText(facts)}
                         </Text>
                         <ItemTags status={status} isWaiting={isWaiting} />
                     </View>

@@ -1,5 +1,6 @@
 import { Linking, ScrollView, StyleSheet } from "react-native";
 import Button from "../../../Components/Button";
+import Heading from "../../../Components/Heading";
 import Icon from "../../../Components/Icon";
 import Text from "../../../Components/Text";
 import { space } from "../../../Config/theme";
@@ -19,9 +20,9 @@ const WORDS = {
 const NoCamera = ({ status, canPick, onPickPhoto }) => (
     <ScrollView contentContainerStyle={styles.content}>
         <Icon name="camera-off" size={32} color="inverse" style={styles.icon} />
-        <Text variant="heading" color="inverse" align="center" role="heading">
+        <Heading color="inverse" align="center">
             {WORDS[status].title}
-        </Text>
+        </Heading>
         <Text color="nightMuted" align="center">
             {WORDS[status].message}
         </Text>

@@ -6,6 +6,7 @@ import IconButton from "../../../Components/IconButton";
 import Tag from "../../../Components/Tag";
 import Text from "../../../Components/Text";
 import Touchable from "../../../Components/Touchable";
+import { factsText, unbroken } from "../../../Components/wording";
 import { space } from "../../../Config/theme";
 
 const ORIGIN_TAGS = { own: "Your sale", added: "Added by you" };
@@ -13,11 +14,11 @@ const ORIGIN_TAGS = { own: "Your sale", added: "Added by you" };
 const CompRow = ({ comp, currency, today, onToggle }) => {
     const { title, url, leftOut } = comp;
     const price = moneyText(comp.soldPrice, currency);
-    const facts = [
+    const facts = factsText([
         comp.platformName,
-        dayText(comp.soldDate, today),
+        unbroken(dayText(comp.soldDate, today)),
         comp.condition,
-    ].filter(Boolean);
+    ]);
     const wording = {
         color: leftOut ? "muted" : "ink",
         style: leftOut && styles.struck,
@@ -26,10 +27,17 @@ const CompRow = ({ comp, currency, today, onToggle }) => {
     const words = (
         <>
             <Text {...wording}>{title}</Text>
-            <Text variant="caption" color="muted">
-                {facts.join(" · ")}{" "}
-                {url && <Icon name="external-link" size={12} color="primary" />}
-            </Text>
+            <View style={styles.line}>
+                <Text variant="caption" color="muted" style={styles.facts}>
+                    {facts}{" "}
+                    {url && (
+                        <Icon name="external-link" size={12} color="primary" />
+                    )}
+                </Text>
+                <Text {...wording} variant="strong">
+                    {price}
+                </Text>
+            </View>
             {comp.origin in ORIGIN_TAGS && (
                 <Tag
                     tone="info"
@@ -53,9 +61,6 @@ const CompRow = ({ comp, currency, today, onToggle }) => {
             ) : (
                 <View style={styles.words}>{words}</View>
             )}
-            <Text variant="strong" {...wording}>
-                {price}
-            </Text>
             <IconButton
                 icon={leftOut ? "rotate-ccw" : "x-circle"}
                 label={`${leftOut ? "Put back" : "Leave out"} the ${price} sale`}
@@ -76,7 +81,9 @@ const styles = StyleSheet.create({
         alignItems: "center",
         paddingVertical: space.sm,
     },
-    words: { flex: 1, justifyContent: "center", marginRight: space.sm },
+    words: { flex: 1, justifyContent: "center" },
+    line: { flexDirection: "row", alignItems: "baseline", gap: space.sm },
+    facts: { flex: 1 },
     origin: { alignSelf: "flex-start", marginTop: space.xs },
     struck: { textDecorationLine: "line-through" },
     toggle: { marginRight: -space.md },

@@ -4,6 +4,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useDiscardScan } from "../../../Api/scans";
 import Button from "../../../Components/Button";
+import Heading from "../../../Components/Heading";
 import Photo from "../../../Components/Photo";
 import Text from "../../../Components/Text";
 import { space } from "../../../Config/theme";
@@ -52,14 +53,9 @@ const FailedScan = ({ scan }) => {
         <>
             <View style={styles.summary}>
                 <Photo photoId={scan.photoIds[0]} size={128} />
-                <Text
-                    variant="title"
-                    align="center"
-                    role="heading"
-                    aria-level={2}
-                >
+                <Heading variant="title" align="center">
                     {heading}
-                </Text>
+                </Heading>
                 <Text color="muted" align="center">
                     {advice} You haven't been charged.
                 </Text>

@@ -6,6 +6,7 @@ import { useToday } from "../../../Api/account";
 import Photo from "../../../Components/Photo";
 import Text from "../../../Components/Text";
 import Touchable from "../../../Components/Touchable";
+import { factsText } from "../../../Components/wording";
 import { space } from "../../../Config/theme";
 
 /** What the item was taken to be. The whole row opens the title for editing. */
@@ -29,7 +30,7 @@ const Identity = ({ scan, compCount, onEditTitle }) => {
                     {scan.title}
                 </Text>
                 <Text variant="caption" color="muted">
-                    {facts.filter(Boolean).join(" · ")}
+                    {factsText(facts)}
                 </Text>
                 <Text variant="caption" color="primary">
                     Wrong item? Edit title and re-search

@@ -1,18 +1,15 @@
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Photo from "../../../Components/Photo";
+import Spinner from "../../../Components/Spinner";
 import Text from "../../../Components/Text";
-import { colors, space } from "../../../Config/theme";
+import { space } from "../../../Config/theme";
 
 const Progress = ({ scan }) => (
     <View style={styles.progress}>
         {scan.photoIds.length > 0 && (
             <Photo photoId={scan.photoIds[0]} size={160} />
         )}
-        <ActivityIndicator
-            size="large"
-            color={colors.primary}
-            aria-label="Scanning"
-        />
+        <Spinner label="Scanning" />
         <Text variant="heading" align="center">
             {scan.title
                 ? `Looking up sales of ${scan.title}`

@@ -59,7 +59,7 @@ const QueuedScan = ({ scan }) => {
                 icon="alert-circle"
                 tone="loss"
                 title="Couldn't scan this"
-                message={`${refusal.message} You weren't charged.`}
+                message={`${refusal.message} You haven't been charged.`}
             >
                 <Button label="Retake" icon="camera" onPress={retake} />
                 {discard}

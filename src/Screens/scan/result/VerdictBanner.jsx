@@ -32,10 +32,10 @@ const VerdictBanner = ({ judgement, currency, isPriceUnclear }) => {
                 </Text>
                 {judgement.maxBuy > 0 && (
                     <View>
-                        <Text variant="caption" align="right" style={ink}>
+                        <Text variant="caption" style={ink}>
                             Pay up to
                         </Text>
-                        <Text variant="headline" align="right" style={ink}>
+                        <Text variant="headline" style={ink}>
                             {moneyText(judgement.maxBuy, currency)}
                         </Text>
                     </View>
@@ -63,7 +63,6 @@ const styles = StyleSheet.create({
         flexDirection: "row",
         flexWrap: "wrap",
         alignItems: "center",
-        justifyContent: "flex-end",
         columnGap: space.sm,
     },
     verdict: { flexGrow: 1 },

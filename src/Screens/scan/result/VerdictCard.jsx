@@ -1,27 +1,24 @@
 import { useNavigation } from "@react-navigation/native";
 import { moneyText, percentText } from "@tagworth/rules/money";
-import { feesText, NO_PLATFORM } from "@tagworth/rules/platforms";
-import { StyleSheet, View } from "react-native";
+import { NO_PLATFORM } from "@tagworth/rules/platforms";
 import { usePlatforms } from "../../../Api/platforms";
 import { profitColor } from "../../../Components/Amount";
 import Card from "../../../Components/Card";
 import Figures from "../../../Components/Figures";
 import ChoiceField from "../../../Components/form/ChoiceField";
+import FieldPair from "../../../Components/form/FieldPair";
 import MoneyField from "../../../Components/form/MoneyField";
+import { platformOptions } from "../../../Components/form/platformOptions";
 import Notice from "../../../Components/Notice";
 import Text from "../../../Components/Text";
-import { space } from "../../../Config/theme";
+import { amountText } from "../../../Components/wording";
 import VerdictBanner from "./VerdictBanner";
 
 function figuresOf({ suggestedList, estProfit, roiPct }, currency) {
     const color = profitColor(estProfit);
     return [
         { label: "List at", value: moneyText(suggestedList, currency) },
-        {
-            label: "Est. profit",
-            value: estProfit === null ? "–" : moneyText(estProfit, currency),
-            color,
-        },
+        { label: "Est. profit", value: amountText(estProfit, currency), color },
         { label: "ROI", value: percentText(roiPct), color },
     ];
 }
@@ -30,13 +27,8 @@ function figuresOf({ suggestedList, estProfit, roiPct }, currency) {
 const VerdictCard = ({ judgement, currency, price, onPlatform }) => {
     const navigation = useNavigation();
     const { platform, net } = judgement;
-    const options = usePlatforms()
-        .data.filter(option => !option.archived || option.id === platform.id)
-        .map(option => ({
-            value: option.id,
-            label: option.name,
-            detail: feesText(option, currency),
-        }));
+    const { data: platforms } = usePlatforms();
+    const options = platformOptions(platforms, platform.id, currency);
 
     return (
         <Card>
@@ -46,11 +38,10 @@ const VerdictCard = ({ judgement, currency, price, onPlatform }) => {
                 isPriceUnclear={Boolean(price.error)}
             />
             <Figures figures={figuresOf(judgement, currency)} />
-            <View style={styles.fields}>
+            <FieldPair>
                 <MoneyField
                     label="Asking price"
                     currency={currency}
-                    style={styles.field}
                     {...price}
                 />
                 {options.length > 0 && (
@@ -58,11 +49,10 @@ const VerdictCard = ({ judgement, currency, price, onPlatform }) => {
                         label="Sell on"
                         options={options}
                         value={platform.id}
-                        style={styles.field}
                         onChange={onPlatform}
                     />
                 )}
-            </View>
+            </FieldPair>
             <Text variant="caption" color="muted">
                 You keep {moneyText(net, currency)} after fees and shipping. ROI
                 is your profit as a share of what you pay.
@@ -81,8 +71,3 @@ const VerdictCard = ({ judgement, currency, price, onPlatform }) => {
 };
 
 export default VerdictCard;
-
-const styles = StyleSheet.create({
-    fields: { flexDirection: "row", gap: space.md },
-    field: { flex: 1 },
-});
