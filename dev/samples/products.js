@@ -157,7 +157,7 @@ export const PRODUCTS_BY_CATEGORY = {
         ["LEGO 10281 Bonsai Tree", 27, 12],
         ["LEGO 71043 Hogwarts Castle", 275, 7],
         ["American Girl Samantha Doll", 88, 11],
-        ["Cabbage Patch Kids Doll", 24, 13],
+        ["Cabbage Patch Kids Preemie Doll", 24, 13],
         ["Holiday Barbie 1995 Doll", 14, 9],
         ["Tiger Furby 1998", 47, 10],
         ["Bandai Tamagotchi Connection", 53, 8],

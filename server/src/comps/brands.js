@@ -18,8 +18,8 @@ export const BRANDS = `
     Acer, Amazon, Apple, Asus, Atari, Audio-Technica, Bang & Olufsen, Bose, Brother, Canon, Dell, Denon, DJI, Epson,
     Fitbit, Fujifilm, Garmin, Google, GoPro, Harman Kardon, Hewlett-Packard, HP, IBM, JBL, JVC, Kenwood, Kodak, Leica,
     Lenovo, LG, Logitech, Magnavox, Marantz, Microsoft, Minolta, Motorola, Nikon, Nintendo, Nokia, Nvidia, Olympus,
-    Panasonic, Pentax, Philips, Pioneer, Polaroid, Samsung, Sega, Sennheiser, Sonos, Sony, Technics,
-    Texas Instruments, Toshiba, Western Digital, Yashica,
+    Panasonic, Pentax, Philips, Pioneer, PlayStation, Polaroid, Samsung, Sega, Sennheiser, Sonos, Sony, Technics,
+    Texas Instruments, Toshiba, Western Digital, Xbox, Yashica,
 
     All-Clad, Anchor Hocking, Breville, Corning Ware, CorningWare, Crate & Barrel, Cuisinart, Cutco, Dyson, Fenton,
     Fiestaware, Fire-King, Hamilton Beach, Henckels, Herman Miller, Hudson's Bay, IKEA, Keurig, KitchenAid,

@@ -1,37 +1,60 @@
-import { percentile } from "@tagworth/rules/compFigures";
-import { nameOf } from "./oneProduct.js";
-import { isNumber } from "./words.js";
+import { compFigures, percentile } from "@tagworth/rules/compFigures";
+import { brandWordsIn, knownByOf } from "./lexicon.js";
+import { impliedWordsIn, modelOf, nameOf } from "./name.js";
+import { isFullWord, isNumber } from "./words.js";
 
-// Under this, the closest sale shares only stray words with the title.
-const MIN_LIKENESS = 0.22;
+// Under this, the closest sale shares only stray words with the title. It needs more if it has
+// neither the title's kind nor its brand.
+const MIN_LIKENESS = { usual: 0.22, otherKind: 0.3 };
 // The share of the closest sale's likeness that any other needs. It rises with that likeness,
 // except for a sale that has the whole name and its model number.
-const BAR = { base: 0.45, rise: 0.3, sameModel: 0.6 };
+const BAR = { base: 0.5, rise: 0.25 };
 // A title sold this often, at this far from the wanted title's price, is a product of its own.
 const OWN_PRICE = { sales: 3, gap: 0.2 };
 
-/** The rated sales that are about as close to the wanted listing as the closest one is. */
-export function closeSales(wanted, sales) {
+/** The rated sales that say all that the wanted listing does, or are about as close to it as the closest. */
+export function closeSales(wanted, rated, today) {
+    const name = nameOf(wanted.words);
+    const model = modelOf(wanted.words);
+    const implied = impliedWordsIn(wanted.words);
+    const says = (sale, words) =>
+        holds(sale, [
+            ...model,
+            ...words.filter(word => !implied.includes(word)),
+        ]);
+    const saysItAll = sale => !sale.isVariant && says(sale, wanted.words);
+
+    // A terse "iPhone 12 case" rates above a wordy listing of the phone, and must not set the bar.
+    const isKnown = rated.some(saysItAll);
+    const sales = isKnown ? rated.filter(sale => !sale.isVariant) : rated;
     const closest = sales.reduce(
         (best, sale) => (sale.likeness > best.likeness ? sale : best),
         { likeness: 0 },
     );
-    if (closest.likeness < MIN_LIKENESS || sharesOneWord(wanted, closest))
-        return [];
+    if (isStray(closest, wanted)) return [];
 
-    // Where the store knows the whole title a sale needs all of its name, and elsewhere its model number.
-    const name = nameOf(wanted);
-    const needed = holds(closest, wanted.words)
-        ? name
-        : name.filter(word => isNumber(word) && holds(closest, [word]));
+    // Where the store knows the whole title a sale needs its name, and elsewhere its model.
+    const knownModel = model.filter(word => holds(closest, [word]));
+    const isNamedAlike = sale =>
+        isKnown ? says(sale, name) : holds(sale, knownModel);
     const close = sales.filter(
         sale =>
             (closest.isVariant || !sale.isVariant) &&
-            (sale.hasBarcode || holds(sale, needed)) &&
-            (clearsBar(sale, closest, name) ||
-                isOwnShorthand(sale, wanted, name)),
+            (sale.hasBarcode || isNamedAlike(sale)) &&
+            (saysItAll(sale) ||
+                clearsBar(sale, closest, name) ||
+                isOwnShorthand(sale, wanted, name)) &&
+            !sharesByChance(sale, wanted),
     );
-    return withoutSiblings(close);
+    if (!isKnown) return close;
+
+    // With enough sales of "Jordan 1 Off White Chicago", those of other colours can only mislead.
+    const sure = withoutSiblings(
+        close.filter(sale => saysItAll(sale) || sale.hasBarcode || isOwn(sale)),
+    );
+    return compFigures(sure, today).confidence === "high"
+        ? sure
+        : withoutSiblings(close);
 }
 
 export function isOwn(sale) {
@@ -42,23 +65,36 @@ function holds({ listing }, words) {
     return words.every(word => listing.places.has(word));
 }
 
-/** All that "iPhone 12" has in common with "HP 12C Calculator". */
-function sharesOneWord({ words }, sale) {
+function isStray(sale, wanted) {
+    if (sale.likeness < MIN_LIKENESS.usual) return true;
+
+    const kinds = wanted.words.filter(knownByOf);
+    const isOtherKind =
+        kinds.length > 0 &&
+        ![...kinds, ...brandWordsIn(wanted.words)].some(word =>
+            holds(sale, [word]),
+        );
     return (
-        !sale.hasBarcode &&
-        words.length > 1 &&
-        words.filter(word => holds(sale, [word])).length === 1
+        sharesByChance(sale, wanted) ||
+        (isOtherKind && sale.likeness < MIN_LIKENESS.otherKind)
+    );
+}
+
+/** One word, as "iPhone 12" shares with "HP 12C", or no full word, as "Minolta X-700" with "Topps 700 X-Fractor". */
+function sharesByChance(sale, { words, places }) {
+    if (sale.hasBarcode || holds(sale, words)) return false;
+
+    const isShared = word => holds(sale, [word]);
+    return (
+        words.filter(isShared).length === 1 ||
+        ![...places.keys()].filter(isShared).some(isFullWord)
     );
 }
 
 function clearsBar(sale, closest, name) {
     const isSameModel = name.some(isNumber) && holds(sale, name);
-    const usualBar = BAR.base + BAR.rise * closest.likeness;
-    return (
-        sale.likeness >=
-        closest.likeness *
-            (isSameModel ? Math.min(usualBar, BAR.sameModel) : usualBar)
-    );
+    const bar = BAR.base + (isSameModel ? 0 : BAR.rise * closest.likeness);
+    return sale.likeness >= bar * closest.likeness;
 }
 
 /** People record their own stock tersely: "Canon AE1" has the name and says nothing else. */
@@ -73,24 +109,29 @@ function isOwnShorthand(sale, wanted, name) {
 
 /** Only its price tells "Wii Sports Resort" from a wordier listing of "Wii Sports". */
 function withoutSiblings(sales) {
-    const exact = sales.filter(sale => sale.likeness === 1);
-    if (exact.length === 0) return sales;
+    const best = Math.max(...sales.map(sale => sale.likeness));
+    const closest = sales.filter(sale => sale.likeness === best);
+    const isExact = best === 1;
+    if (!isExact && closest.length < OWN_PRICE.sales) return sales;
 
-    const usualPrice = medianPrice(exact);
-    const others = sales.filter(sale => sale.likeness < 1 && !isOwn(sale));
-    const siblings = [...new Set(others.map(sale => sale.title))].filter(
-        title => {
-            const sold = others.filter(sale => sale.title === title);
-            return (
+    // Without the very title, only one that adds words to the closest is surely not the one meant.
+    const others = sales.filter(
+        sale =>
+            sale.likeness < best &&
+            !isOwn(sale) &&
+            (isExact || holds(sale, closest[0].listing.words)),
+    );
+    const usualPrice = medianPrice(closest);
+    const siblings = [...new Set(others.map(sale => sale.title))]
+        .map(title => others.filter(sale => sale.title === title))
+        .filter(
+            sold =>
                 sold.length >= OWN_PRICE.sales &&
                 Math.abs(medianPrice(sold) - usualPrice) >
-                    OWN_PRICE.gap * usualPrice
-            );
-        },
-    );
-    return sales.filter(
-        sale => sale.likeness === 1 || !siblings.includes(sale.title),
-    );
+                    OWN_PRICE.gap * usualPrice,
+        )
+        .flat();
+    return sales.filter(sale => !siblings.includes(sale));
 }
 
 function medianPrice(sales) {

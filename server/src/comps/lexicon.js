@@ -1,9 +1,16 @@
-// Which of a title's words name a brand, and which a kind of thing.
+// Which of a title's words name a brand or a kind of thing, and which only describe it.
 import { KINDS } from "../recognition/kindList.js";
 import { BRANDS } from "./brands.js";
 import { wordsOf } from "./words.js";
 
 export const KIND_WORDS = new Set(KINDS.flatMap(kind => wordsOf(kind.name)));
+
+export const DESCRIPTIONS = new Set(
+    wordsOf(`men women ladies kids boys girls baby unisex old antique retro small medium large long
+        black white grey gray red blue green yellow orange pink purple brown beige navy gold silver sterling
+        leather wool cotton silk linen denim wood wooden metal steel plastic ceramic electric wireless
+        lot set pair tool jewelry clothes`),
+);
 
 // Of the kinds that end in one noun, the first listed decides.
 const knownByNoun = new Map(
@@ -33,5 +40,13 @@ export function brandWordsIn(words) {
                 .get(word)
                 ?.filter(brand => standsAt(brand, place))
                 .flat() ?? [],
+    );
+}
+
+/** The words that say what a thing is, rather than who made it or how it looks. */
+export function tellingWordsIn(words) {
+    const brand = brandWordsIn(words);
+    return words.filter(
+        word => !brand.includes(word) && !DESCRIPTIONS.has(word),
     );
 }

@@ -1,10 +1,11 @@
+import { brandWordsIn, tellingWordsIn } from "./lexicon.js";
 import {
     amountRatioOf,
     areIncomparable,
     differencesOf,
     traitsOf,
 } from "./traits.js";
-import { placesOf, wordsOf } from "./words.js";
+import { isNumber, placesOf, wordsOf } from "./words.js";
 
 // Sellers lead with the name, so the twentieth word weighs half as much as the first.
 const WEIGHT_LOSS_PER_PLACE = 0.05;
@@ -35,6 +36,9 @@ export function compare(wanted, other, rarityOf) {
     const differences = [
         ...differencesOf(wanted.traits, other.traits),
         isMadeFor(other, wanted) || isMadeFor(wanted, other),
+        addsSuffixTo(other, wanted) || addsSuffixTo(wanted, other),
+        renumbers(other, wanted),
+        onlyMentions(other, wanted),
     ].filter(Boolean).length;
     const amountRatio = amountRatioOf(wanted.traits, other.traits);
     return {
@@ -68,4 +72,34 @@ function isMadeFor(listing, product) {
         !product.places.has("for") &&
         product.words.slice(0, 2).every(afterFor)
     );
+}
+
+/** "Sony A7R" adds a suffix to "Sony A7", and "Shrek 2" to "Shrek". */
+function addsSuffixTo(listing, product) {
+    return listing.traits.suffixes.some(
+        ({ stem, suffix }) =>
+            product.places.has(stem) && !product.places.has(suffix),
+    );
+}
+
+/** "PlayStation 5 with 4 games" has both words of "PlayStation 4", but another number where the model's goes. */
+function renumbers(listing, { words }) {
+    const place = words.findIndex(isNumber);
+    if (place < 1 || !listing.places.has(words[place])) return false;
+
+    const model = words[place];
+    const theirs =
+        listing.words[listing.places.get(words[place - 1]) + 1] ?? "";
+    return (
+        isNumber(theirs) && theirs.length === model.length && theirs !== model
+    );
+}
+
+/** "Halo 3 Xbox 360" has a name of its own before it comes to a bare brand and model, "Xbox 360". */
+function onlyMentions(listing, { words }) {
+    if (words.length !== 2 || !brandWordsIn(words).includes(words[0]))
+        return false;
+
+    const before = listing.words.slice(0, listing.places.get(words[0]) ?? 0);
+    return tellingWordsIn(before).length > 1;
 }

@@ -21,6 +21,7 @@ export function chooseComps(
     const matches = closeSales(
         wanted,
         rate(wanted, sales, { barcode, rarityOf }),
+        today,
     )
         .map(sale => ({
             score: sale.likeness * freshnessOf(sale, today),

@@ -4,24 +4,15 @@ import {
     percentile,
 } from "@tagworth/rules/compFigures";
 import { brandWordsIn, knownByOf } from "./lexicon.js";
+import { modelOf, nameOf } from "./name.js";
 import { isNumber } from "./words.js";
 
-// A brand and a model fit in a title's first few words: "canon ae 1 program".
-const NAME_LENGTH = 4;
 // Under this mean likeness, the sales are of the same kind of thing and no more.
 const MIN_MEAN_LIKENESS = 0.3;
 // When the middle half of the prices ends at over this many times its start, they are of several products.
-const MAX_SPREAD = 2.6;
+const MAX_SPREAD = 2.8;
 // A word that this share of the sales have is part of their product's name.
 const NEARLY_ALL = 0.85;
-
-/** Any number after the first is a measure rather than a model: the 35 of "Canon AE-1 35mm". */
-export function nameOf({ words }) {
-    const model = words.find(isNumber);
-    return words
-        .slice(0, NAME_LENGTH)
-        .filter(word => !isNumber(word) || word === model);
-}
 
 /** Whether the matches, best first, are sales of the wanted product rather than of ones like it. */
 export function areOneProduct(wanted, matches) {
@@ -51,8 +42,8 @@ function agreeInWords(wanted, listings) {
     const isOnlyOurs = word => shareWith(word) < 1 - NEARLY_ALL;
     const isOnlyTheirs = word =>
         !wanted.places.has(word) && shareWith(word) >= NEARLY_ALL;
-    const mostSayAnyOf = words =>
-        words.length === 0 || words.some(word => shareWith(word) >= 0.5);
+    const mostSay = word => shareWith(word) >= 0.5;
+    const mostSayAnyOf = words => words.length === 0 || words.some(mostSay);
 
     // Hardly any say "Ruby" and nearly all say "Emerald".
     const isAnotherModel =
@@ -60,10 +51,24 @@ function agreeInWords(wanted, listings) {
         listings.some(({ words }) => words.some(isOnlyTheirs));
     return (
         !isAnotherModel &&
-        nameOf(wanted).every(word => shareWith(word) > 0) &&
+        !isFamily(wanted, listings) &&
+        nameOf(wanted.words).every(word => shareWith(word) > 0) &&
+        modelOf(wanted.words).every(mostSay) &&
         mostSayAnyOf(brandWordsIn(wanted.words)) &&
         mostSayAnyOf(wanted.words.filter(knownByOf))
     );
+}
+
+/** "Dell Latitude" and "silver dollar" leave out the model or year in which their listings differ. */
+function isFamily(wanted, listings) {
+    if (wanted.words.some(isNumber)) return false;
+
+    const models = listings.flatMap(
+        ({ words }) => nameOf(words).find(isNumber) ?? [],
+    );
+    const isUsual = model =>
+        models.filter(other => other === model).length > models.length / 2;
+    return models.length > listings.length / 2 && !models.some(isUsual);
 }
 
 function meanLikeness(sales) {

@@ -19,14 +19,12 @@ export async function findRespellings(db, words) {
         countOf(word) <= TYPO_TITLES.few + TYPO_TITLES.share * titleCount;
     const possible = [
         ...joinsOf(words),
-        ...words
-            .filter(isSuspect)
-            .flatMap(word =>
-                [...slipsOf(word), ...splitsOf(word)].map(meant => ({
-                    typed: [word],
-                    meant,
-                })),
-            ),
+        ...words.filter(isSuspect).flatMap(word =>
+            [...slipsOf(word), ...splitsOf(word)].map(meant => ({
+                typed: [word],
+                meant,
+            })),
+        ),
     ];
 
     const known = await vocabularyOf(

@@ -1,14 +1,16 @@
 // What sets a listing apart from the product that it names, in any category.
 import { foldText } from "@tagworth/rules/text";
+import { wordsOf } from "./words.js";
 
 const anyOf = (phrases, flags) =>
     new RegExp(`\\b(?:${phrases.split(/,\s+/).join("|")})(?![a-z])`, flags);
 
 const BROKEN =
     anyOf(`for parts, parts only, (for|or|needs) repair, not working, (doesn.?t|does not) work,
-    broken(?! (in|twill)), faulty, defective, spares, damaged(?! box), cracked, as[ -]is, untested`);
+    broken(?! (in|twill)), faulty, defective, spares, damaged(?! box), cracked, as[ -]is, untested,
+    (icloud|activation) lock(ed)?`);
 const EMPTY =
-    anyOf(`(box|case|manual|photo|picture|cover|sleeve) only, empty (box|case|bottle),
+    anyOf(`(box|case|manual|instructions|photo|picture|cover|sleeve) only, empty (box|case|bottle),
     no (game|console|coin)`);
 const LOT = anyOf("lots?, joblot, bundle, bulk, assorted");
 const GRADED = anyOf("graded, psa, bgs, sgc, cgc, pcgs, ngc, anacs, icg, wata");
@@ -17,17 +19,27 @@ const THIRD_PARTY = anyOf(
     "compatible, fits, replacement, replica, reproduction",
 );
 const ACCESSORY =
-    anyOf(`case, cover, charger, strap, cap, manual(?! focus), battery, cable(?! knit), adapter,
-    controller, lid, skin, sticker, poster`);
-const GENERATION = anyOf("ii, iii, iv, pro, max, plus, mini, lite", "g");
+    anyOf(`case, cover, charger, strap, cap, manual(?! focus), battery(?! (health|life)), cable(?! knit), adapter,
+    controller, lid, skin, sticker, poster, attachment, filter, protector, power cord, dock, booklet,
+    expansion, ear ?(pads|tips)`);
+const GENERATION = anyOf(
+    "ii, iii, iv, pro, max, plus, mini, lite, ultra, oled, ti",
+    "g",
+);
 
 // "Camera with strap" is a camera, and "camera strap" is not.
-const EXTRAS = /(\b(with|w|and|in|no|extra|bonus|incl\w*)\b|[+&,]).*/;
+const EXTRAS = /(\b(with|w|and|in|no|extra|bonus|complete|incl\w*)\b|[+&,]).*/;
 // "set of 4", "12 pcs", "(3) …" and "3x".
 const QUANTITY =
     /\b(?:lot|set|pack|box|bundle|case) of (\d+)|\b(\d{1,3})[ -]?(?:pcs?|pieces?|pack|pk|pairs?|ct)\b|^\(?(\d{1,2})(?:x\b|\))|\b([2-9])x\b(?! ?\d)/;
 const WEIGHT = /\b(\d+(?:\.\d+)?)[ +-]*(lb|pound|kg|gram)s?\b/;
 const GRAMS = { lb: 454, pound: 454, kg: 1000, gram: 1 };
+const CAPACITY = /\b\d+(?:\.\d+)?(?=[ -]?(?:gb|tb|ml|oz|qt|quart)s?\b)/g;
+// A letter right after the title's first number: "A7R", "iPhone 6s".
+const MODEL_LETTER = /^\D*(?<stem>\d+)(?<suffix>[a-z])\b/;
+// A lone digit after the first few words, unless it counts or measures: "Shrek 2", but not "Set of 2" or "Pot 6 qt".
+const SEQUEL =
+    /^(?:[a-z]+ ){0,3}(?<stem>[a-z]{3,}) (?<suffix>[2-9])(?![^ :,]| (?:in|inch|qt|quart|oz|gb|player|disc)s?\b)/;
 
 export function traitsOf(title, condition) {
     const text = foldText(title);
@@ -36,6 +48,10 @@ export function traitsOf(title, condition) {
     return {
         quantity,
         grams: weight ? weight * GRAMS[unit] : null,
+        capacities: text.match(CAPACITY) ?? [],
+        suffixes: [MODEL_LETTER, SEQUEL].flatMap(
+            pattern => pattern.exec(text)?.groups ?? [],
+        ),
         isBroken:
             BROKEN.test(text) || BROKEN.test(condition?.toLowerCase() ?? ""),
         isEmpty: EMPTY.test(text),
@@ -44,7 +60,7 @@ export function traitsOf(title, condition) {
         isPickOne: PICK_ONE.test(text),
         isThirdParty: THIRD_PARTY.test(text),
         isAccessory: ACCESSORY.test(text.replace(EXTRAS, "")),
-        generation: [...new Set(text.replace(/\d/g, " ").match(GENERATION))]
+        generation: [...new Set(wordsOf(title).join(" ").match(GENERATION))]
             .sort()
             .join(),
     };
@@ -70,5 +86,12 @@ export function differencesOf(a, b) {
         a.isThirdParty !== b.isThirdParty,
         a.isAccessory !== b.isAccessory,
         a.generation !== b.generation,
+        areOtherCapacities(a.capacities, b.capacities),
     ];
+}
+
+function areOtherCapacities(a, b) {
+    return (
+        a.length > 0 && b.length > 0 && !a.some(amount => b.includes(amount))
+    );
 }

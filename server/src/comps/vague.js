@@ -1,12 +1,11 @@
-import { KIND_WORDS, brandWordsIn, knownByOf } from "./lexicon.js";
-import { isNumber, wordsOf } from "./words.js";
-
-const DESCRIPTIONS = new Set(
-    wordsOf(`men women ladies kids boys girls baby unisex old antique retro small medium large long
-        black white grey gray red blue green yellow orange pink purple brown beige navy gold silver sterling
-        leather wool cotton silk linen denim wood wooden metal steel plastic ceramic electric wireless
-        lot set pair tool jewelry clothes`),
-);
+import {
+    DESCRIPTIONS,
+    KIND_WORDS,
+    brandWordsIn,
+    knownByOf,
+    tellingWordsIn,
+} from "./lexicon.js";
+import { isNumber } from "./words.js";
 
 // The lists can't hold every brand and kind. With this few other words, a title's listings decide.
 const FEW_WORDS = 2;
@@ -17,9 +16,7 @@ const MIN_AGREEMENT = 0.5;
 /** Whether a title stops short of naming a product: "dress", "Nike", "Canon film camera". */
 export function isVague({ words }, sales) {
     const brand = brandWordsIn(words);
-    const telling = words.filter(
-        word => !brand.includes(word) && !DESCRIPTIONS.has(word),
-    );
+    const telling = tellingWordsIn(words);
     const knownBy = knownByOf(telling.findLast(knownByOf));
     const others = telling.filter(word => !KIND_WORDS.has(word));
     if (others.length === 0) {
@@ -49,7 +46,20 @@ function isLoosePhrase(words, listings) {
     const isFragment =
         words.length === 1 &&
         listings.every(listing => listing.words.length > 1);
-    return isFragment || agreementOf(listings) < MIN_AGREEMENT;
+    const isOneProduct =
+        agreementOf(listings) >= MIN_AGREEMENT || opensOneKind(words, listings);
+    return isFragment || !isOneProduct;
+}
+
+/** However wordy its listings, "Kindle Paperwhite" opens nearly all of them, and they are all e-readers. */
+function opensOneKind([first], listings) {
+    const opened = listings.filter(
+        ({ words }) => tellingWordsIn(words)[0] === first,
+    );
+    const kinds = new Set(
+        opened.flatMap(({ words }) => words.find(knownByOf) ?? []),
+    );
+    return opened.length > listings.length / 2 && kinds.size <= 1;
 }
 
 /** The 501 of "501 jeans", but not the 35 of "35mm camera". */

@@ -12,6 +12,11 @@ const FILLER = new Set(
 // A shoe or a shirt is the same product in any size.
 const SIZE =
     /\b(?:size|sz)[ :.]*(?:\d{1,2}(?:[.,]5)?|x*[sl]|m|small|medium|large)\b/g;
+// So are jeans: "34x32", "W34 L32".
+const WAIST_AND_LEG = /\bw?[2-4]\dw? ?(?:x ?l?|l)(?:2[6-9]|3[0-8])l?\b/g;
+// "Mark 2", "mk2" and "MkII" all read as "II".
+const MARK = /(?<![a-z])(?:mark|mk)[ .]?(2|3|4|ii|iii|iv)\b/g;
+const NUMERALS = { 2: "ii", 3: "iii", 4: "iv" };
 // Letters and digits part, so that "AE-1", "AE 1" and "ae1" read alike. The index limits a word's length.
 const WORD = /\p{L}{1,50}|\d{1,50}(?:[.,]\d{1,2}(?!\d))?/gu;
 // Up to this many letters beside a number are part of a code or a unit: "ms64", "16gb".
@@ -19,7 +24,10 @@ const MAX_CODE_LETTERS = 3;
 
 /** A title's words in order: lower case, singular, without accents or filler. */
 export function wordsOf(title) {
-    const plain = foldText(title.replace(/['’`´™]/g, "")).replace(SIZE, " ");
+    const plain = foldText(title.replace(/['’`´™]/g, ""))
+        .replace(WAIST_AND_LEG, " ")
+        .replace(SIZE, " ")
+        .replace(MARK, (_, mark) => ` ${NUMERALS[mark] ?? mark}`);
     return (plain.match(WORD) ?? [])
         .map(plainForm)
         .filter(word => !FILLER.has(word));
@@ -38,6 +46,11 @@ export function placesOf(words) {
 
 export function isNumber(word) {
     return word[0] >= "0" && word[0] <= "9";
+}
+
+/** Not a number, an initial or a unit, which turn up in titles of every kind. */
+export function isFullWord(word) {
+    return !isNumber(word) && word.length > 2;
 }
 
 function plainForm(word) {

@@ -76,6 +76,13 @@ test("an unlisted brand is known by its listings having little else in common", 
     assert.equal((await lookUp("Harlow Finch")).confidence, "low");
 });
 
+test("a range whose listings name different models is never confident", async () => {
+    for (const model of [3400, 5480, 5590, 7280, 7490])
+        await sell(`Dell Latitude ${model} Laptop`, [200]);
+
+    assert.equal((await lookUp("Dell Latitude")).confidence, "low");
+});
+
 test("an unlisted brand and a kind are enough when listings lead with the brand", async () => {
     await sell("Norvane Slim Straight Jeans", pricesFrom(30));
 

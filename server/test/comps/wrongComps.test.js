@@ -27,6 +27,33 @@ const OTHER_PRODUCTS = [
         "Sony Alpha A7 Camera Body",
         "Sony Alpha A7II Camera Body",
     ],
+    [
+        "a generation written as a mark",
+        "Canon 5D Camera Body",
+        "Canon 5D Mk2 Camera Body",
+    ],
+    [
+        "a model with a letter added",
+        "Sony Alpha A7 Camera Body",
+        "Sony Alpha A7R Camera Body",
+    ],
+    [
+        "a model whose letter stands elsewhere",
+        "1893-S Morgan Dollar",
+        "1893-O Morgan Dollar U.S. Mint",
+    ],
+    [
+        "a model whose number stands elsewhere",
+        "Sony PlayStation 4 Console",
+        "Sony PlayStation 5 Console 4K",
+    ],
+    ["a sequel", "Shrek Widescreen DVD", "Shrek 2 Widescreen DVD"],
+    [
+        "another capacity",
+        "Chanel No 5 Eau de Parfum 100ml",
+        "Chanel No 5 Eau de Parfum 7.5ml",
+    ],
+    ["a game for a console", "Xbox 360", "Halo 3 Xbox 360"],
     ["another model", CAMERA, "Canon A-1 35mm Film Camera"],
     [
         "another model number",
@@ -80,6 +107,24 @@ test("a longer title with a price of its own is another product", async () => {
     assert.deepEqual((await lookUp("Nintendo Wii Sports")).titles, [
         "Nintendo Wii Sports",
     ]);
+});
+
+test("a short title is priced from the plainer of two products that hold it", async () => {
+    await sell(CAMERA, pricesFrom(140));
+    await sell("Canon AE-1 Program 35mm Film Camera", pricesFrom(200));
+
+    assert.deepEqual((await lookUp("canon ae1")).titles, [CAMERA]);
+});
+
+test("five sales with every word of the title leave out those that lack one", async () => {
+    const shoe = "Air Jordan 1 Retro High Off White";
+    await sell(`${shoe} Chicago`, pricesFrom(2500, 5));
+    await sell(`${shoe} Blue`, pricesFrom(900));
+
+    assert.deepEqual(
+        (await lookUp("air jordan 1 high off white chicago")).titles,
+        [`${shoe} Chicago`],
+    );
 });
 
 test("loose matches whose prices disagree give a small sample that still varies widely", async () => {

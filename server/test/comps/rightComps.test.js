@@ -1,0 +1,65 @@
+import assert from "node:assert/strict";
+import { after, beforeEach, test } from "node:test";
+import { CAMERA, emptyStore, openStore, pricesFrom } from "./helpers.js";
+
+const store = await openStore();
+const { sell, lookUp } = store;
+after(store.close);
+beforeEach(() => emptyStore(store.db));
+
+const WORDY_PHONE =
+    "Apple iPhone 12 64GB Black Unlocked Smartphone A2172 Clean IMEI Battery Health 88 Light Scratches";
+const SAME_PRODUCTS = [
+    ["is far wordier", "Apple iPhone 12 64GB", WORDY_PHONE],
+    ["leaves out the brand", "Apple iPhone 12 64GB", "iPhone 12 64GB Blue"],
+    ["leaves out the kind", "Levi's 501 Jeans", "Levis 501 button fly"],
+    [
+        "has another waist and leg",
+        "Levi's 501 Jeans 34x32",
+        "Levi's 501 Jeans W31 L30",
+    ],
+    ["spells the generation otherwise", "Sony A7 Mark 2", "Sony A7II body"],
+];
+
+for (const [how, title, otherTitle] of SAME_PRODUCTS) {
+    test(`a listing that ${how} counts towards five comps`, async () => {
+        await sell(title, pricesFrom(140, 3));
+        await sell(otherTitle, pricesFrom(140, 2));
+
+        assert.equal((await lookUp(title)).confidence, "high");
+    });
+}
+
+test("differently worded listings of one product are all comps", async () => {
+    const titles = [
+        "Vintage Canon AE-1 35mm SLR Film Camera TESTED",
+        "CANON AE1 35mm film camera, chrome",
+        "Canon AE-1 SLR Film Camera with strap",
+        "Canon AE 1 35 mm Camera Japan",
+        "Film Camera Canon AE-1 35mm manual focus",
+    ];
+    for (const title of titles) await sell(title, [140]);
+
+    assert.deepEqual((await lookUp(CAMERA)).titles, titles.sort());
+});
+
+test("a tersely listed accessory does not hide the product's own sales", async () => {
+    await sell("iPhone 12 case", pricesFrom(5));
+    await sell(WORDY_PHONE, pricesFrom(200));
+
+    assert.deepEqual((await lookUp("iphone 12")).titles, [WORDY_PHONE]);
+});
+
+test("two words that open wordy listings of one kind name a product", async () => {
+    for (const rest of [
+        "complete bowling tennis boxing",
+        "Selects scratch free resurfaced",
+        "game disc and cardboard sleeve",
+        "NTSC family party favourite",
+        "game clean quick dispatch",
+    ]) {
+        await sell(`Wii Sports ${rest}`, [20]);
+    }
+
+    assert.equal((await lookUp("wii sports")).confidence, "high");
+});
