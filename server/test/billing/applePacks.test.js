@@ -1,9 +1,9 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { after, test } from "node:test";
+import { creditsOf } from "../support/usage.js";
 import { startAppleShop } from "./appleShop.js";
 import { createAppleSigner } from "./appleSigner.js";
-import { creditsOf } from "./holdings.js";
 
 const { server, sign, pack, refunded, send, sendReceipt, notify } =
     await startAppleShop();

@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { DAY_MS } from "../../src/core/clock.js";
+import { planOf } from "../support/usage.js";
 import { startAppleShop } from "./appleShop.js";
-import { planOf } from "./holdings.js";
 
 const { server, sign, plan, renewalOf, refunded, send, sendReceipt, notify } =
     await startAppleShop();

@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { playStore } from "../../src/billing/google/playStore.js";
+import { creditsOf } from "../support/usage.js";
 import { startGoogleShop } from "./googleShop.js";
-import { creditsOf } from "./holdings.js";
 
 const { server, play, buyPack, send, stop } = await startGoogleShop();
 after(stop);

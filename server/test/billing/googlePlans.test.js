@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { DAY_MS, MINUTE_MS } from "../../src/core/clock.js";
+import { planOf } from "../support/usage.js";
 import { startGoogleShop } from "./googleShop.js";
-import { planOf } from "./holdings.js";
 
 const { server, play, subscribe, setStanding, send, stop } =
     await startGoogleShop();

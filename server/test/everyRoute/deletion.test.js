@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { startScanningServer, until } from "../scans/helpers.js";
+import { startScanningServer } from "../support/scans.js";
+import { until } from "../support/until.js";
 import { busyAccount, MARK } from "./requests.js";
 
 const server = await startScanningServer();

@@ -3,7 +3,8 @@ import { after, test } from "node:test";
 import pino from "pino";
 import { playStore } from "../../src/billing/google/playStore.js";
 import { startPlayServer } from "../billing/playServer.js";
-import { captionReader, startServerWithSales } from "../scans/helpers.js";
+import { captionReader } from "../support/photos.js";
+import { startServerWithSales } from "../support/scans.js";
 import { busyAccount, requestsAbout, send } from "./requests.js";
 
 let logged = "";

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
 import { MINUTE_MS } from "../../src/core/clock.js";
-import { startScanningServer } from "../scans/helpers.js";
+import { startScanningServer } from "../support/scans.js";
 import { busyAccount, requestsAbout, routesOf, send } from "./requests.js";
 
 const server = await startScanningServer();

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
-import { scan, startScanningServer } from "../scans/helpers.js";
+import { scan, startScanningServer } from "../support/scans.js";
 import {
     busyAccount,
     MARK,

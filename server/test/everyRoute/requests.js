@@ -3,13 +3,8 @@ import { randomUUID } from "node:crypto";
 import { addDays } from "@tagworth/rules/dates";
 import { recordStatement } from "../../src/billing/ledger.js";
 import { rebuildSnapshots } from "../../src/snapshots/store.js";
-import {
-    CAMERA,
-    daysAgo,
-    formOf,
-    photoOf,
-    scanSeeing,
-} from "../scans/helpers.js";
+import { formOf, photoOf } from "../support/photos.js";
+import { CAMERA, daysAgo, scanSeeing } from "../support/scans.js";
 
 /** In the text of every record that `busyAccount` makes. */
 export const MARK = "Xylophonia";

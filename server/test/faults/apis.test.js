@@ -1,15 +1,14 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
+import { photoOf } from "../support/photos.js";
 import {
     CAMERA,
-    photoOf,
     sendScan,
     settled,
-    signInWith,
     startServerWithSales,
-    usageOf,
-} from "../scans/helpers.js";
+} from "../support/scans.js";
+import { signInWith, usageOf } from "../support/usage.js";
 import { startApiProcess, startWorkerProcess } from "./processes.js";
 
 const server = await startServerWithSales();

@@ -1,7 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { addJob } from "../../src/core/addJob.js";
-import { BOWL, scan, startScanningServer, until } from "../scans/helpers.js";
+import { BOWL, scan, startScanningServer } from "../support/scans.js";
+import { until } from "../support/until.js";
 
 const server = await startScanningServer();
 

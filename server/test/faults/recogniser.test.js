@@ -1,12 +1,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import pino from "pino";
-import {
-    captionReader,
-    scan,
-    startServerWithSales,
-    usageOf,
-} from "../scans/helpers.js";
+import { captionReader } from "../support/photos.js";
+import { scan, startServerWithSales } from "../support/scans.js";
+import { usageOf } from "../support/usage.js";
 
 const server = await startServerWithSales();
 await server.startWorker({

@@ -6,9 +6,9 @@ import {
     announceSettled,
     watchSettledScans,
 } from "../../src/scans/settledScans.js";
-import { sendScan } from "../scans/helpers.js";
+import { cutConnections } from "../support/database.js";
+import { sendScan } from "../support/scans.js";
 import { startTestServer } from "../support/server.js";
-import { cutConnections } from "./processes.js";
 
 const server = await startTestServer();
 const watcher = watchSettledScans(server);

@@ -5,7 +5,7 @@ import pino from "pino";
 import { systemClock } from "../../src/core/clock.js";
 import { openDatabase } from "../../src/core/database.js";
 import { startWorker } from "../../src/worker.js";
-import { captionReader } from "../scans/helpers.js";
+import { captionReader } from "../support/photos.js";
 
 const released = process.argv.includes("--hold") && once(process, "message");
 

@@ -2,16 +2,17 @@ import assert from "node:assert/strict";
 import { beforeEach, test } from "node:test";
 import { setTimeout } from "node:timers/promises";
 import { MINUTE_MS } from "../../src/core/clock.js";
+import { cutConnections } from "../support/database.js";
+import { photoOf } from "../support/photos.js";
 import {
     CAMERA,
-    photoOf,
     scan,
     sendScan,
     settled,
     startServerWithSales,
-    usageOf,
-} from "../scans/helpers.js";
-import { cutConnections, startWorkerProcess } from "./processes.js";
+} from "../support/scans.js";
+import { usageOf } from "../support/usage.js";
+import { startWorkerProcess } from "./processes.js";
 
 const server = await startServerWithSales();
 

@@ -3,8 +3,8 @@ import { randomUUID } from "node:crypto";
 import { after, test } from "node:test";
 import { setTimeout as pause } from "node:timers/promises";
 import { saveItems } from "../../src/items/store.js";
+import { LAMP, sellerWithItem } from "../support/seller.js";
 import { startTestServer } from "../support/server.js";
-import { LAMP, sellerWithItem } from "./seller.js";
 
 const server = await startTestServer();
 after(server.stop);

@@ -2,8 +2,13 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { after, test } from "node:test";
 import { saleUndone } from "@tagworth/rules/itemStatus";
+import {
+    LISTING,
+    minutesAgo,
+    SALE,
+    sellerWithItem,
+} from "../support/seller.js";
 import { startTestServer } from "../support/server.js";
-import { LISTING, minutesAgo, SALE, sellerWithItem } from "./seller.js";
 
 const server = await startTestServer();
 after(server.stop);

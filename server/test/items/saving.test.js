@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { after, test } from "node:test";
+import { LAMP, LISTING, SALE, sellerWithItem } from "../support/seller.js";
 import { startTestServer } from "../support/server.js";
-import { LAMP, LISTING, SALE, sellerWithItem } from "./seller.js";
 
 const server = await startTestServer();
 after(server.stop);

@@ -2,8 +2,8 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { after, test } from "node:test";
 import { DAY_MS } from "../../src/core/clock.js";
+import { sellerWithItem } from "../support/seller.js";
 import { startTestServer } from "../support/server.js";
-import { sellerWithItem } from "./seller.js";
 
 const server = await startTestServer();
 after(server.stop);

@@ -2,15 +2,10 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { after, test } from "node:test";
 import sharp from "sharp";
-import {
-    formOf,
-    plainImage,
-    scan,
-    sendScan,
-    startScanningServer,
-    until,
-} from "../scans/helpers.js";
+import { formOf, plainImage } from "../support/photos.js";
+import { scan, sendScan, startScanningServer } from "../support/scans.js";
 import { startTestServer } from "../support/server.js";
+import { until } from "../support/until.js";
 
 const server = await startTestServer();
 after(server.stop);

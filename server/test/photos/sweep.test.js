@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import { DAY_MS } from "../../src/core/clock.js";
-import { daysAgo, scan, startScanningServer } from "../scans/helpers.js";
+import { daysAgo, scan, startScanningServer } from "../support/scans.js";
 
 const server = await startScanningServer();
 

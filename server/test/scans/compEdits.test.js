@@ -9,7 +9,7 @@ import {
     scan,
     scanSeeing,
     startScanningServer,
-} from "./helpers.js";
+} from "../support/scans.js";
 
 const server = await startScanningServer();
 

@@ -1,15 +1,14 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { captionReader, photoOf } from "../support/photos.js";
 import {
     CAMERA,
-    captionReader,
-    photoOf,
     scan,
     sell,
     sendScan,
-    signInWith,
     startScanningServer,
-} from "./helpers.js";
+} from "../support/scans.js";
+import { signInWith } from "../support/usage.js";
 
 const server = await startScanningServer();
 const user = await signInWith(server, { isSubscriber: true });

@@ -2,7 +2,13 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import { saveItems } from "../../src/items/store.js";
-import { BOWL, CAMERA, daysAgo, scan, startScanningServer } from "./helpers.js";
+import {
+    BOWL,
+    CAMERA,
+    daysAgo,
+    scan,
+    startScanningServer,
+} from "../support/scans.js";
 
 const server = await startScanningServer();
 

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { BOWL, scan, startScanningServer } from "./helpers.js";
+import { BOWL, scan, startScanningServer } from "../support/scans.js";
 
 const server = await startScanningServer();
 const owner = await server.signIn();

@@ -1,8 +1,10 @@
 import assert from "node:assert/strict";
 import { randomBytes } from "node:crypto";
 import { after, test } from "node:test";
+import { plainImage } from "../support/photos.js";
+import { sendScan } from "../support/scans.js";
 import { startTestServer } from "../support/server.js";
-import { plainImage, sendScan, usageOf } from "./helpers.js";
+import { usageOf } from "../support/usage.js";
 
 const server = await startTestServer();
 after(server.stop);

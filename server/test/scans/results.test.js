@@ -9,9 +9,9 @@ import {
     scanSeeing,
     sell,
     sendScan,
-    signInWith,
     startScanningServer,
-} from "./helpers.js";
+} from "../support/scans.js";
+import { signInWith } from "../support/usage.js";
 
 const server = await startScanningServer();
 

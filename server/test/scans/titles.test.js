@@ -3,12 +3,12 @@ import { test } from "node:test";
 import {
     BOWL,
     CAMERA,
-    freeLeft,
     scan,
     scanSeeing,
     sell,
     startScanningServer,
-} from "./helpers.js";
+} from "../support/scans.js";
+import { freeLeft } from "../support/usage.js";
 
 const server = await startScanningServer();
 

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { after, test } from "node:test";
-import { SALE, sellerWithItem } from "../items/seller.js";
+import { SALE, sellerWithItem } from "../support/seller.js";
 import { startTestServer } from "../support/server.js";
 import { NETWORKS, startPhone } from "./phone.js";
 

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { after, test } from "node:test";
 import { ApiError } from "../../../src/Api/failures.js";
-import { LAMP, LISTING, SALE, sellerWithItem } from "../items/seller.js";
+import { LAMP, LISTING, SALE, sellerWithItem } from "../support/seller.js";
 import { startTestServer } from "../support/server.js";
 import { NETWORKS, startPhone } from "./phone.js";
 

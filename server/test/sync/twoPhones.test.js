@@ -3,7 +3,7 @@ import { after, test } from "node:test";
 import { addDays } from "@tagworth/rules/dates";
 import { saleUndone } from "@tagworth/rules/itemStatus";
 import fc from "fast-check";
-import { LAMP, LISTING, SALE, sellerWithItem } from "../items/seller.js";
+import { LAMP, LISTING, SALE, sellerWithItem } from "../support/seller.js";
 import { startTestServer } from "../support/server.js";
 import { NETWORKS, startPhone } from "./phone.js";
 

@@ -3,12 +3,12 @@ import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import {
     BOWL,
-    freeLeft,
     scan,
     scanSeeing,
     sendScan,
     startScanningServer,
-} from "../scans/helpers.js";
+} from "../support/scans.js";
+import { freeLeft } from "../support/usage.js";
 
 const server = await startScanningServer();
 

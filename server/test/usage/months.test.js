@@ -1,7 +1,8 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
-import { sendScan, usageOf } from "../scans/helpers.js";
+import { sendScan } from "../support/scans.js";
 import { startTestServer } from "../support/server.js";
+import { usageOf } from "../support/usage.js";
 
 const server = await startTestServer();
 after(server.stop);

@@ -4,10 +4,9 @@ import {
     scan,
     scanSeeing,
     sendScan,
-    signInWith,
     startScanningServer,
-    usageOf,
-} from "../scans/helpers.js";
+} from "../support/scans.js";
+import { signInWith, usageOf } from "../support/usage.js";
 
 const server = await startScanningServer();
 

@@ -1,0 +1,46 @@
+import sharp from "sharp";
+
+/** A JPEG whose metadata says what `captionReader` is to see in it. */
+export function photoOf(seen) {
+    const caption = `caption(${encodeURIComponent(JSON.stringify(seen))})`;
+    return plainImage(64, 48)
+        .withExif({ IFD0: { ImageDescription: caption } })
+        .jpeg()
+        .toBuffer();
+}
+
+export function plainImage(width, height) {
+    return sharp({
+        create: { width, height, channels: 3, background: "teal" },
+    });
+}
+
+/** Stands in for the models, which have tests of their own, by reading the captions of `photoOf`. */
+export const captionReader = {
+    async recognise({ photos, correctedTitle }) {
+        const captions = photos.map(photo => {
+            const [, caption = "{}"] =
+                photo.toString("latin1").match(/caption\((.*?)\)/) ?? [];
+            return JSON.parse(decodeURIComponent(caption));
+        });
+        const nothing = {
+            title: null,
+            category: null,
+            barcode: null,
+            kind: null,
+            candidates: [],
+        };
+        const seen = Object.assign(nothing, ...captions);
+        const corrected = seen.barcode && (await correctedTitle(seen.barcode));
+        return { ...seen, title: corrected ?? seen.title };
+    },
+};
+
+export function formOf(photos, fields = {}) {
+    const form = new FormData();
+    for (const [name, value] of Object.entries(fields))
+        form.append(name, value);
+    for (const photo of photos)
+        form.append("photo", new Blob([photo]), "photo.jpg");
+    return form;
+}
