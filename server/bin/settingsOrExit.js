@@ -4,7 +4,11 @@ export function settingsOrExit(schema) {
     try {
         return readSettings(schema, process.env);
     } catch (error) {
-        console.error(error.message);
-        process.exit(1);
+        return exitWith(error.message);
     }
+}
+
+export function exitWith(message) {
+    console.error(message);
+    process.exit(1);
 }

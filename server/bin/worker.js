@@ -1,26 +1,14 @@
 import closeWithGrace from "close-with-grace";
-import pino from "pino";
-import { connectStores } from "../src/billing/stores.js";
-import { systemClock } from "../src/core/clock.js";
-import { openDatabase } from "../src/core/database.js";
 import { loadRecogniser } from "../src/recognition/recogniser.js";
 import { workerSettings } from "../src/settings.js";
 import { startWorker } from "../src/worker.js";
-import { settingsOrExit } from "./settingsOrExit.js";
+import { servicesOrExit } from "./servicesOrExit.js";
 
-const settings = settingsOrExit(workerSettings);
-const log = pino({ level: settings.LOG_LEVEL });
-const db = openDatabase(settings.DATABASE_URL, log);
+const services = await servicesOrExit(workerSettings);
+const { log, db } = services;
 
-const recogniser = await loadRecogniser({ db, settings, log });
-const worker = await startWorker({
-    db,
-    settings,
-    log,
-    recogniser,
-    clock: systemClock,
-    stores: connectStores(settings),
-});
+const recogniser = await loadRecogniser(services);
+const worker = await startWorker({ ...services, recogniser });
 log.info("The worker is taking jobs");
 
 closeWithGrace({ delay: 30_000, logger: log }, async ({ err }) => {

@@ -3,8 +3,9 @@ import multipart from "@fastify/multipart";
 import rateLimit from "@fastify/rate-limit";
 import Fastify from "fastify";
 import { requireSession } from "./auth/sessions.js";
+import { answerError } from "./core/answerError.js";
 import { rateLimitOptions } from "./core/rateLimits.js";
-import { answerError, notFound } from "./core/refusal.js";
+import { notFound } from "./core/refusal.js";
 import { ROUTES } from "./features.js";
 
 const JSON_LIMIT_BYTES = 64 * 1024;

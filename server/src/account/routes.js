@@ -1,8 +1,10 @@
 import { accountChangesSchema } from "@tagworth/rules/account";
 import { forgetCode } from "../auth/codes.js";
-import { checked, notFound, Refusal } from "../core/refusal.js";
+import { checked } from "../core/input.js";
+import { notFound, Refusal } from "../core/refusal.js";
 import { findPlatform } from "../platforms/store.js";
-import { accountView, deleteUser, lockUser, saveSettings } from "./store.js";
+import { withUserLocked } from "./lock.js";
+import { accountView, deleteUser, saveSettings } from "./store.js";
 
 export async function accountRoutes(app, { db, clock }) {
     app.get("/account", async request =>
@@ -19,12 +21,19 @@ export async function accountRoutes(app, { db, clock }) {
 
     app.patch("/account", async request => {
         const changes = checked(accountChangesSchema, request.body);
-        const saved = await db.transaction(async tx => {
-            const user = await lockUser(tx, request.user.id);
-            if (changes.defaultPlatformId)
-                await checkCanBeDefault(tx, user.id, changes.defaultPlatformId);
-            return saveSettings(tx, { ...user, ...changes });
-        });
+        const saved = await withUserLocked(
+            db,
+            request.user.id,
+            async (tx, user) => {
+                if (changes.defaultPlatformId)
+                    await checkCanBeDefault(
+                        tx,
+                        user.id,
+                        changes.defaultPlatformId,
+                    );
+                return saveSettings(tx, { ...user, ...changes });
+            },
+        );
         return accountView(saved, clock.now());
     });
 }

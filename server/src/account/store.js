@@ -7,13 +7,6 @@ export function findOrCreateUser(db, { email, timeZone }, now) {
     );
 }
 
-/** Reads the user and makes the account's other writers wait for this transaction. */
-export function lockUser(tx, userId) {
-    return tx.row("select * from users where id = $1 for no key update", [
-        userId,
-    ]);
-}
-
 export function saveSettings(tx, user) {
     return tx.row(
         `update users

@@ -4,7 +4,6 @@ import {
     QUESTIONS_A_DAY,
 } from "@tagworth/rules/assistant";
 import { addDays, dateIn } from "@tagworth/rules/dates";
-import { lockUser } from "../account/store.js";
 import { MINUTE_MS } from "../core/clock.js";
 import { Refusal } from "../core/refusal.js";
 import { addTurn, countTurnsSince, findTurn, listTurns } from "./store.js";
@@ -23,16 +22,15 @@ export async function questionsLeft(db, user, now) {
     return Math.max(QUESTIONS_A_DAY - asked, 0);
 }
 
-/** Answers a question and records the turn. The lock keeps the count exact and follow-ups in order. */
+/** Answers a question and records the turn. Lock the user first, so that the count stays exact. */
 export async function takeTurn(
     tx,
     answerer,
-    userId,
+    user,
     { id = randomUUID(), question },
     now,
 ) {
-    const user = await lockUser(tx, userId);
-    const repeated = await findTurn(tx, userId, id);
+    const repeated = await findTurn(tx, user.id, id);
     if (repeated) return repeated;
 
     const today = dateIn(user.timeZone, now);
@@ -42,14 +40,14 @@ export async function takeTurn(
         });
     }
 
-    const [last] = await listTurns(tx, userId, { limit: 1 });
+    const [last] = await listTurns(tx, user.id, { limit: 1 });
     const answer = await answerer.answer({
         question,
         summary: await buildSummary(tx, user, today),
         context:
             last && now - last.createdAt < FOLLOW_UP_MS ? last.context : null,
     });
-    return addTurn(tx, userId, { ...answer, id, question, today, now });
+    return addTurn(tx, user.id, { ...answer, id, question, today, now });
 }
 
 export function messagesOf({

@@ -1,7 +1,8 @@
 import { questionSchema } from "@tagworth/rules/assistant";
 import { id } from "@tagworth/rules/fields";
 import * as yup from "yup";
-import { checked } from "../core/refusal.js";
+import { withUserLocked } from "../account/lock.js";
+import { checked } from "../core/input.js";
 import { ruleAnswerer } from "./answerer.js";
 import { messagesOf, questionsLeft, readHistory, takeTurn } from "./chat.js";
 
@@ -13,8 +14,8 @@ export async function assistantRoutes(
 ) {
     app.post("/assistant", async ({ user, body }) => {
         const asked = checked(questionSchema, body);
-        const turn = await db.transaction(tx =>
-            takeTurn(tx, answerer, user.id, asked, clock.now()),
+        const turn = await withUserLocked(db, user.id, tx =>
+            takeTurn(tx, answerer, user, asked, clock.now()),
         );
         return {
             text: turn.answer,

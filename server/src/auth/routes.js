@@ -1,5 +1,5 @@
 import { codeAnswerSchema, codeRequestSchema } from "@tagworth/rules/account";
-import { checked } from "../core/refusal.js";
+import { checked } from "../core/input.js";
 import { redeemCode, sendCode } from "./codes.js";
 import { endSession } from "./sessions.js";
 import { signIn, signInRoute } from "./signIn.js";

@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from "node:crypto";
 import { DAY_MS, shifted } from "../core/clock.js";
-import { Refusal } from "../core/refusal.js";
+import { signedOut } from "../core/refusal.js";
 
 const IDLE_LIMIT_MS = 90 * DAY_MS;
 
@@ -41,12 +41,7 @@ export function requireSession({ db, clock }) {
             hashOf(tokenOf(request)),
             clock.now(),
         );
-        if (!request.user)
-            throw new Refusal(
-                401,
-                "signed_out",
-                "Your session has ended. Sign in again.",
-            );
+        if (!request.user) throw signedOut();
     };
 }
 

@@ -1,9 +1,10 @@
 import { accountView, findOrCreateUser } from "../account/store.js";
+import { perMinute } from "../core/rateLimits.js";
 import { startSession } from "./sessions.js";
 
 // The limit is generous, because a mobile carrier puts many phones behind one address.
 export const signInRoute = {
-    config: { public: true, rateLimit: { max: 60, timeWindow: "1 minute" } },
+    config: { public: true, ...perMinute(60) },
 };
 
 /** The answer to a proven sign-in. A new address gets a new account. */

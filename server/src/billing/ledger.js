@@ -1,11 +1,7 @@
 import { id } from "@tagworth/rules/fields";
 import { findProduct, isPlan } from "@tagworth/rules/products";
-import {
-    lockAccounts,
-    lockPurchase,
-    savePurchase,
-    settleAccount,
-} from "./purchases.js";
+import { lockUsers } from "../account/lock.js";
+import { lockPurchase, savePurchase, settleAccount } from "./purchases.js";
 
 const isInForce = purchase => !purchase.isRevoked && !purchase.isVoid;
 const creditsInForce = purchase => (isInForce(purchase) ? purchase.credits : 0);
@@ -30,7 +26,7 @@ export async function recordStatement(db, statement, senderId) {
 
         const buyerId =
             isNews && id().isValidSync(accountId) ? accountId : null;
-        const [userId = null] = await lockAccounts(
+        const userId = await lockFirstExisting(
             tx,
             possibleOwners(current, buyerId, senderId),
         );
@@ -47,7 +43,7 @@ export function voidPurchase(db, { store, reference }) {
     return db.transaction(async tx => {
         const known = await lockPurchase(tx, { store, reference });
         if (!known) return;
-        const [userId = null] = await lockAccounts(tx, [known.userId]);
+        const userId = await lockFirstExisting(tx, [known.userId]);
         await replacePurchase(tx, known, { ...known, userId, isVoid: true });
     });
 }
@@ -86,6 +82,13 @@ function isLaterWord(statement, known) {
 function possibleOwners({ productId, userId, wasClaimed }, buyerId, senderId) {
     if (wasClaimed && !isPlan(productId)) return [userId];
     return [buyerId, userId, senderId];
+}
+
+async function lockFirstExisting(tx, userIds) {
+    const users = await lockUsers(tx, userIds);
+    return (
+        userIds.find(userId => users.some(user => user.id === userId)) ?? null
+    );
 }
 
 /** Takes back what the purchase granted and grants what it does now. Spent credits leave a debt. */

@@ -11,15 +11,6 @@ export async function lockPurchase(tx, { store, reference }) {
     );
 }
 
-/** Locks those of the accounts that exist, and gives their ids in the order given. */
-export async function lockAccounts(tx, userIds) {
-    const found = await tx.rows(
-        "select id from users where id = any($1) order by id for no key update",
-        [userIds],
-    );
-    return userIds.filter(userId => found.some(user => user.id === userId));
-}
-
 export function savePurchase(tx, purchase) {
     return tx.run(
         `insert into purchases (store, reference, user_id, was_claimed, product_id, credits, expires_at,

@@ -1,7 +1,9 @@
 import { text } from "@tagworth/rules/fields";
 import { PRODUCTS } from "@tagworth/rules/products";
 import * as yup from "yup";
-import { checked, notFound } from "../core/refusal.js";
+import { checked } from "../core/input.js";
+import { perMinute } from "../core/rateLimits.js";
+import { signedOut } from "../core/refusal.js";
 import { usageOf } from "../usage/charges.js";
 import { outcomeFor, recordStatement } from "./ledger.js";
 import { invalidReceipt, storeNotSetUp } from "./refusals.js";
@@ -10,7 +12,7 @@ import { invalidReceipt, storeNotSetUp } from "./refusals.js";
 const RECEIPT_LENGTH = 20_000;
 const NOTIFICATION_LENGTH = 60_000;
 // Each may cost a call from the daily quota at Google.
-const VERIFY_LIMIT = { max: 60, timeWindow: "1 minute" };
+const VERIFY_LIMIT = perMinute(60);
 
 const purchaseSchema = yup.object({
     store: text(20).required("Name the store"),
@@ -45,13 +47,13 @@ export async function billingRoutes(app, { db, clock, stores }) {
         const user = await db.row("select * from users where id = $1", [
             userId,
         ]);
-        if (!user) throw notFound("account");
+        if (!user) throw signedOut();
         return usageOf(db, user, now);
     }
 
     app.post(
         "/billing/verify",
-        { config: { rateLimit: VERIFY_LIMIT } },
+        { config: VERIFY_LIMIT },
         async ({ body, user }) => {
             const sent = checked(purchaseSchema, body);
             const outcome = await verify(sent, user.id, clock.now());

@@ -1,13 +1,13 @@
 import { exportFileName } from "@tagworth/rules/books";
 import { flag, text } from "@tagworth/rules/fields";
 import * as yup from "yup";
-import { MINUTE_MS } from "../core/clock.js";
-import { checked } from "../core/refusal.js";
+import { checked } from "../core/input.js";
+import { perMinute } from "../core/rateLimits.js";
 import { startThreads } from "./threads.js";
-import { readUpload } from "./upload.js";
+import { readImportForm } from "./upload.js";
 
 // Each correction in the preview reads the file again.
-const LIMITED = { config: { rateLimit: { max: 120, timeWindow: MINUTE_MS } } };
+const LIMITED = { config: perMinute(120) };
 
 const importSchema = yup.object({ preview: flag() });
 const exportSchema = yup.object({
@@ -20,7 +20,7 @@ export async function bookRoutes(app, { clock, settings }) {
 
     app.post("/items/import", LIMITED, async request => {
         const { preview } = checked(importSchema, request.query);
-        const { file, choices } = await readUpload(request);
+        const { file, choices } = await readImportForm(request);
         return threads.run(preview ? "previewImport" : "saveImport", {
             user: request.user,
             file,

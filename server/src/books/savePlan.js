@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { dateIn } from "@tagworth/rules/dates";
+import { checkRoom } from "../account/room.js";
 import { saveItems } from "../items/store.js";
 import { addPlatform, listPlatforms } from "../platforms/store.js";
 import { rebuildSnapshots } from "../snapshots/store.js";
@@ -17,9 +18,11 @@ export async function savePlan(tx, user, plan, now) {
     const items = changedItems(steps, platforms, user.currency);
     if (items.length > 0) {
         await saveItems(tx, user.id, items, now);
+        await checkRoom(tx, user.id, "items");
         await rebuildSnapshots(tx, user, dateIn(user.timeZone, now));
     }
     await rememberEntries(tx, user.id, tiedToItems(plan.entries, steps));
+    await checkRoom(tx, user.id, "imported_entries");
 }
 
 function changedItems(steps, platforms, currency) {

@@ -1,6 +1,6 @@
 // Runs on a thread (see threads.js), with a database connection of its own.
 import { workerData } from "piscina";
-import { lockUser } from "../account/store.js";
+import { withUserLocked } from "../account/lock.js";
 import { openDatabase } from "../core/database.js";
 import { Refusal } from "../core/refusal.js";
 import { listItems } from "../items/store.js";
@@ -39,8 +39,7 @@ async function saveImport(db, { user, file, choices, now }) {
     const { question } = report;
     if (question) throw new Refusal(400, question.code, question.message);
 
-    return db.transaction(async tx => {
-        await lockUser(tx, user.id);
+    return withUserLocked(db, user.id, async tx => {
         const plan = planImport(report, await loadBooks(tx, user), choices);
         await savePlan(tx, user, plan, now);
         return summaryOf(report, plan);

@@ -6,7 +6,8 @@ import {
 } from "@tagworth/rules/books";
 import { calendarDate } from "@tagworth/rules/fields";
 import * as yup from "yup";
-import { checked, Refusal } from "../core/refusal.js";
+import { checked, readForm } from "../core/input.js";
+import { Refusal } from "../core/refusal.js";
 import { DAY_FIRST, MONTH_FIRST } from "../csv/cells.js";
 
 const LIMITS = {
@@ -29,37 +30,32 @@ const choicesSchema = flatCostSchema.shape({
 });
 
 const tooLarge = () => new Refusal(413, "too_large", FILE_TOO_LARGE);
+const noFile = () =>
+    new Refusal(
+        400,
+        "invalid",
+        'Send a CSV file in the multipart field "file".',
+    );
 
 /** The `file` of a multipart request, and the seller's `choices` about it, which come as JSON. */
-export async function readUpload(request) {
+export async function readImportForm(request) {
     if (request.headers["content-length"] > LIMITS.fileSize + LIMITS.fieldSize)
         throw tooLarge();
 
-    let file;
-    let choices = {};
-    const parts = request.isMultipart()
-        ? request.parts({ limits: LIMITS })
-        : [];
+    const { fields, files } = await readForm(request, LIMITS, {
+        FST_REQ_FILE_TOO_LARGE: tooLarge,
+        FST_INVALID_MULTIPART_CONTENT_TYPE: noFile,
+    });
+    const file = files.find(({ name }) => name === "file")?.bytes;
+    if (!file) throw noFile();
+    return { file, choices: checked(choicesSchema, choicesIn(fields)) };
+}
+
+/** A part that was sent as application/json is parsed already. */
+function choicesIn({ choices = {} }) {
     try {
-        for await (const part of parts) {
-            const value = part.file ? await part.toBuffer() : part.value;
-            if (part.fieldname === "file" && part.file) file = value;
-            if (part.fieldname === "choices")
-                choices = typeof value === "string" ? JSON.parse(value) : value;
-        }
-    } catch (error) {
-        if (error.code === "FST_REQ_FILE_TOO_LARGE") throw tooLarge();
-        throw new Refusal(
-            400,
-            "invalid",
-            `The upload can't be read: ${error.message}`,
-        );
+        return typeof choices === "string" ? JSON.parse(choices) : choices;
+    } catch {
+        throw new Refusal(400, "invalid", "Send the choices as JSON.");
     }
-    if (!file)
-        throw new Refusal(
-            400,
-            "invalid",
-            'Send a CSV file in the multipart field "file".',
-        );
-    return { file, choices: checked(choicesSchema, choices) };
 }

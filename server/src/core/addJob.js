@@ -6,10 +6,10 @@ export function addJob(
     db,
     name,
     payload = {},
-    { key, priority, maxAttempts, runAt } = {},
+    { key, priority, maxAttempts } = {},
 ) {
     return db.run(
-        `select graphile_worker.add_job($1, $2, job_key := $3, priority := $4, max_attempts := $5, run_at := $6)`,
-        [name, JSON.stringify(payload), key, priority, maxAttempts, runAt],
+        `select graphile_worker.add_job($1, $2, job_key := $3, priority := $4, max_attempts := $5)`,
+        [name, JSON.stringify(payload), key, priority, maxAttempts],
     );
 }

@@ -1,6 +1,8 @@
 import pg from "pg";
 
 const CONNECT_TIMEOUT_MS = 10_000;
+// Without it, a connection that waits or listens never notices that the network has dropped it.
+const KEEP_ALIVE = { keepAlive: true, keepAliveInitialDelayMillis: 30_000 };
 
 const { DATE, INT8, NUMERIC } = pg.types.builtins;
 const types = new pg.TypeOverrides();
@@ -15,6 +17,7 @@ export function openDatabase(connectionString, log = console) {
         connectionString,
         types,
         connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+        ...KEEP_ALIVE,
     });
     pool.on("error", error =>
         log.warn(`A database connection broke: ${error.message}`),

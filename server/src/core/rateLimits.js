@@ -5,6 +5,9 @@ import { Refusal } from "./refusal.js";
 const DEFAULT_PER_MINUTE = 600;
 const KEY_HASH = "sha256(convert_to($1, 'utf8'))";
 
+/** A route's `config`, for a limit other than the default. */
+export const perMinute = max => ({ rateLimit: { max, timeWindow: MINUTE_MS } });
+
 /** Counts one use of `key`. Counts live in the database so that every API process shares them. */
 export async function countUse(db, key, windowMs, now) {
     const { hits, resetsAt } = await db.row(

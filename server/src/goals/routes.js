@@ -1,5 +1,5 @@
 import { goalMonthSchema, goalSchema } from "@tagworth/rules/goals";
-import { checked } from "../core/refusal.js";
+import { checked } from "../core/input.js";
 import { listGoals, saveGoal } from "./store.js";
 
 export async function goalRoutes(app, { db }) {

@@ -1,8 +1,9 @@
 // An edit is `{user, itemId, editId, updatedAt, now}`. Each kind is safe to send again.
+// Make it with the user locked.
 import { dateIn } from "@tagworth/rules/dates";
 import { winningChanges, withChanges } from "@tagworth/rules/itemMerge";
 import { BLANK_ITEM, brokenRule, problemWithEdit } from "@tagworth/rules/items";
-import { lockUser } from "../account/store.js";
+import { checkRoom } from "../account/room.js";
 import { notFound, Refusal } from "../core/refusal.js";
 import { checkLinks } from "./links.js";
 import { noteEdit } from "./repeats.js";
@@ -10,7 +11,7 @@ import { findRecords, newRecord, writeRecords } from "./store.js";
 
 export async function addItem(tx, edit, fields) {
     const { user, itemId, now } = edit;
-    const existing = await lockRecord(tx, edit);
+    const existing = await recordOf(tx, edit);
     if (existing?.deletedAt) throw alreadyDeleted();
     if (existing) return existing;
 
@@ -27,12 +28,13 @@ export async function addItem(tx, edit, fields) {
     refuse(brokenRule(record));
     await checkLinks(tx, user.id, fields);
     await writeRecords(tx, user.id, [record], now);
+    await checkRoom(tx, user.id, "items");
     return record;
 }
 
 export async function changeItem(tx, edit, changes) {
     const { user, editId, now } = edit;
-    const record = await lockRecord(tx, edit);
+    const record = await recordOf(tx, edit);
     if (!record) throw notFound("item");
     if (record.deletedAt) throw alreadyDeleted();
     const isRepeat = editId && !(await noteEdit(tx, user.id, editId, now));
@@ -48,7 +50,7 @@ export async function changeItem(tx, edit, changes) {
 }
 
 export async function deleteItem(tx, edit) {
-    const record = await lockRecord(tx, edit);
+    const record = await recordOf(tx, edit);
     if (!record) throw notFound("item");
     if (record.deletedAt) return;
 
@@ -61,8 +63,7 @@ export async function deleteItem(tx, edit) {
     await writeRecords(tx, edit.user.id, [emptied], edit.now);
 }
 
-async function lockRecord(tx, { user, itemId }) {
-    await lockUser(tx, user.id);
+async function recordOf(tx, { user, itemId }) {
     const [record] = await findRecords(tx, user.id, [itemId]);
     return record;
 }

@@ -1,4 +1,4 @@
-import { Refusal } from "../core/refusal.js";
+import { notFound } from "../core/refusal.js";
 
 const LINKS = [
     { field: "scanId", table: "scans", noun: "scan" },
@@ -14,10 +14,6 @@ export async function checkLinks(tx, userId, fields) {
             `select id from ${table} where user_id = $1 and id = $2 for key share`,
             [userId, fields[field]],
         );
-        if (!found) {
-            throw new Refusal(404, "not_found", `That ${noun} doesn't exist.`, {
-                field,
-            });
-        }
+        if (!found) throw notFound(noun, { field });
     }
 }

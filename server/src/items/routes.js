@@ -1,8 +1,8 @@
 import { id, text } from "@tagworth/rules/fields";
 import { itemChangesSchema, newItemSchema } from "@tagworth/rules/items";
 import * as yup from "yup";
-import { idParam } from "../core/idParam.js";
-import { checked } from "../core/refusal.js";
+import { withUserLocked } from "../account/lock.js";
+import { checked, idParam } from "../core/input.js";
 import { addItem, changeItem, deleteItem } from "./edits.js";
 import { recordsChangedSince } from "./store.js";
 
@@ -31,12 +31,17 @@ const itemOf = ({ editedAt, stockStatus, deletedAt, revision, ...item }) =>
     item;
 
 export async function itemRoutes(app, { db, clock }) {
-    const editOf = request => ({
-        ...checked(editSchema, request.body ?? {}),
-        user: request.user,
-        itemId: idParam(request),
-        now: clock.now(),
-    });
+    function apply(request, makeEdit, fields) {
+        const edit = {
+            ...checked(editSchema, request.body ?? {}),
+            user: request.user,
+            itemId: idParam(request),
+            now: clock.now(),
+        };
+        return withUserLocked(db, request.user.id, tx =>
+            makeEdit(tx, edit, fields),
+        );
+    }
 
     app.get("/items", async request => {
         const { since } = checked(feedSchema, request.query);
@@ -59,21 +64,16 @@ export async function itemRoutes(app, { db, clock }) {
 
     app.put("/items/:id", async request => {
         const fields = checked(newItemSchema, request.body);
-        const edit = editOf(request);
-        return itemOf(await db.transaction(tx => addItem(tx, edit, fields)));
+        return itemOf(await apply(request, addItem, fields));
     });
 
     app.patch("/items/:id", async request => {
         const changes = checked(itemChangesSchema, request.body);
-        const edit = editOf(request);
-        return itemOf(
-            await db.transaction(tx => changeItem(tx, edit, changes)),
-        );
+        return itemOf(await apply(request, changeItem, changes));
     });
 
     app.delete("/items/:id", async (request, reply) => {
-        const edit = editOf(request);
-        await db.transaction(tx => deleteItem(tx, edit));
+        await apply(request, deleteItem);
         return reply.code(204).send();
     });
 }

@@ -1,6 +1,6 @@
 import { laterOf, withChanges } from "@tagworth/rules/itemMerge";
 import { BLANK_ITEM } from "@tagworth/rules/items";
-import { lockUser } from "../account/store.js";
+import { lockUsers } from "../account/lock.js";
 
 // Few enough that turning them into JSON never holds up other requests for long.
 const ROWS_PER_WRITE = 2000;
@@ -93,7 +93,7 @@ export async function writeRecords(tx, userId, records, now) {
  * A new item needs a title and a currency. A deleted item stays deleted.
  */
 export async function saveItems(tx, userId, items, now) {
-    await lockUser(tx, userId);
+    await lockUsers(tx, [userId]);
     const found = await findRecords(
         tx,
         userId,

@@ -1,8 +1,8 @@
 import { timeZone } from "@tagworth/rules/account";
 import * as yup from "yup";
 import { signIn, signInRoute } from "../auth/signIn.js";
-import { idParam } from "../core/idParam.js";
-import { checked, notFound } from "../core/refusal.js";
+import { checked, idParam } from "../core/input.js";
+import { notFound } from "../core/refusal.js";
 import {
     assertionOptions,
     provenEmail,

@@ -1,24 +1,27 @@
-import { MINUTE_MS } from "../core/clock.js";
-import { idParam } from "../core/idParam.js";
+import { withUserLocked } from "../account/lock.js";
+import { idParam } from "../core/input.js";
+import { perMinute } from "../core/rateLimits.js";
 import { notFound, Refusal } from "../core/refusal.js";
 import { cleanImage } from "./images.js";
 import { addPhoto, findCleanImage, findThumbnail, photoUrl } from "./store.js";
-import { readUpload } from "./upload.js";
+import { readPhotoForm } from "./upload.js";
 
-const UPLOAD_LIMIT = { rateLimit: { max: 60, timeWindow: MINUTE_MS } };
+const UPLOAD_LIMIT = perMinute(60);
 // A fast scroll through a large inventory asks for a thumbnail a row.
-const DOWNLOAD_LIMIT = { rateLimit: { max: 3000, timeWindow: MINUTE_MS } };
+const DOWNLOAD_LIMIT = perMinute(3000);
 
 export async function photoRoutes(app, { db, clock }) {
     app.put("/photos/:id", { config: UPLOAD_LIMIT }, async request => {
         const id = idParam(request);
-        const { photos } = await readUpload(request);
+        const { photos } = await readPhotoForm(request);
         if (photos.length > 1)
             throw new Refusal(400, "too_many_photos", "Send one photo.");
 
         const [{ image, thumbnail }] = photos;
         const photo = { id, image: await cleanImage(image), thumbnail };
-        await addPhoto(db, request.user.id, photo, clock.now());
+        await withUserLocked(db, request.user.id, (tx, user) =>
+            addPhoto(tx, user.id, photo, clock.now()),
+        );
         return { id, url: photoUrl(id) };
     });
 

@@ -1,20 +1,22 @@
+import { checkRoom } from "../account/room.js";
 import { cleanImage } from "./images.js";
 
 export const photoUrl = id => `/photos/${id}`;
 
 /** A photo never changes, so a second one with the same id is a repeated upload. */
-export function addPhoto(
-    db,
+export async function addPhoto(
+    tx,
     userId,
     { id, image, thumbnail, asUploaded = false },
     now,
 ) {
-    return db.run(
+    await tx.run(
         `insert into photos (user_id, id, image, thumbnail, as_uploaded, created_at)
          values ($1, $2, $3, $4, $5, $6)
          on conflict (user_id, id) do update set unused_since = null`,
         [userId, id, image, thumbnail, asUploaded, now],
     );
+    await checkRoom(tx, userId, "photos");
 }
 
 export async function findThumbnail(db, userId, id) {

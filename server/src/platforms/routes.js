@@ -1,7 +1,7 @@
 import { platformSchema } from "@tagworth/rules/platforms";
-import { lockUser } from "../account/store.js";
-import { idParam } from "../core/idParam.js";
-import { checked, notFound } from "../core/refusal.js";
+import { withUserLocked } from "../account/lock.js";
+import { checked, idParam } from "../core/input.js";
+import { notFound } from "../core/refusal.js";
 import {
     addPlatform,
     findPlatform,
@@ -16,27 +16,19 @@ export async function platformRoutes(app, { db }) {
 
     app.post("/platforms", async (request, reply) => {
         const fields = checked(platformSchema, request.body);
-        const platform = await db.transaction(async tx => {
-            await lockUser(tx, request.user.id);
-            return addPlatform(tx, request.user.id, fields);
-        });
+        const platform = await withUserLocked(db, request.user.id, (tx, user) =>
+            addPlatform(tx, user.id, fields),
+        );
         return reply.code(201).send(platform);
     });
 
     app.patch("/platforms/:id", async request => {
         const changes = checked(platformSchema.partial(), request.body);
-        return db.transaction(async tx => {
-            await lockUser(tx, request.user.id);
-            const platform = await findPlatform(
-                tx,
-                request.user.id,
-                idParam(request),
-            );
+        const id = idParam(request);
+        return withUserLocked(db, request.user.id, async (tx, user) => {
+            const platform = await findPlatform(tx, user.id, id);
             if (!platform) throw notFound("platform");
-            return savePlatform(tx, request.user.id, {
-                ...platform,
-                ...changes,
-            });
+            return savePlatform(tx, user.id, { ...platform, ...changes });
         });
     });
 }

@@ -1,9 +1,10 @@
 import { randomUUID } from "node:crypto";
 import { photoScanSchema, typedScanSchema } from "@tagworth/rules/scans";
-import { lockUser } from "../account/store.js";
-import { checked, notFound, Refusal } from "../core/refusal.js";
+import { withUserLocked } from "../account/lock.js";
+import { checked } from "../core/input.js";
+import { Refusal } from "../core/refusal.js";
 import { addPhoto } from "../photos/store.js";
-import { readUpload } from "../photos/upload.js";
+import { readPhotoForm } from "../photos/upload.js";
 import { takeCharge } from "../usage/charges.js";
 import { queueScan } from "./queue.js";
 import { addScan, findScan } from "./store.js";
@@ -13,7 +14,7 @@ export async function readNewScan(request) {
     if (!request.isMultipart())
         return { ...checked(typedScanSchema, request.body), photos: [] };
 
-    const { fields, photos } = await readUpload(request);
+    const { fields, photos } = await readPhotoForm(request);
     const scan = checked(photoScanSchema, {
         ...fields,
         askingPrice: centsInForm(fields.askingPrice),
@@ -38,10 +39,7 @@ function centsInForm(text = "") {
 
 /** Holds the charge, stores the scan and queues it, all or nothing. A repeat changes nothing. */
 export function acceptScan(db, userId, { photos, ...fields }, now) {
-    return db.transaction(async tx => {
-        const user = await lockUser(tx, userId);
-        if (!user) throw notFound("account");
-
+    return withUserLocked(db, userId, async (tx, user) => {
         const earlier = await findScan(tx, userId, fields.id);
         if (earlier?.discardedAt)
             throw new Refusal(410, "discarded", "This scan was discarded.");

@@ -9,9 +9,9 @@ import {
     titleSchema,
 } from "@tagworth/rules/scans";
 import * as yup from "yup";
-import { MINUTE_MS } from "../core/clock.js";
-import { idParam } from "../core/idParam.js";
-import { checked, notFound } from "../core/refusal.js";
+import { checked, idParam } from "../core/input.js";
+import { perMinute } from "../core/rateLimits.js";
+import { notFound } from "../core/refusal.js";
 import { findPlatform, listPlatforms } from "../platforms/store.js";
 import { acceptScan, readNewScan } from "./accept.js";
 import { withAddedSale } from "./addedSales.js";
@@ -21,7 +21,7 @@ import { discardScan, editScan, listScans, requireScan } from "./store.js";
 import { scanSummary, scanView } from "./view.js";
 
 // Failed scans are free, so the quota alone would not bound the work that one account can cause.
-const SEARCH_LIMIT = { rateLimit: { max: 120, timeWindow: MINUTE_MS } };
+const SEARCH_LIMIT = perMinute(120);
 
 const listQuery = yup.object({ before: id() });
 const readQuery = yup.object({ wait: flag() });

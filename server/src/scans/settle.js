@@ -1,4 +1,4 @@
-import { lockUser } from "../account/store.js";
+import { lockUsers } from "../account/lock.js";
 import { addJob } from "../core/addJob.js";
 import { releaseCharge } from "../usage/charges.js";
 import { announceSettled } from "./settledScans.js";
@@ -10,7 +10,7 @@ import { findScan, saveScan } from "./store.js";
  */
 export function settleScan(db, { userId, id }, outcome) {
     return db.transaction(async tx => {
-        await lockUser(tx, userId);
+        await lockUsers(tx, [userId]);
         const scan = await findScan(tx, userId, id);
         if (scan?.status !== "pending") return;
 

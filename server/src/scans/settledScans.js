@@ -3,8 +3,6 @@ import { EventEmitter, once } from "node:events";
 import pg from "pg";
 
 const CHANNEL = "scan_settled";
-// A connection that only listens would never notice that the network had dropped it.
-const KEEP_ALIVE = { keepAlive: true, keepAliveInitialDelayMillis: 30_000 };
 
 const keyOf = ({ userId, id }) => `${userId} ${id}`;
 
@@ -18,7 +16,7 @@ export function watchSettledScans({ db, log }) {
     let connection = null;
 
     function connect() {
-        const client = new pg.Client({ ...db.pool.options, ...KEEP_ALIVE });
+        const client = new pg.Client(db.pool.options);
         function drop(error) {
             log.warn(`Stopped listening for scans: ${error.message}`);
             if (connection?.client === client) connection = null;

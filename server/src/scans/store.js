@@ -1,4 +1,4 @@
-import { lockUser } from "../account/store.js";
+import { withUserLocked } from "../account/lock.js";
 import { DAY_MS, shifted } from "../core/clock.js";
 import { notFound } from "../core/refusal.js";
 
@@ -64,8 +64,7 @@ export async function listScans(db, userId, beforeId) {
  * charge holds the user's lock, so none can overwrite another.
  */
 export function editScan(db, userId, id, changesTo) {
-    return db.transaction(async tx => {
-        const user = await lockUser(tx, userId);
+    return withUserLocked(db, userId, async (tx, user) => {
         const scan = await requireScan(tx, userId, id);
         return saveScan(tx, {
             ...scan,
