@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { readFile } from "node:fs/promises";
 import { after, test } from "node:test";
-import { startPreview, tap } from "./support/preview.js";
+import { chooseCsv, startPreview, tap } from "./support/preview.js";
 
 const preview = await startPreview();
 after(preview.stop);
@@ -12,14 +12,10 @@ test("a sheet that is imported comes back out in the export", async () => {
     await tap(page, "Import or export");
     await tap(page, /^Import,/);
 
-    const chooser = page.waitForEvent("filechooser");
-    await tap(page, "Choose a CSV file");
-    const buffer = Buffer.from(
+    await chooseCsv(
+        page,
         "Item;Paid;Sold for;Date sold\nCafé chair;4,50;40;23.03.2026",
     );
-    await (
-        await chooser
-    ).setFiles({ name: "flips.csv", mimeType: "text/csv", buffer });
     await tap(page, "Import 1 item");
     await tap(page, "See inventory");
 

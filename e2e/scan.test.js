@@ -1,13 +1,13 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
-import { startPreview, tap } from "./support/preview.js";
+import { pointCameraAt, startPreview, tap } from "./support/preview.js";
 
 const preview = await startPreview();
 after(preview.stop);
 
 async function verdictOfSample(page, sample) {
     await tap(page, /Scan an item|Scan another/);
-    await page.getByRole("radio", { name: sample }).click();
+    await pointCameraAt(page, sample);
     await tap(page, "Take photo");
     await page.getByRole("heading", { name: "Value range" }).waitFor();
     return page

@@ -1,6 +1,7 @@
 import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { setTimeout } from "node:timers/promises";
 import getPort from "get-port";
 import { chromium } from "playwright-core";
 import { build, preview } from "vite";
@@ -9,7 +10,10 @@ import viteConfig, { apiProxy } from "../../dev/preview/vite.config.js";
 import { startBackend } from "../../dev/testRig/backend.js";
 
 export const PHONE = { width: 390, height: 844 };
-export const SMALL_PHONE = { width: 320, height: 568 };
+
+// Longer than a frame on a slow machine, so that two equal pictures mean that nothing is moving.
+const STILL_MS = 250;
+const MAX_LOOKS = 100;
 
 /** Builds the preview, and serves it to Chromium with a backend of its own. */
 export async function startPreview() {
@@ -77,4 +81,34 @@ export async function startPreview() {
 /** Taps the button whose name is, or matches, `name`. */
 export function tap(page, name) {
     return page.getByRole("button", { name, exact: true }).last().click();
+}
+
+/** Puts a sample photo, such as "Bowl", in the preview's viewfinder. */
+export function pointCameraAt(page, sample) {
+    return page.getByRole("radio", { name: sample }).click();
+}
+
+/** On the Import screen, picks a file that holds `text`. */
+export async function chooseCsv(page, text) {
+    const [chooser] = await Promise.all([
+        page.waitForEvent("filechooser"),
+        tap(page, "Choose a CSV file"),
+    ]);
+    await chooser.setFiles({
+        name: "flips.csv",
+        mimeType: "text/csv",
+        buffer: Buffer.from(text),
+    });
+}
+
+/** Waits until nothing spins, slides or fades, and gives a PNG of the page. */
+export async function stillScreenshot(page) {
+    let before = await page.screenshot();
+    for (let look = 0; look < MAX_LOOKS; look++) {
+        await setTimeout(STILL_MS);
+        const now = await page.screenshot();
+        if (now.equals(before)) return now;
+        before = now;
+    }
+    throw new Error("The page never came to rest.");
 }
