@@ -1,6 +1,6 @@
 import { compFigures, percentile } from "@tagworth/rules/compFigures";
 import { brandWordsIn, knownByOf } from "./lexicon.js";
-import { impliedWordsIn, modelOf, nameOf } from "./name.js";
+import { modelOf, nameOf, saysAll } from "./name.js";
 import { isFullWord, isNumber } from "./words.js";
 
 // Under this, the closest sale shares only stray words with the title. It needs more if it has
@@ -12,53 +12,57 @@ const BAR = { base: 0.5, rise: 0.25 };
 // A title sold this often, at this far from the wanted title's price, is a product of its own.
 const OWN_PRICE = { sales: 3, gap: 0.2 };
 
-/** The rated sales that say all that the wanted listing does, or are about as close to it as the closest. */
-export function closeSales(wanted, rated, today) {
-    const name = nameOf(wanted.words);
-    const model = modelOf(wanted.words);
-    const implied = impliedWordsIn(wanted.words);
-    const says = (sale, words) =>
-        holds(sale, [
-            ...model,
-            ...words.filter(word => !implied.includes(word)),
-        ]);
-    const saysItAll = sale => !sale.isVariant && says(sale, wanted.words);
+/** The rated sales that may be of the wanted product. */
+export function closeSales(wanted, sales, today) {
+    return sales.some(sale => sale.saysItAll)
+        ? salesOfKnownTitle(wanted, sales, today)
+        : nearestSales(wanted, sales);
+}
 
+/** Those that say all that the title does and, if they are too few, close ones that have its name. */
+function salesOfKnownTitle(wanted, sales, today) {
     // A terse "iPhone 12 case" rates above a wordy listing of the phone, and must not set the bar.
-    const isKnown = rated.some(saysItAll);
-    const sales = isKnown ? rated.filter(sale => !sale.isVariant) : rated;
-    const closest = sales.reduce(
-        (best, sale) => (sale.likeness > best.likeness ? sale : best),
-        { likeness: 0 },
-    );
+    const plain = sales.filter(sale => !sale.isVariant);
+    const closest = closestOf(plain);
     if (isStray(closest, wanted)) return [];
 
-    // Where the store knows the whole title a sale needs its name, and elsewhere its model.
-    const knownModel = model.filter(word => holds(closest, [word]));
-    const isNamedAlike = sale =>
-        isKnown ? says(sale, name) : holds(sale, knownModel);
-    const close = sales.filter(
+    const name = nameOf(wanted.words);
+    const isClose = sale =>
+        saysAll(sale.listing, name) &&
+        (clearsBar(sale, closest, name) || isOwnShorthand(sale, wanted, name));
+    const isSure = sale => sale.saysItAll || (isOwn(sale) && isClose(sale));
+
+    const sure = withoutSiblings(plain.filter(isSure));
+    if (compFigures(sure, today).confidence === "high") return sure;
+    return withoutSiblings(plain.filter(sale => isSure(sale) || isClose(sale)));
+}
+
+/** Those about as close as the closest, with as much of the title's model as it has. */
+function nearestSales(wanted, sales) {
+    const closest = closestOf(sales);
+    if (isStray(closest, wanted)) return [];
+
+    const name = nameOf(wanted.words);
+    const model = modelOf(wanted.words).filter(word => holds(closest, [word]));
+    return sales.filter(
         sale =>
             (closest.isVariant || !sale.isVariant) &&
-            (sale.hasBarcode || isNamedAlike(sale)) &&
-            (saysItAll(sale) ||
-                clearsBar(sale, closest, name) ||
+            (sale.hasBarcode || holds(sale, model)) &&
+            (clearsBar(sale, closest, name) ||
                 isOwnShorthand(sale, wanted, name)) &&
             !sharesByChance(sale, wanted),
     );
-    if (!isKnown) return close;
-
-    // With enough sales of "Jordan 1 Off White Chicago", those of other colours can only mislead.
-    const sure = withoutSiblings(
-        close.filter(sale => saysItAll(sale) || sale.hasBarcode || isOwn(sale)),
-    );
-    return compFigures(sure, today).confidence === "high"
-        ? sure
-        : withoutSiblings(close);
 }
 
 export function isOwn(sale) {
     return sale.origin === "own";
+}
+
+function closestOf(sales) {
+    return sales.reduce(
+        (best, sale) => (sale.likeness > best.likeness ? sale : best),
+        { likeness: 0 },
+    );
 }
 
 function holds({ listing }, words) {

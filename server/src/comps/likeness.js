@@ -21,7 +21,7 @@ export function readListing({ title, condition, words = wordsOf(title) }) {
     return {
         words,
         places: placesOf(words),
-        traits: traitsOf(title, condition),
+        traits: traitsOf(title, condition, words),
     };
 }
 

@@ -4,6 +4,7 @@ import { CONFIDENT_COMP_COUNT, compFigures } from "@tagworth/rules/compFigures";
 import { daysBetween } from "@tagworth/rules/dates";
 import { closeSales, isOwn } from "./closeSales.js";
 import { compare } from "./likeness.js";
+import { saysAll } from "./name.js";
 import { areOneProduct } from "./oneProduct.js";
 import { isVague } from "./vague.js";
 
@@ -38,7 +39,7 @@ export function chooseComps(
         : sampleOf(matches);
 }
 
-/** Adds each sale's `likeness`, and whether it `isVariant` and `hasBarcode`. */
+/** Adds each sale's `likeness`, and whether it `isVariant`, `hasBarcode` and `saysItAll` in words or by that barcode. */
 function rate(wanted, sales, { barcode, rarityOf }) {
     const isKnownBarcode =
         Boolean(barcode) && sales.some(sale => sale.barcode === barcode);
@@ -58,6 +59,9 @@ function rate(wanted, sales, { barcode, rarityOf }) {
                 likeness: hasBarcode && !isVariant ? 1 : likeness,
                 isVariant,
                 hasBarcode,
+                saysItAll:
+                    !isVariant &&
+                    (hasBarcode || saysAll(sale.listing, wanted.words)),
                 ...sale,
             };
         });

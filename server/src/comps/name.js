@@ -26,16 +26,29 @@ export function modelOf(words) {
     );
 }
 
-/** The words that a model number makes needless: the kind for "Levi's 501", and the brand too for "iPhone 12". */
-export function impliedWordsIn(words) {
-    const name = nameOf(words);
-    if (!name.some(isNumber)) return [];
-
-    const hasOwnWord = tellingWordsIn(name).some(
-        word => isFullWord(word) && !knownByOf(word),
+/** Whether a listing has the model and every word of `words`, or leaves out only what the model implies. */
+export function saysAll(listing, words) {
+    const model = modelOf(words);
+    const has = word => listing.places.has(word);
+    if (model.length === 0) return words.every(has);
+    return (
+        model.every(has) &&
+        words.every(word => has(word) || isImplied(word, words, listing))
     );
-    return [
-        ...words.filter(knownByOf),
-        ...(hasOwnWord ? brandWordsIn(name) : []),
-    ];
+}
+
+/** "Levi's 501" implies jeans, and "iPhone 12" Apple, unless the listing names another kind or brand. */
+function isImplied(word, words, listing) {
+    const isOurs = other => words.includes(other);
+    if (knownByOf(word)) return listing.words.filter(knownByOf).every(isOurs);
+
+    // The "iPhone" of "Apple iPhone 12". "Tiffany 925" has no such word, and needs its brand.
+    const beforeNumber = words.slice(0, words.findIndex(isNumber));
+    const range = tellingWordsIn(beforeNumber).findLast(isFullWord);
+    return (
+        brandWordsIn(beforeNumber).includes(word) &&
+        range !== undefined &&
+        !knownByOf(range) &&
+        brandWordsIn(listing.words).every(isOurs)
+    );
 }

@@ -41,7 +41,7 @@ const MODEL_LETTER = /^\D*(?<stem>\d+)(?<suffix>[a-z])\b/;
 const SEQUEL =
     /^(?:[a-z]+ ){0,3}(?<stem>[a-z]{3,}) (?<suffix>[2-9])(?![^ :,]| (?:in|inch|qt|quart|oz|gb|player|disc)s?\b)/;
 
-export function traitsOf(title, condition) {
+export function traitsOf(title, condition, words = wordsOf(title)) {
     const text = foldText(title);
     const quantity = Number(QUANTITY.exec(text)?.slice(1).join("")) || null;
     const [, weight, unit] = WEIGHT.exec(text) ?? [];
@@ -60,7 +60,7 @@ export function traitsOf(title, condition) {
         isPickOne: PICK_ONE.test(text),
         isThirdParty: THIRD_PARTY.test(text),
         isAccessory: ACCESSORY.test(text.replace(EXTRAS, "")),
-        generation: [...new Set(wordsOf(title).join(" ").match(GENERATION))]
+        generation: [...new Set(words.join(" ").match(GENERATION))]
             .sort()
             .join(),
     };

@@ -51,7 +51,7 @@ function isLoosePhrase(words, listings) {
     return isFragment || !isOneProduct;
 }
 
-/** However wordy its listings, "Kindle Paperwhite" opens nearly all of them, and they are all e-readers. */
+/** However wordy its listings, "Kindle Paperwhite" opens most of them, and they name no kind but e-readers. */
 function opensOneKind([first], listings) {
     const opened = listings.filter(
         ({ words }) => tellingWordsIn(words)[0] === first,

@@ -127,6 +127,19 @@ test("five sales with every word of the title leave out those that lack one", as
     );
 });
 
+for (const [what, title, otherTitle] of [
+    ["no brand", "Tiffany 925 heart ring", "925 heart ring"],
+    ["another brand", "Sony 50mm prime lens", "Canon 50mm prime lens"],
+    ["another kind", "Tiffany 925 heart ring", "Tiffany 925 heart necklace"],
+]) {
+    test(`the same number with ${what} is no comp, even at the same price`, async () => {
+        await sell(title, pricesFrom(140, 3));
+        await sell(otherTitle, pricesFrom(140, 3));
+
+        assert.deepEqual((await lookUp(title)).titles, [title]);
+    });
+}
+
 test("loose matches whose prices disagree give a small sample that still varies widely", async () => {
     const prices = {
         brass: 20,
