@@ -10,7 +10,6 @@ export const apiProxy = target => ({
 
 export default defineConfig({
     root: fileURLToPath(new URL(".", import.meta.url)),
-    cacheDir: fileURLToPath(new URL("../../.cache/vite", import.meta.url)),
     plugins: [rnw()],
     clearScreen: false,
     server: {
