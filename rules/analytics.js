@@ -2,25 +2,13 @@
 import { percentile } from "./compFigures.js";
 import { daysBetween, monthOf } from "./dates.js";
 import { itemProfit, itemRevenue } from "./itemFigures.js";
+import { groupBy, sumOf } from "./lists.js";
 import { roiOf } from "./money.js";
 import { isWithin } from "./periods.js";
 import { NO_PLATFORM } from "./platforms.js";
 import { foldText } from "./text.js";
 
-export function sumOf(things, amountOf) {
-    return things.reduce((sum, thing) => sum + amountOf(thing), 0);
-}
-
-/** A Map from each key to the things that have it. */
-export function groupBy(things, keyOf) {
-    const groups = new Map();
-    for (const thing of things) {
-        const key = keyOf(thing);
-        if (!groups.has(key)) groups.set(key, []);
-        groups.get(key).push(thing);
-    }
-    return groups;
-}
+export { groupBy };
 
 /** Amounts in different currencies never add up, so every total starts from this. */
 export function inCurrency(items, currency) {
@@ -88,7 +76,7 @@ export function isProfitUnknown({ itemsSold, unknownCostCount }) {
 }
 
 /** Days from listing to sale. Null unless the item was listed and then sold. */
-export function daysToSell({ listedDate, soldDate }) {
+function daysToSell({ listedDate, soldDate }) {
     if (listedDate === null || soldDate === null || soldDate < listedDate)
         return null;
     return daysBetween(listedDate, soldDate);

@@ -24,7 +24,7 @@ export function periodTotals({ items, currency, period }) {
 }
 
 /** The portfolio now, with how many items in stock are in other currencies. */
-export function stockTotals({ items, currency }) {
+function stockTotals({ items, currency }) {
     const everyItem = items.filter(isInStock);
     const stock = inCurrency(everyItem, currency);
     return {

@@ -5,6 +5,9 @@ import moment from "moment";
 const DATE_FORMAT = "YYYY-MM-DD";
 const DAY_MS = 24 * 60 * 60 * 1000;
 
+/** In lower case, for reading what people type. */
+export const MONTH_NAMES = moment.months().map(name => name.toLowerCase());
+
 // Making a DateTimeFormat costs far more than using one.
 const calendars = new Map();
 
@@ -56,6 +59,10 @@ export function addMonths(date, months) {
 
 export function daysBetween(from, to) {
     return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+}
+
+export function yearOf(date) {
+    return Number(date.slice(0, 4));
 }
 
 export function monthOf(date) {

@@ -19,6 +19,8 @@ export const cents = () =>
         .min(0, "The amount can't be negative")
         .max(MAX_AMOUNT, "The amount must be under 1,000,000");
 
+export const centsOrZero = () => cents().nonNullable("Enter an amount, or 0");
+
 export const percent = max =>
     yup
         .number()

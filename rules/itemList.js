@@ -1,4 +1,5 @@
 import { STATUS_NAMES } from "./itemStatus.js";
+import { groupBy, rising } from "./lists.js";
 import { foldText } from "./text.js";
 
 const withStatus = status => ({
@@ -67,33 +68,26 @@ export function searchOver(items) {
     };
 }
 
-const rising = (a, b) => (a < b ? -1 : Number(a > b));
 const falling = (a, b) => rising(b, a);
 
 /** Many items share a day or a price, so the ranks are sorted rather than every item. */
 export function sortItems(items, order, profitOf) {
-    const itemsByRank = new Map([[null, []]]);
-    for (const item of items) {
-        const rank = order.rankOf(item, profitOf);
-        if (!itemsByRank.has(rank)) itemsByRank.set(rank, []);
-        itemsByRank.get(rank).push(item);
-    }
+    const itemsByRank = groupBy(items, item => order.rankOf(item, profitOf));
 
     const compare = order.isFalling ? falling : rising;
     // Ties keep one order, so that a row stays put when it is edited.
     const compareTied = (a, b) =>
         compare(a.createdAt, b.createdAt) || rising(a.id, b.id);
     const ranks = [...itemsByRank.keys()].filter(rank => rank !== null);
-    return [...ranks.sort(compare), null].flatMap(rank =>
-        itemsByRank.get(rank).sort(compareTied),
+    return [...ranks.sort(compare), null].flatMap(
+        rank => itemsByRank.get(rank)?.sort(compareTied) ?? [],
     );
 }
 
 /** The categories or sources in use, commonest first, so that one shop gets one spelling. */
 export function usualValues(items, field) {
-    const counts = new Map();
-    for (const { [field]: value } of items) {
-        if (value) counts.set(value, (counts.get(value) ?? 0) + 1);
-    }
-    return [...counts.keys()].sort((a, b) => counts.get(b) - counts.get(a));
+    const groups = groupBy(items, item => item[field]);
+    return [...groups.keys()]
+        .filter(Boolean)
+        .sort((a, b) => groups.get(b).length - groups.get(a).length);
 }

@@ -1,8 +1,15 @@
 import * as yup from "yup";
-import { calendarDate, cents, currencyCode, id, text } from "./fields.js";
+import {
+    calendarDate,
+    cents,
+    centsOrZero,
+    currencyCode,
+    id,
+    text,
+} from "./fields.js";
 import { STATUS_NAMES, whyNotMoved } from "./itemStatus.js";
 
-export const ITEM_STATUSES = Object.keys(STATUS_NAMES);
+const ITEM_STATUSES = Object.keys(STATUS_NAMES);
 
 export const ITEM_TEXT_LIMITS = {
     title: 300,
@@ -33,7 +40,6 @@ export const BLANK_ITEM = {
 
 const optionalText = field =>
     text(ITEM_TEXT_LIMITS[field]).transform(value => value ?? "");
-const amountOrZero = cents().nonNullable("Enter an amount, or 0");
 
 /** The fields that an edit may carry. Only an import can leave a cost or purchase date unknown. */
 export const itemChangesSchema = yup.object({
@@ -50,9 +56,9 @@ export const itemChangesSchema = yup.object({
     listedDate: calendarDate().nullable(),
     soldPrice: cents().nullable(),
     soldDate: calendarDate().nullable(),
-    fees: amountOrZero,
-    shipping: amountOrZero,
-    shippingCharged: amountOrZero,
+    fees: centsOrZero(),
+    shipping: centsOrZero(),
+    shippingCharged: centsOrZero(),
     status: text(20).oneOf(
         ITEM_STATUSES,
         `The status must be one of ${ITEM_STATUSES.join(", ")}`,

@@ -3,7 +3,7 @@ import { addDays, addMonths, monthOf, monthText } from "./dates.js";
 
 export const ALL_TIME = { kind: "all", from: null, to: null };
 
-const MONTHS_IN = { month: 1, quarter: 3, year: 12 };
+export const MONTHS_IN = { month: 1, quarter: 3, year: 12 };
 
 const monthIndexOf = date => Number(date.slice(5, 7)) - 1;
 

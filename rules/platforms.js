@@ -1,5 +1,5 @@
 import * as yup from "yup";
-import { cents, flag, percent, text } from "./fields.js";
+import { centsOrZero, flag, percent, text } from "./fields.js";
 import { moneyText } from "./money.js";
 
 export const MAX_PLATFORMS = 100;
@@ -35,9 +35,9 @@ export const platformSchema = yup.object({
         .required("Enter the platform's name")
         .min(1, "Enter the platform's name"),
     feePct: percent(100).required("Enter the fee, or 0"),
-    feeFixed: cents().nonNullable("Enter an amount, or 0"),
-    feeMinimum: cents().nonNullable("Enter an amount, or 0"),
-    shippingDefault: cents().nonNullable("Enter an amount, or 0"),
+    feeFixed: centsOrZero(),
+    feeMinimum: centsOrZero(),
+    shippingDefault: centsOrZero(),
     archived: flag(),
 });
 

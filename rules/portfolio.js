@@ -1,14 +1,14 @@
 // Portfolio value is the list price, or else the cost, of every item that is not sold.
 // Each function takes the items of one currency.
-import { sumOf } from "./analytics.js";
 import { addDays } from "./dates.js";
+import { sumOf } from "./lists.js";
 
 // Ten years, so that one mistyped purchase date can't make a history of 28,000 days.
 const LONGEST_HISTORY_DAYS = 3653;
 
 export const isInStock = item => item.status !== "sold";
 
-export function stockValue(item) {
+function stockValue(item) {
     return item.listPrice ?? item.cost ?? 0;
 }
 

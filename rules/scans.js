@@ -1,5 +1,6 @@
 import * as yup from "yup";
 import { calendarDate, cents, flag, id, text } from "./fields.js";
+import { MAX_PLATFORM_NAME } from "./platforms.js";
 
 export const MAX_DEEP_PHOTOS = 4;
 export const FREE_CORRECTIONS = 2;
@@ -48,7 +49,7 @@ export const addedSaleSchema = yup.object({
         .required("Enter what it sold for")
         .min(1, "Enter an amount above 0"),
     soldDate: calendarDate().required("Choose the day it sold"),
-    platformName: text(60).required("Enter where it sold"),
+    platformName: text(MAX_PLATFORM_NAME).required("Enter where it sold"),
     title: text(MAX_TITLE_LENGTH).nullable(),
 });
 

@@ -1,6 +1,6 @@
 // The assistant also knows days and weeks, besides the months, quarters and years of Analytics.
 import { addDays, addMonths, dayText } from "@tagworth/rules/dates";
-import { periodOf, periodText } from "@tagworth/rules/periods";
+import { MONTHS_IN, periodOf, periodText } from "@tagworth/rules/periods";
 
 export const WEEKDAYS = [
     "Monday",
@@ -13,7 +13,6 @@ export const WEEKDAYS = [
 ];
 
 const DAYS_IN = { day: 1, week: 7 };
-const MONTHS_IN = { month: 1, quarter: 3, year: 12 };
 
 export const isCalendarUnit = word => word in DAYS_IN || word in MONTHS_IN;
 

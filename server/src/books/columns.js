@@ -2,6 +2,7 @@
 // column's names, old and new. `read(cells, conventions)` gives null for a blank.
 import { CellError, isBlank, readAmount, readDate } from "../csv/cells.js";
 import { Refusal } from "../core/refusal.js";
+import { sum } from "./amounts.js";
 
 const COSTS_NOTHING = /^(free|gift(ed)?)$/i;
 
@@ -33,9 +34,7 @@ export const total = column("amount", (cells, conventions) => {
     const amounts = cells
         .map(cell => amountIn(cell, conventions))
         .filter(cents => cents !== null);
-    return amounts.length > 0
-        ? amounts.reduce((sum, cents) => sum + cents)
-        : null;
+    return amounts.length > 0 ? sum(amounts) : null;
 });
 
 export const count = column("count", ([cell]) => {

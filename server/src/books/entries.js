@@ -3,8 +3,8 @@
 //   `reversed` ("Refunded"), or `isProvisional` if any other report of the sale knows better;
 // - an adjustment to its order's sales, `{line, adjustment: {shipping, fees, refund, title}}`;
 // - a row that is left out, `{line, title, skip}`, where `skip` is the reason.
-import { createHash } from "node:crypto";
 import { SHEET_FIELDS } from "@tagworth/rules/books";
+import { yearOf } from "@tagworth/rules/dates";
 import { EARLIEST_DATE, LATEST_DATE } from "@tagworth/rules/fields";
 import {
     BLANK_ITEM,
@@ -13,7 +13,6 @@ import {
 } from "@tagworth/rules/items";
 import { MAX_AMOUNT } from "@tagworth/rules/money";
 import { MAX_PLATFORM_NAME } from "@tagworth/rules/platforms";
-import { plainTitle } from "./titles.js";
 
 const TEXT_LIMITS = { ...ITEM_TEXT_LIMITS, platform: MAX_PLATFORM_NAME };
 
@@ -88,37 +87,10 @@ function problemWithValue(field, value) {
     }
     if (field.endsWith("Date")) {
         return value < EARLIEST_DATE || value > LATEST_DATE
-            ? `can't be in ${value.slice(0, 4)}`
+            ? `can't be in ${yearOf(value)}`
             : null;
     }
     return value.length > TEXT_LIMITS[field]
         ? `is longer than ${TEXT_LIMITS[field]} characters`
         : null;
-}
-
-/** Gives each entry a `key` that it will have in any later file too. Identical lines are numbered. */
-export function withKeys(entries) {
-    const timesSeen = new Map();
-    return entries.map(entry => {
-        const identity = JSON.stringify([
-            entry.origin,
-            entry.order,
-            ...identityOf(entry),
-        ]);
-        const occurrence = (timesSeen.get(identity) ?? 0) + 1;
-        timesSeen.set(identity, occurrence);
-        const key = createHash("sha256")
-            .update(identity + occurrence)
-            .digest("base64url");
-        return { key, ...entry };
-    });
-}
-
-function identityOf({ order, reference, exportedId, fields }) {
-    if (!fields) return [reference];
-    const title = plainTitle(fields.title);
-    if (order || exportedId) return [title, exportedId];
-    return fields.status === "sold"
-        ? [title, "sold", fields.soldDate, fields.soldPrice, fields.platform]
-        : [title, fields.purchaseDate, fields.cost];
 }

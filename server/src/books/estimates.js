@@ -1,6 +1,6 @@
 // Fills in what a file doesn't say. A step notes its `estimates`, so that a later report
 // with the real figure may replace them.
-import { groupBy } from "@tagworth/rules/analytics";
+import { groupBy } from "@tagworth/rules/lists";
 import { feesOn } from "@tagworth/rules/platforms";
 import { splitByPrice, sum } from "./amounts.js";
 import { orderKeyOf } from "./orders.js";

@@ -1,5 +1,5 @@
 // Labels, ad fees and refunds can come in a later report than their sale, or an earlier one.
-import { groupBy } from "@tagworth/rules/analytics";
+import { groupBy } from "@tagworth/rules/lists";
 import { splitByPrice, sum } from "./amounts.js";
 import { plainTitle } from "./titles.js";
 

@@ -1,9 +1,9 @@
 // A plan has a step for each item of the file: `{entry, item, changes}`, without an `item` if
 // it is new, or `{entry, skip}`. The preview shows the steps and saving carries them out.
-import { groupBy } from "@tagworth/rules/analytics";
 import { brokenRule } from "@tagworth/rules/items";
 import { saleUndone } from "@tagworth/rules/itemStatus";
-import { withKeys } from "./entries.js";
+import { groupBy } from "@tagworth/rules/lists";
+import { withKeys } from "./entryKeys.js";
 import { estimateCosts, estimateFees } from "./estimates.js";
 import { mergeInto } from "./merge.js";
 import { orderKeyOf, settle, withEarlierEntries } from "./orders.js";

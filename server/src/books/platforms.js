@@ -1,4 +1,4 @@
-import { groupBy } from "@tagworth/rules/analytics";
+import { groupBy } from "@tagworth/rules/lists";
 import { MAX_PLATFORMS, PLATFORM_PRESETS } from "@tagworth/rules/platforms";
 import { Refusal } from "../core/refusal.js";
 import { sum } from "./amounts.js";

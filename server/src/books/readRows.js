@@ -1,4 +1,4 @@
-import { groupBy } from "@tagworth/rules/analytics";
+import { groupBy } from "@tagworth/rules/lists";
 import { CellError, foreignMark } from "../csv/cells.js";
 import { skipped, validated } from "./entries.js";
 import { noteIn } from "./notes.js";

@@ -1,3 +1,4 @@
+import { inBatches } from "../core/inBatches.js";
 import { findRecords } from "../items/store.js";
 import { listPlatforms } from "../platforms/store.js";
 
@@ -36,38 +37,22 @@ export async function loadBooks(db, user) {
 }
 
 export async function rememberEntries(tx, userId, entries) {
-    for (let start = 0; start < entries.length; start += ENTRIES_PER_WRITE) {
-        const batch = entries
-            .slice(start, start + ENTRIES_PER_WRITE)
-            .map(
-                ({
-                    key,
-                    itemId,
-                    origin,
-                    order,
-                    fields,
-                    reversed,
-                    adjustment,
-                    estimates,
-                }) => ({
-                    key,
-                    itemId,
-                    entry: {
-                        origin,
-                        order,
-                        fields,
-                        reversed,
-                        adjustment,
-                        estimates,
-                    },
-                }),
-            );
+    for await (const batch of inBatches(entries, ENTRIES_PER_WRITE)) {
         await tx.run(
             `insert into imported_entries as known (user_id, key, item_id, entry)
              select $1, * from json_to_recordset($2) as record(key text, "itemId" uuid, entry jsonb)
              on conflict (user_id, key) do update set item_id = excluded.item_id, entry = excluded.entry
              where (known.item_id, known.entry) is distinct from (excluded.item_id, excluded.entry)`,
-            [userId, JSON.stringify(batch)],
+            [userId, JSON.stringify(batch.map(storedRow))],
         );
     }
+}
+
+function storedRow(entry) {
+    const { origin, order, fields, reversed, adjustment, estimates } = entry;
+    return {
+        key: entry.key,
+        itemId: entry.itemId,
+        entry: { origin, order, fields, reversed, adjustment, estimates },
+    };
 }

@@ -1,5 +1,5 @@
 // Readers for one cell. Each gives null for a blank and throws a CellError rather than guess.
-import { isCalendarDate } from "@tagworth/rules/dates";
+import { isCalendarDate, MONTH_NAMES } from "@tagworth/rules/dates";
 import {
     CURRENCIES,
     decimalText,
@@ -32,7 +32,6 @@ const DATE_SPELLINGS = [
     /^(?<day>\d{1,2})(st|nd|rd|th)?[-/. ]+(?<month>[a-z]{3,})[-/., ]+(?<year>\d{2}|\d{4})$/i,
 ];
 const YEAR_LAST = /^(\d{1,2})[-/.] ?(\d{1,2})[-/.] ?(\d{2}|\d{4})$/;
-const MONTH_NAMES = moment.months().map(name => name.toLowerCase());
 
 /** Empty, or one of the ways that people write "nothing here". */
 export function isBlank(text) {

@@ -1,6 +1,7 @@
 import { laterOf, withChanges } from "@tagworth/rules/itemMerge";
 import { BLANK_ITEM } from "@tagworth/rules/items";
 import { lockUsers } from "../account/lock.js";
+import { inBatches } from "../core/inBatches.js";
 
 // Few enough that turning them into JSON never holds up other requests for long.
 const ROWS_PER_WRITE = 2000;
@@ -80,11 +81,12 @@ export async function writeRecords(tx, userId, records, now) {
         "select greatest(max(revision), $2) as revision from items where user_id = $1",
         [userId, now.getTime()],
     );
-    for (let start = 0; start < records.length; start += ROWS_PER_WRITE) {
-        const batch = records
-            .slice(start, start + ROWS_PER_WRITE)
-            .map(record => ({ ...record, revision: ++revision }));
-        await tx.run(WRITE_RECORDS, [userId, JSON.stringify(batch)]);
+    for await (const batch of inBatches(records, ROWS_PER_WRITE)) {
+        const numbered = batch.map(record => ({
+            ...record,
+            revision: ++revision,
+        }));
+        await tx.run(WRITE_RECORDS, [userId, JSON.stringify(numbered)]);
     }
 }
 

@@ -1,4 +1,4 @@
-import { groupBy } from "@tagworth/rules/analytics";
+import { groupBy } from "@tagworth/rules/lists";
 import { portfolioHistory } from "@tagworth/rules/portfolio";
 
 /** The snapshots in the account's present currency, oldest first. */

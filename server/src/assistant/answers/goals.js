@@ -1,6 +1,7 @@
-import { groupBy, salesTotals, soldIn } from "@tagworth/rules/analytics";
+import { salesTotals, soldIn } from "@tagworth/rules/analytics";
 import { daysBetween, monthOf, monthText } from "@tagworth/rules/dates";
 import { goalFor, goalProgress } from "@tagworth/rules/goals";
+import { groupBy } from "@tagworth/rules/lists";
 import { percentText } from "@tagworth/rules/money";
 import { monthPeriod } from "@tagworth/rules/periods";
 import { countText } from "@tagworth/rules/text";

@@ -1,5 +1,5 @@
-import { groupBy } from "@tagworth/rules/analytics";
 import { STATUS_NAMES } from "@tagworth/rules/itemStatus";
+import { groupBy } from "@tagworth/rules/lists";
 import { foldText } from "@tagworth/rules/text";
 import {
     addUnits,

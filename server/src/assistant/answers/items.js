@@ -1,3 +1,4 @@
+import { rising } from "@tagworth/rules/lists";
 import { namesItems } from "../planning/asked.js";
 import { measureFor } from "../planning/measures.js";
 import { IN_STOCK } from "../planning/status.js";
@@ -139,13 +140,12 @@ function orderOf({ rank, isLowestFirst, measures: [key], filters }, summary) {
 
 /** Items that lack the value come last. */
 function sorted(items, { valueOf, isRising }) {
-    const compare = (a, b) => (a < b ? -1 : Number(a > b));
     return items
         .map(item => ({ item, value: valueOf(item) }))
         .sort(
             (a, b) =>
-                compare(a.value === null, b.value === null) ||
-                compare(a.value, b.value) * (isRising ? 1 : -1),
+                rising(a.value === null, b.value === null) ||
+                rising(a.value, b.value) * (isRising ? 1 : -1),
         )
         .map(({ item }) => item);
 }

@@ -4,10 +4,10 @@ import {
     isProfitUnknown,
     salesTotals,
     sellingSpeed,
-    sumOf,
 } from "@tagworth/rules/analytics";
 import { daysBetween } from "@tagworth/rules/dates";
 import { estimatedProfit } from "@tagworth/rules/itemFigures";
+import { sumOf } from "@tagworth/rules/lists";
 import { platformFor } from "@tagworth/rules/platforms";
 import { portfolioOf } from "@tagworth/rules/portfolio";
 

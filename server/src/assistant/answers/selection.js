@@ -1,4 +1,4 @@
-import { groupBy } from "@tagworth/rules/analytics";
+import { groupBy } from "@tagworth/rules/lists";
 import { isWithin } from "@tagworth/rules/periods";
 import { isInStock } from "@tagworth/rules/portfolio";
 import { weekdayOf } from "../calendar.js";

@@ -1,4 +1,5 @@
-import { groupBy, sellingSpeed } from "@tagworth/rules/analytics";
+import { sellingSpeed } from "@tagworth/rules/analytics";
+import { groupBy } from "@tagworth/rules/lists";
 import { moneyText, percentText } from "@tagworth/rules/money";
 import { countText } from "@tagworth/rules/text";
 import { datesText } from "../calendar.js";

@@ -6,12 +6,12 @@ export const says = (asked, ...cues) =>
 
 export const wanted = filters => filters.filter(filter => !filter.isExcluded);
 
-export const names = (asked, field) =>
+export const namesA = (asked, field) =>
     wanted(asked.names).some(name => name.field === field);
 
 /** True when particular items are meant, by their title or by pointing back at them. */
 export const namesItems = asked =>
-    names(asked, "title") || asked.itemIds !== undefined;
+    namesA(asked, "title") || asked.itemIds !== undefined;
 
 /** Names of one family are alternatives ("Lego or shoes"). Names of different ones narrow each other. */
 export const familyOf = ({ field }) => (field === "title" ? "category" : field);

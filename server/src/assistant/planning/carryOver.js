@@ -1,6 +1,6 @@
 // The three ways in which a follow-up borrows from the question before it.
 import { MEASURES } from "../answers/measures.js";
-import { familyOf, names, namesItems, says } from "./asked.js";
+import { familyOf, namesA, namesItems, says } from "./asked.js";
 
 export const QUESTION_CUES = [
     "what",
@@ -48,7 +48,7 @@ function withoutRanking({ asked, query }) {
 /** "What about Depop?" is the last question again, with what this one says changed. */
 export function varied(previous, asked) {
     const { query } = previous;
-    const last = names(asked, query.groupBy)
+    const last = namesA(asked, query.groupBy)
         ? withoutRanking(previous)
         : previous.asked;
 

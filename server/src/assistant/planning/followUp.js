@@ -1,4 +1,4 @@
-import { CannotAnswer, names, says } from "./asked.js";
+import { CannotAnswer, namesA, says } from "./asked.js";
 import {
     aboutSameItems,
     continued,
@@ -25,12 +25,12 @@ const NARROWING_CUES = ["narrows", "continues", "and", "list", "stale", "item"];
 
 /** "It" and "those" point back, and so does a price with no item: "would I lose money at 20?" */
 function pointsBack(asked) {
-    if (names(asked, "title") || asked.names.length > 1) return false;
+    if (namesA(asked, "title") || asked.names.length > 1) return false;
     const pricesSomething =
         asked.price !== undefined || asked.intent === "breakEven";
     return (
         says(asked, "one", "many") ||
-        (pricesSomething && !names(asked, "category"))
+        (pricesSomething && !namesA(asked, "category"))
     );
 }
 

@@ -1,5 +1,5 @@
 import { isCalendarUnit } from "../calendar.js";
-import { CannotAnswer, names, namesItems, says, wanted } from "./asked.js";
+import { CannotAnswer, namesA, namesItems, says, wanted } from "./asked.js";
 
 /** "Average monthly profit" is one figure, and "average profit by month" is one a month. */
 export function rateUnitOf(asked) {
@@ -96,7 +96,7 @@ function impliedGrouping(asked) {
     const hasSides = wanted(asked.names).length > 1 || says(asked, "compare");
     const isOpen =
         !hasSides &&
-        !names(asked, "category") &&
+        !namesA(asked, "category") &&
         !namesItems(asked) &&
         (says(asked, "what") || !says(asked, "comparative"));
     return isOpen && ((isRanked && isAboutKinds) || asksWhatToStock)

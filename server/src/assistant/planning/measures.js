@@ -1,6 +1,6 @@
 import { MEASURES } from "../answers/measures.js";
 import { isCalendarUnit } from "../calendar.js";
-import { CannotAnswer, names, namesItems, says } from "./asked.js";
+import { CannotAnswer, namesA, namesItems, says } from "./asked.js";
 import { IN_STOCK, isWhatIf } from "./status.js";
 
 const OVERVIEW = ["profit", "revenue", "roi"];
@@ -37,7 +37,7 @@ export function measureFor(word, status = "any") {
 
 /** "What did eBay cost me?" is about fees, not about the items sold there. */
 function isPaidToPlatform(asked, groupBy) {
-    const isAboutPlatform = groupBy === "platform" || names(asked, "platform");
+    const isAboutPlatform = groupBy === "platform" || namesA(asked, "platform");
     const isAboutItems =
         asked.status ||
         namesItems(asked) ||

@@ -1,4 +1,4 @@
-import { addDays } from "@tagworth/rules/dates";
+import { addDays, MONTH_NAMES, yearOf } from "@tagworth/rules/dates";
 import { ALL_TIME } from "@tagworth/rules/periods";
 import * as chrono from "chrono-node/en";
 import moment from "moment";
@@ -10,7 +10,7 @@ import {
     weekdayOf,
     WEEKDAYS,
 } from "../calendar.js";
-import { latestYearly, MONTHS, yearly, YEARLY_NAME, yearOf } from "./yearly.js";
+import { latestYearly, yearly, YEARLY_NAME } from "./yearly.js";
 
 const RECENT_DAYS = 30;
 // As in "nov 15 2026". chrono is slow, so it is spared a longer run of numbers.
@@ -108,7 +108,7 @@ export const PERIOD_WORDS =
     `${SIMPLE_PERIODS.map(({ pattern }) => pattern.source)} ${WEEKDAYS} before after`.toLowerCase();
 
 const NAMES_A_DAY = new RegExp(
-    `\\d/\\d|\\d{4}-\\d|${WEEKDAYS.join("|")}|(${MONTHS.join("|")}) \\d|\\d\\w* (of )?(${MONTHS.join("|")})`,
+    `\\d/\\d|\\d{4}-\\d|${WEEKDAYS.join("|")}|(${MONTH_NAMES.join("|")}) \\d|\\d\\w* (of )?(${MONTH_NAMES.join("|")})`,
     "i",
 );
 

@@ -1,8 +1,5 @@
-import { addDays, addMonths } from "@tagworth/rules/dates";
-import moment from "moment";
+import { addDays, addMonths, MONTH_NAMES, yearOf } from "@tagworth/rules/dates";
 import { unitAround, weekdayOf } from "../calendar.js";
-
-export const MONTHS = moment.months().map(month => month.toLowerCase());
 
 const months = (first, count, kind) => year => {
     const from = addMonths(`${year}-01-01`, first - 1);
@@ -19,7 +16,7 @@ const afterThanksgiving = days => year => {
 /** What comes round every year, each as a function of the year. */
 const YEARLY = {
     ...Object.fromEntries(
-        MONTHS.map((name, index) => [name, months(index + 1, 1, "month")]),
+        MONTH_NAMES.map((name, index) => [name, months(index + 1, 1, "month")]),
     ),
     "q1|(?:first|1st) quarter": months(1, 3, "quarter"),
     "q2|(?:second|2nd) quarter": months(4, 3, "quarter"),
@@ -40,7 +37,6 @@ const YEARLY = {
 };
 
 export const YEARLY_NAME = `(${Object.keys(YEARLY).join("|")})`;
-export const yearOf = date => Number(date.slice(0, 4));
 
 export function yearly(name, year) {
     const names = Object.keys(YEARLY).find(pattern =>
