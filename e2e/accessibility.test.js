@@ -4,8 +4,8 @@ import { readFile } from "node:fs/promises";
 import { after, test } from "node:test";
 import axe from "axe-core";
 import { DEMO_EMAIL, seedDemoAccount } from "../dev/samples/demoAccount.js";
-import { LAMP } from "../server/test/items/seller.js";
-import { scan } from "../server/test/scans/helpers.js";
+import { scan } from "../server/test/support/scans.js";
+import { LAMP } from "../server/test/support/seller.js";
 import { startPreview, stillScreenshot, tap } from "./support/preview.js";
 import { VIEWS } from "./support/views.js";
 

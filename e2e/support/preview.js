@@ -15,6 +15,12 @@ export const PHONE = { width: 390, height: 844 };
 const STILL_MS = 250;
 const MAX_LOOKS = 100;
 
+export async function launchChromium() {
+    return chromium.launch({
+        executablePath: await which(process.env.CHROMIUM ?? "chromium"),
+    });
+}
+
 /** Builds the preview, and serves it to Chromium with a backend of its own. */
 export async function startPreview() {
     const port = await getPort({ host: "localhost" });
@@ -33,9 +39,7 @@ export async function startPreview() {
         ...config,
         preview: { port, proxy: apiProxy(backend.url) },
     });
-    const browser = await chromium.launch({
-        executablePath: await which(process.env.CHROMIUM ?? "chromium"),
-    });
+    const browser = await launchChromium();
 
     /** A new phone, with nothing stored on it, showing the sign-in screen. */
     async function openPhone({ query = "", ...options } = {}) {
