@@ -25,11 +25,18 @@ const PICTURE_WEIGHT = 2;
 // A lead this far behind the best is not worth the look model's time.
 const MIN_SHARE_OF_BEST = 0.12;
 const SHORTLIST = 3;
+// A close-up seldom adds more than this to a picture's score or a title's fit.
+const CLOSE_UP_GAIN = 0.1;
 
 const pictureScore = lead => lead.likeness + PRINT_WEIGHT * lead.agreement;
 const promiseOf = lead =>
     Math.max(0, lead.fit - MIN_FIT) +
     Math.max(0, pictureScore(lead) - MIN_PICTURE_SCORE) * PICTURE_WEIGHT;
+
+export const isNearlyPictured = lead =>
+    pictureScore(lead) >= SAME_ARTWORK.floor - CLOSE_UP_GAIN;
+export const isNearlyPrinted = lead =>
+    lead.fit >= SAME_TITLE.floor - CLOSE_UP_GAIN;
 
 export function sureByPicture(leads) {
     return clearWinner(leads, pictureScore, SAME_PICTURE);

@@ -1,4 +1,4 @@
-// Other views of a photo, for when it is not enough as taken.
+// Other pictures of an item, for when its photo is not enough as taken. Each is made from a view.
 import { edit, pixelsOf } from "./pixels.js";
 import { isWording } from "./print.js";
 
@@ -15,7 +15,7 @@ const MAX_OFFSET = 0.25;
  * The item turned upright and cut out of its surroundings, going by its most prominent line
  * of print. A name says where an item's sides are but not its top, so that comes from the framing.
  */
-export async function closeUp(picture, print) {
+export async function closeUp({ picture, print }) {
     const side = Math.min(picture.width, picture.height);
     const [name = { offset: 0, length: 0, degrees: 0 }] = print
         .map(line => ({ ...line, offset: offsetAlong(line, picture) }))
@@ -39,9 +39,29 @@ export async function closeUp(picture, print) {
 }
 
 /** The whole picture on its side, since the text detector misses some print that runs up or down. */
-export function quarterTurned(picture, print) {
+export function quarterTurned({ picture, print }) {
     const runsUp = print.some(line => line.weight === 1 && line.degrees > 180);
     return pixelsOf(edit(picture).rotate(runsUp ? 90 : -90));
+}
+
+/** The text reader knows ordinary type, so these undo the shapes that a cover's lettering takes. */
+export const RESHAPINGS = [
+    view => reshaped(view, { stretch: 2, side: 1280 }), // Tall and thin
+    view => reshaped(view, { stretch: 1, side: 304 }), // Large and ornate
+    view => reshaped(view, { stretch: 0.5, side: 640 }), // Wide
+];
+
+/** A close-up made `stretch` times as wide, then scaled so that its longer side is `side`. */
+async function reshaped(view, { stretch, side }) {
+    const picture = await closeUp(view);
+    const scale = side / Math.max(picture.width * stretch, picture.height);
+    return pixelsOf(
+        edit(picture).resize({
+            width: Math.ceil(picture.width * stretch * scale),
+            height: Math.ceil(picture.height * scale),
+            fit: "fill",
+        }),
+    );
 }
 
 /** How far a line lies to the right of the picture's middle, once it is upright. */

@@ -1,9 +1,13 @@
 import { brandedTitle } from "./brandedTitle.js";
-import { closeUp, quarterTurned } from "./closerLooks.js";
-import { isCover, kindIn, rankSights } from "./kinds.js";
+import { isNearlyPictured, isNearlyPrinted } from "./certainty.js";
+import { closeUp, quarterTurned, RESHAPINGS } from "./closerLooks.js";
+import { isCover, isPack, kindIn, rankSights } from "./kinds.js";
 import { viewOf } from "./leads.js";
-import { isWording } from "./print.js";
+import { isWording, shareExplained, textOf } from "./print.js";
 import { weighByPrint, weigherWith } from "./weigh.js";
+
+// Print that reads this much the same in two views was read right, and is just not a stored title.
+const SAME_READING = 0.95;
 
 /** What an item's views show, as `{title, category, kind, candidates}`. `title` is null unless sure. */
 export function identify(tools, views) {
@@ -13,10 +17,9 @@ export function identify(tools, views) {
 }
 
 async function identifyByPrint(tools, views) {
-    const closerLooks = hasPrint(views) ? [closeUp, quarterTurned] : [];
-    return answerOf(
-        await lookUntilSure(tools, views, weighByPrint, closerLooks),
-    );
+    const item = await examine(views, weighByPrint);
+    await studyCover(tools, item);
+    return answerOf(item);
 }
 
 async function identifyWithLook(tools, views) {
@@ -24,45 +27,65 @@ async function identifyWithLook(tools, views) {
     const kind = kindIn(look, views);
     if (!kind) return answerOf({ open: [] });
 
-    let closerLooks = [];
-    if (isCover(rankSights(look, views)))
-        closerLooks = [closeUp, quarterTurned];
-    else if (hasPrint(views)) closerLooks = [closeUp];
+    const item = await examine(views, weigherWith(look));
+    if (!item.product) await study(tools, item);
+    if (item.product) return answerOf(item, kind);
 
-    const { product, open, print } = await lookUntilSure(
-        tools,
-        views,
-        weigherWith(look),
-        closerLooks,
-    );
-    if (product) return answerOf({ product, kind });
-
+    const print = item.views.flatMap(view => view.print);
     const title = await brandedTitle(db, kind, print);
-    return answerOf({ product: title && { title }, open, kind });
+    return answerOf({ product: title && { title }, open: item.open }, kind);
 }
 
-/** Each closer look costs as much as a photo, so it is taken only while the evidence falls short. */
-async function lookUntilSure(tools, photoViews, weigh, closerLooks) {
-    const views = [...photoViews];
+// A closer look costs as much as the photo did, so a model runs again only if it could end the doubt.
+async function study(tools, item) {
     // People photograph an item's front first.
-    const [front] = views;
+    const [front] = item.views;
+    const sights = rankSights(tools.look, item.views);
 
-    let outcome = await weigh(views);
-    for (const lookCloser of closerLooks) {
-        if (outcome.product) break;
-        views.push(
-            await viewOf(tools, await lookCloser(front.picture, front.print)),
-        );
-        outcome = await weigh(views);
+    if (isCover(sights)) await studyCover(tools, item);
+    else if (isPack(sights) && item.open.some(isNearlyPictured))
+        await item.lookCloser({ ...tools, text: null }, closeUp, front);
+    else if (item.open.some(isNearlyPrinted))
+        await item.lookCloser(tools, closeUp, front);
+}
+
+async function studyCover(tools, item) {
+    const [front] = item.views;
+    const close = await item.lookCloser(tools, closeUp, front);
+    const turned = await item.lookCloser(tools, quarterTurned, front);
+    if (item.product || readTheSame(close, turned)) return;
+
+    const clearest = lettersIn(turned) > lettersIn(close) ? turned : front;
+    if (lettersIn(clearest) === 0) return;
+    for (const reshaped of RESHAPINGS)
+        await item.lookCloser({ ...tools, look: null }, reshaped, clearest);
+}
+
+/** An item's `views` with what they weigh up to: a `product`, or the leads still `open`. */
+async function examine(views, weigh) {
+    const item = { views: [...views], ...(await weigh(views)), lookCloser };
+
+    /** Adds and gives a view of `pictureFrom(view)`, unless the product is already known. */
+    async function lookCloser(tools, pictureFrom, view) {
+        if (item.product) return null;
+        const closer = await viewOf(tools, await pictureFrom(view));
+        item.views.push(closer);
+        Object.assign(item, await weigh(item.views));
+        return closer;
     }
-    return { ...outcome, print: views.flatMap(view => view.print) };
+    return item;
 }
 
-function hasPrint(views) {
-    return views.some(view => view.print.some(isWording));
+const lettersIn = view => textOf(view.print.filter(isWording)).length;
+
+function readTheSame(first, second) {
+    return (
+        shareExplained(first.print, textOf(second.print)) >= SAME_READING &&
+        shareExplained(second.print, textOf(first.print)) >= SAME_READING
+    );
 }
 
-function answerOf({ product, open, kind }) {
+function answerOf({ product, open }, kind) {
     return {
         title: product?.title ?? null,
         category: product?.category ?? kind?.category ?? null,

@@ -8,10 +8,11 @@ import { bestLikeness } from "./vectors.js";
 
 /**
  * A view of the item: one picture's `print` and `vector`, and the stored `titles` and
- * `lookAlikes` that they bring up. The two models run side by side.
+ * `lookAlikes` that they bring up. The two models run side by side, and either may be null.
  */
 export async function viewOf({ db, text, look }, picture) {
     async function byPrint() {
+        if (!text) return { print: [], titles: [] };
         const print = printOn(picture, await text.read(picture));
         return { print, titles: await titlesLike(db, print) };
     }

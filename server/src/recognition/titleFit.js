@@ -51,11 +51,11 @@ export function fitOf(title, prints) {
 function weighWords(title, print) {
     const isPrinted = letters =>
         print.some(line => line.letters.includes(letters));
-    const numbers = print.flatMap(line => numbersIn(line.text));
+    const isNumberPrinted = number =>
+        print.some(line => numbersIn(line.text).includes(number));
     return splitWords(title).map((word, place, words) => {
         // One digit tells a model from the next, so a number is read exactly or not at all.
-        if (!numbersIn(word).every(number => numbers.includes(number)))
-            return { word, share: 0 };
+        if (!numbersIn(word).every(isNumberPrinted)) return { word, share: 0 };
 
         // A short word that lost its spaces is known by its neighbour.
         const pairs = [
@@ -65,8 +65,22 @@ function weighWords(title, print) {
         const isPaired = pairs.some(
             pair => pair.length === 2 && isPrinted(pair.join("")),
         );
-        return { word, share: isPaired ? 1 : shareRead(word, print) };
+        if (isPaired) return { word, share: 1 };
+
+        const initialShare = isInitialOf(word, words[place + 1], print)
+            ? 1 / word.length
+            : 0;
+        return { word, share: shareRead(word, print) || initialShare };
     });
+}
+
+/** Whether the print has "P. Young" for Paul Young. */
+function isInitialOf(name, surname, print) {
+    return print.some(
+        line =>
+            line.words.includes(surname) &&
+            new RegExp(`${name[0]}\\. ?${surname}`, "i").test(line.text),
+    );
 }
 
 function isUnreadVersion({ word, share }) {

@@ -13,6 +13,7 @@ const TITLES_TO_KEEP = 60;
 
 /** Stored titles made up mostly of words in the print, as `{title, category}`. */
 export async function titlesLike(db, print) {
+    if (print.length === 0) return [];
     const known = await db.rows(
         `select word, sum(title_count) over (order by title_count::real / length(word) ^ 3, word) as titles_so_far
          from comp_words where word = any($1) order by titles_so_far`,

@@ -7,5 +7,6 @@ export function likeness(a, b) {
 
 /** The likeness of `vector` to whichever view of an item it is most like. */
 export function bestLikeness(views, vector) {
-    return Math.max(...views.map(view => likeness(view.vector, vector)));
+    const seen = views.filter(view => view.vector);
+    return Math.max(...seen.map(view => likeness(view.vector, vector)));
 }

@@ -13,7 +13,7 @@ import { isCover, isPack, rankSights } from "./kinds.js";
 import { leadsFrom } from "./leads.js";
 import { bestLikeness } from "./vectors.js";
 
-// A title less like the item than this is of something else, such as the film on a T-shirt.
+// A title less like the item than this may be of something else, such as the film on a T-shirt.
 const MIN_TITLE_LIKENESS = 0.08;
 // Off a cover, one unread word can be another flavour, colour or model.
 const MIN_READ_ON_THINGS = 0.85;
@@ -60,7 +60,7 @@ export function weigherWith(look) {
         const { titleLikeness } = await withTitleLikeness(named, views);
         return titleLikeness >= MIN_TITLE_LIKENESS
             ? { product: named }
-            : { open: [] };
+            : { open: [named] };
     }
 
     return function weigh(views) {

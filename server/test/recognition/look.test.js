@@ -70,6 +70,12 @@ test("a brand's name inside a sentence is not the maker", async () => {
     );
 });
 
+test("print that fits no title costs no second run of the look model", async t => {
+    const { mock } = t.mock.method(colourLook, "embedPicture");
+    await recognise(await printed("Best coach in town", WOOL_SHIRT));
+    assert.equal(mock.callCount(), 1);
+});
+
 test("a camera is not named by its brand alone", async () => {
     assert.equal(await titleOf(await printed("Nikon", FILM_CAMERA)), null);
 });
@@ -82,12 +88,12 @@ test("a model number that sellers list with the brand joins the title, and a ser
     );
 });
 
-test("a film's name on a dress is not the film", async () => {
+test("a film's name on what looks like a dress is offered, not named", async () => {
     await sell(FILM_ON_COVER);
-    assert.equal(
-        await titleOf(await printed("Winter\nHarbour Lights", DRESS)),
-        null,
+    const { title, candidates } = await recognise(
+        await printed("Winter\nHarbour Lights", DRESS),
     );
+    assert.deepEqual([title, candidates], [null, [FILM_ON_COVER]]);
 });
 
 test("a disc is not priced as the tape of the same film", async () => {

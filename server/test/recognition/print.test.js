@@ -34,6 +34,22 @@ test("dropped spaces and a wrong letter don't hide a title", async () => {
     );
 });
 
+test("tall, thin lettering is read", async () => {
+    await sell(BOOK);
+    const squeezed = sharp(cover)
+        .resize(160, 960, { fit: "fill" })
+        .extend({ left: 280, right: 280, background: "white" });
+    assert.equal(await titleOf(await squeezed.toBuffer()), BOOK);
+});
+
+test("an author's initial stands for the name", async () => {
+    await sell("The Orchard Mara Quill");
+    assert.equal(
+        await titleOf(await printed("THE ORCHARD\nM. Quill")),
+        "The Orchard Mara Quill",
+    );
+});
+
 test("a word split over two lines is one word", async () => {
     await sell("Thunderstruck DVD");
     assert.equal(

@@ -1,6 +1,5 @@
 // SigLIP, on a thread of its own. It turns a picture or a phrase into a unit vector, and
 // vectors of the same thing point the same way.
-import { availableParallelism } from "node:os";
 import { parentPort } from "node:worker_threads";
 import {
     AutoImageProcessor,
@@ -11,6 +10,7 @@ import {
 } from "@huggingface/transformers";
 import { workerData } from "piscina";
 import { edit, pixelsOf } from "../pixels.js";
+import { sessionOptions } from "./threads.js";
 
 // The model was trained on phrases padded to this length, and misreads any other.
 const PHRASE_TOKENS = 64;
@@ -22,11 +22,7 @@ const options = {
     cache_dir: cacheFolder,
     // 8-bit weights save only a quarter of the time, and give a vector just 0.95 like this one.
     dtype: "fp32",
-    session_options: {
-        intraOpNumThreads: Math.min(availableParallelism(), MAX_CORES),
-        // Idle threads would otherwise spin on the cores that the text reader needs.
-        extra: { session: { intra_op: { allow_spinning: "0" } } },
-    },
+    session_options: sessionOptions(MAX_CORES),
     progress_callback: event => parentPort.postMessage(event),
 };
 const processor = await AutoImageProcessor.from_pretrained(model, options);

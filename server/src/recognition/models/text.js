@@ -3,7 +3,7 @@ import { availableParallelism } from "node:os";
 import { join } from "node:path";
 import { startThreads } from "./threads.js";
 
-// Each reads a photo on one core. Under four cores, the look model needs the rest.
+// Each reads a photo on two cores.
 const THREADS = availableParallelism() < 4 ? 1 : 2;
 
 /** Loads the text reader from OCR_MODEL_DIR, or throws. */

@@ -9,9 +9,12 @@ import {
 } from "paddleocr";
 import { workerData as files } from "piscina";
 import { edit, pixelsOf } from "../pixels.js";
+import { sessionOptions } from "./threads.js";
 
 // At 480 pixels the detector misses a quarter of the words on book covers.
 const DETECTION_SIDE = 640;
+// The print on a picture this small is found only once it is enlarged.
+const THUMBNAIL_SIDE = 300;
 const DETECTION_OPTIONS = {
     channelOrder: "bgr",
     // The defaults suit scanned pages and drop the ends of lines under glare.
@@ -25,9 +28,11 @@ const READING_BUDGET = 60;
 // A line read upside down seldom scores this high.
 const CLEAR_CONFIDENCE = 0.85;
 const MIN_CONFIDENCE = 0.6;
+// These models' steps are too small to share out among more.
+const MAX_CORES = 2;
 
 const openModel = file =>
-    ort.InferenceSession.create(file, { intraOpNumThreads: 1 });
+    ort.InferenceSession.create(file, sessionOptions(MAX_CORES));
 const characters = (await readFile(files.dictionary, "utf8"))
     .trimEnd()
     .split(/\r?\n/);
@@ -73,8 +78,13 @@ export async function readText(picture) {
 }
 
 async function findLines(picture) {
+    const isThumbnail =
+        Math.max(picture.width, picture.height) <= THUMBNAIL_SIDE;
     const small = await pixelsOf(
-        edit(picture).resize(DETECTION_SIDE, DETECTION_SIDE, { fit: "inside" }),
+        edit(picture).resize(DETECTION_SIDE, DETECTION_SIDE, {
+            fit: "inside",
+            withoutEnlargement: !isThumbnail,
+        }),
     );
     const scale = picture.width / small.width;
     const boxes = await detector.run(normalizeInputToRgb(small));

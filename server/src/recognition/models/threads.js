@@ -1,6 +1,16 @@
+import { availableParallelism } from "node:os";
 import { Piscina } from "piscina";
 
 const BLANK_PICTURE = { data: new Uint8Array(3), width: 1, height: 1 };
+
+/** ONNX Runtime's settings for a model that uses up to `maxCores`. */
+export function sessionOptions(maxCores) {
+    return {
+        intraOpNumThreads: Math.min(availableParallelism(), maxCores),
+        // Idle threads would otherwise spin on the cores that the other model needs.
+        extra: { session: { intra_op: { allow_spinning: "0" } } },
+    };
+}
 
 /**
  * Runs a model's module on threads of its own, because ONNX Runtime blocks its caller.
