@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
-import { LISTING, sellerWithItem } from "../server/test/items/seller.js";
+import { LISTING, sellerWithItem } from "../server/test/support/seller.js";
 import { startPreview, tap } from "./support/preview.js";
 
 const preview = await startPreview();

@@ -3,7 +3,7 @@ import assert from "node:assert/strict";
 import { readFile } from "node:fs/promises";
 import { after, test } from "node:test";
 import { startBackend } from "../dev/testRig/backend.js";
-import { scan } from "../server/test/scans/helpers.js";
+import { scan } from "../server/test/support/scans.js";
 
 const backend = await startBackend();
 after(backend.stop);

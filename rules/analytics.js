@@ -8,8 +8,6 @@ import { isWithin } from "./periods.js";
 import { NO_PLATFORM } from "./platforms.js";
 import { foldText } from "./text.js";
 
-export { groupBy };
-
 /** Amounts in different currencies never add up, so every total starts from this. */
 export function inCurrency(items, currency) {
     return items.filter(item => item.currency === currency);

@@ -6,7 +6,7 @@ import {
     dateOrderOf,
 } from "../csv/cells.js";
 import { readRecords } from "../csv/records.js";
-import { inBatches } from "./inBatches.js";
+import { inBatches } from "../core/inBatches.js";
 import { SALE_COLUMNS, readSale } from "./saleRecord.js";
 
 // How far ahead a date like 25/04/2026 may lie and still settle how 03/04/2026 is read.

@@ -2,7 +2,7 @@ import { pipeline } from "node:stream/promises";
 import { stringify } from "csv-stringify/sync";
 import { from as copyFrom } from "pg-copy-streams";
 import { addJob } from "../core/addJob.js";
-import { inBatches } from "./inBatches.js";
+import { inBatches } from "../core/inBatches.js";
 import { placesOf, wordsOf } from "./words.js";
 
 const COPY_BATCH_ROWS = 500;

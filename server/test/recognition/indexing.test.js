@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { writeFile } from "node:fs/promises";
 import { test } from "node:test";
-import { until } from "../scans/helpers.js";
+import { until } from "../support/until.js";
 import { colourLook, DRESS, OTHER_DRESS } from "./colourLook.js";
 import { plain } from "./drawings.js";
 import { startRecogniser } from "./helpers.js";

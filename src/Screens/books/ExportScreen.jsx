@@ -1,4 +1,4 @@
-import { groupBy } from "@tagworth/rules/analytics";
+import { groupBy } from "@tagworth/rules/lists";
 import { exportFileName } from "@tagworth/rules/books";
 import { countText } from "@tagworth/rules/text";
 import { useState } from "react";
