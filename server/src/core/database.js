@@ -56,8 +56,10 @@ function queriesOn(connection) {
             rowMode: "array",
         });
         const names = result.fields.map(field => camelCase(field.name));
+        // A wide row grown from {} becomes a hash table, which is several times slower to read.
+        const blank = Object.fromEntries(names.map(name => [name, null]));
         return result.rows.map(cells => {
-            const row = {};
+            const row = { ...blank };
             names.forEach((name, column) => (row[name] = cells[column]));
             return row;
         });
