@@ -1,8 +1,12 @@
+import { constants, getPriority, setPriority } from "node:os";
 import closeWithGrace from "close-with-grace";
 import { loadRecogniser } from "../src/recognition/recogniser.js";
 import { workerSettings } from "../src/settings.js";
 import { startWorker } from "../src/worker.js";
 import { servicesOrExit } from "./servicesOrExit.js";
+
+// Recognition gives way to an API or database on the same machine. Later threads inherit this.
+setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
 
 const services = await servicesOrExit(workerSettings);
 const { log, db } = services;

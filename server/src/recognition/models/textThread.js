@@ -32,7 +32,12 @@ const MIN_CONFIDENCE = 0.6;
 const MAX_CORES = 2;
 
 const openModel = file =>
-    ort.InferenceSession.create(file, sessionOptions(MAX_CORES));
+    ort.InferenceSession.create(file, {
+        ...sessionOptions(MAX_CORES),
+        // Each photo and line has a size of its own, and memory planned for one is kept for ever.
+        enableMemPattern: false,
+        enableCpuMemArena: false,
+    });
 const characters = (await readFile(files.dictionary, "utf8"))
     .trimEnd()
     .split(/\r?\n/);
