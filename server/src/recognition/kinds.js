@@ -3,7 +3,12 @@ import { bestLikeness } from "./vectors.js";
 
 /** Everything that a photo could show. */
 const SIGHTS = [...KINDS, ...NOT_FOR_SALE.map(name => ({ name }))];
-export const KIND_PHRASES = SIGHTS.map(({ name }) => `a photo of a ${name}.`);
+/** The phrases for each sight. Resellers turn a thing over and go close, to show its maker's mark. */
+export const KIND_PHRASES = SIGHTS.map(({ name }) => [
+    `a photo of a ${name}.`,
+    `a close-up of part of a ${name}.`,
+    `the underside of a ${name}.`,
+]);
 
 // Under this, the likeliest kind is only the least wrong.
 const MIN_LIKENESS = 0.03;

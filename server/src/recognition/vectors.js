@@ -10,3 +10,12 @@ export function bestLikeness(views, vector) {
     const seen = views.filter(view => view.vector);
     return Math.max(...seen.map(view => likeness(view.vector, vector)));
 }
+
+/** The unit vector midway between some others. */
+export function meanOf(vectors) {
+    const sum = vectors.reduce((total, vector) =>
+        total.map((value, at) => value + vector[at]),
+    );
+    const length = Math.hypot(...sum);
+    return sum.map(value => value / length);
+}

@@ -32,7 +32,7 @@ const GROUNDS = await Promise.all(
     KINDS.map(async ([colour]) => groundOf(sharp(await plain(colour)))),
 );
 const axisOf = kind =>
-    KIND_PHRASES.findIndex(phrase => phrase.endsWith(` a ${kind}.`));
+    KIND_PHRASES.findIndex(([phrase]) => phrase.endsWith(` a ${kind}.`));
 
 function vectorOf(valuesByAxis) {
     return Object.assign(

@@ -1,8 +1,9 @@
-import { createHash, randomUUID } from "node:crypto";
 import { existsSync } from "node:fs";
-import { mkdir, readFile, rename, writeFile } from "node:fs/promises";
-import { dirname, join, resolve } from "node:path";
+import { readFile } from "node:fs/promises";
+import { join, resolve } from "node:path";
 import { KIND_PHRASES } from "../kinds.js";
+import { meanOf } from "../vectors.js";
+import { keyOf, makeOnce } from "./cache.js";
 import { startThreads } from "./threads.js";
 
 const PROGRESS_EVERY_MS = 3000;
@@ -50,31 +51,22 @@ function downloadReporter(log) {
     };
 }
 
-// Embedding the kinds takes about half a minute, so it is done once for a model and a list.
+// Embedding the kinds takes most of a minute, so it is done once for a model and a list.
 async function kindVectorsOf(look, cacheFolder, log) {
-    const key = createHash("sha256")
-        .update(JSON.stringify([look.name, KIND_PHRASES]))
-        .digest("hex");
-    const file = join(cacheFolder, `kinds-${key}.json`);
-    if (!existsSync(file)) {
+    const vectorOf = async phrases => [
+        ...meanOf(await Promise.all(phrases.map(look.embedPhrase))),
+    ];
+    const file = join(
+        cacheFolder,
+        `kinds-${keyOf(look.name, KIND_PHRASES)}.json`,
+    );
+    await makeOnce(file, async () => {
         log.info(
             `Preparing ${KIND_PHRASES.length} kinds of item for ${look.name}. This happens once.`,
         );
-        const vectors = await Promise.all(KIND_PHRASES.map(look.embedPhrase));
-        await writeWhole(
-            file,
-            JSON.stringify(vectors.map(vector => [...vector])),
-        );
-    }
+        return JSON.stringify(await Promise.all(KIND_PHRASES.map(vectorOf)));
+    });
     return JSON.parse(await readFile(file)).map(vector =>
         Float32Array.from(vector),
     );
-}
-
-// Another worker that shares the folder must never read half a file.
-async function writeWhole(file, content) {
-    const draft = `${file}.${randomUUID()}`;
-    await mkdir(dirname(file), { recursive: true });
-    await writeFile(draft, content);
-    await rename(draft, file);
 }

@@ -1,0 +1,111 @@
+// Rewrites an ONNX network to multiply in 8 bits, which takes three fifths of the time.
+// A hub's ready-made 8-bit files give all tokens one scale. A few of SigLIP's tokens are hundreds
+// of times larger than the rest, which then round to nothing, so here each token has its own.
+import { create, fromBinary, toBinary } from "@bufbuild/protobuf";
+import {
+    AttributeProto_AttributeType as AttributeType,
+    TensorProto_DataType as DataType,
+    ModelProtoSchema,
+} from "onnx-buf";
+
+const RUNTIME_OPERATORS = { domain: "com.microsoft", version: 1n };
+const LARGEST_BYTE = 127;
+
+/** Takes and gives the bytes of an .onnx file. */
+export function quantise(file) {
+    const model = fromBinary(ModelProtoSchema, file);
+    const { graph, opsetImport } = model;
+    const { version } = opsetImport.find(({ domain }) => domain === "");
+
+    const parts = graph.node.map(node => {
+        const weights = graph.initializer.find(
+            ({ name, dims }) => name === node.input[1] && dims.length === 2,
+        );
+        return node.opType === "MatMul" && weights
+            ? inEightBits(node, weights, version)
+            : { nodes: [node], tensors: [] };
+    });
+    const nodes = parts.flatMap(part => part.nodes);
+    const stillUsed = new Set(nodes.flatMap(node => node.input));
+
+    return toBinary(
+        ModelProtoSchema,
+        create(ModelProtoSchema, {
+            irVersion: model.irVersion,
+            opsetImport: [...opsetImport, RUNTIME_OPERATORS],
+            graph: {
+                name: graph.name,
+                input: graph.input,
+                output: graph.output,
+                node: nodes,
+                initializer: [
+                    ...graph.initializer,
+                    ...parts.flatMap(part => part.tensors),
+                ].filter(({ name }) => stillUsed.has(name)),
+            },
+        }),
+    );
+}
+
+/** What replaces a MatMul: each token is divided by its peak, multiplied in 8 bits and scaled back. */
+function inEightBits({ input: [tokens], output: [product] }, weights, opset) {
+    const own = name => `${product}/${name}`;
+    const step = (opType, input, output, fields) => ({
+        opType,
+        input,
+        output: [output],
+        ...fields,
+    });
+    const { bytes, scales } = roundColumns(weights);
+
+    return {
+        nodes: [
+            step("Abs", [tokens], own("sizes")),
+            // Operator set 18 moved `axes` from the attributes to the inputs.
+            opset >= 18n
+                ? step("ReduceMax", [own("sizes"), own("axes")], own("peaks"))
+                : step("ReduceMax", [own("sizes")], own("peaks"), {
+                      attribute: [
+                          {
+                              name: "axes",
+                              type: AttributeType.INTS,
+                              ints: [-1n],
+                          },
+                      ],
+                  }),
+            step("Div", [tokens, own("peaks")], own("evened")),
+            step(
+                "DynamicQuantizeMatMul",
+                [own("evened"), own("weights"), own("scales")],
+                own("small"),
+                { domain: RUNTIME_OPERATORS.domain },
+            ),
+            step("Mul", [own("small"), own("peaks")], product),
+        ],
+        tensors: [
+            tensor(own("weights"), DataType.INT8, bytes, weights.dims),
+            tensor(own("scales"), DataType.FLOAT, scales),
+            tensor(own("axes"), DataType.INT64, BigInt64Array.of(-1n)),
+        ],
+    };
+}
+
+/** A matrix of floats as `bytes`, and the `scales` that turn each column back. */
+function roundColumns({ dims, rawData }) {
+    const values = new Float32Array(new Uint8Array(rawData).buffer);
+    const columns = Number(dims[1]);
+
+    const peaks = new Float32Array(columns);
+    values.forEach((value, at) => {
+        peaks[at % columns] = Math.max(peaks[at % columns], Math.abs(value));
+    });
+    const scales = peaks.map(peak => peak / LARGEST_BYTE);
+    const rounded = values.map((value, at) =>
+        Math.round(value / scales[at % columns]),
+    );
+    return { bytes: new Int8Array(rounded), scales };
+}
+
+function tensor(name, dataType, values, dims = [BigInt(values.length)]) {
+    return { name, dataType, dims, rawData: new Uint8Array(values.buffer) };
+}
