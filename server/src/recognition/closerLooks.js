@@ -1,5 +1,5 @@
 // Other pictures of an item, for when its photo is not enough as taken. Each is made from a view.
-import { edit, pixelsOf } from "./pixels.js";
+import { edit, pixelsOf, regionIn } from "./pixels.js";
 import { isWording } from "./print.js";
 
 // A name spans most of the width of a cover or a pack, which is taller than it is wide.
@@ -28,14 +28,13 @@ export async function closeUp({ picture, print }) {
     const upright = await pixelsOf(
         edit(picture).rotate(-name.degrees, { background: "white" }),
     );
-    const wanted = Math.max(name.length * WIDTH_PER_NAME, side * MIN_WIDTH);
-    const [left, width] = span(upright.width, wanted, name.offset);
-    const [top, height] = span(
-        upright.height,
-        Math.max(wanted * HEIGHT_PER_WIDTH, side * MIN_HEIGHT),
-        0,
-    );
-    return pixelsOf(edit(upright).extract({ left, top, width, height }));
+    const width = Math.max(name.length * WIDTH_PER_NAME, side * MIN_WIDTH);
+    const region = regionIn(upright, {
+        x: upright.width / 2 + name.offset,
+        width,
+        height: Math.max(width * HEIGHT_PER_WIDTH, side * MIN_HEIGHT),
+    });
+    return pixelsOf(edit(upright).extract(region));
 }
 
 /** The whole picture on its side, since the text detector misses some print that runs up or down. */
@@ -75,10 +74,3 @@ function offsetAlong({ x, y, degrees }, { width, height }) {
 
 // Length counts only up to a long word's, or a sentence on a page behind the item would win.
 const prominenceOf = line => line.weight * Math.min(line.letters.length, 10);
-
-/** The start and size of a stretch that lies `offset` from the middle of `whole`, kept inside it. */
-function span(whole, wanted, offset) {
-    const size = Math.round(Math.min(whole, wanted));
-    const start = Math.round((whole - size) / 2 + offset);
-    return [Math.max(0, Math.min(whole - size, start)), size];
-}

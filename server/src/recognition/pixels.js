@@ -31,3 +31,19 @@ export async function pixelsOf(pipeline) {
         .toBuffer({ resolveWithObject: true });
     return { data, width: info.width, height: info.height };
 }
+
+/** A region for sharp to extract, centred on `x` and `y` as nearly as fits inside the picture. */
+export function regionIn(
+    picture,
+    { x = picture.width / 2, y = picture.height / 2, ...wanted },
+) {
+    const [left, width] = span(picture.width, wanted.width, x);
+    const [top, height] = span(picture.height, wanted.height, y);
+    return { left, top, width, height };
+}
+
+function span(whole, wanted, centre) {
+    const size = Math.min(whole, Math.ceil(wanted));
+    const start = Math.round(centre - size / 2);
+    return [Math.max(0, Math.min(whole - size, start)), size];
+}

@@ -9,6 +9,7 @@ import {
 } from "paddleocr";
 import { workerData as files } from "piscina";
 import { edit, pixelsOf } from "../pixels.js";
+import { levelled } from "./levelled.js";
 import { sessionOptions } from "./threads.js";
 
 // At 480 pixels the detector misses a quarter of the words on book covers.
@@ -22,67 +23,41 @@ const DETECTION_OPTIONS = {
     boxScoreThreshold: 0.25,
     unclipRatio: 1.8,
 };
-// Reading takes time in proportion to a line's length in line heights. This much, spent on the
-// largest print first, covers a name and its maker and skips the small print.
-const READING_BUDGET = 60;
+// The reader takes lines of this height.
+const LINE_HEIGHT = 48;
 // A line read upside down seldom scores this high.
 const CLEAR_CONFIDENCE = 0.85;
 const MIN_CONFIDENCE = 0.6;
+// Lines within this many degrees of each other are the same way up.
+const PARALLEL_DEGREES = 20;
 // These models' steps are too small to share out among more.
-const MAX_CORES = 2;
+const CORES = { detector: 2, reader: 1 };
 
-const openModel = file =>
-    ort.InferenceSession.create(file, {
-        ...sessionOptions(MAX_CORES),
+const openModel = name =>
+    ort.InferenceSession.create(files[name], {
+        ...sessionOptions(CORES[name]),
         // Each photo and line has a size of its own, and memory planned for one is kept for ever.
         enableMemPattern: false,
-        enableCpuMemArena: false,
     });
 const characters = (await readFile(files.dictionary, "utf8"))
     .trimEnd()
     .split(/\r?\n/);
 const detector = new DetectionService(
     ort,
-    await openModel(files.detector),
+    await openModel("detector"),
     DETECTION_OPTIONS,
 );
-const reader = new RecognitionService(ort, await openModel(files.reader), {
+const reader = new RecognitionService(ort, await openModel("reader"), {
     channelOrder: "bgr",
-    imageWidth: 48,
+    imageWidth: LINE_HEIGHT,
     charactersDictionary: [...characters, " "],
 });
 
 /**
- * The largest lines of print, each `{text, height, length, x, y, degrees}`: its size and centre
- * in pixels, and how far it is turned clockwise from upright.
+ * A box for each line of print, as `{height, length, x, y, degrees}`: its size and centre in
+ * pixels, and how far it is turned clockwise. It may be upside down.
  */
-export async function readText(picture) {
-    const image = normalizeInputToRgb(picture);
-    const lines = [];
-    let budget = READING_BUDGET;
-    let flipped = false;
-
-    for (const { corners, ...box } of await findLines(picture)) {
-        const cost = box.length / box.height;
-        if (cost > budget) continue;
-        budget -= cost;
-
-        const reading = await readEitherWay(
-            image.cropRotated(corners),
-            flipped,
-        );
-        if (reading.confidence < MIN_CONFIDENCE) continue;
-        flipped = reading.flipped;
-        lines.push({
-            ...box,
-            text: reading.text,
-            degrees: box.degrees + (flipped ? 180 : 0),
-        });
-    }
-    return lines;
-}
-
-async function findLines(picture) {
+export async function findLines(picture) {
     const isThumbnail =
         Math.max(picture.width, picture.height) <= THUMBNAIL_SIDE;
     const small = await pixelsOf(
@@ -93,17 +68,12 @@ async function findLines(picture) {
     );
     const scale = picture.width / small.width;
     const boxes = await detector.run(normalizeInputToRgb(small));
-    return boxes
-        .map(box =>
-            measure(
-                box.points.map(({ x, y }) => ({ x: x * scale, y: y * scale })),
-            ),
-        )
-        .sort((a, b) => b.height - a.height);
+    return boxes.map(box =>
+        measure(box.points.map(({ x, y }) => ({ x: x * scale, y: y * scale }))),
+    );
 }
 
-function measure(corners) {
-    const [topLeft, topRight, bottomRight] = corners;
+function measure([topLeft, topRight, bottomRight]) {
     const across = Math.hypot(topRight.x - topLeft.x, topRight.y - topLeft.y);
     const down = Math.hypot(
         bottomRight.x - topRight.x,
@@ -112,10 +82,8 @@ function measure(corners) {
     const tilt =
         (Math.atan2(topRight.y - topLeft.y, topRight.x - topLeft.x) * 180) /
         Math.PI;
-    // The library lays a box this tall on its side when it crops it.
     const isSideways = down >= 1.5 * across;
     return {
-        corners,
         height: isSideways ? across : down,
         length: isSideways ? down : across,
         x: (topLeft.x + bottomRight.x) / 2,
@@ -124,25 +92,48 @@ function measure(corners) {
     };
 }
 
-// PaddleOCR's orientation classifier turns many lines of capitals the wrong way, so the
-// reader's own confidence decides. The way up of the line before is tried first.
-async function readEitherWay(crop, flipped) {
-    const first = await read(crop, flipped);
-    if (first.confidence >= CLEAR_CONFIDENCE) return first;
-    const second = await read(crop, !flipped);
+/**
+ * The boxes that can be read, each the right way up and with its `text`. PaddleOCR's orientation
+ * classifier turns many lines of capitals the wrong way, so the reader's own confidence decides.
+ */
+export async function readLines({ picture, boxes }) {
+    const lines = [];
+    for (const box of boxes) {
+        const ways = [box, { ...box, degrees: box.degrees + 180 }];
+        const known = ways.find(way =>
+            lines.some(line => showsWayUp(line) && areParallel(line, way)),
+        );
+        lines.push(await readBestOf(picture, known ? [known] : ways));
+    }
+    return lines.filter(line => line.confidence >= MIN_CONFIDENCE);
+}
+
+// A short word such as "NO" reads well either way up.
+const showsWayUp = line =>
+    line.confidence >= CLEAR_CONFIDENCE && line.text.length > 3;
+
+function areParallel(first, second) {
+    const apart = Math.abs(first.degrees - second.degrees);
+    return Math.min(apart, 360 - apart) <= PARALLEL_DEGREES;
+}
+
+async function readBestOf(picture, [way, otherWay]) {
+    const first = await read(picture, way);
+    if (!otherWay || first.confidence >= CLEAR_CONFIDENCE) return first;
+    const second = await read(picture, otherWay);
     return second.confidence > first.confidence ? second : first;
 }
 
-async function read(crop, flipped) {
-    const whole = { x: 0, y: 0, width: crop.width, height: crop.height };
+async function read(picture, box) {
+    const { pixels, region } = await levelled(picture, box, LINE_HEIGHT);
     const [{ text, confidence }] = await reader.run(
-        flipped ? crop.rotate180() : crop,
-        [whole],
+        normalizeInputToRgb(pixels),
+        [{ ...region, x: region.left, y: region.top }],
     );
     // Any blot reads as one character or another.
     return {
+        ...box,
         text,
-        flipped,
         confidence: text.trim().length > 1 ? confidence : 0,
     };
 }
