@@ -1,7 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { openApp, tap, type } from "../support/app";
 import { newUser } from "../support/backend";
-import { goOffline, goOnline } from "../support/signal";
+import { goOffline, goOnline, wiredFetch } from "../support/signal";
 import { productSoldAt, scanTitle } from "./scanning";
 
 /** Shows a BUY on five comps, and then loses the signal. */
@@ -62,4 +62,18 @@ test("a change that the server refuses is reported", async () => {
 
     goOnline();
     expect(await screen.findByText(/Your change wasn't saved/)).toBeVisible();
+});
+
+test("a change that meets a proxy's error page is sent again", async () => {
+    const { user } = await loseSignalOnResult();
+    await tap("Leave out the $52.00 sale");
+
+    const errorPages = [new Response("<h1>Forbidden</h1>", { status: 403 })];
+    jest.spyOn(global, "fetch").mockImplementation(
+        async request =>
+            (request.method === "PATCH" && errorPages.pop()) ||
+            wiredFetch(request),
+    );
+    goOnline();
+    await expectSaved(user, { compCount: 4 });
 });

@@ -22,6 +22,16 @@ export function isTransient({ status }) {
     return status === null || status >= 500 || status === 408 || status === 429;
 }
 
+/** True when the server has judged an edit. An ended session has not, nor has a proxy's error page, which has no code. */
+export function isRejection(error) {
+    return (
+        error instanceof ApiError &&
+        error.code !== null &&
+        error.status !== 401 &&
+        !isTransient(error)
+    );
+}
+
 /** How long to wait after `failures` earlier failures in a row. */
 export function retryDelay(failures) {
     return Math.min(FIRST_RETRY_MS * 2 ** failures, SLOWEST_RETRY_MS);

@@ -1,5 +1,6 @@
 import { withLeftOut } from "@tagworth/rules/compFigures";
-import { createOutbox, isRefusal } from "./outbox";
+import { isRejection } from "../../Api/failures";
+import { createOutbox } from "./outbox";
 
 /**
  * Changes to results that the server does not have yet: `{ scanId, changes }` for a scan's own
@@ -11,8 +12,7 @@ export function createEditQueue({ storage, save, onRefused }) {
         rowPrefix: "scanEdits/v1/",
         send: edit =>
             save(edit).catch(error => {
-                // After a 401 the edit waits for the same account to sign in again.
-                if (!isRefusal(error) || error.status === 401) throw error;
+                if (!isRejection(error)) throw error;
                 onRefused(error);
             }),
     });

@@ -4,7 +4,7 @@ import { useStore } from "zustand";
 import { useIsOnline } from "../../Api/connection";
 import { useToast } from "../../Config/contexts";
 import { withEdits } from "./edits";
-import { isRefusal } from "./outbox";
+import { needsUser } from "./queue";
 import { EditQueueContext, ScanQueueContext } from "./ScanQueueProvider";
 
 export { default as ScanQueueProvider } from "./ScanQueueProvider";
@@ -22,7 +22,7 @@ export function useQueuedScans() {
             return {
                 ...scan,
                 status: "queued",
-                refusal: isRefusal(error) ? error : null,
+                refusal: needsUser(error) ? error : null,
                 isOnItsWay: isOnline && !error,
             };
         })

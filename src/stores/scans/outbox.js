@@ -1,14 +1,19 @@
 import { v4 as newId } from "uuid";
 import { createStore } from "zustand";
-import { isTransient, retryDelay } from "../../Api/failures";
-
-export const isRefusal = error => Boolean(error) && !isTransient(error);
+import { retryDelay } from "../../Api/failures";
 
 /**
  * Entries that are saved on the phone first and then given to `send`, oldest first, until it
- * succeeds. `errors` holds each one's last failure by id. A refused entry waits for `retry`.
+ * succeeds. `errors` holds each one's last failure by id. An entry whose failure `needsUser`
+ * waits for `retry`.
  */
-export function createOutbox({ storage, rowPrefix, send, onRemoved }) {
+export function createOutbox({
+    storage,
+    rowPrefix,
+    send,
+    onRemoved,
+    needsUser,
+}) {
     const store = createStore(() => ({ entries: [], errors: {} }));
     let isPaused = true;
     let isSending = false;
@@ -58,7 +63,7 @@ export function createOutbox({ storage, rowPrefix, send, onRemoved }) {
         const { entries, errors } = store.getState();
         return isPaused
             ? []
-            : entries.filter(({ id }) => !isRefusal(errors[id]));
+            : entries.filter(({ id }) => !needsUser?.(errors[id]));
     }
 
     async function sendAll() {

@@ -1,5 +1,9 @@
 import { v4 as newId } from "uuid";
+import { isTransient } from "../../Api/failures";
 import { createOutbox } from "./outbox";
+
+/** Whether an upload failed in a way that the user has to see to, such as an empty quota. */
+export const needsUser = error => Boolean(error) && !isTransient(error);
 
 /**
  * Scans that the server has not accepted yet. Each is saved with its photos before it is sent, and
@@ -10,6 +14,7 @@ export function createScanQueue({ storage, photos, upload }) {
         storage,
         rowPrefix: "scans/v1/",
         send: upload,
+        needsUser,
         onRemoved: ({ photoIds }) =>
             Promise.all(photoIds.map(photoId => photos.remove(photoId))),
     });

@@ -1,15 +1,5 @@
-import { ApiError, isTransient, retryDelay } from "../../../Api/failures.js";
+import { isRejection, retryDelay } from "../../../Api/failures.js";
 import { isPhotoEdit } from "./edits.js";
-
-// An ended session does not judge an edit. Nor does a proxy's error page, which has no code.
-function isRejection(error) {
-    return (
-        error instanceof ApiError &&
-        error.code !== null &&
-        error.status !== 401 &&
-        !isTransient(error)
-    );
-}
 
 /**
  * Sends the ledger's edits one at a time, oldest first, then reads the server's change feed.
