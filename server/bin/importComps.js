@@ -6,11 +6,11 @@ import { readSales } from "../src/comps/salesFile.js";
 import { addSales } from "../src/comps/store.js";
 import { systemClock } from "../src/core/clock.js";
 import { openDatabase } from "../src/core/database.js";
+import { isMigrated } from "../src/core/migrate.js";
 import { databaseSettings } from "../src/settings.js";
 import { settingsOrExit } from "./settingsOrExit.js";
 
 const PROGRESS_EVERY = 25_000;
-const NO_SUCH_TABLE = "42P01";
 
 if (process.argv.length !== 3) {
     console.error("Usage: npm run comps:import -- FILE");
@@ -23,6 +23,8 @@ const db = openDatabase(settingsOrExit(databaseSettings).DATABASE_URL);
 let badLines = 0;
 
 try {
+    if (!(await isMigrated(db)))
+        throw new Error("Run `npm run migrate` first.");
     const handle = await open(file);
     const sales = readSales(handle.createReadStream(), {
         today: dateIn("UTC", systemClock.now()),
@@ -38,11 +40,7 @@ try {
     );
     if (badLines > 0 && added + known === 0) process.exitCode = 1;
 } catch (error) {
-    const reason =
-        error.code === NO_SUCH_TABLE
-            ? "Run `npm run migrate` first."
-            : error.message || error.code;
-    console.error(`Nothing was imported. ${reason}`);
+    console.error(`Nothing was imported. ${error.message || error.code}`);
     process.exitCode = 1;
 } finally {
     await db.close();
