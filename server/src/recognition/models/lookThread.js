@@ -7,9 +7,9 @@ import {
     AutoConfig,
     AutoImageProcessor,
     AutoTokenizer,
-    RawImage,
     SiglipTextModel,
     SiglipVisionModel,
+    Tensor,
 } from "@huggingface/transformers";
 import { workerData } from "piscina";
 import { edit, pixelsOf } from "../pixels.js";
@@ -58,10 +58,18 @@ export async function embedPicture(picture) {
     const small = await pixelsOf(
         edit(picture).resize(width, height, { fit: "fill" }),
     );
-    const output = await pictureModel(
-        await processor(new RawImage(small.data, width, height, 3)),
-    );
+    const output = await pictureModel({ pixel_values: tensorOf(small) });
     return output.pooler_output.normalize().data;
+}
+
+/** A plane for each colour, from -1 to 1. The library's processor takes ten times as long. */
+function tensorOf({ data, width, height }) {
+    const area = width * height;
+    const planes = new Float32Array(3 * area);
+    for (let colour = 0; colour < 3; colour++)
+        for (let at = 0; at < area; at++)
+            planes[colour * area + at] = data[3 * at + colour] / 127.5 - 1;
+    return new Tensor("float32", planes, [1, 3, height, width]);
 }
 
 export async function embedPhrase(phrase) {

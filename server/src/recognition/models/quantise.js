@@ -9,7 +9,8 @@ import {
 } from "onnx-buf";
 
 const RUNTIME_OPERATORS = { domain: "com.microsoft", version: 1n };
-const LARGEST_BYTE = 127;
+// Processors without VNNI add pairs of products in 16 bits, which larger weights can overflow.
+const LARGEST_WEIGHT = 64;
 
 /** Takes and gives the bytes of an .onnx file. */
 export function quantise(file) {
@@ -17,11 +18,19 @@ export function quantise(file) {
     const { graph, opsetImport } = model;
     const { version } = opsetImport.find(({ domain }) => domain === "");
 
-    const parts = graph.node.map(node => {
-        const weights = graph.initializer.find(
-            ({ name, dims }) => name === node.input[1] && dims.length === 2,
+    const weightsOf = ({ opType, input }) =>
+        graph.initializer.find(
+            ({ name, dims }) =>
+                opType === "MatMul" && name === input[1] && dims.length === 2,
         );
-        return node.opType === "MatMul" && weights
+    // Half of all the rounding error would come from the first step that widens the tokens.
+    const keptExact = graph.node
+        .map(weightsOf)
+        .find(weights => weights?.dims[1] > weights?.dims[0]);
+
+    const parts = graph.node.map(node => {
+        const weights = weightsOf(node);
+        return weights && weights !== keptExact
             ? inEightBits(node, weights, version)
             : { nodes: [node], tensors: [] };
     });
@@ -99,7 +108,7 @@ function roundColumns({ dims, rawData }) {
     values.forEach((value, at) => {
         peaks[at % columns] = Math.max(peaks[at % columns], Math.abs(value));
     });
-    const scales = peaks.map(peak => peak / LARGEST_BYTE);
+    const scales = peaks.map(peak => peak / LARGEST_WEIGHT);
     const rounded = values.map((value, at) =>
         Math.round(value / scales[at % columns]),
     );
