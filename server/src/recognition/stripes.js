@@ -5,6 +5,8 @@
 const CELL = 32;
 // In grey levels a pixel. Readable barcodes measure 18 or more, most covers and fabrics less.
 const MIN_STRENGTH = 15;
+// The share of a patch's edges that run one way: over this for barcodes, and often under it for print.
+const MIN_ALIGNED = 0.52;
 // A cell belongs to the same barcode if its stripes have this share of the best cell's strength.
 const MIN_SHARE_OF_BEST = 0.3;
 // The reader needs the blank space beside the bars too.
@@ -18,6 +20,7 @@ export function findStripes(picture) {
     const cells = averageWithNeighbours(measureCells(picture));
     const [best] = cells.toSorted((a, b) => b.strength - a.strength);
     if (!best || best.strength < MIN_STRENGTH) return null;
+    if (best.strength < MIN_ALIGNED * best.edges) return null;
 
     const alike = cells.filter(
         cell =>
@@ -44,11 +47,11 @@ function measureCells(picture) {
 }
 
 // The mean of a cell's gradients as a vector `{x, y}`. Their angles are doubled, so that the
-// two edges of a bar add up instead of cancelling out.
+// two edges of a bar add up instead of cancelling out. `edges` is their mean size in any direction.
 function measureCell({ data, width }, row, column) {
     const green = (x, y) => data[(y * width + x) * 3 + 1];
     const samples = (CELL / 2) ** 2;
-    const cell = { row, column, x: 0, y: 0 };
+    const cell = { row, column, x: 0, y: 0, edges: 0 };
     for (let y = row * CELL; y < (row + 1) * CELL; y += 2) {
         for (let x = column * CELL; x < (column + 1) * CELL; x += 2) {
             const falling = green(x + 1, y + 1) - green(x, y);
@@ -56,6 +59,7 @@ function measureCell({ data, width }, row, column) {
             const across = falling + rising;
             const down = falling - rising;
             const size = Math.sqrt(across ** 2 + down ** 2) || 1;
+            cell.edges += size / samples;
             cell.x += (across ** 2 - down ** 2) / size / samples;
             cell.y += (2 * across * down) / size / samples;
         }
@@ -68,9 +72,10 @@ function averageWithNeighbours(grid) {
     const around = (list, at) => list.slice(Math.max(0, at - 1), at + 2);
     return grid.flat().map(({ row, column }) => {
         const block = around(grid, row).flatMap(cells => around(cells, column));
-        const x = block.reduce((sum, cell) => sum + cell.x, 0) / 9;
-        const y = block.reduce((sum, cell) => sum + cell.y, 0) / 9;
-        return { row, column, x, y, strength: Math.hypot(x, y) };
+        const [x, y, edges] = ["x", "y", "edges"].map(
+            field => block.reduce((sum, cell) => sum + cell[field], 0) / 9,
+        );
+        return { row, column, x, y, edges, strength: Math.hypot(x, y) };
     });
 }
 

@@ -2,11 +2,7 @@
 // pipeline reads every line it finds and pads each to the length of the longest.
 import { readFile } from "node:fs/promises";
 import * as ort from "onnxruntime-node";
-import {
-    DetectionService,
-    normalizeInputToRgb,
-    RecognitionService,
-} from "paddleocr";
+import { DetectionService, Image, RecognitionService } from "paddleocr";
 import { workerData as files } from "piscina";
 import { edit, pixelsOf } from "../pixels.js";
 import { levelled } from "./levelled.js";
@@ -16,6 +12,8 @@ import { sessionOptions } from "./threads.js";
 const DETECTION_SIDE = 640;
 // The print on a picture this small is found only once it is enlarged.
 const THUMBNAIL_SIDE = 300;
+// The detector takes sides that are multiples of this.
+const SIDE_STEP = 32;
 const DETECTION_OPTIONS = {
     channelOrder: "bgr",
     // The defaults suit scanned pages and drop the ends of lines under glare.
@@ -32,6 +30,18 @@ const MIN_CONFIDENCE = 0.6;
 const PARALLEL_DEGREES = 20;
 // These models' steps are too small to share out among more.
 const CORES = { detector: 2, reader: 1 };
+
+/** The library would resize even an image of the right size, in half the time that the detector takes. */
+class ReadyImage extends Image {
+    constructor({ data, width, height }) {
+        super(width, height, 3, data);
+    }
+
+    resize(size) {
+        const fits = size.width === this.width && size.height === this.height;
+        return fits ? this : super.resize(size);
+    }
+}
 
 const openModel = name =>
     ort.InferenceSession.create(files[name], {
@@ -58,19 +68,23 @@ const reader = new RecognitionService(ort, await openModel("reader"), {
  * pixels, and how far it is turned clockwise. It may be upside down.
  */
 export async function findLines(picture) {
-    const isThumbnail =
-        Math.max(picture.width, picture.height) <= THUMBNAIL_SIDE;
+    const side = Math.max(picture.width, picture.height);
+    const isFine = side > THUMBNAIL_SIDE && side < DETECTION_SIDE;
+    const scale = isFine ? 1 : DETECTION_SIDE / side;
+    const [width, height] = [picture.width, picture.height].map(
+        length =>
+            Math.max(1, Math.round((length * scale) / SIDE_STEP)) * SIDE_STEP,
+    );
+
     const small = await pixelsOf(
-        edit(picture).resize(DETECTION_SIDE, DETECTION_SIDE, {
-            fit: "inside",
-            withoutEnlargement: !isThumbnail,
-        }),
+        edit(picture).resize(width, height, { fit: "fill" }),
     );
-    const scale = picture.width / small.width;
-    const boxes = await detector.run(normalizeInputToRgb(small));
-    return boxes.map(box =>
-        measure(box.points.map(({ x, y }) => ({ x: x * scale, y: y * scale }))),
-    );
+    const inPicture = ({ x, y }) => ({
+        x: (x * picture.width) / width,
+        y: (y * picture.height) / height,
+    });
+    const boxes = await detector.run(new ReadyImage(small));
+    return boxes.map(box => measure(box.points.map(inPicture)));
 }
 
 function measure([topLeft, topRight, bottomRight]) {
@@ -126,10 +140,9 @@ async function readBestOf(picture, [way, otherWay]) {
 
 async function read(picture, box) {
     const { pixels, region } = await levelled(picture, box, LINE_HEIGHT);
-    const [{ text, confidence }] = await reader.run(
-        normalizeInputToRgb(pixels),
-        [{ ...region, x: region.left, y: region.top }],
-    );
+    const [{ text, confidence }] = await reader.run(new ReadyImage(pixels), [
+        { ...region, x: region.left, y: region.top },
+    ]);
     // Any blot reads as one character or another.
     return {
         ...box,
