@@ -16,6 +16,7 @@ import { devSettings } from "./api/settings.js";
 
 const FIELDS = [
     "title",
+    "isGuess",
     "category",
     "barcode",
     "kind",
@@ -26,7 +27,12 @@ const FIELDS = [
     "compHigh",
     "confidence",
 ];
-const UNREADABLE = { candidates: [], compCount: 0, confidence: "low" };
+const UNREADABLE = {
+    isGuess: false,
+    candidates: [],
+    compCount: 0,
+    confidence: "low",
+};
 
 if (process.argv.length !== 3) {
     console.error(

@@ -21,8 +21,16 @@ export function maxBuyPrice(net, { roiTargetPct, minProfit }) {
 /**
  * Turns comp figures into a verdict, its reason and the amounts behind it.
  * `askingPrice` is null when none was entered, which differs from a free find at 0.
+ * `isGuess` says that the comps are of the likeliest product, which the item may not be.
  */
-export function judge({ figures, askingPrice, platform, targets, currency }) {
+export function judge({
+    figures,
+    askingPrice,
+    platform,
+    targets,
+    currency,
+    isGuess = false,
+}) {
     if (figures.compCount === 0) {
         const amounts = {
             suggestedList: null,
@@ -46,6 +54,13 @@ export function judge({ figures, askingPrice, platform, targets, currency }) {
             ...amounts,
             verdict: "PASS",
             reason: whyPass(amounts, targets, currency),
+        };
+    }
+    if (isGuess) {
+        return {
+            ...amounts,
+            verdict: "WAIT",
+            reason: "Confirm the item first",
         };
     }
     if (figures.confidence === "low") {

@@ -9,16 +9,17 @@ import { vocabularyOf } from "./vocabulary.js";
 
 /**
  * The comps for a title, from the store and from `ownSales`, the user's sales in `currency`.
- * Gives `{ category, comps }`, newest first.
+ * Gives `{ category, comps }`, newest first. A title that `isGuess` gets too few for a confident verdict.
  */
 export function findComps(
     db,
-    { title, barcode, currency, today, deep, ownSales = [] },
+    { title, isGuess, barcode, currency, today, deep, ownSales = [] },
 ) {
     const { days, limit } = compWindow(deep);
     const since = addDays(today, -days);
     const scope = {
         title,
+        isGuess,
         barcode: paddedBarcode(barcode),
         currency,
         today,

@@ -17,7 +17,7 @@ const SAMPLE_FOCUS = 6;
 export function chooseComps(
     wanted,
     sales,
-    { barcode, rarityOf, today, limit },
+    { isGuess, barcode, rarityOf, today, limit },
 ) {
     const matches = closeSales(
         wanted,
@@ -34,7 +34,7 @@ export function chooseComps(
 
     const isNamed =
         matches.some(sale => sale.hasBarcode) || !isVague(wanted, sales);
-    return isNamed && areOneProduct(wanted, matches)
+    return isNamed && !isGuess && areOneProduct(wanted, matches)
         ? matches
         : sampleOf(matches);
 }

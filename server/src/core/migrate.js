@@ -5,12 +5,13 @@ import { runner } from "node-pg-migrate";
 
 const FOLDER = fileURLToPath(new URL("../../migrations", import.meta.url));
 
-/** Brings our tables and the job queue's up to date. Gives the names of the migrations it ran. */
-export async function migrate(databaseUrl) {
+/** Brings our tables and the job queue's up to date, or `count` migrations on. Gives the names of those it ran. */
+export async function migrate(databaseUrl, count = Infinity) {
     const applied = await runner({
         databaseUrl,
         dir: FOLDER,
         direction: "up",
+        count,
         migrationsTable: "migrations",
         singleTransaction: true,
         advisoryLockMode: "wait",

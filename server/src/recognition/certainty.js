@@ -2,17 +2,21 @@
 // The likenesses are SigLIP base's, and `npm run bench:photos` measures a change to any of them.
 import { differInFormat } from "./formats.js";
 
-// Plain garments of one kind can be 0.94 alike, whoever made them.
+// Two flavours' packs, or plain garments by different makers, can be nearly this alike.
 const SAME_PICTURE = { floor: 0.98, margin: 0.02 };
-// Lower names more packs, but also takes more unknown flavours for a known one.
+// Covers in one series can share all but a few words.
 const SAME_ARTWORK = { floor: 0.89, margin: 0.02 };
 // Titles that merely share some words with the print seldom reach this.
 const SAME_TITLE = { floor: 0.4, margin: 0.1 };
 // A cover's likeness to its own title is 0.13 or more, and to a similar title about 0.1.
 const SAME_COVER = { floor: 0.16, margin: 0.03 };
+// A pack's other flavours look as like it as its own picture does, so this is enough only for a guess.
+const LIKELY_PACK = { floor: 0.7, margin: 0.015 };
 
 // Artwork with none of the same print is another product in the same style.
 const MIN_AGREEMENT = 0.3;
+// Off a cover, one unread word can be another flavour, colour or model.
+const MIN_READ_ON_THINGS = 0.85;
 // The look model reads numbers poorly, so only a picture can stand in for an unread one.
 const MIN_SEQUEL_LIKENESS = 0.7;
 // Fit and agreement run from 0 to 1, while the likenesses that matter differ by about a tenth.
@@ -33,16 +37,15 @@ const promiseOf = lead =>
     Math.max(0, lead.fit - MIN_FIT) +
     Math.max(0, pictureScore(lead) - MIN_PICTURE_SCORE) * PICTURE_WEIGHT;
 
-export const isNearlyPictured = lead =>
-    pictureScore(lead) >= SAME_ARTWORK.floor - CLOSE_UP_GAIN;
+export const isReadInFull = lead => lead.read >= MIN_READ_ON_THINGS;
 export const isNearlyPrinted = lead =>
     lead.fit >= SAME_TITLE.floor - CLOSE_UP_GAIN;
 
 export function sureByPicture(leads) {
-    return clearWinner(leads, pictureScore, SAME_PICTURE);
+    return clearWinner(leads, lead => lead.likeness, SAME_PICTURE);
 }
 
-/** For covers and packs, whose artwork is their own. */
+/** For covers, whose artwork is their own. */
 export function sureByArtwork(leads) {
     const winner = clearWinner(leads, pictureScore, SAME_ARTWORK);
     return winner?.agreement >= MIN_AGREEMENT ? winner : null;
@@ -61,6 +64,30 @@ export function sureByCover(leads) {
     return winner?.isVersionInDoubt && winner.likeness < MIN_SEQUEL_LIKENESS
         ? null
         : winner;
+}
+
+// The print on a small picture is half misread, so its agreement counts for less here.
+const packScore = lead =>
+    lead.likeness + PRINT_WEIGHT * (lead.agreement / 2 + lead.fit);
+
+/** The shortlisted lead that is printed on a pack, or else the one whose picture it is most like. */
+export function guessPack(leads) {
+    const printed = clearWinner(leads, lead => lead.fit, SAME_TITLE);
+    if (printed && isReadInFull(printed)) return printed;
+    // The print may favour a product that has no picture to compare.
+    if (leads[0]?.likeness === 0) return null;
+    return clearWinner(leads, packScore, { ...LIKELY_PACK, margin: 0 });
+}
+
+/** A lead whose picture is the item's only if their print is counted in, as a sister model's box could be. */
+export function guessThing(leads) {
+    return clearWinner(leads, pictureScore, SAME_PICTURE);
+}
+
+/** Whether a close-up could change the guess at a pack. */
+export function isCloseCall(leads) {
+    const isNear = lead => packScore(lead) >= LIKELY_PACK.floor - CLOSE_UP_GAIN;
+    return leads.some(isNear) && !clearWinner(leads, packScore, LIKELY_PACK);
 }
 
 export const coverScore = lead =>

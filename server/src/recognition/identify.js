@@ -1,5 +1,11 @@
+import { NOTHING_SEEN } from "./answer.js";
 import { brandedTitle } from "./brandedTitle.js";
-import { isNearlyPictured, isNearlyPrinted } from "./certainty.js";
+import {
+    guessPack,
+    guessThing,
+    isCloseCall,
+    isNearlyPrinted,
+} from "./certainty.js";
 import { closeUp, quarterTurned, RESHAPINGS } from "./closerLooks.js";
 import { isCover, isPack, kindIn, rankSights } from "./kinds.js";
 import { viewOf } from "./leads.js";
@@ -9,7 +15,7 @@ import { weighByPrint, weigherWith } from "./weigh.js";
 // Print that reads this much the same in two views was read right, and is just not a stored title.
 const SAME_READING = 0.95;
 
-/** What an item's views show, as `{title, category, kind, candidates}`. `title` is null unless sure. */
+/** What an item's views show, in the shape of NOTHING_SEEN. */
 export function identify(tools, views) {
     return tools.look
         ? identifyWithLook(tools, views)
@@ -25,32 +31,36 @@ async function identifyByPrint(tools, views) {
 async function identifyWithLook(tools, views) {
     const { db, look } = tools;
     const kind = kindIn(look, views);
-    if (!kind) return answerOf({ open: [] });
+    if (!kind) return NOTHING_SEEN;
 
     const item = await examine(views, weigherWith(look));
-    if (!item.product) await study(tools, item);
-    if (item.product) return answerOf(item, kind);
+    const sights = rankSights(look, views);
+    if (isCover(sights)) await studyCover(tools, item);
+    else if (isPack(sights)) await studyPack(tools, item);
+    else await studyThing(tools, item);
+    if (item.product || item.guess) return answerOf(item, kind);
 
     const print = item.views.flatMap(view => view.print);
     const title = await brandedTitle(db, kind, print);
-    return answerOf({ product: title && { title }, open: item.open }, kind);
+    return answerOf(title ? { product: { title }, open: [] } : item, kind);
 }
 
 // A closer look costs as much as the photo did, so a model runs again only if it could end the doubt.
-async function study(tools, item) {
-    // People photograph an item's front first.
-    const [front] = item.views;
-    const sights = rankSights(tools.look, item.views);
+async function studyThing(tools, item) {
+    if (item.open.some(isNearlyPrinted))
+        await item.lookCloser(tools, closeUp, item.front);
+    item.guess = guessThing(item.open);
+}
 
-    if (isCover(sights)) await studyCover(tools, item);
-    else if (isPack(sights) && item.open.some(isNearlyPictured))
-        await item.lookCloser({ ...tools, text: null }, closeUp, front);
-    else if (item.open.some(isNearlyPrinted))
-        await item.lookCloser(tools, closeUp, front);
+async function studyPack(tools, item) {
+    if (isCloseCall(item.open))
+        await item.lookCloser({ ...tools, text: null }, closeUp, item.front);
+    item.guess = guessPack(item.open);
+    if (!item.guess) await studyThing(tools, item);
 }
 
 async function studyCover(tools, item) {
-    const [front] = item.views;
+    const { front } = item;
     const close = await item.lookCloser(tools, closeUp, front);
     const turned = await item.lookCloser(tools, quarterTurned, front);
     if (item.product || readTheSame(close, turned)) return;
@@ -63,16 +73,24 @@ async function studyCover(tools, item) {
 
 /** An item's `views` with what they weigh up to: a `product`, or the leads still `open`. */
 async function examine(views, weigh) {
-    const item = { views: [...views], ...(await weigh(views)), lookCloser };
+    // People photograph an item's front first.
+    const item = { views: [...views], front: views[0], lookCloser };
+
+    async function reweigh() {
+        const { product = null, open } = await weigh(item.views);
+        Object.assign(item, { product, open: product ? [] : open });
+    }
 
     /** Adds and gives a view of `pictureFrom(view)`, unless the product is already known. */
     async function lookCloser(tools, pictureFrom, view) {
         if (item.product) return null;
         const closer = await viewOf(tools, await pictureFrom(view));
         item.views.push(closer);
-        Object.assign(item, await weigh(item.views));
+        await reweigh();
         return closer;
     }
+
+    await reweigh();
     return item;
 }
 
@@ -85,11 +103,15 @@ function readTheSame(first, second) {
     );
 }
 
-function answerOf({ product, open }, kind) {
+function answerOf({ product, guess, open }, kind) {
+    const named = product ?? guess;
+    const others = open.filter(lead => lead !== guess);
     return {
-        title: product?.title ?? null,
-        category: product?.category ?? kind?.category ?? null,
+        ...NOTHING_SEEN,
+        title: named?.title ?? null,
+        isGuess: Boolean(guess),
+        category: named?.category ?? kind?.category ?? null,
         kind: kind?.name ?? null,
-        candidates: product ? [] : open.map(lead => lead.title),
+        candidates: others.map(lead => lead.title),
     };
 }

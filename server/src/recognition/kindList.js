@@ -79,9 +79,21 @@ const KNOWN_BY_TITLE = {
     ),
 };
 
+/** What most thrift stores have several of. "chair" stands for every kind that ends in it. */
+const EVERYDAY = list(`
+    t-shirt, button-up shirt, blouse, sweater, jacket, coat, dress, skirt, jeans, pants, shorts, shoes,
+    sneakers, boots, hat, handbag, backpack, necklace, watch, mug, plate, kettle, coffee maker, toaster,
+    blender, pan, glass, chair, stool, sofa, table, cabinet, lamp, fan, vase, picture frame, clock, basket,
+    stapler, bicycle, speaker, book, DVD, CD, vinyl record, board game, plush toy, figurine`);
+
 const kindsKnownBy = (knownBy, categories) =>
     Object.entries(categories).flatMap(([category, names]) =>
-        names.map(name => ({ name, category, knownBy })),
+        names.map(name => ({
+            name,
+            category,
+            knownBy,
+            isEveryday: EVERYDAY.some(ending => name.endsWith(ending)),
+        })),
     );
 
 export const KINDS = [
@@ -92,7 +104,13 @@ export const KINDS = [
 
 export const BLUR = "blurry out of focus scene";
 
-/** What a photo shows when it shows nothing to sell. */
-export const NOT_FOR_SALE = list(`
-    blank wall, bare floor, ceiling, ${BLUR}, dark empty frame, clothing care label,
-    fabric content tag, barcode, receipt, page of text, person's face, pet, street, landscape`);
+/** What a photo shows when it shows nothing to sell, and nothing whose print could name a thing. */
+export const NOT_WORTH_READING = list(`
+    blank wall, bare floor, ceiling, dark empty frame, clothing care label, fabric content tag,
+    person's face, pet, street, landscape`);
+
+/** A photo that looks like one of the others may hold a barcode's digits. */
+export const NOT_FOR_SALE = [
+    ...NOT_WORTH_READING,
+    ...list(`${BLUR}, barcode, receipt, page of text`),
+];

@@ -1,6 +1,5 @@
 // A lead is a stored title that the item could be, with the evidence for it.
 import { traitsOf } from "../comps/traits.js";
-import { picturesNear } from "./pictureStore.js";
 import { printOn, shareExplained, textOf } from "./print.js";
 import { fitOf } from "./titleFit.js";
 import { titlesLike } from "./titleSearch.js";
@@ -8,9 +7,10 @@ import { bestLikeness } from "./vectors.js";
 
 /**
  * A view of the item: one picture's `print` and `vector`, and the stored `titles` and
- * `lookAlikes` that they bring up. The two models run side by side, and either may be null.
+ * `lookAlikes` that they bring up. The two run side by side, and either model may be null.
  */
-export async function viewOf({ db, text, look }, picture) {
+export async function viewOf(tools, picture, knownVector) {
+    const { db, text, look, pictureSearch } = tools;
     async function byPrint() {
         if (!text) return { print: [], titles: [] };
         const print = printOn(picture, await text.read(picture));
@@ -18,10 +18,10 @@ export async function viewOf({ db, text, look }, picture) {
     }
     async function byLook() {
         if (!look) return { lookAlikes: [] };
-        const vector = await look.embedPicture(picture);
+        const vector = knownVector ?? (await look.embedPicture(picture));
         return {
             vector,
-            lookAlikes: await picturesNear(db, look.name, vector),
+            lookAlikes: await pictureSearch.picturesNear(look.name, vector),
         };
     }
     return Object.assign(

@@ -1,18 +1,22 @@
-// Pictures with most signs in common are nearly the most alike, so only these are compared exactly.
-const SHORTLIST = 50;
 const MAX_ATTEMPTS = 5;
 
-/** The indexed pictures nearest to `vector`, as `{title, category, vector, print}`. A linear search. */
-export async function picturesNear(db, model, vector) {
+/** The signs of the pictures that `model` has indexed since `serial`, in that order. */
+export function signsAfter(db, model, serial, limit) {
+    return db.rows(
+        `select picture_id, signs, serial from picture_looks
+         where model = $1 and serial > $2 order by serial limit $3`,
+        [model, serial, limit],
+    );
+}
+
+export async function findLooks(db, model, pictureIds) {
     const rows = await db.rows(
-        `select title, category, vector, print
-         from (
-             select picture_id from picture_looks where model = $1 order by bit_count(signs # $2) limit $3
-         ) nearest
-         join picture_looks using (picture_id)
+        `select picture_id as id, title, category, vector, print
+         from picture_looks
          join comp_pictures on comp_pictures.id = picture_id
-         join comp_titles on comp_titles.id = title_id`,
-        [model, signsOf(vector), SHORTLIST],
+         join comp_titles on comp_titles.id = title_id
+         where model = $1 and picture_id = any($2)`,
+        [model, pictureIds],
     );
     return rows.map(row => ({
         ...row,
@@ -39,7 +43,7 @@ export function picturesToIndex(db, model, now, limit) {
 export function saveLook(db, pictureId, { model, vector, print }) {
     return db.run(
         `insert into picture_looks select id, $2, $3, $4, $5 from comp_pictures where id = $1
-         on conflict (picture_id) do update set (model, signs, vector, print) = ($2, $3, $4, $5)`,
+         on conflict (picture_id) do update set (model, signs, vector, print, serial) = ($2, $3, $4, $5, default)`,
         [pictureId, model, signsOf(vector), vector, JSON.stringify(print)],
     );
 }
@@ -54,6 +58,6 @@ export function saveFailure(db, pictureId, reason, now) {
     );
 }
 
-function signsOf(vector) {
+export function signsOf(vector) {
     return Array.from(vector, value => (value > 0 ? "1" : "0")).join("");
 }

@@ -1,23 +1,31 @@
 import { titleForBarcode } from "../comps/store.js";
+import { NOTHING_SEEN } from "./answer.js";
 import { barcodesPrintedAs, readBarcode } from "./barcode.js";
 import { identify } from "./identify.js";
+import { isWorthReading } from "./kinds.js";
 import { viewOf } from "./leads.js";
 import { loadLookModel } from "./models/look.js";
 import { loadTextModel } from "./models/text.js";
 import { indexPictures } from "./pictureIndex.js";
+import { createPictureSearch } from "./pictureSearch.js";
 import { decodePicture } from "./pixels.js";
 
 /** Loads both models, or throws. */
 export async function loadRecogniser({ db, settings, log }) {
     const text = await loadTextModel(settings);
     const look = await loadLookModel(settings, log);
-    return createRecogniser({ db, log, text, look });
+    const pictureSearch = createPictureSearch(db);
+    await pictureSearch.catchUp(look.name);
+    return createRecogniser({ db, log, text, look }, pictureSearch);
 }
 
 /** `tools` holds db, log and the two models. While `look` is null, only barcodes and print count. */
-export function createRecogniser(tools) {
+export function createRecogniser(
+    tools,
+    pictureSearch = createPictureSearch(tools.db),
+) {
     return {
-        recognise: scan => recognise({ ...tools }, scan),
+        recognise: scan => recognise({ ...tools, pictureSearch }, scan),
         indexPictures: async now =>
             tools.look ? indexPictures(tools, now) : 0,
         close: () => Promise.all([tools.text.close(), tools.look?.close()]),
@@ -25,8 +33,8 @@ export function createRecogniser(tools) {
 }
 
 /**
- * What the photos of one item show: `{title, category, barcode, kind, candidates}`, where `title`
- * is null unless sure. `correctedTitle(barcode)` looks up the account's own title for a barcode.
+ * What the photos of one item show, in the shape of NOTHING_SEEN.
+ * `correctedTitle(barcode)` looks up the account's own title for a barcode.
  */
 async function recognise(tools, { photos, correctedTitle }) {
     async function productWith(barcodes) {
@@ -35,8 +43,7 @@ async function recognise(tools, { photos, correctedTitle }) {
             const product = title
                 ? { title, category: null }
                 : await titleForBarcode(tools.db, barcode);
-            if (product)
-                return { ...product, barcode, kind: null, candidates: [] };
+            if (product) return { ...NOTHING_SEEN, ...product, barcode };
         }
         return null;
     }
@@ -46,9 +53,7 @@ async function recognise(tools, { photos, correctedTitle }) {
     const byBars = await productWith(barcodes);
     if (byBars) return byBars;
 
-    const views = await Promise.all(
-        pictures.map(picture => viewOf(tools, picture)),
-    );
+    const views = await viewsOf(tools, pictures);
     const print = views.flatMap(view => view.print);
     const byDigits = await productWith(
         print.flatMap(line => barcodesPrintedAs(line.text)),
@@ -58,5 +63,18 @@ async function recognise(tools, { photos, correctedTitle }) {
             ...(await identify(tools, views)),
             barcode: barcodes[0] ?? null,
         }
+    );
+}
+
+// The look comes first because a care label has the most print of all, and none that names it.
+async function viewsOf(tools, pictures) {
+    const { look } = tools;
+    const vectors = await Promise.all(
+        pictures.map(picture => look?.embedPicture(picture)),
+    );
+    if (look && !vectors.some(vector => isWorthReading(look, vector)))
+        return [];
+    return Promise.all(
+        pictures.map((picture, at) => viewOf(tools, picture, vectors[at])),
     );
 }

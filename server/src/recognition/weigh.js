@@ -2,6 +2,7 @@
 // leads that stay `open`.
 import {
     coverScore,
+    isReadInFull,
     shortlist,
     sureByArtwork,
     sureByCover,
@@ -9,14 +10,12 @@ import {
     sureByPrint,
 } from "./certainty.js";
 import { isWrongFormat } from "./formats.js";
-import { isCover, isPack, rankSights } from "./kinds.js";
+import { isCover, rankSights } from "./kinds.js";
 import { leadsFrom } from "./leads.js";
 import { bestLikeness } from "./vectors.js";
 
 // A title less like the item than this may be of something else, such as the film on a T-shirt.
 const MIN_TITLE_LIKENESS = 0.08;
-// Off a cover, one unread word can be another flavour, colour or model.
-const MIN_READ_ON_THINGS = 0.85;
 
 export function weighByPrint(views) {
     const leads = leadsFrom(views);
@@ -38,7 +37,7 @@ export function weigherWith(look) {
     }
 
     async function weighCover(leads, views) {
-        const named = sureByPrint(leads);
+        const named = sureByArtwork(leads) ?? sureByPrint(leads);
         if (named) return { product: named };
 
         const open = await Promise.all(
@@ -54,8 +53,7 @@ export function weigherWith(look) {
 
     async function weighThing(leads, views) {
         const named = sureByPrint(leads);
-        if (!named || named.read < MIN_READ_ON_THINGS)
-            return { open: shortlist(leads) };
+        if (!named || !isReadInFull(named)) return { open: shortlist(leads) };
 
         const { titleLikeness } = await withTitleLikeness(named, views);
         return titleLikeness >= MIN_TITLE_LIKENESS
@@ -70,9 +68,7 @@ export function weigherWith(look) {
             lead => !isWrongFormat(lead.title, sights, print),
         );
 
-        const hasArtwork = isCover(sights) || isPack(sights);
-        const pictured =
-            sureByPicture(leads) ?? (hasArtwork && sureByArtwork(leads));
+        const pictured = sureByPicture(leads);
         if (pictured) return { product: pictured };
         return isCover(sights)
             ? weighCover(leads, views)

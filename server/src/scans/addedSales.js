@@ -2,7 +2,7 @@ import { MAX_ADDED_SALES } from "@tagworth/rules/scans";
 import { Refusal } from "../core/refusal.js";
 
 /** The scan's comps with a sale that the user saw elsewhere. A repeat adds nothing. */
-export function withAddedSale({ status, title, comps }, sale, today) {
+export function withAddedSale({ status, title, isGuess, comps }, sale, today) {
     if (comps.some(comp => comp.id === sale.id)) return comps;
 
     if (status !== "done") {
@@ -10,6 +10,13 @@ export function withAddedSale({ status, title, comps }, sale, today) {
             409,
             "no_result",
             "This scan has no result to add a sale to.",
+        );
+    }
+    if (isGuess) {
+        throw new Refusal(
+            409,
+            "unconfirmed",
+            "Confirm this item's title before adding a sale.",
         );
     }
     if (sale.soldDate > today) {

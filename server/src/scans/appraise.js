@@ -1,12 +1,6 @@
 import { compFigures } from "@tagworth/rules/compFigures";
 import { findComps } from "../comps/lookup.js";
-
-const NOTHING_SEEN = {
-    category: null,
-    barcode: null,
-    kind: null,
-    candidates: [],
-};
+import { NOTHING_SEEN } from "../recognition/answer.js";
 
 /**
  * Says what an item is, from `photos` or a typed `title`, and what it has sold for.
@@ -22,18 +16,25 @@ export async function appraise(
     const item = title
         ? { ...NOTHING_SEEN, title }
         : await recogniser.recognise({ photos, correctedTitle });
-    if (!item.title) return { ...item, comps: [], ...compFigures([], today) };
+    const unpriced = { ...item, comps: [], ...compFigures([], today) };
+    if (!item.title) return unpriced;
 
     // The store's sales under a corrected barcode are of the product that the user turned down.
     const isCorrected = item.barcode && (await correctedTitle?.(item.barcode));
     const { category, comps } = await findComps(db, {
         title: item.title,
+        isGuess: item.isGuess,
         barcode: isCorrected ? null : item.barcode,
         currency,
         today,
         deep,
         ownSales: await ownSales?.(item.title),
     });
+    // A guess that can't be priced is not worth a scan, so it is only offered.
+    if (item.isGuess && comps.length === 0) {
+        const candidates = [item.title, ...item.candidates];
+        return { ...unpriced, title: null, isGuess: false, candidates };
+    }
     return {
         ...item,
         category: item.category ?? category,

@@ -27,6 +27,7 @@ export async function appraiseScan(
     );
     return {
         title: found.title,
+        isGuess: found.isGuess,
         category: found.category,
         barcode: found.barcode,
         kind: found.kind,

@@ -5,7 +5,7 @@ import { appraiseScan } from "./appraiseScan.js";
 import { rememberCorrection } from "./corrections.js";
 import { editScan, requireScan } from "./store.js";
 
-/** Searches again under the title that the user gave to a done or failed scan. */
+/** Searches again under the title that the user gave to a done or failed scan. A guess's own title confirms it. */
 export async function retitleScan({ db, clock }, userId, id, title) {
     // The search comes first, so that the account is not locked while it runs.
     const found = await appraiseScan(
@@ -22,11 +22,14 @@ export async function retitleScan({ db, clock }, userId, id, title) {
                 "This scan is still running. Try again in a moment.",
             );
         }
+        const isSameTitle = scan.status === "done" && scan.title === title;
         // A request repeated after a lost reply must not use up a second correction.
-        if (scan.status === "done" && scan.title === title) return {};
+        if (isSameTitle && !scan.isGuess) return {};
 
         if (scan.barcode)
             await rememberCorrection(tx, userId, scan.barcode, title);
+        if (isSameTitle)
+            return { ...newResult(scan, found), category: scan.category };
         return {
             ...newResult(scan, found),
             ...(await payForSearch(tx, user, scan, clock.now())),
@@ -41,6 +44,7 @@ function newResult(scan, { title, category, comps, appraisedOn }) {
         status: "done",
         failure: null,
         title,
+        isGuess: false,
         category: category ?? categoryByLook,
         candidates: scan.candidates.filter(candidate => candidate !== title),
         comps: [

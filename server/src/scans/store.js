@@ -79,7 +79,7 @@ export function saveScan(tx, scan) {
         `update scans
          set status = $3, failure = $4, asking_price = $5, platform_id = $6, title = $7, category = $8,
              barcode = $9, kind = $10, candidates = $11, comps = $12, appraised_on = $13, charge = $14,
-             corrections = $15
+             corrections = $15, is_guess = $16
          where user_id = $1 and id = $2 returning *`,
         [
             scan.userId,
@@ -97,6 +97,7 @@ export function saveScan(tx, scan) {
             scan.appraisedOn,
             scan.charge,
             scan.corrections,
+            scan.isGuess,
         ],
     );
 }

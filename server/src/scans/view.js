@@ -20,6 +20,7 @@ export function scanSummary(scan, user, platforms) {
         ),
         targets: user,
         currency: scan.currency,
+        isGuess: scan.isGuess,
     });
 
     return {
@@ -32,6 +33,7 @@ export function scanSummary(scan, user, platforms) {
         photoIds: scan.photoIds,
         photoUrls: scan.photoIds.map(photoUrl),
         title: scan.title,
+        isGuess: scan.isGuess,
         category: scan.category,
         barcode: scan.barcode,
         kind: scan.kind,

@@ -11,6 +11,7 @@ test("a known barcode names its product", async () => {
     await sell(GAME, { barcode: EAN, category: "Board games" });
     assert.deepEqual(await recognise(await barcoded(EAN)), {
         title: GAME,
+        isGuess: false,
         category: "Board games",
         barcode: EAN,
         kind: null,

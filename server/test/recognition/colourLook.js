@@ -1,8 +1,9 @@
 // Stands in for the look model, which needs a hub. It goes by the colour of a picture's ground:
-// each colour is a kind of thing, and only pictures of one colour look alike.
+// each colour is a kind of thing, and only pictures of one colour, or the two of juice, look alike.
 import sharp from "sharp";
 import { KIND_PHRASES } from "../../src/recognition/kinds.js";
 import { edit } from "../../src/recognition/pixels.js";
+import { meanOf } from "../../src/recognition/vectors.js";
 import { plain } from "./drawings.js";
 
 export const DRESS = "pink";
@@ -10,6 +11,8 @@ export const OTHER_DRESS = "violet";
 export const WOOL_SHIRT = "tan";
 export const FILM_CAMERA = "silver";
 export const DVD = "skyblue";
+export const JUICE = "orange";
+export const JUICE_ON_SHELF = "gold";
 export const CARE_LABEL = "yellow";
 export const WALL = "white";
 
@@ -19,6 +22,8 @@ const KINDS = [
     [WOOL_SHIRT, "wool shirt"],
     [FILM_CAMERA, "film camera"],
     [DVD, "DVD"],
+    [JUICE, "juice carton"],
+    [JUICE_ON_SHELF, "juice carton"],
     [CARE_LABEL, "clothing care label"],
     [WALL, "blank wall"],
 ];
@@ -31,14 +36,22 @@ const groundOf = async image => JSON.stringify((await image.stats()).dominant);
 const GROUNDS = await Promise.all(
     KINDS.map(async ([colour]) => groundOf(sharp(await plain(colour)))),
 );
-const axisOf = kind =>
+export const axisOf = kind =>
     KIND_PHRASES.findIndex(([phrase]) => phrase.endsWith(` a ${kind}.`));
 
-function vectorOf(valuesByAxis) {
+export function vectorOf(valuesByAxis) {
     return Object.assign(
         new Float32Array(KIND_PHRASES.length + KINDS.length),
         valuesByAxis,
     );
+}
+
+function vectorOfColour(colour) {
+    const place = KINDS.findIndex(([each]) => each === colour);
+    return vectorOf({
+        [axisOf(KINDS[place][1])]: LIKENESS_TO_PHRASE,
+        [KIND_PHRASES.length + place]: Math.sqrt(1 - LIKENESS_TO_PHRASE ** 2),
+    });
 }
 
 export const colourLook = {
@@ -46,16 +59,18 @@ export const colourLook = {
     kindVectors: KIND_PHRASES.map((_, axis) => vectorOf({ [axis]: 1 })),
 
     async embedPicture(picture) {
-        const place = GROUNDS.indexOf(await groundOf(edit(picture)));
-        return vectorOf({
-            [axisOf(KINDS[place][1])]: LIKENESS_TO_PHRASE,
-            [KIND_PHRASES.length + place]: Math.sqrt(
-                1 - LIKENESS_TO_PHRASE ** 2,
-            ),
-        });
+        const [colour] = KINDS[GROUNDS.indexOf(await groundOf(edit(picture)))];
+        const mix =
+            colour === JUICE_ON_SHELF ? [JUICE, JUICE, colour] : [colour];
+        return meanOf(mix.map(vectorOfColour));
     },
 
-    embedPhrase: async title =>
-        vectorOf(title.startsWith(FILM_ON_COVER) ? { [axisOf("DVD")]: 1 } : {}),
+    async embedPhrase(title) {
+        if (title.startsWith(FILM_ON_COVER))
+            return vectorOf({ [axisOf("DVD")]: 1 });
+        return vectorOf(
+            title.endsWith("Juice") ? { [axisOf("juice carton")]: 1 } : {},
+        );
+    },
     close() {},
 };

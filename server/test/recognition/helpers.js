@@ -35,6 +35,7 @@ export async function startRecogniser({ look = null } = {}) {
     return {
         server,
         recogniser,
+        text,
         indexPictures: () => recogniser.indexPictures(clock.now()),
         recognise: (...photos) => recogniser.recognise({ photos }),
 

@@ -7,6 +7,8 @@ import {
     DVD,
     FILM_CAMERA,
     FILM_ON_COVER,
+    JUICE,
+    JUICE_ON_SHELF,
     OTHER_DRESS,
     WALL,
     WOOL_SHIRT,
@@ -14,7 +16,7 @@ import {
 import { plain, printed } from "./drawings.js";
 import { startRecogniser } from "./helpers.js";
 
-const { recognise, sell, saved, indexPictures } = await startRecogniser({
+const { recognise, sell, saved, indexPictures, text } = await startRecogniser({
     look: colourLook,
 });
 const titleOf = async (...photos) => (await recognise(...photos)).title;
@@ -27,6 +29,7 @@ async function sellPictured(title, colour) {
 test("a kind alone gives a category but no title", async () => {
     assert.deepEqual(await recognise(await plain(DRESS)), {
         title: null,
+        isGuess: false,
         category: "Clothing",
         barcode: null,
         kind: "dress",
@@ -44,6 +47,12 @@ test("a care label is no product, even when its print is a title", async () => {
         await printed("Pure Cashmere\nMade in Scotland", CARE_LABEL),
     );
     assert.deepEqual([title, candidates], [null, []]);
+});
+
+test("a care label on its own is not read", async t => {
+    const { mock } = t.mock.method(text, "read");
+    await recognise(await printed("Pure Cashmere", CARE_LABEL));
+    assert.equal(mock.callCount(), 0);
 });
 
 test("a brand on a label and the kind from another photo make a title", async () => {
@@ -129,4 +138,37 @@ test("two products that look the same are both offered", async () => {
         "Gunne Sax prairie dress",
         "Zara wrap dress",
     ]);
+});
+
+test("a pack that looks like a sale's picture is only a guess", async () => {
+    await sellPictured("Sunvale Orange Juice", JUICE);
+    const { title, isGuess } = await recognise(await plain(JUICE_ON_SHELF));
+    assert.deepEqual([title, isGuess], ["Sunvale Orange Juice", true]);
+});
+
+test("a guess comes with the other flavours that look the same", async () => {
+    await sellPictured("Sunvale Orange Juice", JUICE);
+    await sellPictured("Sunvale Mandarin Juice", JUICE);
+    const { title, candidates } = await recognise(await plain(JUICE_ON_SHELF));
+    assert.deepEqual([title, ...candidates].sort(), [
+        "Sunvale Mandarin Juice",
+        "Sunvale Orange Juice",
+    ]);
+});
+
+test("a pack whose title is printed on it is no guess", async () => {
+    await sellPictured("Sunvale Orange Juice", JUICE);
+    const { title, isGuess } = await recognise(
+        await printed("Sunvale\nOrange Juice", JUICE_ON_SHELF),
+    );
+    assert.deepEqual([title, isGuess], ["Sunvale Orange Juice", false]);
+});
+
+test("a flavour that is printed on the pack beats another flavour's picture", async () => {
+    await sellPictured("Sunvale Orange Juice", JUICE);
+    await sell("Sunvale Mandarin Juice");
+    assert.equal(
+        await titleOf(await printed("Sunvale\nMandarin Juice", JUICE_ON_SHELF)),
+        "Sunvale Mandarin Juice",
+    );
 });

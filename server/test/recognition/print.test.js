@@ -141,6 +141,7 @@ test("a blank wall is nothing", async () => {
     await sell(BOOK);
     assert.deepEqual(await recognise(await plain("white")), {
         title: null,
+        isGuess: false,
         category: null,
         barcode: null,
         kind: null,

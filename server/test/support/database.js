@@ -7,10 +7,10 @@ const SERVER_URL =
     process.env.DATABASE_URL || "postgres://postgres@127.0.0.1:5432/postgres";
 
 /** Makes an empty, migrated database beside the one at DATABASE_URL, which it never touches. */
-export async function createScratchDatabase() {
+export async function createScratchDatabase(migrationCount) {
     const name = `tagworth_scratch_${randomUUID().replaceAll("-", "")}`;
     await administer(`create database ${name}`);
-    await migrate(urlOf(name));
+    await migrate(urlOf(name), migrationCount);
     return {
         url: urlOf(name),
         drop: () => administer(`drop database ${name} with (force)`),

@@ -1,4 +1,5 @@
 import sharp from "sharp";
+import { NOTHING_SEEN } from "../../src/recognition/answer.js";
 
 /** A JPEG whose metadata says what `captionReader` is to see in it. */
 export function photoOf(seen) {
@@ -23,14 +24,7 @@ export const captionReader = {
                 photo.toString("latin1").match(/caption\((.*?)\)/) ?? [];
             return JSON.parse(decodeURIComponent(caption));
         });
-        const nothing = {
-            title: null,
-            category: null,
-            barcode: null,
-            kind: null,
-            candidates: [],
-        };
-        const seen = Object.assign(nothing, ...captions);
+        const seen = Object.assign({}, NOTHING_SEEN, ...captions);
         const corrected = seen.barcode && (await correctedTitle(seen.barcode));
         return { ...seen, title: corrected ?? seen.title };
     },
