@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { addDays, dateIn } from "@tagworth/rules/dates";
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { tap, type } from "../support/app";
 import { addMarketSales, sql } from "../support/backend";
 
@@ -55,6 +55,21 @@ export function endScan(user, { kind = null, candidates = [] } = {}) {
         `update scans set status = 'failed', failure = 'unrecognised', kind = $2, candidates = $3
          where user_id = $1`,
         [user.id, kind, candidates],
+    );
+}
+
+/** Scans `title` for the user, and makes the result a best guess. */
+export async function addGuess(user, title, candidates) {
+    const id = randomUUID();
+    await user.post("/scans", { id, title });
+    await waitFor(async () =>
+        expect(await user.get(`/scans/${id}`)).toMatchObject({
+            status: "done",
+        }),
+    );
+    await sql(
+        "update scans set is_guess = true, candidates = $2 where id = $1",
+        [id, candidates],
     );
 }
 

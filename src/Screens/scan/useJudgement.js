@@ -28,7 +28,7 @@ export function useJudgement(scan) {
         scan.platformId,
         account.defaultPlatformId,
     );
-    const { askingPrice, currency } = scan;
+    const { askingPrice, currency, isGuess } = scan;
     return {
         figures,
         platform,
@@ -38,6 +38,7 @@ export function useJudgement(scan) {
             platform,
             targets: account,
             currency,
+            isGuess,
         }),
     };
 }

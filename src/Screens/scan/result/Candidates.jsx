@@ -1,25 +1,15 @@
 import { StyleSheet } from "react-native";
 import Card from "../../../Components/Card";
-import LinkRow from "../../../Components/LinkRow";
-import Rows from "../../../Components/Rows";
 import Text from "../../../Components/Text";
 import { space } from "../../../Config/theme";
+import TitleRows from "./TitleRows";
 
 const Candidates = ({ heading, hint, titles, retitle }) => (
     <Card title={heading} style={styles.card}>
         <Text variant="caption" color="muted">
             {hint}
         </Text>
-        <Rows>
-            {titles.map(title => (
-                <LinkRow
-                    key={title}
-                    title={title}
-                    disabled={retitle.isSearching}
-                    onPress={() => retitle.search(title)}
-                />
-            ))}
-        </Rows>
+        <TitleRows titles={titles} retitle={retitle} />
     </Card>
 );
 

@@ -11,6 +11,7 @@ import TitleSheet from "../TitleSheet";
 import { useJudgement } from "../useJudgement";
 import AddSaleSheet from "./AddSaleSheet";
 import Candidates from "./Candidates";
+import GuessCheck from "./GuessCheck";
 import Identity from "./Identity";
 import NoSales from "./NoSales";
 import ResultActions from "./ResultActions";
@@ -40,9 +41,11 @@ const DoneScan = ({ scan: savedScan, compsPlaceholder }) => {
     const scan = { ...savedScan, askingPrice: priceError ? null : askingPrice };
     const judgement = useJudgement(scan);
     const { figures } = judgement;
+    const offersOthers =
+        !scan.isGuess && scan.candidates.length > 0 && scan.correctionsLeft > 0;
 
     const editTitle = () => setSheet("title");
-    const addSale = () => setSheet("sale");
+    const addSale = scan.isGuess ? null : () => setSheet("sale");
     const closeSheet = () => setSheet(null);
     const changePrice = typed => {
         setTypedPrice(typed);
@@ -69,6 +72,7 @@ const DoneScan = ({ scan: savedScan, compsPlaceholder }) => {
                 onEditTitle={editTitle}
             />
             <RetitleNotice retitle={retitle} />
+            {scan.isGuess && <GuessCheck scan={scan} retitle={retitle} />}
             {figures.compCount === 0 ? (
                 <NoSales
                     scan={scan}
@@ -101,7 +105,7 @@ const DoneScan = ({ scan: savedScan, compsPlaceholder }) => {
                     />
                 </>
             )}
-            {scan.candidates.length > 0 && scan.correctionsLeft > 0 && (
+            {offersOthers && (
                 <Candidates
                     heading="Or is it one of these?"
                     hint={correctionHint(scan)}

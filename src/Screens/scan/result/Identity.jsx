@@ -15,7 +15,9 @@ const Identity = ({ scan, compCount, onEditTitle }) => {
     const facts = [
         scan.deep && "Deep Scan",
         scan.category,
-        `${countText(compCount, "sale")} in ${compWindow(scan.deep).days} days`,
+        scan.isGuess
+            ? "Best guess"
+            : `${countText(compCount, "sale")} in ${compWindow(scan.deep).days} days`,
         scan.appraisedOn !== today &&
             `as of ${dayText(scan.appraisedOn, today)}`,
     ];

@@ -29,12 +29,14 @@ const SoldComps = ({ scan, onAddSale }) => {
                     />
                 ))}
             </Rows>
-            <Button
-                label="Add a sale you saw"
-                icon="plus"
-                variant="link"
-                onPress={onAddSale}
-            />
+            {onAddSale && (
+                <Button
+                    label="Add a sale you saw"
+                    icon="plus"
+                    variant="link"
+                    onPress={onAddSale}
+                />
+            )}
         </Card>
     );
 };
