@@ -72,7 +72,13 @@ const DoneScan = ({ scan: savedScan, compsPlaceholder }) => {
                 onEditTitle={editTitle}
             />
             <RetitleNotice retitle={retitle} />
-            {scan.isGuess && <GuessCheck scan={scan} retitle={retitle} />}
+            {scan.isGuess && (
+                <GuessCheck
+                    scan={scan}
+                    retitle={retitle}
+                    onEditTitle={editTitle}
+                />
+            )}
             {figures.compCount === 0 ? (
                 <NoSales
                     scan={scan}
