@@ -1,7 +1,5 @@
 // SigLIP, on a thread of its own. It turns a picture or a phrase into a unit vector, and
 // vectors of the same thing point the same way.
-import { readFile } from "node:fs/promises";
-import { join, resolve } from "node:path";
 import { parentPort } from "node:worker_threads";
 import {
     AutoConfig,
@@ -13,8 +11,6 @@ import {
 } from "@huggingface/transformers";
 import { workerData } from "piscina";
 import { edit, pixelsOf } from "../pixels.js";
-import { keyOf, makeOnce } from "./cache.js";
-import { quantise } from "./quantise.js";
 import { sessionOptions } from "./threads.js";
 
 // The model was trained on phrases padded to this length, and misreads any other.
@@ -22,36 +18,26 @@ const PHRASE_TOKENS = 64;
 // A larger machine is better used by more worker processes.
 const MAX_CORES = 4;
 
-const { model, cacheFolder } = workerData;
+const { model, cacheFolder, eightBitFolder } = workerData;
 const download = {
     cache_dir: cacheFolder,
     progress_callback: event => parentPort.postMessage(event),
 };
 const processor = await AutoImageProcessor.from_pretrained(model, download);
 const tokenizer = await AutoTokenizer.from_pretrained(model, download);
-const config = await AutoConfig.from_pretrained(model, download);
-const pictureModel = await loadInEightBits(SiglipVisionModel, "vision_model");
-const phraseModel = await loadInEightBits(SiglipTextModel, "text_model");
-
-async function loadInEightBits(Network, name) {
-    const folder = resolve(cacheFolder, `8-bit-${keyOf(model)}`);
-    await makeOnce(join(folder, "onnx", `${name}_int8.onnx`), async () => {
-        // The library downloads a network only by loading it.
-        const original = await Network.from_pretrained(model, {
-            ...download,
-            dtype: "fp32",
-        });
-        await original.dispose();
-        return quantise(
-            await readFile(resolve(cacheFolder, model, "onnx", `${name}.onnx`)),
-        );
-    });
-    return Network.from_pretrained(folder, {
-        config,
-        dtype: "int8",
-        session_options: sessionOptions(MAX_CORES),
-    });
-}
+const inEightBits = {
+    config: await AutoConfig.from_pretrained(model, download),
+    dtype: "int8",
+    session_options: sessionOptions(MAX_CORES),
+};
+const pictureModel = await SiglipVisionModel.from_pretrained(
+    eightBitFolder,
+    inEightBits,
+);
+const phraseModel = await SiglipTextModel.from_pretrained(
+    eightBitFolder,
+    inEightBits,
+);
 
 export async function embedPicture(picture) {
     const { width, height } = processor.size;

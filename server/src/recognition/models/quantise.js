@@ -109,10 +109,10 @@ function roundColumns({ dims, rawData }) {
         peaks[at % columns] = Math.max(peaks[at % columns], Math.abs(value));
     });
     const scales = peaks.map(peak => peak / LARGEST_WEIGHT);
-    const rounded = values.map((value, at) =>
-        Math.round(value / scales[at % columns]),
+    const bytes = new Int8Array(values.length).map((_, at) =>
+        Math.round(values[at] / scales[at % columns]),
     );
-    return { bytes: new Int8Array(rounded), scales };
+    return { bytes, scales };
 }
 
 function tensor(name, dataType, values, dims = [BigInt(values.length)]) {

@@ -22,8 +22,24 @@ export async function startThreads({
     count,
     workerData,
     warmUp,
-    onMessage = () => {},
+    onMessage,
 }) {
+    const pool = openPool({ count, workerData, onMessage });
+    const call = (name, input) =>
+        pool.run(input, { filename: moduleUrl, name });
+    await Promise.all(pool.threads.map(() => call(warmUp, BLANK_PICTURE)));
+    return { call, close: () => pool.close() };
+}
+
+/** Runs the export `name` of a module on a thread that then ends, and gives its memory back. */
+export function runOnce({ moduleUrl, name, input, onMessage }) {
+    const pool = openPool({ count: 1, onMessage });
+    return pool
+        .run(input, { filename: moduleUrl, name })
+        .finally(() => pool.destroy());
+}
+
+function openPool({ count, workerData, onMessage = () => {} }) {
     // The runtime reads this when it loads, and only the main thread can set it.
     process.env.ORT_DISABLE_TELEMETRY = "1";
     const pool = new Piscina({
@@ -31,10 +47,5 @@ export async function startThreads({
         minThreads: count,
         maxThreads: count,
     });
-    pool.on("message", onMessage);
-
-    const call = (name, input) =>
-        pool.run(input, { filename: moduleUrl, name });
-    await Promise.all(pool.threads.map(() => call(warmUp, BLANK_PICTURE)));
-    return { call, close: () => pool.close() };
+    return pool.on("message", onMessage);
 }
