@@ -67,6 +67,22 @@ for (const [route, views] of Object.entries(VIEWS)) {
     }
 }
 
+test("a best guess is accessible", async () => {
+    const user = await preview.backend.signIn();
+    const { id, title } = await scan(user, {
+        title: "Nintendo Wii Sports Game",
+    });
+    await db.run(
+        "update scans set is_guess = true, candidates = '{Nintendo Wii Play Game}' where id = $1",
+        [id],
+    );
+    const page = await preview.signIn(user.email);
+    await tap(page, new RegExp(title));
+    await page.getByText("Is this your item?").waitFor();
+
+    assert.deepEqual(await seriousFindings(page), []);
+});
+
 test("a camera that was denied is accessible", async () => {
     const page = await preview.signIn("shy@example.com", {
         query: "?camera=denied",
