@@ -9,6 +9,7 @@ import { CURRENCIES } from "@tagworth/rules/money";
 import { systemClock } from "../server/src/core/clock.js";
 import { openDatabase } from "../server/src/core/database.js";
 import { readRecords } from "../server/src/csv/records.js";
+import { NOTHING_SEEN } from "../server/src/recognition/answer.js";
 import { appraise } from "../server/src/scans/appraise.js";
 import { prepareDatabase } from "./api/database.js";
 import { loadDevRecogniser } from "./api/recogniser.js";
@@ -27,12 +28,7 @@ const FIELDS = [
     "compHigh",
     "confidence",
 ];
-const UNREADABLE = {
-    isGuess: false,
-    candidates: [],
-    compCount: 0,
-    confidence: "low",
-};
+const UNREADABLE = { ...NOTHING_SEEN, compCount: 0, confidence: "low" };
 
 if (process.argv.length !== 3) {
     console.error(

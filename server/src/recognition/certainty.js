@@ -11,7 +11,9 @@ const SAME_TITLE = { floor: 0.4, margin: 0.1 };
 // A cover's likeness to its own title is 0.13 or more, and to a similar title about 0.1.
 const SAME_COVER = { floor: 0.16, margin: 0.03 };
 // A pack's other flavours look as like it as its own picture does, so this is enough only for a guess.
-const LIKELY_PACK = { floor: 0.7, margin: 0.015 };
+const LIKELY_PACK = { floor: 0.7, margin: 0 };
+// A close-up seldom overturns a lead this large.
+const FAVOURITE_PACK = { ...LIKELY_PACK, margin: 0.015 };
 
 // Artwork with none of the same print is another product in the same style.
 const MIN_AGREEMENT = 0.3;
@@ -76,10 +78,16 @@ export function guessPack(leads) {
     if (printed && isReadInFull(printed)) return printed;
     // The print may favour a product that has no picture to compare.
     if (leads[0]?.likeness === 0) return null;
-    return clearWinner(leads, packScore, { ...LIKELY_PACK, margin: 0 });
+    return clearWinner(leads, packScore, LIKELY_PACK);
 }
 
-/** A lead whose picture is the item's only if their print is counted in, as a sister model's box could be. */
+/** Packs stand among others, whose print can spell out a title that is not this pack's. */
+export function looksLikeAnotherPack(named, leads) {
+    const pictured = clearWinner(leads, lead => lead.likeness, LIKELY_PACK);
+    return Boolean(pictured) && !areOneProduct(named, pictured);
+}
+
+/** A lead with a very close picture and the same print. A sister model's box could have both. */
 export function guessThing(leads) {
     return clearWinner(leads, pictureScore, SAME_PICTURE);
 }
@@ -87,7 +95,7 @@ export function guessThing(leads) {
 /** Whether a close-up could change the guess at a pack. */
 export function isCloseCall(leads) {
     const isNear = lead => packScore(lead) >= LIKELY_PACK.floor - CLOSE_UP_GAIN;
-    return leads.some(isNear) && !clearWinner(leads, packScore, LIKELY_PACK);
+    return leads.some(isNear) && !clearWinner(leads, packScore, FAVOURITE_PACK);
 }
 
 export const coverScore = lead =>

@@ -7,7 +7,7 @@ import {
     isNearlyPrinted,
 } from "./certainty.js";
 import { closeUp, quarterTurned, RESHAPINGS } from "./closerLooks.js";
-import { isCover, isPack, kindIn, rankSights } from "./kinds.js";
+import { isCover, isPack, kindIn, sightsOfItem } from "./kinds.js";
 import { viewOf } from "./leads.js";
 import { isWording, shareExplained, textOf } from "./print.js";
 import { weighByPrint, weigherWith } from "./weigh.js";
@@ -34,7 +34,7 @@ async function identifyWithLook(tools, views) {
     if (!kind) return NOTHING_SEEN;
 
     const item = await examine(views, weigherWith(look));
-    const sights = rankSights(look, views);
+    const sights = sightsOfItem(look, views);
     if (isCover(sights)) await studyCover(tools, item);
     else if (isPack(sights)) await studyPack(tools, item);
     else await studyThing(tools, item);

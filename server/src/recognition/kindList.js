@@ -79,11 +79,11 @@ const KNOWN_BY_TITLE = {
     ),
 };
 
-/** What most thrift stores have several of. "chair" stands for every kind that ends in it. */
+/** What most thrift stores have several of. "chair" takes in "rocking chair". */
 const EVERYDAY = list(`
     t-shirt, button-up shirt, blouse, sweater, jacket, coat, dress, skirt, jeans, pants, shorts, shoes,
     sneakers, boots, hat, handbag, backpack, necklace, watch, mug, plate, kettle, coffee maker, toaster,
-    blender, pan, glass, chair, stool, sofa, table, cabinet, lamp, fan, vase, picture frame, clock, basket,
+    blender, pan, glass, chair, armchair, stool, sofa, table, cabinet, lamp, fan, vase, picture frame, clock, basket,
     stapler, bicycle, speaker, book, DVD, CD, vinyl record, board game, plush toy, figurine`);
 
 const kindsKnownBy = (knownBy, categories) =>
@@ -92,7 +92,9 @@ const kindsKnownBy = (knownBy, categories) =>
             name,
             category,
             knownBy,
-            isEveryday: EVERYDAY.some(ending => name.endsWith(ending)),
+            isEveryday: EVERYDAY.some(ending =>
+                ` ${name}`.endsWith(` ${ending}`),
+            ),
         })),
     );
 
@@ -109,7 +111,7 @@ export const NOT_WORTH_READING = list(`
     blank wall, bare floor, ceiling, dark empty frame, clothing care label, fabric content tag,
     person's face, pet, street, landscape`);
 
-/** A photo that looks like one of the others may hold a barcode's digits. */
+/** The four added here are still read, since they may hold a barcode's digits. */
 export const NOT_FOR_SALE = [
     ...NOT_WORTH_READING,
     ...list(`${BLUR}, barcode, receipt, page of text`),

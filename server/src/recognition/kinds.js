@@ -39,7 +39,7 @@ const MAX_COVER_BEHIND = 0.02;
 const byLikeness = (a, b) => b.likeness - a.likeness;
 
 /** Every sight with its `likeness` to the views, the likeliest first. */
-export function rankSights(look, views) {
+function rankSights(look, views) {
     return SIGHTS.map((sight, place) => ({
         likeness: bestLikeness(views, look.kindVectors[place]),
         ...sight,
@@ -48,6 +48,13 @@ export function rankSights(look, views) {
 
 export const isWorthReading = (look, vector) =>
     !NOT_WORTH_READING.includes(rankSights(look, [{ vector }])[0].name);
+
+/** The sights by their likeness to the item itself, leaving out any view of its label or barcode. */
+export const sightsOfItem = (look, views) =>
+    rankSights(
+        look,
+        views.filter(view => showsThingForSale(look, view)),
+    );
 
 /** The kind of thing in the clearest view of an item, or null if none shows a thing for sale. */
 export function kindIn(look, views) {
@@ -63,7 +70,7 @@ export function kindIn(look, views) {
     });
 
     const [kind = null] = views
-        .filter(view => showsThingForSale(rankSights(look, [view])))
+        .filter(view => showsThingForSale(look, view))
         .flatMap(view => rankSights(look, [withNearestPicture(view)]))
         .filter(sight => sight.category)
         .map(withBonuses)
@@ -71,7 +78,9 @@ export function kindIn(look, views) {
     return kind;
 }
 
-function showsThingForSale(sights) {
+function showsThingForSale(look, view) {
+    if (!view.vector) return false;
+    const sights = rankSights(look, [view]);
     const [likeliest] = sights;
     return (
         Boolean(likeliest.category) &&

@@ -8,6 +8,7 @@ const PICTURES_PER_PAGE = 5000;
 
 export function createPictureSearch(db) {
     const signsById = new Map();
+    // One job indexes at a time, so serials commit in order. Another model's pictures get new ones.
     let lastSerial = 0;
 
     /** Fetches the signs of the pictures indexed since the last call. */

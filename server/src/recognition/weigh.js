@@ -3,6 +3,7 @@
 import {
     coverScore,
     isReadInFull,
+    looksLikeAnotherPack,
     shortlist,
     sureByArtwork,
     sureByCover,
@@ -10,7 +11,7 @@ import {
     sureByPrint,
 } from "./certainty.js";
 import { isWrongFormat } from "./formats.js";
-import { isCover, rankSights } from "./kinds.js";
+import { isCover, isPack, sightsOfItem } from "./kinds.js";
 import { leadsFrom } from "./leads.js";
 import { bestLikeness } from "./vectors.js";
 
@@ -61,8 +62,15 @@ export function weigherWith(look) {
             : { open: [named] };
     }
 
+    async function weighPack(leads, views) {
+        const weighed = await weighThing(leads, views);
+        return weighed.product && looksLikeAnotherPack(weighed.product, leads)
+            ? { open: shortlist(leads) }
+            : weighed;
+    }
+
     return function weigh(views) {
-        const sights = rankSights(look, views);
+        const sights = sightsOfItem(look, views);
         const print = views.flatMap(view => view.print);
         const leads = leadsFrom(views).filter(
             lead => !isWrongFormat(lead.title, sights, print),
@@ -70,8 +78,9 @@ export function weigherWith(look) {
 
         const pictured = sureByPicture(leads);
         if (pictured) return { product: pictured };
-        return isCover(sights)
-            ? weighCover(leads, views)
+        if (isCover(sights)) return weighCover(leads, views);
+        return isPack(sights)
+            ? weighPack(leads, views)
             : weighThing(leads, views);
     };
 }

@@ -1,5 +1,5 @@
 // Stands in for the look model, which needs a hub. It goes by the colour of a picture's ground:
-// each colour is a kind of thing, and only pictures of one colour, or the two of juice, look alike.
+// each colour is a kind of thing, and only pictures of one colour, or of a pair, look alike.
 import sharp from "sharp";
 import { KIND_PHRASES } from "../../src/recognition/kinds.js";
 import { edit } from "../../src/recognition/pixels.js";
@@ -10,6 +10,7 @@ export const DRESS = "pink";
 export const OTHER_DRESS = "violet";
 export const WOOL_SHIRT = "tan";
 export const FILM_CAMERA = "silver";
+export const CAMERA_IN_SHADE = "lightgreen";
 export const DVD = "skyblue";
 export const JUICE = "orange";
 export const JUICE_ON_SHELF = "gold";
@@ -21,11 +22,17 @@ const KINDS = [
     [OTHER_DRESS, "dress"],
     [WOOL_SHIRT, "wool shirt"],
     [FILM_CAMERA, "film camera"],
+    [CAMERA_IN_SHADE, "film camera"],
     [DVD, "DVD"],
     [JUICE, "juice carton"],
     [JUICE_ON_SHELF, "juice carton"],
     [CARE_LABEL, "clothing care label"],
     [WALL, "blank wall"],
+];
+/** The second colour of each pair looks 0.9 like the first. */
+const PAIRS = [
+    [JUICE, JUICE_ON_SHELF],
+    [FILM_CAMERA, CAMERA_IN_SHADE],
 ];
 /** The film whose cover every DVD has. */
 export const FILM_ON_COVER = "Winter Harbour Lights";
@@ -48,9 +55,11 @@ export function vectorOf(valuesByAxis) {
 
 function vectorOfColour(colour) {
     const place = KINDS.findIndex(([each]) => each === colour);
+    // The real model is surer of a label than of most things.
+    const toKind = LIKENESS_TO_PHRASE + (colour === CARE_LABEL ? 0.05 : 0);
     return vectorOf({
-        [axisOf(KINDS[place][1])]: LIKENESS_TO_PHRASE,
-        [KIND_PHRASES.length + place]: Math.sqrt(1 - LIKENESS_TO_PHRASE ** 2),
+        [axisOf(KINDS[place][1])]: toKind,
+        [KIND_PHRASES.length + place]: Math.sqrt(1 - toKind ** 2),
     });
 }
 
@@ -60,9 +69,10 @@ export const colourLook = {
 
     async embedPicture(picture) {
         const [colour] = KINDS[GROUNDS.indexOf(await groundOf(edit(picture)))];
-        const mix =
-            colour === JUICE_ON_SHELF ? [JUICE, JUICE, colour] : [colour];
-        return meanOf(mix.map(vectorOfColour));
+        const [twin] = PAIRS.find(([, second]) => second === colour) ?? [
+            colour,
+        ];
+        return meanOf([twin, twin, colour].map(vectorOfColour));
     },
 
     async embedPhrase(title) {

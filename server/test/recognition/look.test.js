@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import {
+    CAMERA_IN_SHADE,
     CARE_LABEL,
     colourLook,
     DRESS,
@@ -171,4 +172,31 @@ test("a flavour that is printed on the pack beats another flavour's picture", as
         await titleOf(await printed("Sunvale\nMandarin Juice", JUICE_ON_SHELF)),
         "Sunvale Mandarin Juice",
     );
+});
+
+test("a pack's print is only a guess while another product's picture matches", async () => {
+    await sellPictured("Brightmoor Orange Juice", JUICE);
+    await sell("Sunvale Mandarin Juice");
+    const { isGuess } = await recognise(
+        await printed("Sunvale\nMandarin Juice", JUICE_ON_SHELF),
+    );
+    assert.equal(isGuess, true);
+});
+
+test("a photo of a label doesn't stop a pack from being guessed", async () => {
+    await sellPictured("Sunvale Orange Juice", JUICE_ON_SHELF);
+    assert.equal(
+        await titleOf(await plain(JUICE), await plain(CARE_LABEL)),
+        "Sunvale Orange Juice",
+    );
+});
+
+test("a close picture with the same print is a guess at any kind of thing", async () => {
+    const photo = await saved(await printed("Autofocus Zoom", FILM_CAMERA));
+    await sell("Olympus Stylus 140", { photo });
+    await indexPictures();
+    const { title, isGuess } = await recognise(
+        await printed("Autofocus Zoom", CAMERA_IN_SHADE),
+    );
+    assert.deepEqual([title, isGuess], ["Olympus Stylus 140", true]);
 });

@@ -70,6 +70,7 @@ async function eightBitCopyOf({ model, cacheFolder }, onMessage) {
 function downloadReporter(log) {
     let reportedAt = performance.now();
     return ({ status, name, file, loaded, total }) => {
+        if (status === "initiate") reportedAt = performance.now();
         const isDue = performance.now() - reportedAt > PROGRESS_EVERY_MS;
         if (status !== "progress" || loaded === total || !isDue) return;
         reportedAt = performance.now();
