@@ -9,7 +9,8 @@ export const MAX_ADDED_SALES = 20;
 /** The server holds a poll this long, or until the scan ends, and the phone then asks again. */
 export const POLL_EVERY_MS = 2000;
 
-const MAX_TITLE_LENGTH = 200;
+/** Also the limit for a sale's title, since any of those may be offered to search by. */
+export const MAX_TITLE_LENGTH = 300;
 
 export const titleSchema = yup.object({
     // Punctuation alone would cost a scan and could find nothing.
@@ -21,14 +22,16 @@ export const titleSchema = yup.object({
         ),
 });
 
+const titleOtherThan = (title, message) =>
+    yup.object({ title: titleSchema.fields.title.notOneOf([title], message) });
+
 /** For a scan that found only the `kind` of thing: searching for that alone would waste a scan. */
 export const titleBeyondKindSchema = kind =>
-    yup.object({
-        title: titleSchema.fields.title.notOneOf(
-            [kind],
-            "Add the brand or model",
-        ),
-    });
+    titleOtherThan(kind, "Add the brand or model");
+
+/** For a `guess` that the user turned down: searching for it would confirm it. */
+export const titleBesideGuessSchema = guess =>
+    titleOtherThan(guess, "Change the title to what the item is");
 
 export const photoScanSchema = yup.object({
     id: id().required("The scan needs an id"),

@@ -50,10 +50,11 @@ export function judge({
     const amounts = { suggestedList, net, maxBuy, estProfit, roiPct };
 
     if (maxBuy <= 0 || (askingPrice !== null && askingPrice > maxBuy)) {
+        const why = whyPass(amounts, targets, currency);
         return {
             ...amounts,
             verdict: "PASS",
-            reason: whyPass(amounts, targets, currency),
+            reason: isGuess ? `Only a guess. ${why}` : why,
         };
     }
     if (isGuess) {

@@ -15,6 +15,7 @@ function judged({
     feePct = 0,
     roiTargetPct = 50,
     minProfit = 5_00,
+    isGuess,
 }) {
     const comps = Array(sales).fill({ soldPrice: median, soldDate: TODAY });
     return judge({
@@ -23,6 +24,7 @@ function judged({
         platform: { ...NO_PLATFORM, feePct },
         targets: { roiTargetPct, minProfit },
         currency: "USD",
+        isGuess,
     });
 }
 
@@ -144,5 +146,16 @@ test("a fixed fee comes on top of the percentage", () => {
             PLATFORM_PRESETS.find(({ name }) => name === "eBay"),
         ),
         14_00,
+    );
+});
+
+test("a guess is never a BUY", () => {
+    assert.equal(judged({ median: 50_00, isGuess: true }).verdict, "WAIT");
+});
+
+test("a PASS on a guess says that it is one", () => {
+    assert.equal(
+        judged({ median: 20_00, askingPrice: 18_00, isGuess: true }).reason,
+        "Only a guess. Profit is under your $5 minimum",
     );
 });

@@ -1,5 +1,6 @@
 import { resolve } from "node:path";
 import { CURRENCIES } from "@tagworth/rules/money";
+import { MAX_TITLE_LENGTH } from "@tagworth/rules/scans";
 import {
     CellError,
     foreignMark,
@@ -13,8 +14,7 @@ export const SALE_COLUMNS = {
     optional: ["sale_id", "url", "condition", "category", "barcode", "photo"],
 };
 
-// Titles and pictures' sources are indexed, and an index entry holds about 2,700 bytes.
-const MAX_TITLE_LENGTH = 300;
+// Pictures' sources are indexed, as titles are, and an index entry holds about 2,700 bytes.
 const MAX_ADDRESS_BYTES = 2000;
 
 /**

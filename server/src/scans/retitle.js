@@ -28,8 +28,7 @@ export async function retitleScan({ db, clock }, userId, id, title) {
 
         if (scan.barcode)
             await rememberCorrection(tx, userId, scan.barcode, title);
-        if (isSameTitle)
-            return { ...newResult(scan, found), category: scan.category };
+        if (isSameTitle) return confirmedGuess(scan, found);
         return {
             ...newResult(scan, found),
             ...(await payForSearch(tx, user, scan, clock.now())),
@@ -37,16 +36,35 @@ export async function retitleScan({ db, clock }, userId, id, title) {
     });
 }
 
+/** The guess with all its comps. Those that the user has left out stay out. */
+function confirmedGuess(scan, { comps, appraisedOn }) {
+    const saleOf = comp =>
+        JSON.stringify([comp.title, comp.soldPrice, comp.soldDate, comp.url]);
+    const leftOut = scan.comps.filter(comp => comp.leftOut).map(saleOf);
+    return {
+        isGuess: false,
+        comps: comps.map(comp => ({
+            ...comp,
+            leftOut: leftOut.includes(saleOf(comp)),
+        })),
+        appraisedOn,
+    };
+}
+
 function newResult(scan, { title, category, comps, appraisedOn }) {
     // A failed scan's category came from the look of the item, and a done one's from the wrong title.
     const categoryByLook = scan.status === "failed" ? scan.category : null;
+    // A guess stays on offer, in case it was turned down by mistake.
+    const offered = scan.isGuess
+        ? [scan.title, ...scan.candidates]
+        : scan.candidates;
     return {
         status: "done",
         failure: null,
         title,
         isGuess: false,
         category: category ?? categoryByLook,
-        candidates: scan.candidates.filter(candidate => candidate !== title),
+        candidates: offered.filter(candidate => candidate !== title),
         comps: [
             ...scan.comps.filter(comp => comp.origin === "added"),
             ...comps,
