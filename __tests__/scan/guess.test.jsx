@@ -33,3 +33,19 @@ test("no sale can be added to a guess", async () => {
     await openGuess();
     expect(screen.queryByText("Add a sale you saw")).toBeNull();
 });
+
+test("turning a guess down and searching for it unchanged doesn't confirm it", async () => {
+    await openGuess();
+    await tap("Something else");
+    await tap("Search");
+    expect(
+        await screen.findByText("Change the title to what the item is"),
+    ).toBeOnTheScreen();
+});
+
+test("a guess can't be added to the inventory", async () => {
+    await openGuess();
+    expect(
+        screen.getByRole("button", { name: "Add to inventory" }),
+    ).toBeDisabled();
+});

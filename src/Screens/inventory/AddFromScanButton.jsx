@@ -72,6 +72,7 @@ const AddFromScanButton = ({
             ) : (
                 <Button
                     label="Add to inventory"
+                    disabled={scan.isGuess}
                     style={style}
                     onPress={addOrAsk}
                 />

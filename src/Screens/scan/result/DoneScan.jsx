@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { titleBesideGuessSchema, titleSchema } from "@tagworth/rules/scans";
 import { countText } from "@tagworth/rules/text";
 import { useState } from "react";
 import Card from "../../../Components/Card";
@@ -71,13 +72,14 @@ const DoneScan = ({ scan: savedScan, compsPlaceholder }) => {
                 compCount={figures.compCount}
                 onEditTitle={editTitle}
             />
-            <RetitleNotice retitle={retitle} />
-            {scan.isGuess && (
+            {scan.isGuess ? (
                 <GuessCheck
                     scan={scan}
                     retitle={retitle}
                     onEditTitle={editTitle}
                 />
+            ) : (
+                <RetitleNotice retitle={retitle} />
             )}
             {figures.compCount === 0 ? (
                 <NoSales
@@ -127,6 +129,11 @@ const DoneScan = ({ scan: savedScan, compsPlaceholder }) => {
             <TitleSheet
                 visible={sheet === "title"}
                 startingTitle={scan.title}
+                schema={
+                    scan.isGuess
+                        ? titleBesideGuessSchema(scan.title)
+                        : titleSchema
+                }
                 hint={correctionHint(scan)}
                 onSearch={retitle.search}
                 onClose={closeSheet}

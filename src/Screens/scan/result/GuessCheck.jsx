@@ -3,6 +3,7 @@ import Button from "../../../Components/Button";
 import Text from "../../../Components/Text";
 import { space } from "../../../Config/theme";
 import Candidates from "./Candidates";
+import RetitleNotice from "./RetitleNotice";
 
 /** Asks whether a best guess is right. Searching under its own title confirms it. */
 const GuessCheck = ({ scan, retitle, onEditTitle }) => (
@@ -20,6 +21,7 @@ const GuessCheck = ({ scan, retitle, onEditTitle }) => (
             style={styles.button}
             onPress={() => retitle.search(scan.title)}
         />
+        <RetitleNotice retitle={retitle} />
         <Text variant="caption" color="muted">
             No, it's
         </Text>

@@ -28,7 +28,10 @@ const Identity = ({ scan, compCount, onEditTitle }) => {
                 <Photo photoId={scan.photoIds[0]} size={52} />
             )}
             <View style={styles.words}>
-                <Text variant="heading" numberOfLines={3}>
+                <Text
+                    variant="heading"
+                    numberOfLines={scan.isGuess ? undefined : 3}
+                >
                     {scan.title}
                 </Text>
                 <Text variant="caption" color="muted">

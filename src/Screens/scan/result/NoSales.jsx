@@ -37,12 +37,14 @@ const NoSales = ({ scan, judgement, onEditTitle, onAddSale }) => (
             variant="outline"
             onPress={() => Linking.openURL(soldSearchUrl(scan))}
         />
-        <Button
-            label="Add a sale you saw"
-            icon="plus"
-            variant="outline"
-            onPress={onAddSale}
-        />
+        {onAddSale && (
+            <Button
+                label="Add a sale you saw"
+                icon="plus"
+                variant="outline"
+                onPress={onAddSale}
+            />
+        )}
     </Card>
 );
 

@@ -28,7 +28,8 @@ const ResultActions = ({ scan, judgement }) => {
                 align="center"
                 maxFontSizeMultiplier={1.3}
             >
-                Figures are estimates, not financial advice.
+                {scan.isGuess && "Confirm the item to add it.\n"}Figures are
+                estimates, not financial advice.
             </Text>
         </>
     );
