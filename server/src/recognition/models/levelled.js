@@ -1,10 +1,10 @@
 import { edit, pixelsOf, regionIn } from "../pixels.js";
 
 /**
- * The `pixels` around a tilted box, turned to lay it level and scaled to make it `height` tall,
- * and the `region` of them that it fills.
+ * The `pixels` around a tilted box, and the `region` of them that it fills. They are turned to lay it
+ * level, scaled to make it `height` tall, and then made `stretch` times as wide.
  */
-export async function levelled(picture, box, height) {
+export async function levelled(picture, box, { height, stretch }) {
     const radians = (box.degrees * Math.PI) / 180;
     const [cos, sin] = [Math.cos(radians), Math.sin(radians)];
     const around = regionIn(picture, {
@@ -19,8 +19,13 @@ export async function levelled(picture, box, height) {
         edit(picture)
             .extract(around)
             .resize(Math.ceil(around.width * scale))
-            .rotate(-box.degrees),
+            .affine([stretch * cos, stretch * sin, -sin, cos], {
+                interpolator: "bilinear",
+            }),
     );
-    const region = regionIn(pixels, { width: box.length * scale, height });
+    const region = regionIn(pixels, {
+        width: box.length * scale * stretch,
+        height,
+    });
     return { pixels, region };
 }

@@ -23,6 +23,8 @@ const DETECTION_OPTIONS = {
 };
 // The reader takes lines of this height.
 const LINE_HEIGHT = 48;
+// A line this many times as long as it is tall is ordinary type, which reads as well and sooner when narrowed.
+const LONG_LINE = { from: 4, stretch: 0.7 };
 // A line read upside down seldom scores this high.
 const CLEAR_CONFIDENCE = 0.85;
 const MIN_CONFIDENCE = 0.6;
@@ -139,7 +141,11 @@ async function readBestOf(picture, [way, otherWay]) {
 }
 
 async function read(picture, box) {
-    const { pixels, region } = await levelled(picture, box, LINE_HEIGHT);
+    const isLong = box.length >= LONG_LINE.from * box.height;
+    const { pixels, region } = await levelled(picture, box, {
+        height: LINE_HEIGHT,
+        stretch: isLong ? LONG_LINE.stretch : 1,
+    });
     const [{ text, confidence }] = await reader.run(new ReadyImage(pixels), [
         { ...region, x: region.left, y: region.top },
     ]);
