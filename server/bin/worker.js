@@ -1,5 +1,6 @@
 import { constants, getPriority, setPriority } from "node:os";
 import closeWithGrace from "close-with-grace";
+import sharp from "sharp";
 import { loadRecogniser } from "../src/recognition/recogniser.js";
 import { workerSettings } from "../src/settings.js";
 import { startWorker } from "../src/worker.js";
@@ -7,6 +8,8 @@ import { servicesOrExit } from "./servicesOrExit.js";
 
 // Recognition gives way to an API or database on the same machine. Later threads inherit this.
 setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
+// On Linux sharp would use one thread, and a scan has nothing else to do while it decodes.
+sharp.concurrency(2);
 
 const services = await servicesOrExit(workerSettings);
 const { log, db } = services;
