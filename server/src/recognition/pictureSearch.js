@@ -1,5 +1,5 @@
 // A linear search of the sales' pictures. A worker holds only the sign of each number in their
-// vectors, 96 bytes a picture, and compares them several times faster than PostgreSQL can.
+// vectors, and compares them in about a third of the time that PostgreSQL takes.
 import { findLooks, signsAfter, signsOf } from "./pictureStore.js";
 
 // Pictures with most signs in common are nearly the most alike, so only these are compared exactly.

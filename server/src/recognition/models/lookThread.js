@@ -48,7 +48,7 @@ export async function embedPicture(picture) {
     return output.pooler_output.normalize().data;
 }
 
-/** A plane for each colour, from -1 to 1. The library's processor takes ten times as long. */
+/** A plane for each colour, from -1 to 1. The library's processor would add 6 ms to a scan. */
 function tensorOf({ data, width, height }) {
     const area = width * height;
     const planes = new Float32Array(3 * area);

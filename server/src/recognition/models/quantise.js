@@ -1,6 +1,6 @@
 // Rewrites an ONNX network to multiply in 8 bits, which takes three fifths of the time.
-// A hub's ready-made 8-bit files give all tokens one scale. A few of SigLIP's tokens are hundreds
-// of times larger than the rest, which then round to nothing, so here each token has its own.
+// A hub's ready-made 8-bit files give all tokens one scale. That rounds the smaller of SigLIP's
+// tokens too coarsely, so here each token has its own.
 import { create, fromBinary, toBinary } from "@bufbuild/protobuf";
 import {
     AttributeProto_AttributeType as AttributeType,
