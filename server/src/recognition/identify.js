@@ -34,7 +34,7 @@ async function identifyWithLook(tools, views) {
     if (!kind) return NOTHING_SEEN;
 
     const item = await examine(views, weigherWith(look));
-    const sights = sightsOfItem(look, views);
+    const sights = sightsOfItem(views);
     if (isCover(sights)) await studyCover(tools, item);
     else if (isPack(sights)) await studyPack(tools, item);
     else await studyThing(tools, item);

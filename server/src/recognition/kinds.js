@@ -1,6 +1,6 @@
 import { BLUR, KINDS, NOT_FOR_SALE, NOT_WORTH_READING } from "./kindList.js";
 import { splitWords, textOf } from "./print.js";
-import { bestLikeness, likeness, meanOf } from "./vectors.js";
+import { likeness, meanOf } from "./vectors.js";
 
 /** Everything that a photo could show. */
 const SIGHTS = [...KINDS, ...NOT_FOR_SALE.map(name => ({ name }))];
@@ -38,23 +38,23 @@ const MAX_COVER_BEHIND = 0.02;
 
 const byLikeness = (a, b) => b.likeness - a.likeness;
 
-/** Every sight with its `likeness` to the views, the likeliest first. */
-function rankSights(look, views) {
+/** Every sight with its `likeness` to a picture's vector, the likeliest first. */
+export function rankSights(look, vector) {
     return SIGHTS.map((sight, place) => ({
-        likeness: bestLikeness(views, look.kindVectors[place]),
+        likeness: likeness(vector, look.kindVectors[place]),
         ...sight,
     })).sort(byLikeness);
 }
 
-export const isWorthReading = (look, vector) =>
-    !NOT_WORTH_READING.includes(rankSights(look, [{ vector }])[0].name);
+export const isWorthReading = ({ sights }) =>
+    !NOT_WORTH_READING.includes(sights[0].name);
 
-/** The sights by their likeness to the item itself, leaving out any view of its label or barcode. */
-export const sightsOfItem = (look, views) =>
-    rankSights(
-        look,
-        views.filter(view => showsThingForSale(look, view)),
-    );
+/** The sights of every view of the item itself, and not of its label or barcode, the likeliest first. */
+export const sightsOfItem = views =>
+    views
+        .filter(showsThingForSale)
+        .flatMap(view => view.sights)
+        .sort(byLikeness);
 
 /** The kind of thing in the clearest view of an item, or null if none shows a thing for sale. */
 export function kindIn(look, views) {
@@ -70,17 +70,16 @@ export function kindIn(look, views) {
     });
 
     const [kind = null] = views
-        .filter(view => showsThingForSale(look, view))
-        .flatMap(view => rankSights(look, [withNearestPicture(view)]))
+        .filter(showsThingForSale)
+        .flatMap(view => sightsWithNearestPicture(look, view))
         .filter(sight => sight.category)
         .map(withBonuses)
         .sort(byLikeness);
     return kind;
 }
 
-function showsThingForSale(look, view) {
-    if (!view.vector) return false;
-    const sights = rankSights(look, [view]);
+function showsThingForSale({ sights }) {
+    if (!sights) return false;
     const [likeliest] = sights;
     return (
         Boolean(likeliest.category) &&
@@ -90,7 +89,7 @@ function showsThingForSale(look, view) {
 }
 
 // A seller's picture may show the whole of a thing that the photo shows part of. It counts half as much.
-function withNearestPicture({ vector, lookAlikes }) {
+function sightsWithNearestPicture(look, { vector, sights, lookAlikes }) {
     const [nearest] = lookAlikes
         .map(picture => ({
             vector: picture.vector,
@@ -98,8 +97,8 @@ function withNearestPicture({ vector, lookAlikes }) {
         }))
         .sort(byLikeness);
     return nearest?.likeness >= SAME_KIND
-        ? { vector: meanOf([vector, vector, nearest.vector]) }
-        : { vector };
+        ? rankSights(look, meanOf([vector, vector, nearest.vector]))
+        : sights;
 }
 
 export function isCover(sights) {

@@ -1,15 +1,22 @@
 // A lead is a stored title that the item could be, with the evidence for it.
 import { traitsOf } from "../comps/traits.js";
+import { rankSights } from "./kinds.js";
 import { printOn, shareExplained, textOf } from "./print.js";
 import { fitOf } from "./titleFit.js";
 import { titlesLike } from "./titleSearch.js";
 import { bestLikeness } from "./vectors.js";
 
+/** What the look model makes of a picture: its `vector`, and the `sights` that it could show. */
+export async function glanceAt(look, picture) {
+    const vector = await look.embedPicture(picture);
+    return { vector, sights: rankSights(look, vector) };
+}
+
 /**
- * A view of the item: one picture's `print` and `vector`, and the stored `titles` and
+ * A view of the item: one picture's `print` and glance, and the stored `titles` and
  * `lookAlikes` that they bring up. The two run side by side, and either model may be null.
  */
-export async function viewOf(tools, picture, knownVector) {
+export async function viewOf(tools, picture, knownGlance) {
     const { db, text, look, pictureSearch } = tools;
     async function byPrint() {
         if (!text) return { print: [], titles: [] };
@@ -18,9 +25,11 @@ export async function viewOf(tools, picture, knownVector) {
     }
     async function byLook() {
         if (!look) return { lookAlikes: [] };
-        const vector = knownVector ?? (await look.embedPicture(picture));
+        const { vector, sights } =
+            knownGlance ?? (await glanceAt(look, picture));
         return {
             vector,
+            sights,
             lookAlikes: await pictureSearch.picturesNear(look.name, vector),
         };
     }

@@ -3,7 +3,7 @@ import { NOTHING_SEEN } from "./answer.js";
 import { barcodesPrintedAs, readBarcode } from "./barcode.js";
 import { identify } from "./identify.js";
 import { isWorthReading } from "./kinds.js";
-import { viewOf } from "./leads.js";
+import { glanceAt, viewOf } from "./leads.js";
 import { loadLookModel } from "./models/look.js";
 import { loadTextModel } from "./models/text.js";
 import { indexPictures } from "./pictureIndex.js";
@@ -69,12 +69,11 @@ async function recognise(tools, { photos, correctedTitle }) {
 // The look comes first because a care label has the most print of all, and none that names it.
 async function viewsOf(tools, pictures) {
     const { look } = tools;
-    const vectors = await Promise.all(
-        pictures.map(picture => look?.embedPicture(picture)),
+    const glances = await Promise.all(
+        pictures.map(picture => look && glanceAt(look, picture)),
     );
-    if (look && !vectors.some(vector => isWorthReading(look, vector)))
-        return [];
+    if (look && !glances.some(isWorthReading)) return [];
     return Promise.all(
-        pictures.map((picture, at) => viewOf(tools, picture, vectors[at])),
+        pictures.map((picture, at) => viewOf(tools, picture, glances[at])),
     );
 }

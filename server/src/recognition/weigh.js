@@ -70,7 +70,7 @@ export function weigherWith(look) {
     }
 
     return function weigh(views) {
-        const sights = sightsOfItem(look, views);
+        const sights = sightsOfItem(views);
         const print = views.flatMap(view => view.print);
         const leads = leadsFrom(views).filter(
             lead => !isWrongFormat(lead.title, sights, print),

@@ -1,6 +1,10 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { KIND_PHRASES, kindIn } from "../../src/recognition/kinds.js";
+import {
+    KIND_PHRASES,
+    kindIn,
+    rankSights,
+} from "../../src/recognition/kinds.js";
 import { axisOf, colourLook, vectorOf } from "./colourLook.js";
 
 /** A picture with these likenesses to kinds. Pictures of one `item` are nearly the same. */
@@ -17,8 +21,10 @@ function pictureOf(item, likenesses) {
     };
 }
 
-const kindOf = (photo, ...lookAlikes) =>
-    kindIn(colourLook, [{ print: [], ...photo, lookAlikes }])?.name;
+function kindOf({ vector, print = [] }, ...lookAlikes) {
+    const sights = rankSights(colourLook, vector);
+    return kindIn(colourLook, [{ vector, sights, print, lookAlikes }])?.name;
+}
 
 test("a close call goes to the more common kind", () => {
     assert.equal(kindOf(pictureOf(0, { pitcher: 0.085, mug: 0.08 })), "mug");
