@@ -6,18 +6,19 @@ import { readFile } from "node:fs/promises";
 import { dirname, resolve } from "node:path";
 import { dateIn } from "@tagworth/rules/dates";
 import { CURRENCIES } from "@tagworth/rules/money";
+import { CONDITIONS } from "@tagworth/rules/scans";
 import { systemClock } from "../server/src/core/clock.js";
 import { openDatabase } from "../server/src/core/database.js";
 import { readRecords } from "../server/src/csv/records.js";
 import { NOTHING_SEEN } from "../server/src/recognition/answer.js";
+import { loadRecogniser } from "../server/src/recognition/recogniser.js";
 import { appraise } from "../server/src/scans/appraise.js";
 import { prepareDatabase } from "./api/database.js";
-import { loadDevRecogniser } from "./api/recogniser.js";
 import { devSettings } from "./api/settings.js";
 
 const FIELDS = [
     "title",
-    "isGuess",
+    "suggestedTitle",
     "category",
     "barcode",
     "kind",
@@ -27,12 +28,22 @@ const FIELDS = [
     "compMedian",
     "compHigh",
     "confidence",
+    "match",
+    "saleCount",
+    "doubt",
+    "nextPhoto",
 ];
-const UNREADABLE = { ...NOTHING_SEEN, compCount: 0, confidence: "low" };
+const UNREADABLE = {
+    ...NOTHING_SEEN,
+    compCount: 0,
+    saleCount: 0,
+    choices: [],
+    confidence: "low",
+};
 
 if (process.argv.length !== 3) {
     console.error(
-        "Usage: npm run appraise -- FILE\nFILE is a photo, or a CSV with currency and either title or photo.",
+        "Usage: npm run appraise -- FILE\nFILE is a photo, or a CSV with currency and either title or photo, and optionally condition (used, new or any).",
     );
     process.exit(1);
 }
@@ -60,7 +71,7 @@ function rowsOf(path) {
         return [{ record: { photo: path, currency: "USD" } }];
     return readRecords(createReadStream(path), {
         required: ["currency"],
-        optional: ["title", "photo"],
+        optional: ["title", "photo", "condition"],
     });
 }
 
@@ -79,16 +90,23 @@ async function answerFor({ line, record, problem }) {
         ...Object.fromEntries(
             FIELDS.map(field => [field, result[field] ?? null]),
         ),
+        choices: result.choices.map(choice => choice.title),
         ms: Number((performance.now() - start).toFixed(1)),
     };
 }
 
-async function appraiseRecord({ title, photo, currency }, problem) {
+async function appraiseRecord(record, problem) {
+    const { title, photo, currency } = record;
+    const condition = record.condition?.toLowerCase() || "any";
     if (problem) throw new Error(problem);
     if (!title && !photo) throw new Error("Give a title or a photo.");
     if (!CURRENCIES[currency.toUpperCase()])
         throw new Error(
             `"${currency}" is not a currency that Tagworth supports.`,
+        );
+    if (!CONDITIONS.includes(condition))
+        throw new Error(
+            `The condition must be used, new or any, not "${record.condition}".`,
         );
 
     return appraise(
@@ -99,13 +117,14 @@ async function appraiseRecord({ title, photo, currency }, problem) {
                 ? []
                 : [await readFile(resolve(dirname(file), photo))],
             currency: currency.toUpperCase(),
+            condition,
             today: dateIn("UTC", systemClock.now()),
         },
     );
 }
 
 async function openRecogniser() {
-    const opened = await loadDevRecogniser({ db, log, waitForLook: true });
+    const opened = await loadRecogniser({ db, log, settings: devSettings });
     // No worker may have run since the last import.
     let total = 0;
     let tried;

@@ -3,6 +3,14 @@ import { moneyText, roiOf, shortMoneyText } from "./money.js";
 import { netOf } from "./platforms.js";
 import { countText } from "./text.js";
 
+const DOUBT_TEXTS = {
+    unsure: "These are only similar",
+    vague: "Add a model or set number",
+    mixed: "This title covers several products",
+    condition: "Sold only in another condition",
+    photo: "These only look like yours",
+};
+
 /** The median rounded down to .99, or to .00 when it is under 10. */
 export function suggestedListPrice(median) {
     if (median < 10_00) return Math.floor(median / 100) * 100;
@@ -21,7 +29,7 @@ export function maxBuyPrice(net, { roiTargetPct, minProfit }) {
 /**
  * Turns comp figures into a verdict, its reason and the amounts behind it.
  * `askingPrice` is null when none was entered, which differs from a free find at 0.
- * `isGuess` says that the comps are of the likeliest product, which the item may not be.
+ * `doubt` is why the lookup found only similar sales.
  */
 export function judge({
     figures,
@@ -29,7 +37,7 @@ export function judge({
     platform,
     targets,
     currency,
-    isGuess = false,
+    doubt,
 }) {
     if (figures.compCount === 0) {
         const amounts = {
@@ -39,7 +47,11 @@ export function judge({
             estProfit: null,
             roiPct: null,
         };
-        return { ...amounts, verdict: "PASS", reason: "No sales found" };
+        const reason =
+            figures.leftOutCount > 0
+                ? "Every sale is left out"
+                : "No sales found";
+        return { ...amounts, verdict: "PASS", reason };
     }
 
     const suggestedList = suggestedListPrice(figures.compMedian);
@@ -48,21 +60,19 @@ export function judge({
     const estProfit = askingPrice === null ? null : net - askingPrice;
     const roiPct = askingPrice === null ? null : roiOf(estProfit, askingPrice);
     const amounts = { suggestedList, net, maxBuy, estProfit, roiPct };
+    const isOnlySimilar = figures.match === "similar";
 
     if (maxBuy <= 0 || (askingPrice !== null && askingPrice > maxBuy)) {
         const why = whyPass(amounts, targets, currency);
         return {
             ...amounts,
             verdict: "PASS",
-            reason: isGuess ? `Only a guess. ${why}` : why,
+            reason: isOnlySimilar ? `${why}, going by similar sales` : why,
         };
     }
-    if (isGuess) {
-        return {
-            ...amounts,
-            verdict: "WAIT",
-            reason: "Confirm the item first",
-        };
+    if (isOnlySimilar) {
+        const reason = DOUBT_TEXTS[doubt ?? "unsure"];
+        return { ...amounts, verdict: "WAIT", reason };
     }
     if (figures.confidence === "low") {
         return { ...amounts, verdict: "WAIT", reason: whyWait(figures) };

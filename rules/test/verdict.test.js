@@ -15,16 +15,21 @@ function judged({
     feePct = 0,
     roiTargetPct = 50,
     minProfit = 5_00,
-    isGuess,
+    match = "same",
+    doubt,
 }) {
-    const comps = Array(sales).fill({ soldPrice: median, soldDate: TODAY });
+    const comps = Array(sales).fill({
+        soldPrice: median,
+        soldDate: TODAY,
+        match,
+    });
     return judge({
         figures: compFigures(comps, TODAY),
         askingPrice,
         platform: { ...NO_PLATFORM, feePct },
         targets: { roiTargetPct, minProfit },
         currency: "USD",
-        isGuess,
+        doubt,
     });
 }
 
@@ -149,13 +154,23 @@ test("a fixed fee comes on top of the percentage", () => {
     );
 });
 
-test("a guess is never a BUY", () => {
-    assert.equal(judged({ median: 50_00, isGuess: true }).verdict, "WAIT");
+test("similar sales never give a BUY", () => {
+    assert.equal(
+        judged({ median: 50_00, sales: 20, match: "similar" }).verdict,
+        "WAIT",
+    );
 });
 
-test("a PASS on a guess says that it is one", () => {
+test("a WAIT on similar sales gives the reason for the doubt, not a count", () => {
     assert.equal(
-        judged({ median: 20_00, askingPrice: 18_00, isGuess: true }).reason,
-        "Only a guess. Profit is under your $5 minimum",
+        judged({ median: 50_00, match: "similar", doubt: "vague" }).reason,
+        "Add a model or set number",
+    );
+});
+
+test("a PASS on similar sales says that they are only similar", () => {
+    assert.equal(
+        judged({ median: 20_00, askingPrice: 18_00, match: "similar" }).reason,
+        "Profit is under your $5 minimum, going by similar sales",
     );
 });

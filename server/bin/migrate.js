@@ -1,8 +1,8 @@
-import { migrate } from "../src/core/migrate.js";
 import { databaseSettings } from "../src/settings.js";
+import { upgrade } from "../src/upgrade.js";
 import { settingsOrExit } from "./settingsOrExit.js";
 
-const applied = await migrate(settingsOrExit(databaseSettings).DATABASE_URL);
+const applied = await upgrade(settingsOrExit(databaseSettings).DATABASE_URL);
 console.log(
     applied.length > 0
         ? `Applied ${applied.join(", ")}.`

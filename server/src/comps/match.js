@@ -1,93 +1,99 @@
-// Decides which sales are comps. Five recent comps make a confident verdict, so sales that only
-// resemble the product are never given as more than four. `npm run bench:prices` measures it.
-import { CONFIDENT_COMP_COUNT, compFigures } from "@tagworth/rules/compFigures";
-import { daysBetween } from "@tagworth/rules/dates";
-import { closeSales, isOwn } from "./closeSales.js";
-import { compare } from "./likeness.js";
-import { saysAll } from "./name.js";
-import { areOneProduct } from "./oneProduct.js";
-import { isVague } from "./vague.js";
+// Picks the sales that may be of the wanted product. doubt.js decides whether they are.
+import { CONFIDENT_COMP_COUNT } from "@tagworth/rules/compFigures";
+import { leadingOf, saysAll } from "../catalogue/compare.js";
+import { arePricedApart } from "./prices.js";
 
-// Prices move: a sale loses a tenth of its score in a week and a fifth in two months.
-const AGEING = 0.05;
-// A sale that scores a tenth less counts about half as much in a sample.
-const SAMPLE_FOCUS = 6;
+// The share of the best sale's score that another needs. It rises with the best one's similarity.
+const SCORE_SHARE = { base: 0.6, rise: 0.2 };
+// It takes this many sales to show that an added word has a price of its own.
+const SIBLING_SALES = 3;
 
-/** The comps among `sales`, best first. `wanted` and each sale's `listing` come from readListing. */
-export function chooseComps(
-    wanted,
-    sales,
-    { isGuess, barcode, rarityOf, today, limit },
-) {
-    const matches = closeSales(
-        wanted,
-        rate(wanted, sales, { barcode, rarityOf }),
-        today,
-    )
-        .map(sale => ({
-            score: sale.likeness * freshnessOf(sale, today),
-            ...sale,
-        }))
-        .sort((a, b) => isOwn(b) - isOwn(a) || b.score - a.score)
-        .slice(0, limit);
-    if (compFigures(matches, today).confidence === "low") return matches;
-
-    const isNamed =
-        matches.some(sale => sale.hasBarcode) || !isVague(wanted, sales);
-    return isNamed && !isGuess && areOneProduct(wanted, matches)
-        ? matches
-        : sampleOf(matches);
-}
-
-/** Adds each sale's `likeness`, and whether it `isVariant`, `hasBarcode` and `saysItAll` in words or by that barcode. */
-function rate(wanted, sales, { barcode, rarityOf }) {
-    const isKnownBarcode =
-        Boolean(barcode) && sales.some(sale => sale.barcode === barcode);
-    const isOtherEdition = sale =>
-        isKnownBarcode && sale.barcode && sale.barcode !== barcode;
-
-    return sales
-        .filter(sale => !isOtherEdition(sale))
-        .map(sale => {
-            const { likeness, isVariant } = compare(
-                wanted,
-                sale.listing,
-                rarityOf,
-            );
-            const hasBarcode = isKnownBarcode && sale.barcode === barcode;
-            return {
-                likeness: hasBarcode && !isVariant ? 1 : likeness,
-                isVariant,
-                hasBarcode,
-                saysItAll:
-                    !isVariant &&
-                    (hasBarcode || saysAll(sale.listing, wanted.words)),
-                ...sale,
-            };
-        });
-}
-
-function freshnessOf(sale, today) {
+/** Whether a sale has the wanted barcode, or says all that the title does and nothing more that matters. */
+export function isExact(rated) {
     return (
-        1 - AGEING * Math.log1p(Math.max(0, daysBetween(sale.soldDate, today)))
+        rated.hasBarcode ||
+        (saysAll(rated.comparison) && rated.additions.length === 0)
     );
 }
 
-/** A few of the user's own sales, then others from cheap to dear, so that the range stays as wide as it is. */
-function sampleOf(sales) {
-    const size = CONFIDENT_COMP_COUNT - 1;
-    const own = sales.filter(isOwn).slice(0, size / 2);
-    const rest = sales
-        .filter(sale => !own.includes(sale))
-        .sort((a, b) => a.soldPrice - b.soldPrice);
+export const hasWholeTitle = rated =>
+    !rated.isOther && (rated.hasBarcode || saysAll(rated.comparison));
 
-    let total = 0;
-    const weightUpTo = rest.map(sale => (total += sale.score ** SAMPLE_FOCUS));
-    const saleAt = share =>
-        rest[weightUpTo.findIndex(weight => weight >= share * total)];
-    const steps = size - own.length;
-    const picked = Array.from({ length: steps }, (_, step) =>
-        saleAt((step + 0.5) / steps),
+/** Among RatedSales, best first, those that may be of the wanted product. */
+export function likelyComps(sales, wanted) {
+    const possible = withoutPlainer(
+        withoutSiblings(sales.filter(sale => !sale.isOther)),
+        wanted,
     );
-    return sales.filter(sale => own.includes(sale) || picked.includes(sale));
+    const whole = possible.filter(
+        sale => hasWholeTitle(sale) || isOwnShorthand(sale, wanted),
+    );
+    if (whole.length >= CONFIDENT_COMP_COUNT) return whole;
+
+    const near = nearest(possible);
+    return possible.filter(
+        (sale, rank) => rank < CONFIDENT_COMP_COUNT || near.includes(sale),
+    );
+}
+
+/** Among RatedSales, best first, those about as close as the best, and any that have the whole title. */
+export function nearest(sales) {
+    const barOf = best =>
+        best.score * (SCORE_SHARE.base + SCORE_SHARE.rise * best.similarity);
+    return sales.filter(
+        sale => hasWholeTitle(sale) || sale.score >= barOf(sales[0]),
+    );
+}
+
+/** People record their own stock tersely: "Canon AE1" has the name and says nothing else. */
+function isOwnShorthand({ sale, comparison, additions }, { names }) {
+    return (
+        sale.origin === "own" &&
+        additions.length === 0 &&
+        !names.some(name => comparison.lacking.includes(name))
+    );
+}
+
+/** Only its price tells "Wii Sports Resort" from a wordier listing of "Wii Sports". */
+function withoutSiblings(sales) {
+    const exact = sales.filter(isExact);
+    if (exact.length < SIBLING_SALES) return sales;
+
+    const siblings = new Set(
+        [
+            ...holdersOf(
+                sales.filter(sale => !isExact(sale)),
+                sale => sale.additions,
+            ).values(),
+        ]
+            .filter(
+                holders =>
+                    holders.length >= SIBLING_SALES &&
+                    arePricedApart(holders, exact),
+            )
+            .flat(),
+    );
+    return sales.filter(sale => !siblings.has(sale));
+}
+
+/** Nor is "Wii Sports" a terser listing of "Wii Sports Resort", if the two sell apart. */
+function withoutPlainer(sales, wanted) {
+    return leadingOf(wanted, wanted.names).reduce((kept, name) => {
+        const lacksIt = sale =>
+            !sale.hasBarcode && sale.comparison.lacking.includes(name);
+        const holders = kept.filter(sale => !lacksIt(sale));
+        return arePricedApart(holders, kept.filter(lacksIt)) ? holders : kept;
+    }, sales);
+}
+
+/** A Map from each term that `termsOf` gives to the sales that it gives it for. */
+function holdersOf(sales, termsOf) {
+    const holders = new Map();
+    for (const sale of sales) {
+        for (const term of termsOf(sale)) {
+            if (!holders.has(term)) holders.set(term, []);
+            holders.get(term).push(sale);
+        }
+    }
+    return holders;
 }

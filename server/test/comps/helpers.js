@@ -1,9 +1,10 @@
-import { compFigures } from "@tagworth/rules/compFigures";
+import { compFigures, countedSales } from "@tagworth/rules/compFigures";
 import { addDays, dateIn } from "@tagworth/rules/dates";
 import { findComps } from "../../src/comps/lookup.js";
-import { addSales, deleteSalesBefore } from "../../src/comps/store.js";
+import { deleteSalesBefore } from "../../src/marketData/store.js";
 import { openDatabase } from "../../src/core/database.js";
 import { createScratchDatabase } from "../support/database.js";
+import { storeSales } from "../support/marketData.js";
 
 export const TODAY = dateIn("UTC", new Date());
 export const CAMERA = "Canon AE-1 35mm Film Camera";
@@ -36,13 +37,13 @@ export async function openStore() {
                 platform: "eBay",
                 ...details,
             };
-            return addSales(
+            return storeSales(
                 db,
                 prices.map(dollars => ({ ...sale, soldPrice: dollars * 100 })),
             );
         },
 
-        /** What a scan of `title` finds, with its figures and its comps' distinct titles. */
+        /** What a scan of `title` finds, with its figures and the distinct titles behind them. */
         async lookUp(title, options) {
             const found = await findComps(db, {
                 title,
@@ -51,7 +52,7 @@ export async function openStore() {
                 ...options,
             });
             const titles = [
-                ...new Set(found.comps.map(comp => comp.title)),
+                ...new Set(countedSales(found.comps).map(comp => comp.title)),
             ].sort();
             return { ...found, ...compFigures(found.comps, TODAY), titles };
         },

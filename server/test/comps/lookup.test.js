@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { after, beforeEach, test } from "node:test";
-import { addSales } from "../../src/comps/store.js";
+import { storeSales } from "../support/marketData.js";
 import {
     CAMERA,
     daysAgo,
@@ -21,7 +21,9 @@ const ownSale = (title, age = 3) => ({
     platformName: "Mercari",
 });
 const ownTitles = ({ comps }) =>
-    comps.filter(comp => comp.origin === "own").map(comp => comp.title);
+    comps
+        .filter(comp => comp.origin === "own" && comp.match === "same")
+        .map(comp => comp.title);
 
 test("a comp carries what the result screen shows", async () => {
     const details = { url: "https://market.example/1", condition: "Used" };
@@ -32,6 +34,8 @@ test("a comp carries what the result screen shows", async () => {
     assert.equal(category, "Cameras");
     assert.deepEqual(comps, [
         {
+            key: comps[0].key,
+            match: "same",
             title: CAMERA,
             soldPrice: 142_00,
             soldDate: daysAgo(1),
@@ -72,7 +76,7 @@ test("a product's sales are found among hundreds of titles that share its words"
         platform: "eBay",
     };
     const titles = ["Canon zoom camera", "AE-1 booklet", "35mm film roll"];
-    await addSales(
+    await storeSales(
         store.db,
         Array.from({ length: 600 }, (_, n) => ({
             ...sale,

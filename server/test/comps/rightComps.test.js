@@ -43,6 +43,45 @@ test("differently worded listings of one product are all comps", async () => {
     assert.deepEqual((await lookUp(CAMERA)).titles, titles.sort());
 });
 
+async function sellScattered(title) {
+    const prices = {
+        faded: 45,
+        workwear: 60,
+        Seattle: 75,
+        hunting: 95,
+        rugged: 120,
+    };
+    for (const [word, price] of Object.entries(prices))
+        await sell(`${title} ${word}`, [price]);
+}
+
+test("five plainly worded sales are confident, though their prices scatter", async () => {
+    await sellScattered("Filson Mackinaw Vest");
+
+    assert.equal((await lookUp("filson mackinaw vest")).confidence, "high");
+});
+
+test("plainly worded sales are only similar if max buy would lose on the cheap ones", async () => {
+    const prices = {
+        rugged: 42,
+        warm: 45,
+        thick: 100,
+        handsome: 110,
+        sturdy: 120,
+    };
+    for (const [word, price] of Object.entries(prices))
+        await sell(`Filson Mackinaw Vest ${word}`, [price]);
+
+    assert.equal((await lookUp("filson mackinaw vest")).match, "similar");
+});
+
+test("scattered sales that mostly add the same name are only similar", async () => {
+    await sell("Filson Mackinaw Vest Alaskan", [45, 60, 95, 120]);
+    await sell("Filson Mackinaw Vest rugged", [75]);
+
+    assert.equal((await lookUp("filson mackinaw vest")).match, "similar");
+});
+
 test("a tersely listed accessory does not hide the product's own sales", async () => {
     await sell("iPhone 12 case", pricesFrom(5));
     await sell(WORDY_PHONE, pricesFrom(200));

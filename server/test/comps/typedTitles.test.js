@@ -24,6 +24,7 @@ for (const [typed, title] of [
     ["canon ae1", CAMERA],
     ["cannon ae1", CAMERA],
     ["vintage CANON AE 1 camera tested works", CAMERA],
+    ["canon ae1 no box", CAMERA],
     ["levis 501", JEANS],
     ["Levi’s 501 jean size 32", JEANS],
     ["pokemon emerald", GAME],

@@ -47,6 +47,26 @@ const OTHER_PRODUCTS = [
         "Sony PlayStation 4 Console",
         "Sony PlayStation 5 Console 4K",
     ],
+    ["a collaboration", "Vans Old Skool shoes", "Vans Old Skool Supreme shoes"],
+    ["two labels together", "Adidas Gazelle", "Adidas Gucci Gazelle"],
+    [
+        "a special edition",
+        "Nintendo 3DS Console",
+        "Nintendo 3DS Console Zelda Edition",
+    ],
+    ["a bundle", "Nintendo 3DS Console", "Nintendo 3DS Console Bundle"],
+    ["an imitation", "Stickley Morris Chair", "Stickley style Morris Chair"],
+    [
+        "the original of an imitation",
+        "Stickley style Morris Chair",
+        "Stickley Morris Chair",
+    ],
+    ["a copy", CARD, `${CARD} reproduction`],
+    [
+        "another garment of its line",
+        "Patagonia Nano Puff Jacket",
+        "Patagonia Nano Puff Vest",
+    ],
     ["a sequel", "Shrek Widescreen DVD", "Shrek 2 Widescreen DVD"],
     [
         "another capacity",
@@ -140,7 +160,7 @@ for (const [what, title, otherTitle] of [
     });
 }
 
-test("loose matches whose prices disagree give a small sample that still varies widely", async () => {
+test("loose matches whose prices disagree are all given, as similar sales", async () => {
     const prices = {
         brass: 20,
         nickel: 35,
@@ -152,10 +172,13 @@ test("loose matches whose prices disagree give a small sample that still varies 
     for (const [word, price] of Object.entries(prices))
         await sell(`Elgin Pocket Watch ${word}`, [price]);
 
-    const { compCount, variesWidely } = await lookUp("Elgin Pocket Watch");
+    const { compCount, match } = await lookUp("Elgin Pocket Watch");
 
-    assert.deepEqual(
-        { compCount, variesWidely },
-        { compCount: 4, variesWidely: true },
-    );
+    assert.deepEqual({ compCount, match }, { compCount: 6, match: "similar" });
+});
+
+test("a game gets no price from listings that share only its system", async () => {
+    await sell("PlayStation 4 Glacier Mailed Promptly", pricesFrom(180));
+
+    assert.equal((await lookUp("ps4 gravity rush")).compCount, 0);
 });

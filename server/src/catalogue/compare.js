@@ -1,0 +1,270 @@
+// What makes two listings different products, however many words they share.
+import { measureOf } from "./amounts.js";
+import { CONSOLE, GAME } from "./gameSystems.js";
+import { isComponent, listedBrand, listedKind } from "./lexicon.js";
+import { readProduct } from "./listing.js";
+import { stemOf } from "./tokens.js";
+import { EMPTY_VOCABULARY } from "./vocabulary.js";
+
+// Sellers lead with what identifies a thing. Past this many terms come details, such as a laptop's memory.
+const LEADING_TERMS = 6;
+// A part that is named later than this, as a charger after a laptop's details, only comes with the thing.
+const PART_REACH = 9;
+// A component that is sold by itself is named within this many terms of what it belongs to.
+const COMPONENT_REACH = 2;
+// The first terms of a title say whose or what it is.
+const OPENING_TERMS = 2;
+// Sellers round: 15.6 inches are 15, and 512 GB are 500.
+const SAME_MEASURE = 1.15;
+// A set of six prices a set of four, but not a pair.
+const SAME_QUANTITY = 1.5;
+
+const isLeading = (term, { terms }) => terms.indexOf(term) < LEADING_TERMS;
+export const leadingOf = (product, terms) =>
+    terms.filter(term => isLeading(term, product));
+
+/** A title as short as a user types it has no details: every term of it counts. */
+export const isTerse = ({ terms }) => terms.length <= LEADING_TERMS;
+
+const ratioOf = (a, b) => Math.max(a / b, b / a);
+export const isLot = ({ quantity, forms }) =>
+    quantity > 1 || forms.includes("lot");
+
+/**
+ * @typedef {object} Comparison
+ * @property {string[]} lacking The wanted terms that the other listing doesn't say.
+ * @property {string[]} added The other listing's terms that the wanted one doesn't say.
+ * @property {Set<string>} implied The terms that go without saying beside those that both have.
+ * @property {string[]} differences The terms that make it another product. Empty if none does.
+ */
+
+/** Compares two Products. @returns {Comparison} */
+export function compareProducts(wanted, other, vocabulary) {
+    const lacking = termsOnlyIn(wanted, other);
+    const added = termsOnlyIn(other, wanted);
+    const shared = wanted.terms.filter(term => !lacking.includes(term));
+    const implied = new Set(shared.flatMap(vocabulary.impliedBy));
+
+    const unlessImplied = [
+        ...essentialsOf(wanted).filter(term => lacking.includes(term)),
+        ...formsOnlyIn(wanted, other),
+        ...formsOnlyIn(other, wanted),
+    ];
+    const differences = [
+        ...marksOf(other, added),
+        ...marksOf(wanted, lacking),
+        ...unlessImplied.filter(term => !implied.has(term)),
+        ...conflictsOf(wanted, other, lacking),
+        ...otherSubjectOf(wanted, other, added),
+    ];
+    return { lacking, added, implied, differences: [...new Set(differences)] };
+}
+
+/** Whether one title only rewords the other, or adds words that describe the same product. */
+export function isSameProduct(firstTitle, secondTitle) {
+    const [shorter, longer] = [firstTitle, secondTitle]
+        .map(readProduct)
+        .sort((a, b) => a.terms.length - b.terms.length);
+    const comparison = compareProducts(shorter, longer, EMPTY_VOCABULARY);
+    return saysAll(comparison) && comparison.differences.length === 0;
+}
+
+/** Whether a price says nothing of another: a game's of its console's, or a whole thing's of its part's or its copy's. */
+export function areUnrelated(wanted, other) {
+    return (
+        (wanted.kind === CONSOLE && other.kind === GAME) ||
+        (wanted.kind === GAME && !resemblesGame(wanted, other)) ||
+        // A wordy title often names a part only to describe the whole: "chef knife, 8 inch blade".
+        (isTerse(wanted) && arePartAndWhole(wanted, other)) ||
+        formsOnlyIn(wanted, other).some(
+            form => form === "copy" || form === "empty",
+        ) ||
+        formsOnlyIn(other, wanted).includes("empty")
+    );
+}
+
+/** A system's name is on consoles, bundles and accessories too, so sharing only that is nothing. */
+function resemblesGame(game, other) {
+    const lacking = termsOnlyIn(game, other);
+    const sharesName =
+        game.names.length === 0 ||
+        game.names.some(name => !lacking.includes(name));
+    const isBundle = isLot(other) && !isLot(game);
+    return (other.kind ?? GAME) === GAME && sharesName && !isBundle;
+}
+
+function arePartAndWhole(wanted, other) {
+    // Two devices under one name, such as a laptop and its keyboard.
+    const areDevices = [wanted, other].every(
+        ({ kind }) => listedKind(kind)?.knownBy === "model",
+    );
+    const isOtherKind = areOtherKinds(wanted, other);
+    const isBundle = isLot(other) && !isLot(wanted);
+    return (
+        isPartOf(wanted, other) ||
+        isPartOf(other, wanted) ||
+        isComponentOf(wanted, other) ||
+        (areDevices && isOtherKind) ||
+        (partsOf(wanted).length > 0 && (isOtherKind || isBundle))
+    );
+}
+
+function isPartOf(product, whole) {
+    const parts = partsOf(product);
+    const named = whole.terms.slice(0, PART_REACH);
+    return parts.length > 0 && !parts.some(part => named.includes(part));
+}
+
+/** A "T480 screen" is no "T480 i7 16GB touch screen", which names it only among its details. */
+function isComponentOf({ terms }, whole) {
+    const [owner, component] = terms.slice(-2);
+    if (!isComponent(component)) return false;
+
+    const at = whole.terms.indexOf(component);
+    return at < 0 || at - whole.terms.indexOf(owner) > COMPONENT_REACH;
+}
+
+function partsOf({ parts, terms }) {
+    return parts.filter(part => terms.indexOf(part) < PART_REACH);
+}
+
+/** Whether the other listing has or implies every wanted term. */
+export function saysAll({ lacking, implied }) {
+    return lacking.every(term => implied.has(term));
+}
+
+/** "Spider-Man" and "Spiderman" say the same. */
+function termsOnlyIn({ terms }, other) {
+    const theirs = other.terms;
+    const isSaid = (term, at) =>
+        theirs.some(
+            (their, place) =>
+                their === term ||
+                isJoinOf(their, terms[at - 1], term) ||
+                isJoinOf(their, term, terms[at + 1]) ||
+                isJoinOf(term, their, theirs[place + 1]),
+        );
+    return terms.filter((term, at) => !isSaid(term, at));
+}
+
+function isJoinOf(whole, head, tail) {
+    return (
+        head?.length + tail?.length === whole.length && head + tail === whole
+    );
+}
+
+/** Among a product's `own` terms, those that no seller of it would leave out. */
+function marksOf(product, own) {
+    const { models, variants, editions } = product;
+    const isOwn = term => own.includes(term);
+    const isDetail = term =>
+        models.indexOf(term) > 0 && !isLeading(term, product);
+    return [
+        ...editions,
+        ...collaboratorsOf(product, own),
+        ...variants.filter(
+            variant => !isOwn(stemOf(variant)) && !isDetail(stemOf(variant)),
+        ),
+        ...partsOf(product),
+    ].filter(isOwn);
+}
+
+/** Lots are compared by their quantities. */
+function formsOnlyIn({ forms }, other) {
+    return forms.filter(form => form !== "lot" && !other.forms.includes(form));
+}
+
+/** A known collaborator, or any second fashion label. */
+function collaboratorsOf({ brands }, own) {
+    const labels = brands.filter(brand => listedBrand(brand).isFashion);
+    const sharesLabel = labels.some(label => !own.includes(label));
+    return [
+        ...brands.filter(brand => listedBrand(brand).isCollaborator),
+        ...(sharesLabel ? labels : []),
+    ];
+}
+
+/** The wanted terms that another listing of the product must have. */
+function essentialsOf(product) {
+    const { terms, brands, names, models, kind, kinds, years, byline } =
+        product;
+    const knownBy = listedKind(kind)?.knownBy;
+    const kindAt = terms.indexOf(kind);
+    const beforeKind = kindAt > 0 ? terms.slice(0, kindAt) : terms;
+
+    // A film or a book needs its whole name.
+    const name =
+        knownBy === "title"
+            ? beforeKind.filter(
+                  term => ![...kinds, ...years, ...byline].includes(term),
+              )
+            : names.filter(term => terms.indexOf(term) < OPENING_TERMS);
+    // A short number after "ring" or "skillet" is its size.
+    const model = models.find(
+        term =>
+            knownBy !== "brand" ||
+            beforeKind.includes(term) ||
+            !/^\d\d?(\.5)?$/.test(term),
+    );
+    return leadingOf(product, [...brands, ...name, ...(model ? [model] : [])]);
+}
+
+/** What both listings state, and state differently. */
+function conflictsOf(wanted, other, lacking) {
+    const conflicts = [];
+    if (areOtherKinds(wanted, other)) conflicts.push(other.kind);
+    if (areOtherQuantities(wanted, other)) conflicts.push("lot");
+    if (
+        wanted.years.length > 0 &&
+        wanted.years.every(year => lacking.includes(year))
+    )
+        conflicts.push(...other.years.slice(0, 1));
+
+    const unmet = leadingOf(wanted, measuresOnlyIn(wanted, other)).map(
+        term => measureOf(term).unit,
+    );
+    if (unmet.length > 0)
+        conflicts.push(
+            ...measuresOnlyIn(other, wanted).filter(term =>
+                unmet.includes(measureOf(term).unit),
+            ),
+        );
+    return conflicts;
+}
+
+function areOtherKinds(wanted, other) {
+    // A title that may be a game's must not be priced from the consoles that came with that game.
+    if (!wanted.kind) return other.kind === CONSOLE;
+    if (!other.kind) return false;
+    return (
+        !other.kinds.includes(wanted.kind) || !wanted.kinds.includes(other.kind)
+    );
+}
+
+function areOtherQuantities(wanted, other) {
+    const areCounted = wanted.quantity > 1 && other.quantity > 1;
+    return areCounted
+        ? ratioOf(wanted.quantity, other.quantity) > SAME_QUANTITY
+        : isLot(wanted) !== isLot(other);
+}
+
+function measuresOnlyIn(product, other) {
+    const theirs = other.measures.map(measureOf);
+    return product.measures.filter(term => {
+        const { value, unit } = measureOf(term);
+        return !theirs.some(
+            their =>
+                their.unit === unit &&
+                ratioOf(their.value, value) < SAME_MEASURE,
+        );
+    });
+}
+
+/** "Cage for Nikon FM2" only mentions the camera, as a laptop's listing mentions its graphics card. */
+function otherSubjectOf(wanted, other, added) {
+    const subject = other.terms.filter(term => !other.madeFor.includes(term));
+    const opening = subject.slice(0, LEADING_TERMS - 1);
+    return opening.every(term => added.includes(term))
+        ? opening.slice(0, 1)
+        : [];
+}
