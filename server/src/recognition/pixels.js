@@ -1,21 +1,53 @@
 import sharp from "sharp";
+import {
+    decode,
+    isBaselineJpeg,
+    refuseOverMegapixels,
+} from "../photos/decode.js";
+import { MAX_MEGAPIXELS } from "../photos/images.js";
 
 // Small print and barcodes stay legible at this size, and every later step pays for each pixel.
 const MAX_SIDE = 1280;
-// Above any phone camera's usual output. A larger picture would take gigabytes to decode.
-const MAX_INPUT_PIXELS = 64_000_000;
+// Sales' pictures come in more formats than uploads do. sharp calls AVIF "heif".
+const FORMATS = ["jpeg", "png", "webp", "gif", "heif"];
+// Above any phone camera's usual output.
+const MAX_BASELINE_JPEG_MEGAPIXELS = 64;
 
-/** Decodes a picture once for every reader: upright RGB, as `{data, width, height}`. */
+/** @typedef {{data: Uint8Array, width: number, height: number}} Picture Upright RGB pixels. */
+
+/** For warming a model up. */
+export const BLANK_PICTURE = { data: new Uint8Array(3), width: 1, height: 1 };
+
+/** Decodes a scan's photo once for every reader. */
 export function decodePicture(bytes) {
-    return pixelsOf(
-        sharp(bytes, { limitInputPixels: MAX_INPUT_PIXELS })
-            .autoOrient()
-            .resize(MAX_SIDE, MAX_SIDE, {
-                fit: "inside",
-                withoutEnlargement: true,
-            })
-            .flatten({ background: "white" })
-            .toColourspace("srgb"),
+    return decodeResized(bytes, MAX_SIDE, {
+        fit: "inside",
+        withoutEnlargement: true,
+    });
+}
+
+/** Decodes a picture and squeezes it into a square. A large JPEG is never decoded at full size. */
+export function decodeSquare(bytes, side) {
+    return decodeResized(bytes, side, { fit: "fill" });
+}
+
+function decodeResized(bytes, side, resizeOptions) {
+    return decode(bytes, { owner: "recognition", check: checkPicture }, image =>
+        pixelsOf(
+            image
+                .resize(side, side, resizeOptions)
+                .flatten({ background: "white" })
+                .toColourspace("srgb"),
+        ),
+    );
+}
+
+function checkPicture(header) {
+    if (!FORMATS.includes(header.format))
+        throw new Error("It is not a JPEG, PNG, WebP, GIF or AVIF.");
+    refuseOverMegapixels(
+        isBaselineJpeg(header) ? MAX_BASELINE_JPEG_MEGAPIXELS : MAX_MEGAPIXELS,
+        header,
     );
 }
 

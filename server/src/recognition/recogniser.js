@@ -1,79 +1,60 @@
-import { titleForBarcode } from "../comps/store.js";
-import { NOTHING_SEEN } from "./answer.js";
-import { barcodesPrintedAs, readBarcode } from "./barcode.js";
-import { identify } from "./identify.js";
-import { isWorthReading } from "./kinds.js";
-import { glanceAt, viewOf } from "./leads.js";
-import { loadLookModel } from "./models/look.js";
-import { loadTextModel } from "./models/text.js";
-import { indexPictures } from "./pictureIndex.js";
-import { createPictureSearch } from "./pictureSearch.js";
-import { decodePicture } from "./pixels.js";
+import { LABEL_PHRASES } from "./evidence/labels.js";
+import { loadImageModel } from "./models/imageModel.js";
+import { loadOcr } from "./models/ocr.js";
+import { indexPictures } from "./pictures/indexing.js";
+import { createPictureSearch } from "./pictures/search.js";
+import { recognise } from "./recognise.js";
 
-/** Loads both models, or throws. */
+/** A recogniser for a command that can wait for the image model. Workers use `startRecogniser`. */
 export async function loadRecogniser({ db, settings, log }) {
-    const text = await loadTextModel(settings);
-    const look = await loadLookModel(settings, log);
-    const pictureSearch = createPictureSearch(db);
-    await pictureSearch.catchUp(look.name);
-    return createRecogniser({ db, log, text, look }, pictureSearch);
+    const ocr = await loadOcr(settings);
+    const imageModel = await imageModelOrNull({ settings, log });
+    return createRecogniser({ db, log, ocr, imageModel });
 }
 
-/** `tools` holds db, log and the two models. While `look` is null, only barcodes and print count. */
-export function createRecogniser(
-    tools,
-    pictureSearch = createPictureSearch(tools.db),
-) {
-    return {
-        recognise: scan => recognise({ ...tools, pictureSearch }, scan),
-        indexPictures: async now =>
-            tools.look ? indexPictures(tools, now) : 0,
-        close: () => Promise.all([tools.text.close(), tools.look?.close()]),
-    };
-}
-
-/**
- * What the photos of one item show, in the shape of NOTHING_SEEN.
- * `correctedTitle(barcode)` looks up the account's own title for a barcode.
- */
-async function recognise(tools, { photos, correctedTitle }) {
-    async function productWith(barcodes) {
-        for (const barcode of barcodes) {
-            const title = await correctedTitle?.(barcode);
-            const product = title
-                ? { title, category: null }
-                : await titleForBarcode(tools.db, barcode);
-            if (product) return { ...NOTHING_SEEN, ...product, barcode };
-        }
+/** The image model with its `labelEmbeddings`. If it can't be loaded, this logs why. */
+export async function imageModelOrNull({ settings, log, signal }) {
+    let model;
+    try {
+        model = await loadImageModel({ settings, log, signal });
+        const labelEmbeddings = await model.embedLabels(LABEL_PHRASES);
+        log.info("The image model is ready");
+        return { ...model, labelEmbeddings };
+    } catch (error) {
+        await model?.close();
+        if (!signal?.aborted)
+            log.error(
+                `Can't load the image model, so scans use barcodes and text only. ${error.message}`,
+            );
         return null;
     }
-
-    const pictures = await Promise.all(photos.map(decodePicture));
-    const barcodes = (await Promise.all(pictures.map(readBarcode))).flat();
-    const byBars = await productWith(barcodes);
-    if (byBars) return byBars;
-
-    const views = await viewsOf(tools, pictures);
-    const print = views.flatMap(view => view.print);
-    const byDigits = await productWith(
-        print.flatMap(line => barcodesPrintedAs(line.text)),
-    );
-    return (
-        byDigits ?? {
-            ...(await identify(tools, views)),
-            barcode: barcodes[0] ?? null,
-        }
-    );
 }
 
-// The look comes first because a care label has the most print of all, and none that names it.
-async function viewsOf(tools, pictures) {
-    const { look } = tools;
-    const glances = await Promise.all(
-        pictures.map(picture => look && glanceAt(look, picture)),
-    );
-    if (look && !glances.some(isWorthReading)) return [];
-    return Promise.all(
-        pictures.map((picture, at) => viewOf(tools, picture, glances[at])),
-    );
+/** `tools` holds db, log, ocr and imageModel. While `imageModel` is null, only barcodes and text count. */
+export function createRecogniser(tools) {
+    const pictureSearch = createPictureSearch(tools.db);
+    const scansInHand = new Set();
+
+    async function whenIdle() {
+        while (scansInHand.size > 0) await Promise.allSettled(scansInHand);
+    }
+
+    return {
+        pictureSearch,
+
+        recognise(scan) {
+            const answer = recognise({ ...tools, pictureSearch }, scan);
+            scansInHand.add(answer);
+            return answer.finally(() => scansInHand.delete(answer));
+        },
+
+        /** Indexes a batch of the sales' pictures between scans, and gives how many it tried. */
+        indexPictures: async (now, signal) =>
+            tools.imageModel
+                ? indexPictures(tools, { now, whenIdle, signal })
+                : 0,
+
+        close: () =>
+            Promise.all([tools.ocr.close(), tools.imageModel?.close()]),
+    };
 }

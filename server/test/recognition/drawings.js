@@ -33,18 +33,31 @@ export function printed(text, colour = "white") {
         .toBuffer();
 }
 
-export async function barcoded(digits, format = "EAN13") {
-    const { svg } = await writeBarcode(digits, { format, scale: 4 });
+/** A PNG of one or several barcodes, one under another. */
+export async function barcoded(codes, format = "EAN13") {
+    const symbols = [codes].flat().map(async (digits, place) => {
+        const { svg } = await writeBarcode(digits, { format, scale: 4 });
+        const width = digits.includes("+") ? 660 : 440;
+        const input = await sharp(Buffer.from(svg))
+            .resize(width, 120, { fit: "fill" })
+            .toBuffer();
+        return { input, left: (720 - width) / 2, top: 420 + 240 * place };
+    });
     return ground("white")
-        .composite([
-            {
-                input: await sharp(Buffer.from(svg))
-                    .resize(440, 120, { fit: "fill" })
-                    .toBuffer(),
-            },
-        ])
+        .composite(await Promise.all(symbols))
         .png()
         .toBuffer();
+}
+
+/** A PNG of lines of small type under a few long, larger ones. */
+export function page(smallPrint, colour) {
+    const blurb = "The tide came in over the looms again and nobody\n".repeat(
+        6,
+    );
+    return printed(
+        `<span size="24pt">${blurb}</span><span size="17pt">${smallPrint}</span>`,
+        colour,
+    );
 }
 
 export const turned = (picture, degrees) =>
