@@ -7,6 +7,10 @@ const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 // PostgreSQL can store neither NUL nor half of a surrogate pair.
 const STORABLE_TEXT = /^[^\0\ud800-\udfff]*$/u;
 
+const INSTANT_MESSAGE = "Give the time like 2027-01-31T09:30:00Z";
+// Several times the largest record, which is an item with the longest notes.
+const MAX_JSON_LENGTH = 64_000;
+
 export const EARLIEST_DATE = "1950-01-01";
 export const LATEST_DATE = "2099-12-31";
 
@@ -14,6 +18,7 @@ export const cents = () =>
     yup
         .number()
         .strict()
+        .meta({ unit: "cents" })
         .typeError("Enter an amount like 12.50")
         .integer("Use at most two decimal places")
         .min(0, "The amount can't be negative")
@@ -45,6 +50,7 @@ export const text = maxLength =>
 export const calendarDate = () =>
     yup
         .string()
+        .meta({ unit: "date" })
         .typeError("Choose a real date")
         .test({
             message: "Choose a real date",
@@ -66,3 +72,52 @@ export const flag = () => yup.boolean().typeError("Use true or false");
 
 export const currencyCode = () =>
     text(3).oneOf(Object.keys(CURRENCIES), "Choose a currency from the list");
+
+export const instant = () =>
+    text(40)
+        .datetime({ message: INSTANT_MESSAGE, allowOffset: true })
+        .test({
+            message: INSTANT_MESSAGE,
+            skipAbsent: true,
+            test: value => Date.parse(value) >= 0,
+        });
+
+const anyObject = () => yup.object().strict().typeError("Send a JSON object");
+
+/** An object with any keys that `keySchema` accepts. */
+export const mapOf = (keySchema, valueSchema) =>
+    anyObject().test({
+        message: "${path} has an invalid entry",
+        skipAbsent: true,
+        test: map =>
+            Object.entries(map).every(
+                ([key, value]) =>
+                    keySchema.isValidSync(key, { strict: true }) &&
+                    valueSchema.isValidSync(value, { strict: true }),
+            ),
+    });
+
+/** A record's field for a setting that has an amount of its own in each currency. Null unsets one. */
+export const amountByCurrency = () => ({
+    schema: mapOf(currencyCode(), cents().nullable()),
+    blank: {},
+    isMap: true,
+    isByCurrency: true,
+});
+
+export const jsonObject = () =>
+    anyObject().test({
+        message: "${path} is too large or has an unreadable character",
+        skipAbsent: true,
+        test(object) {
+            const texts = [];
+            const json = JSON.stringify(object, (key, value) => {
+                texts.push(key, typeof value === "string" ? value : "");
+                return value;
+            });
+            return (
+                json.length <= MAX_JSON_LENGTH &&
+                texts.every(part => STORABLE_TEXT.test(part))
+            );
+        },
+    });

@@ -1,8 +1,11 @@
 // A goal is `{month, currency, profitTarget, itemsSoldTarget}`. A target of 0 or null is no target.
 import * as yup from "yup";
 import { daysBetween, isCalendarDate } from "./dates.js";
-import { cents } from "./fields.js";
-import { monthPeriod } from "./periods.js";
+import { cents, currencyCode } from "./fields.js";
+import { rising } from "./lists.js";
+import { monthName, monthPeriod } from "./periods.js";
+import { recordKind } from "./records/kind.js";
+import { lastWriteWins } from "./records/values.js";
 
 const MAX_ITEMS_TARGET = 100_000;
 const COUNT_MESSAGE = "Enter a whole number like 20";
@@ -25,6 +28,43 @@ export const goalMonthSchema = yup.object({
         test: month => isCalendarDate(`${month}-01`),
     }),
 });
+
+export const GOALS = recordKind({
+    name: "goals",
+    noun: "goal",
+    limit: 2400,
+    id: goalMonthSchema.fields.month,
+    hasNaturalId: true,
+    isPermanent: true,
+    titleOf: goal => `${monthName(goal.id)} goals`,
+    fields: {
+        currency: { schema: currencyCode() },
+        profitTarget: { schema: goalSchema.fields.profitTarget },
+        itemsSoldTarget: {
+            schema: goalSchema.fields.itemsSoldTarget,
+            blank: null,
+        },
+    },
+    // A profit target brings along the currency that it was typed in.
+    mergeChange(kind, goal, { base, fields, updatedAt }) {
+        const values =
+            "profitTarget" in fields
+                ? { currency: base.currency, ...fields }
+                : fields;
+        return { record: lastWriteWins(kind, goal, values, updatedAt) };
+    },
+});
+
+export const goalOf = ({ id, currency, profitTarget, itemsSoldTarget }) => ({
+    month: id,
+    currency,
+    profitTarget,
+    itemsSoldTarget,
+});
+
+/** The goals that these records hold, newest first. */
+export const goalsOf = records =>
+    records.map(goalOf).sort((a, b) => rising(b.month, a.month));
 
 /** Today is one of the days left. */
 export function daysLeftIn(month, today) {

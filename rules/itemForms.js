@@ -1,22 +1,26 @@
 // Each form is made of the fields and rules that the API checks.
-import { brokenRule, itemChangesSchema, newItemSchema } from "./items.js";
+import * as yup from "yup";
+import {
+    itemChangesSchema,
+    ITEMS,
+    newItemSchema,
+    withListedDateCheck,
+} from "./items.js";
+import { formWithRules } from "./records/forms.js";
 
-/** Also checks the rules between fields, on `item` as the form would leave it. */
-function formOver(item, schema) {
-    return schema.test((values, { createError }) => {
-        const rule = brokenRule({ ...item, ...values });
-        return (
-            !rule || createError({ path: rule.field, message: rule.message })
-        );
-    });
-}
+const formOver = (item, schema) =>
+    withListedDateCheck(formWithRules(schema, ITEMS.rules, item), item);
+
+// A form holds the platforms as a list, which `listedOnOnly` turns into the item's fields.
+const platformIds = yup.array();
 
 /** A cost or purchase date that an import left unknown may stay unknown. */
 export function detailsFormSchema(item) {
     const { title, cost, purchaseDate } = newItemSchema.fields;
     return formOver(
         item,
-        itemChangesSchema.omit(["status"]).shape({
+        itemChangesSchema.omit(["status", "listedOn"]).shape({
+            platformIds,
             title,
             cost: item.cost === null ? cost.nullable() : cost,
             purchaseDate:
@@ -30,7 +34,9 @@ export function detailsFormSchema(item) {
 export function listingFormSchema(item) {
     return formOver(
         { ...item, status: "listed" },
-        itemChangesSchema.pick(["listPrice", "platformId", "listedDate"]),
+        itemChangesSchema
+            .pick(["listPrice", "listedDate", "bin"])
+            .shape({ platformIds }),
     );
 }
 
@@ -44,15 +50,24 @@ export function saleFormSchema(item) {
             "shipping",
             "shippingCharged",
             "soldDate",
+            "listedDate",
         ]),
     );
 }
 
-export const costFormSchema = newItemSchema.pick(["cost"]);
+export const bulkListingSchema = itemChangesSchema
+    .pick(["listedDate", "bin"])
+    .shape({ platformIds });
 
-/** The item's values for the fields of a form. */
-export function formValues(schema, item) {
-    return Object.fromEntries(
-        Object.keys(schema.fields).map(field => [field, item[field]]),
-    );
-}
+export const binFormSchema = yup.object({
+    bin: itemChangesSchema.fields.bin.required("Enter a bin"),
+});
+
+export const bulkRemovalSchema = itemChangesSchema.pick([
+    "removalReason",
+    "removedDate",
+]);
+
+export const removalFormSchema = item => formOver(item, bulkRemovalSchema);
+
+export const costFormSchema = newItemSchema.pick(["cost"]);

@@ -1,76 +1,272 @@
-// The last write wins, field by field. With each item the server keeps `editedAt`, when each
-// field was last edited, and `stockStatus`, the last status it was moved to other than sold.
-// Instants are ISO text in UTC, which sorts as time does.
+// An item merges field by field, except for its sale. Each sale has an id, so that a correction or
+// an undo touches only the sale that its phone saw. The hooks here give records/merge.js's Outcome.
+import { v4 as newId } from "uuid";
+import { isSold, saleUndone, stockStatusOf } from "./itemStatus.js";
+import { LISTED_DATE_RULES } from "./listedDates.js";
+import { omit, pick, rising } from "./lists.js";
+import { mendRules } from "./records/mend.js";
+import { noticesBehind } from "./records/merge.js";
+import {
+    changedValues,
+    isEmpty,
+    lastWriteWins,
+    laterOf,
+    timeOfEdit,
+    withLaterValues,
+    withValues,
+} from "./records/values.js";
 
-const SALE_FIELDS = ["status", "soldPrice", "soldDate"];
+const SALE_FIELDS = [
+    "saleId",
+    "soldPrice",
+    "soldDate",
+    "fees",
+    "shipping",
+    "shippingCharged",
+    "platformId",
+    "orderId",
+];
 
-const touchesSale = changes => "soldPrice" in changes || "soldDate" in changes;
+const saleOf = item => ({ status: "sold", ...pick(item, SALE_FIELDS) });
 
-export const laterOf = (a, b) => (a > b ? a : b);
+/** When the item's sale was recorded or last corrected. */
+const timeOfSale = item =>
+    SALE_FIELDS.map(name => timeOfEdit(item, name)).reduce(laterOf);
 
-/**
- * The part of an edit made at `instant` that no later edit has overtaken. The fields of a sale
- * win or lose together, and lose only to a later word on the sale: not to Mark listed on a
- * phone that had not heard of it.
- */
-export function winningChanges(
-    { status, editedAt, stockStatus },
-    changes,
-    instant,
-) {
-    const isOvertaken = field => field in editedAt && editedAt[field] > instant;
-    const isSaleOvertaken = isOvertaken("soldPrice") || isOvertaken("soldDate");
-    const undoesSale = changes.soldPrice === null;
-    // An undo that comes too late must not clear the fees of the sale that stands.
-    if (undoesSale && isSaleOvertaken) return {};
+/** The same, for a sale that may have come with its item. */
+const versionOfSale = item => timeOfSale(item) || item.createdAt;
 
-    // Where the item sold replaces wherever another phone has listed it since.
-    const sellsStock = changes.status === "sold" && status !== "sold";
-    const saleFields = sellsStock
-        ? [...SALE_FIELDS, "platformId"]
-        : SALE_FIELDS;
-    const wins = field =>
-        touchesSale(changes) && saleFields.includes(field)
-            ? !isSaleOvertaken
-            : !isOvertaken(field);
-    const winning = Object.fromEntries(
-        Object.entries(changes).filter(([field]) => wins(field)),
+const lostSale = (reason, item, typedAt = versionOfSale(item)) => ({
+    reason,
+    setAside: saleOf(item),
+    snapshot: item,
+    typedAt,
+});
+
+export function mergeItemChange(kind, item, edit, notices) {
+    const { base, fields, updatedAt } = edit;
+    const typed = { ...base, ...fields };
+    const movesInStock = !isSold(typed) && typed.status !== stockStatusOf(base);
+    const otherFields = {
+        ...omit(fields, ["status", ...SALE_FIELDS]),
+        ...(movesInStock && { stockStatus: typed.status }),
+    };
+    const merged = lastWriteWins(kind, item, otherFields, updatedAt);
+    const outcome = intentOf(base, typed)(
+        kind,
+        merged,
+        { ...edit, typed },
+        notices,
     );
-    const uncoversLaterMove =
-        undoesSale && stockStatus && isOvertaken("status");
-    return uncoversLaterMove ? { ...winning, status: stockStatus } : winning;
+
+    // Only dates that were in order on both sides, and are out of order together, are questioned.
+    const rules = LISTED_DATE_RULES.filter(
+        ({ isBroken }) => !isBroken(item) && !isBroken(typed),
+    );
+    const { record, losses } = mendRules(kind, outcome.record, {
+        before: item,
+        edit,
+        rules,
+    });
+    return {
+        ...outcome,
+        record,
+        losses: [...(outcome.losses ?? []), ...losses],
+    };
 }
 
-/** The item with `changes` made to it at `instant`. */
-export function withChanges(item, changes, instant) {
-    const editedAt = { ...item.editedAt };
-    for (const field of Object.keys(changes)) {
-        editedAt[field] = laterOf(editedAt[field] ?? instant, instant);
+function intentOf(base, typed) {
+    if (!isSold(typed)) return isSold(base) ? undoSale : editListing;
+    const isSameSale = isSold(base) && typed.saleId === base.saleId;
+    return isSameSale ? correctSale : recordSale;
+}
+
+function editListing(kind, item, { fields, typed, updatedAt }) {
+    const values = pick(fields, SALE_FIELDS);
+    if (!isSold(item)) {
+        const listed = lastWriteWins(kind, item, values, updatedAt);
+        return { record: inStock(listed) };
     }
-    const movesInStock = "status" in changes && changes.status !== "sold";
+
+    const setAside = changedValues(kind, item, values);
+    if (fields.status === "listed") setAside.status = "listed";
+    const loss = {
+        reason: "alreadySold",
+        setAside,
+        snapshot: typed,
+        typedAt: updatedAt,
+    };
+    return { record: item, losses: isEmpty(setAside) ? [] : [loss] };
+}
+
+function recordSale(kind, item, { id, base, fields, typed, updatedAt }) {
+    // After a restored backup the server has forgotten which edits it has had.
+    if (id in item.endedSales) return { record: item };
+
+    const sold = { ...typed, saleId: fields.saleId ?? id };
+    const hasRival =
+        isSold(item) && ![base.saleId, sold.saleId].includes(item.saleId);
+    if (hasRival && timeOfSale(item) > updatedAt) {
+        const ended = { endedSales: { [sold.saleId]: updatedAt } };
+        return {
+            record: withValues(kind, item, ended, updatedAt),
+            losses: [lostSale("soldTwice", sold, updatedAt)],
+        };
+    }
+
+    const record = withValues(kind, item, saleOf(sold), updatedAt);
     return {
-        ...item,
-        ...changes,
-        editedAt,
-        stockStatus: movesInStock ? changes.status : item.stockStatus,
-        updatedAt: laterOf(item.updatedAt, instant),
+        record,
+        losses: hasRival
+            ? [lostSale("soldTwice", item)]
+            : lateListing(item, record),
     };
 }
 
-/**
- * The fields that a form changed, so that saving it overwrites nothing else. A sold price and
- * its date go together.
- */
-export function changedFields(before, after) {
-    const changes = Object.fromEntries(
-        Object.entries(after).filter(
-            ([field, value]) => value !== before[field],
-        ),
-    );
-    if (!touchesSale(changes)) return changes;
+function correctSale(kind, item, edit, notices) {
+    const { fields, typed, updatedAt } = edit;
+    const corrections = pick(fields, SALE_FIELDS);
+    if (item.saleId === typed.saleId || isEmpty(corrections))
+        return { record: lastWriteWins(kind, item, corrections, updatedAt) };
+
+    const settled = noticesBehind(kind, edit, noticesOfSale(notices, typed));
+    const reason = settled[0]?.reason ?? "saleUndone";
     return {
-        soldPrice: before.soldPrice,
-        soldDate: before.soldDate,
-        ...changes,
+        record: item,
+        losses: [lostSale(reason, typed, updatedAt)],
+        settled,
     };
+}
+
+function undoSale(kind, item, { base, fields, updatedAt }, notices) {
+    if (!isSold(item) || item.saleId !== base.saleId) {
+        const settled = noticesOfSale(notices, base).filter(
+            notice => notice.typedAt <= updatedAt,
+        );
+        return { record: item, settled };
+    }
+
+    const isCorrectedSince = timeOfSale(item) > updatedAt;
+    const losses = isCorrectedSince ? [lostSale("saleUndone", item)] : [];
+    // A sale that this one replaced comes back, unless the phone had already heard of that.
+    const displaced = notices
+        .filter(notice => notice.reason === "soldTwice")
+        .filter(notice => !base.endedSales[notice.setAside.saleId])
+        .sort((a, b) => rising(a.typedAt, b.typedAt))
+        .at(-1);
+    if (displaced) {
+        const { setAside, typedAt } = displaced;
+        const record = withValues(kind, item, setAside, typedAt);
+        return { record, losses, settled: [displaced] };
+    }
+
+    const cleared = { ...saleUndone(item), ...pick(fields, SALE_FIELDS) };
+    return { record: withValues(kind, item, cleared, updatedAt), losses };
+}
+
+export function mergeItemCopy(kind, item, copy) {
+    const merged = withLaterValues(kind, item, copy);
+    if (item.saleId === copy.saleId && isSold(item)) return { record: merged };
+
+    const sales = [item, copy]
+        .filter(isSold)
+        .sort((a, b) => rising(timeOfSale(b), timeOfSale(a)));
+    const hasEnded = ({ saleId }) => merged.endedSales[saleId];
+    const isCorrectedSince = sale =>
+        timeOfSale(sale) > merged.endedSales[sale.saleId];
+    const [standing, ...rivals] = sales.filter(sale => !hasEnded(sale));
+    const losses = [
+        ...rivals.map(sale => lostSale("soldTwice", sale)),
+        ...sales
+            .filter(sale => hasEnded(sale) && isCorrectedSince(sale))
+            .map(sale => lostSale("saleUndone", sale)),
+    ];
+
+    if (sales.length === 0) return { record: inStock(merged) };
+    if (!standing)
+        return {
+            record: { ...merged, ...saleUndone(merged), saleId: null },
+            losses,
+        };
+
+    const editedAt = {
+        ...omit(merged.editedAt, SALE_FIELDS),
+        ...pick(standing.editedAt, SALE_FIELDS),
+    };
+    const record = { ...merged, ...saleOf(standing), editedAt };
+    const other = standing === item ? copy : item;
+    return { record, losses: [...losses, ...lateListing(other, record)] };
+}
+
+/**
+ * The item as it was probably seen by the sender of an edit that has no base. A change of status
+ * from before the standing sale had not heard of that sale, and nor had a queued edit that sells again.
+ */
+export function presumedItem(item, { fields, updatedAt, wasQueued }) {
+    if (!isSold(item) || !fields.status) return item;
+    const isEarlier = updatedAt < timeOfSale(item);
+    if (fields.soldPrice === null)
+        return isEarlier ? { ...item, saleId: null } : item;
+
+    const isWholeSale = "soldPrice" in fields && "soldDate" in fields;
+    const sawStock =
+        fields.status === "sold"
+            ? isWholeSale && (isEarlier || wasQueued)
+            : isEarlier;
+    return sawStock ? { ...item, ...saleUndone(item), saleId: null } : item;
+}
+
+/** Gives a new sale its id, and notes which sales have ended and where the item stood in stock. */
+export function deriveSale(before, after) {
+    if (!before)
+        return { saleId: isSold(after) ? (after.saleId ?? after.id) : null };
+
+    const saleId = isSold(after) ? (after.saleId ?? newId()) : null;
+    return {
+        saleId,
+        stockStatus: stockStatusAfter(before, after),
+        endedSales:
+            saleId === before.saleId
+                ? {}
+                : {
+                      ...(before.saleId && {
+                          [before.saleId]: versionOfSale(before),
+                      }),
+                      ...(saleId && { [saleId]: null }),
+                  },
+    };
+}
+
+function stockStatusAfter(before, after) {
+    const lastStatus = after.stockStatus ?? stockStatusOf(before);
+    if (!isSold(after))
+        return after.status === lastStatus ? after.stockStatus : after.status;
+    // An item that was added as unsold has never moved, and its listed date would pass for a listing.
+    const wouldBeMisread =
+        before.listedDate !== null && lastStatus !== "listed";
+    return wouldBeMisread ? lastStatus : after.stockStatus;
+}
+
+const inStock = item => ({ ...item, status: item.stockStatus ?? item.status });
+
+const noticesOfSale = (notices, { saleId }) =>
+    notices.filter(notice => saleId && notice.setAside.saleId === saleId);
+
+/** The loss, if any, when a sale reaches an item whose listing has been changed since it sold. */
+function lateListing(stock, sold) {
+    if (isSold(stock)) return [];
+    const isLate = name => timeOfEdit(stock, name) > timeOfEdit(sold, "saleId");
+    const setAside = {};
+    if (isLate("platformId") && stock.platformId !== sold.platformId)
+        setAside.platformId = stock.platformId;
+    if (isLate("stockStatus") && stock.status === "listed")
+        setAside.status = "listed";
+
+    const loss = {
+        reason: "alreadySold",
+        setAside,
+        snapshot: stock,
+        typedAt: stock.updatedAt,
+    };
+    return isEmpty(setAside) ? [] : [loss];
 }

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { CANON, scanPhoto, scanTitle } from "../scan/scanning";
 import { openApp, signInByCode, tap, type } from "../support/app";
 import { newEmail, newUser } from "../support/backend";
@@ -29,7 +29,7 @@ test("signing out ends the session on the server", async () => {
     const user = await newUser();
     await openApp(user);
     await signOut();
-    await expect(user.get("/account")).rejects.toThrow("401");
+    await waitFor(() => expect(user.get("/account")).rejects.toThrow("401"));
 });
 
 test("signing out with something unsynced warns first", async () => {
@@ -63,4 +63,14 @@ test("the next account on a phone sees nothing of the last one's", async () => {
 
     await screen.findByRole("button", { name: "Menu" });
     expect(screen.queryByText(CANON)).toBeNull();
+});
+
+test("signing out clears the phone without waiting for the server", async () => {
+    const phone = await openApp(await newUser());
+    const noAnswer = jest
+        .spyOn(global, "fetch")
+        .mockImplementation(() => new Promise(() => {}));
+    await signOut().finally(() => noAnswer.mockRestore());
+    await phone.restart();
+    expect(await screen.findByLabelText("Email")).toBeVisible();
 });

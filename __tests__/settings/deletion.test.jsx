@@ -2,6 +2,7 @@ import { createAsyncStorage } from "@react-native-async-storage/async-storage";
 import { screen, waitFor } from "@testing-library/react-native";
 import { buyBeforehand } from "../billing/steps";
 import { openApp, tap } from "../support/app";
+import { leaveApp, returnToApp } from "../support/appState";
 import { newUser } from "../support/backend";
 import { goOffline, wiredFetch } from "../support/signal";
 
@@ -84,4 +85,15 @@ test("a subscriber can go and cancel before deleting", async () => {
     expect(
         await screen.findByText(/fake store has no subscriptions page/),
     ).toBeVisible();
+});
+
+test("a deleted account's other phone says so and erases it", async () => {
+    const user = await newUser();
+    await openDeletion(user);
+    leaveApp();
+    await (await newUser(user.email)).delete("/account");
+    returnToApp();
+
+    await screen.findByText(/Your account was deleted/);
+    expect(await storedKeys(user)).toEqual([]);
 });

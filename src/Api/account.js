@@ -1,80 +1,39 @@
-import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
-import moment from "moment";
-import { useEffect, useRef } from "react";
+import { ACCOUNT_HEADER } from "@tagworth/rules/api";
+import { currencyOfLocale } from "@tagworth/rules/regions";
+import { useMutation } from "@tanstack/react-query";
 import { useAccountScope, useSession, useToast } from "../Config/contexts";
 import { endpoints } from "../Config/endpoints";
-import { useIsAppActive, useIsOnline } from "./connection";
-import { KEPT_OFFLINE } from "./queryCache";
+import { createClient } from "./client";
 
-export const ACCOUNT_KEY = ["account"];
+const phoneFormats = () => new Intl.DateTimeFormat().resolvedOptions();
 
-export const phoneTimeZone = () =>
-    new Intl.DateTimeFormat().resolvedOptions().timeZone;
+export const phoneTimeZone = () => phoneFormats().timeZone;
 
-/** The calendar date of an instant. The account follows the phone's time zone, so the two agree. */
-export const phoneDate = instant => moment(instant).format("YYYY-MM-DD");
+/** What a new account starts from. */
+export const phoneSettings = () => ({
+    timeZone: phoneTimeZone(),
+    currency: currencyOfLocale(phoneFormats().locale),
+});
 
-/** The account and its settings. It is never loading, because sign-in brings a first copy. */
-export function useAccount() {
-    const { api } = useAccountScope();
-    const accountAtSignIn = useSession(session => session.account);
-    const { data } = useQuery({
-        ...KEPT_OFFLINE,
-        queryKey: ACCOUNT_KEY,
-        queryFn: () => api.get(endpoints.account),
-        initialData: accountAtSignIn,
-        initialDataUpdatedAt: 0,
+/** For an account whose session has ended. The API's 401 says whether it has been deleted too. */
+export function isAccountDeleted(apiUrl, id) {
+    const api = createClient(apiUrl, { headers: { [ACCOUNT_HEADER]: id } });
+    return api.get(endpoints.account).catch(error => {
+        if (error.status !== 401) throw error;
+        return Boolean(error.body.accountDeleted);
     });
-    return data;
-}
-
-export function useUpdateAccount() {
-    const { api } = useAccountScope();
-    const queryClient = useQueryClient();
-    return useMutation({
-        mutationFn: changes => api.patch(endpoints.account, changes),
-        onSuccess(account) {
-            queryClient.setQueryData(ACCOUNT_KEY, account);
-            // Targets, currency and time zone colour nearly every other answer.
-            queryClient.invalidateQueries();
-        },
-    });
-}
-
-/** Today's date. It is read again whenever the app comes to the front. */
-export function useToday() {
-    useIsAppActive();
-    return phoneDate(new Date());
-}
-
-/** Moves the account to the phone's time zone when the user travels. */
-export function useTimeZoneSync() {
-    const queryClient = useQueryClient();
-    const { mutate } = useUpdateAccount();
-    const isActive = useIsAppActive();
-    const isOnline = useIsOnline();
-
-    useEffect(() => {
-        const hasMoved =
-            queryClient.getQueryData(ACCOUNT_KEY)?.timeZone !== phoneTimeZone();
-        if (isActive && isOnline && hasMoved)
-            mutate({ timeZone: phoneTimeZone() });
-    }, [isActive, isOnline, mutate, queryClient]);
 }
 
 export function useDeleteAccount() {
     const scope = useAccountScope();
     const end = useSession(session => session.end);
     const toast = useToast();
-    const hasFailedBefore = useRef(false);
 
     return useMutation({
         mutationFn: () =>
             scope.api.delete(endpoints.account).catch(error => {
-                // When an earlier try lost only its reply, the session went with the account.
-                const isGone = hasFailedBefore.current && error.status === 401;
-                hasFailedBefore.current = true;
-                if (!isGone) throw error;
+                // An earlier try may have lost only its reply.
+                if (!error.body?.accountDeleted) throw error;
             }),
         onSuccess() {
             toast("Your account is deleted.");

@@ -3,9 +3,8 @@ import {
     useMutation,
     useQueryClient,
 } from "@tanstack/react-query";
-import { useAccountScope } from "../Config/contexts";
+import { useAccountScope, useSync } from "../Config/contexts";
 import { endpoints } from "../Config/endpoints";
-import { useInventoryActions } from "../stores/inventory";
 
 const CHAT_KEY = ["chat"];
 
@@ -31,7 +30,7 @@ export function useChat() {
 /** Sends `{id, question}`, and adds it to the chat with its answer. */
 export function useAsk() {
     const { api } = useAccountScope();
-    const { sync } = useInventoryActions();
+    const { sync } = useSync();
     const queryClient = useQueryClient();
 
     async function addToChat({ messages, questionsLeft }) {

@@ -2,7 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { useAccountScope, useServices, useSession } from "../Config/contexts";
 import { endpoints } from "../Config/endpoints";
-import { phoneTimeZone } from "./account";
+import { phoneSettings } from "./account";
 import { createClient } from "./client";
 
 /** A client for the calls that come before there is a session. */
@@ -26,19 +26,20 @@ export function useVerifyCode() {
             const session = await api.post(endpoints.verifyCode, {
                 email,
                 code,
-                timeZone: phoneTimeZone(),
+                ...phoneSettings(),
             });
             await begin(session, "code");
         },
     });
 }
 
+/** Gives a function that clears the phone at once, without waiting for the server. */
 export function useSignOut() {
     const scope = useAccountScope();
     const end = useSession(session => session.end);
-    return useMutation({
-        mutationFn: () => scope.api.post(endpoints.signOut, {}),
+    return () => {
         // With no signal the server cannot be told, but the only copy of the token still goes.
-        onSettled: () => end(scope),
-    });
+        scope.api.post(endpoints.signOut, {}).catch(() => {});
+        return end(scope);
+    };
 }

@@ -2,8 +2,8 @@ import { PRODUCTS } from "@tagworth/rules/products";
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useAccountScope, useServices } from "../Config/contexts";
 import { endpoints } from "../Config/endpoints";
-import { useAccount } from "./account";
 import { isTransient } from "./failures";
+import { useSetPending } from "./pendingPurchases";
 import { USAGE_KEY, useUsage } from "./usage";
 
 const LATE_PURCHASES_KEY = ["billing", "late"];
@@ -27,12 +27,14 @@ export function useProducts() {
 
 /**
  * Gives a function that sends purchases to the server, and gives each back with its `outcome`.
- * The store keeps a purchase until it is finished, so that comes last.
+ * The store keeps a purchase until it is finished, so that comes last. A pending purchase is
+ * sent too, so that the server can watch for its payment while the app is closed.
  */
 function useDelivery() {
     const { billing } = useServices();
     const { api } = useAccountScope();
     const queryClient = useQueryClient();
+    const setPending = useSetPending();
 
     async function deliver(purchase) {
         const { outcome, usage } = await api.post(
@@ -41,6 +43,7 @@ function useDelivery() {
         );
         await queryClient.cancelQueries({ queryKey: USAGE_KEY });
         queryClient.setQueryData(USAGE_KEY, usage);
+        await setPending(purchase.productId, outcome === "pending");
 
         // The user has what they paid for. A purchase that fails to finish just comes round again.
         if (outcome !== "pending")
@@ -52,6 +55,7 @@ function useDelivery() {
         const delivered = [];
         for (const purchase of purchases) {
             const outcome = await deliver(purchase).catch(error => {
+                if (purchase.isPending) return "pending";
                 if (isTransient(error)) throw error;
                 return "refused";
             });
@@ -62,19 +66,20 @@ function useDelivery() {
 }
 
 /** Buys a product. Gives its delivery's outcome, or "cancelled", "pending" or "unconfirmed". */
-export function useBuy() {
+export function useBuy(accountId) {
     const { billing } = useServices();
-    const account = useAccount();
     const deliverAll = useDelivery();
     const queryClient = useQueryClient();
+    const setPending = useSetPending();
 
     return useMutation({
         async mutationFn(productId) {
             const { status, purchase } = await billing.purchase(
                 productId,
-                account.id,
+                accountId,
             );
-            if (status !== "bought") return status;
+            if (status === "pending") await setPending(productId, true);
+            if (!purchase) return status;
             try {
                 const [{ outcome }] = await deliverAll([purchase]);
                 return outcome;

@@ -1,3 +1,4 @@
+import { API_HEADER } from "@tagworth/rules/api";
 import axios from "axios";
 import { ApiError } from "./failures.js";
 
@@ -9,15 +10,27 @@ export const UPLOAD = {
     headers: { "Content-Type": "multipart/form-data" },
 };
 
-/** An axios client whose calls give the answer's body, or reject with an ApiError. */
+/**
+ * An axios client whose calls give the answer's body, or reject with an ApiError. A page from a
+ * proxy or a Wi-Fi portal counts as no answer, whatever its status.
+ */
 export function createClient(baseURL, { headers, onSessionEnded } = {}) {
-    const client = axios.create({ baseURL, headers, timeout: TIMEOUT_MS });
+    const client = axios.create({
+        baseURL,
+        headers,
+        timeout: TIMEOUT_MS,
+        validateStatus: () => true,
+    });
     client.interceptors.response.use(
-        response => response.data,
-        ({ response }) => {
-            if (response?.status === 401) onSessionEnded?.();
-            throw new ApiError(response?.status ?? null, response?.data);
+        ({ status, headers: answered, data }) => {
+            if (!answered[API_HEADER]) throw new ApiError(null);
+            if (status < 400) return data;
+
+            const error = new ApiError(status, data);
+            if (status === 401) onSessionEnded?.(error);
+            throw error;
         },
+        () => Promise.reject(new ApiError(null)),
     );
     return client;
 }

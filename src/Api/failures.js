@@ -1,7 +1,7 @@
 const FIRST_RETRY_MS = 1000;
 const SLOWEST_RETRY_MS = 60_000;
 
-/** A failed request. `message` is fit to show, and `status` is null when no answer came. */
+/** A failed request. `message` is fit to show, and `status` is null when the API gave no answer. */
 export class ApiError extends Error {
     constructor(status, body) {
         super(body?.message ?? fallbackMessage(status));
@@ -22,13 +22,10 @@ export function isTransient({ status }) {
     return status === null || status >= 500 || status === 408 || status === 429;
 }
 
-/** True when the server has judged an edit. An ended session has not, nor has a proxy's error page, which has no code. */
-export function isRejection(error) {
+/** True when the API has judged the request itself. An ended session says nothing about it. */
+export function isRefusal(error) {
     return (
-        error instanceof ApiError &&
-        error.code !== null &&
-        error.status !== 401 &&
-        !isTransient(error)
+        error instanceof ApiError && error.status !== 401 && !isTransient(error)
     );
 }
 

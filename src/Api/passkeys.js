@@ -1,7 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useAccountScope, useServices, useSession } from "../Config/contexts";
 import { endpoints } from "../Config/endpoints";
-import { phoneTimeZone } from "./account";
+import { phoneSettings } from "./account";
 import { useVisitorApi } from "./auth";
 
 const PASSKEYS_KEY = ["passkeys"];
@@ -36,9 +36,23 @@ export function useCreatePasskey() {
             );
             return (
                 credential &&
-                api.post(endpoints.passkeyRegister, { credential })
+                api.post(endpoints.passkeyRegister, {
+                    credential,
+                    phoneName: passkeys.phoneName,
+                })
             );
         },
+        onSuccess: () =>
+            queryClient.invalidateQueries({ queryKey: PASSKEYS_KEY }),
+    });
+}
+
+export function useRenamePasskey() {
+    const { api } = useAccountScope();
+    const queryClient = useQueryClient();
+    return useMutation({
+        mutationFn: ({ id, name }) =>
+            api.patch(endpoints.passkey(id), { name }),
         onSuccess: () =>
             queryClient.invalidateQueries({ queryKey: PASSKEYS_KEY }),
     });
@@ -68,7 +82,7 @@ export function usePasskeySignIn() {
             await begin(
                 await api.post(endpoints.passkeyAssert, {
                     credential,
-                    timeZone: phoneTimeZone(),
+                    ...phoneSettings(),
                 }),
                 "passkey",
             );

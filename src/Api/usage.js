@@ -5,6 +5,10 @@ import { KEPT_OFFLINE } from "./queryCache";
 
 export const USAGE_KEY = ["usage"];
 
+export function refreshUsage(queryClient) {
+    queryClient.invalidateQueries({ queryKey: USAGE_KEY });
+}
+
 /** The plan, the credits and this month's scans. */
 export function useUsage() {
     const { api } = useAccountScope();

@@ -1,6 +1,7 @@
-import { signedOut } from "../core/refusal.js";
+import { accountDeleted } from "../core/refusal.js";
+import { takingTurns } from "../core/takingTurns.js";
 
-const lastInLine = new Map();
+const inTurn = takingTurns();
 
 /** Reads those of the users that exist, and makes their other writers wait for this transaction. */
 export function lockUsers(tx, userIds) {
@@ -15,17 +16,11 @@ export function lockUsers(tx, userIds) {
  * here first: waiting in the database, they would hold the connections that other accounts need.
  */
 export function withUserLocked(db, userId, work) {
-    const run = () =>
+    return inTurn(userId, () =>
         db.transaction(async tx => {
             const [user] = await lockUsers(tx, [userId]);
-            if (!user) throw signedOut();
+            if (!user) throw accountDeleted();
             return work(tx, user);
-        });
-
-    const ahead = lastInLine.get(userId) ?? Promise.resolve();
-    const turn = ahead.then(run, run);
-    lastInLine.set(userId, turn);
-    return turn.finally(() => {
-        if (lastInLine.get(userId) === turn) lastInLine.delete(userId);
-    });
+        }),
+    );
 }

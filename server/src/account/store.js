@@ -1,25 +1,15 @@
-export function findOrCreateUser(db, { email, timeZone }, now) {
-    return db.row(
-        `insert into users (email, time_zone, created_at) values ($1, coalesce($2, 'UTC'), $3)
-         on conflict (email) do update set time_zone = coalesce($2, users.time_zone)
-         returning *`,
-        [email, timeZone, now],
-    );
-}
+import { targetsIn } from "@tagworth/rules/account";
 
-export function saveSettings(tx, user) {
-    return tx.row(
-        `update users
-         set time_zone = $2, currency = $3, roi_target_pct = $4, min_profit = $5, default_platform_id = $6
-         where id = $1 returning *`,
-        [
-            user.id,
-            user.timeZone,
-            user.currency,
-            user.roiTargetPct,
-            user.minProfit,
-            user.defaultPlatformId,
-        ],
+export function findOrCreateUser(
+    db,
+    { email, timeZone, currency = "USD" },
+    now,
+) {
+    return db.row(
+        `insert into users (email, time_zone, currency, created_at) values ($1, coalesce($2, 'UTC'), $3, $4)
+         on conflict (email) do update set email = $1
+         returning *`,
+        [email, timeZone, currency, now],
     );
 }
 
@@ -40,8 +30,14 @@ export function accountView(user, now) {
         timeZone: user.timeZone,
         currency: user.currency,
         roiTargetPct: user.roiTargetPct,
-        minProfit: user.minProfit,
+        minProfit: targetsIn(user, user.currency).minProfit,
         defaultPlatformId: user.defaultPlatformId,
+        taxYearStart: user.taxYearStart,
+        scansOwnItems: user.scansOwnItems,
+        lightPostage: user.lightPostage,
+        mediumPostage: user.mediumPostage,
+        heavyPostage: user.heavyPostage,
+        postageByKind: user.postageByKind,
         plan: planOf(user, now),
         credits: user.credits,
     };

@@ -1,58 +1,38 @@
-import { id, text } from "@tagworth/rules/fields";
-import { itemChangesSchema, newItemSchema } from "@tagworth/rules/items";
+import { dateIn } from "@tagworth/rules/dates";
+import { text } from "@tagworth/rules/fields";
+import { itemChangesSchema, ITEMS, newItemSchema } from "@tagworth/rules/items";
+import { omit } from "@tagworth/rules/lists";
 import * as yup from "yup";
-import { withUserLocked } from "../account/lock.js";
-import { checked, idParam } from "../core/input.js";
-import { addItem, changeItem, deleteItem } from "./edits.js";
-import { recordsChangedSince } from "./store.js";
-
-// About 250 kB, which a weak signal can still fetch before the request times out.
-const PAGE_SIZE = 500;
+import { checked } from "../core/input.js";
+import { notFound } from "../core/refusal.js";
+import { PAGE_SIZE } from "../records/feed.js";
+import { editRoutes, recordView } from "../records/restRoutes.js";
+import { hasScan, itemsChangedSince } from "./store.js";
 
 const CURSOR_MESSAGE = "Pass the cursor of an earlier answer as `since`";
-const INSTANT_MESSAGE = "Give updatedAt like 2027-01-31T09:30:00Z";
 
 const feedSchema = yup.object({
     since: text(15).matches(/^\d+$/, CURSOR_MESSAGE).default("0"),
 });
 
-const editSchema = yup.object({
-    editId: id(),
-    updatedAt: text(40)
-        .datetime({ message: INSTANT_MESSAGE, allowOffset: true })
-        .test({
-            message: INSTANT_MESSAGE,
-            skipAbsent: true,
-            test: value => Date.parse(value) >= 0,
-        }),
-});
+const SYNC_ONLY = [
+    "endedSales",
+    "stockStatus",
+    "returnVersions",
+    "priceChecks",
+    "revision",
+];
 
-const itemOf = ({ editedAt, stockStatus, deletedAt, revision, ...item }) =>
-    item;
+const itemView = record => recordView(omit(record, SYNC_ONLY));
 
-export async function itemRoutes(app, { db, clock }) {
-    function apply(request, makeEdit, fields) {
-        const edit = {
-            ...checked(editSchema, request.body ?? {}),
-            user: request.user,
-            itemId: idParam(request),
-            now: clock.now(),
-        };
-        return withUserLocked(db, request.user.id, tx =>
-            makeEdit(tx, edit, fields),
-        );
-    }
+export async function itemRoutes(app, services) {
+    const { db, clock } = services;
 
-    app.get("/items", async request => {
-        const { since } = checked(feedSchema, request.query);
-        const records = await recordsChangedSince(
-            db,
-            request.user.id,
-            since,
-            PAGE_SIZE,
-        );
+    app.get("/items", async ({ user, query }) => {
+        const { since } = checked(feedSchema, query);
+        const records = await itemsChangedSince(db, user.id, since, PAGE_SIZE);
         return {
-            items: records.filter(record => !record.deletedAt).map(itemOf),
+            items: records.filter(record => !record.deletedAt).map(itemView),
             deletedIds: records
                 .filter(record => record.deletedAt)
                 .map(record => record.id),
@@ -62,18 +42,18 @@ export async function itemRoutes(app, { db, clock }) {
         };
     });
 
-    app.put("/items/:id", async request => {
-        const fields = checked(newItemSchema, request.body);
-        return itemOf(await apply(request, addItem, fields));
+    const routes = editRoutes(ITEMS, {
+        newSchema: newItemSchema,
+        changesSchema: itemChangesSchema,
+        view: itemView,
+        defaults: (user, instant) => ({
+            currency: user.currency,
+            purchaseDate: dateIn(user.timeZone, instant),
+        }),
+        async checkFields(user, { scanId }) {
+            if (scanId && !(await hasScan(db, user.id, scanId)))
+                throw notFound("scan", { field: "scanId" });
+        },
     });
-
-    app.patch("/items/:id", async request => {
-        const changes = checked(itemChangesSchema, request.body);
-        return itemOf(await apply(request, changeItem, changes));
-    });
-
-    app.delete("/items/:id", async (request, reply) => {
-        await apply(request, deleteItem);
-        return reply.code(204).send();
-    });
+    await routes(app, services);
 }

@@ -1,34 +1,31 @@
+import { pick } from "@tagworth/rules/lists";
 import { platformSchema } from "@tagworth/rules/platforms";
 import { withUserLocked } from "../account/lock.js";
 import { checked, idParam } from "../core/input.js";
-import { notFound } from "../core/refusal.js";
-import {
-    addPlatform,
-    findPlatform,
-    listPlatforms,
-    savePlatform,
-} from "./store.js";
+import { addPlatform, changePlatform, listPlatforms } from "./store.js";
 
-export async function platformRoutes(app, { db }) {
-    app.get("/platforms", async request => ({
-        platforms: await listPlatforms(db, request.user.id),
+const platformView = platform =>
+    pick(platform, ["id", ...Object.keys(platformSchema.fields)]);
+
+export async function platformRoutes(app, { db, clock }) {
+    app.get("/platforms", async ({ user }) => ({
+        platforms: (await listPlatforms(db, user.id)).map(platformView),
     }));
 
-    app.post("/platforms", async (request, reply) => {
-        const fields = checked(platformSchema, request.body);
-        const platform = await withUserLocked(db, request.user.id, (tx, user) =>
-            addPlatform(tx, user.id, fields),
+    app.post("/platforms", async ({ user, body }, reply) => {
+        const values = checked(platformSchema.omit(["archived"]), body);
+        const platform = await withUserLocked(db, user.id, tx =>
+            addPlatform(tx, user.id, values, clock.now()),
         );
-        return reply.code(201).send(platform);
+        return reply.code(201).send(platformView(platform));
     });
 
     app.patch("/platforms/:id", async request => {
-        const changes = checked(platformSchema.partial(), request.body);
+        const values = checked(platformSchema.partial(), request.body);
         const id = idParam(request);
-        return withUserLocked(db, request.user.id, async (tx, user) => {
-            const platform = await findPlatform(tx, user.id, id);
-            if (!platform) throw notFound("platform");
-            return savePlatform(tx, user.id, { ...platform, ...changes });
-        });
+        const platform = await withUserLocked(db, request.user.id, (tx, user) =>
+            changePlatform(tx, user.id, id, values, clock.now()),
+        );
+        return platformView(platform);
     });
 }

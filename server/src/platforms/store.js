@@ -1,92 +1,52 @@
-import { MAX_PLATFORMS } from "@tagworth/rules/platforms";
+import { SETTINGS } from "@tagworth/rules/account";
+import {
+    MAX_PLATFORMS,
+    newPlatformId,
+    platformEdits,
+    platformIn,
+    PLATFORMS,
+    platformsIn,
+} from "@tagworth/rules/platforms";
 import { Refusal } from "../core/refusal.js";
+import { applyOrRefuse } from "../records/edits.js";
+import { listRecords } from "../records/store.js";
 
-const COLUMNS =
-    "id, name, fee_pct, fee_fixed, fee_minimum, shipping_default, archived";
-
-export function listPlatforms(db, userId) {
-    return db.rows(
-        `select ${COLUMNS} from platforms where user_id = $1 order by lower(name)`,
-        [userId],
-    );
+/** The account's platforms by name, with their amounts in its present currency. */
+export async function listPlatforms(db, userId) {
+    const [{ currency }] = await listRecords(db, SETTINGS, userId);
+    return platformsIn(await listRecords(db, PLATFORMS, userId), currency);
 }
 
-export function findPlatform(db, userId, id) {
-    return db.row(
-        `select ${COLUMNS} from platforms where user_id = $1 and id = $2`,
-        [userId, id],
-    );
+export async function findPlatform(db, userId, id) {
+    const [platform] = await listRecords(db, PLATFORMS, userId, { id });
+    return platform;
 }
 
-/** Adds a platform, which becomes the default if there is none. Call it with the user locked. */
-export async function addPlatform(
-    tx,
-    userId,
-    { name, feePct, feeFixed = 0, feeMinimum = 0, shippingDefault = 0 },
-) {
-    const { count } = await tx.row(
-        "select count(*) from platforms where user_id = $1",
-        [userId],
-    );
-    if (count >= MAX_PLATFORMS) {
+/** Call it with the user locked. */
+export async function addPlatform(tx, userId, values, now) {
+    const platforms = await listRecords(tx, PLATFORMS, userId);
+    if (platforms.length >= MAX_PLATFORMS) {
         throw new Refusal(
             409,
             "too_many_platforms",
             `An account can have up to ${MAX_PLATFORMS} platforms.`,
         );
     }
-
-    const platform = await tx
-        .row(
-            `insert into platforms (user_id, name, fee_pct, fee_fixed, fee_minimum, shipping_default)
-             values ($1, $2, $3, $4, $5, $6) returning ${COLUMNS}`,
-            [userId, name, feePct, feeFixed, feeMinimum, shippingDefault],
-        )
-        .catch(explainNameClash);
-    await tx.run(
-        "update users set default_platform_id = $2 where id = $1 and default_platform_id is null",
-        [userId, platform.id],
-    );
-    return platform;
+    const recordId = newPlatformId(values, platforms);
+    return savePlatform(tx, userId, { action: "add", recordId, values }, now);
 }
 
-/** Saves a platform. An archived one stops being the default. */
-export async function savePlatform(
-    tx,
-    userId,
-    { id, name, feePct, feeFixed, feeMinimum, shippingDefault, archived },
-) {
-    if (archived) {
-        await tx.run(
-            "update users set default_platform_id = null where id = $1 and default_platform_id = $2",
-            [userId, id],
-        );
-    }
-    return tx
-        .row(
-            `update platforms
-             set name = $3, fee_pct = $4, fee_fixed = $5, fee_minimum = $6, shipping_default = $7, archived = $8
-             where user_id = $1 and id = $2 returning ${COLUMNS}`,
-            [
-                userId,
-                id,
-                name,
-                feePct,
-                feeFixed,
-                feeMinimum,
-                shippingDefault,
-                archived,
-            ],
-        )
-        .catch(explainNameClash);
-}
+/** Call it with the user locked. */
+export const changePlatform = (tx, userId, recordId, values, now) =>
+    savePlatform(tx, userId, { action: "change", recordId, values }, now);
 
-function explainNameClash(error) {
-    if (error.constraint !== "platform_names") throw error;
-    throw new Refusal(
-        409,
-        "name_taken",
-        "You already have a platform with this name.",
-        { field: "name" },
+async function savePlatform(tx, userId, saving, now) {
+    const [settings] = await listRecords(tx, SETTINGS, userId);
+    const [platform] = await applyOrRefuse(
+        tx,
+        userId,
+        platformEdits(saving, settings),
+        now,
     );
+    return platformIn(platform, settings.currency);
 }

@@ -20,10 +20,10 @@ test("two settings changed at once are both kept", async () => {
     const user = await server.signIn();
     await Promise.all([
         user.patch("/account", { minProfit: 15_00 }),
-        user.patch("/account", { currency: "EUR" }),
+        user.patch("/account", { roiTargetPct: 80 }),
     ]);
-    const { minProfit, currency } = (await user.get("/account")).body;
-    assert.deepEqual([minProfit, currency], [15_00, "EUR"]);
+    const { minProfit, roiTargetPct } = (await user.get("/account")).body;
+    assert.deepEqual([minProfit, roiTargetPct], [15_00, 80]);
 });
 
 test("an ROI target over 1000 is refused", async () => {

@@ -1,146 +1,160 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
-import { addDays } from "@tagworth/rules/dates";
-import { saleUndone } from "@tagworth/rules/itemStatus";
+import { isDeepStrictEqual } from "node:util";
+import { ITEMS } from "@tagworth/rules/items";
+import { KINDS } from "@tagworth/rules/records/kinds";
+import {
+    changedValues,
+    compact,
+    filterValues,
+    valueAt,
+} from "@tagworth/rules/records/values";
 import fc from "fast-check";
-import { LAMP, LISTING, SALE, sellerWithItem } from "../support/seller.js";
+import { listRecords } from "../../src/records/store.js";
+import { sellerWithItem } from "../support/seller.js";
 import { startTestServer } from "../support/server.js";
-import { NETWORKS, startPhone } from "./phone.js";
+import { backUp } from "./backup.js";
+import { NETWORKS, reconnectAll, startPhone } from "./phone.js";
+import { anyStep, requestsOf } from "./stories.js";
 
 const server = await startTestServer();
 after(server.stop);
 
 const HOUR_MS = 60 * 60 * 1000;
+const SALE_FIGURES = ["soldPrice", "soldDate", "fees"];
 
-// `n` is the step's number, so that every edit writes values of its own.
-const change = changesOf => (phone, item, n) =>
-    phone.editItem(item.id, changesOf(item, n));
-const add = (phone, item, n) =>
-    phone.addItem({ ...LAMP, currency: "USD", cost: n });
+const recordOn = (phone, { kind, recordId }) =>
+    phone.records()[kind.name].find(({ id }) => id === recordId);
 
-const EDITS = {
-    add,
-    delete: (phone, item) => phone.deleteItem(item.id),
-    rename: change((item, n) => ({ title: `Title ${n}`, notes: `Note ${n}` })),
-    reprice: change((item, n) => ({ listPrice: n })),
-    // Valid on this phone, but it may come after a sale that the other one has recorded.
-    redate: change(item => ({
-        purchaseDate: item.soldDate ?? addDays(SALE.soldDate, 2),
-    })),
-    sell: change((item, n) => ({
-        ...(item.status !== "sold" && { status: "sold" }),
-        soldPrice: n,
-        soldDate: addDays(item.purchaseDate, n % 20),
-        fees: n,
-    })),
-    move: change((item, n) => {
-        if (item.status === "sold") return saleUndone(item);
-        return item.status === "listed"
-            ? { status: "unsold" }
-            : { ...LISTING, listPrice: n };
-    }),
-};
+/** One `{kind, recordId, path, value, saleId, step}` for each value that a request changed. */
+function typedBy({ kind, action, recordId, fields }, before, after, step) {
+    const saleId = after?.saleId ?? before?.saleId;
+    const typed = [];
+    const note = (path, value, isRemoval = false) =>
+        typed.push({ kind, recordId, path, value, saleId, step, isRemoval });
 
-const weighted = weights =>
-    fc.oneof(
-        ...Object.entries(weights).map(([name, weight]) => ({
-            arbitrary: fc.constant(name),
-            weight,
-        })),
+    if (action === "delete") {
+        filterValues(kind, before, (path, value) => note(path, value, true));
+        return typed;
+    }
+    const changed = changedValues(kind, before ?? kind.blank, fields);
+    filterValues(kind, changed, (path, value) => note(path, value));
+    // A sale's platform is part of it, changed or not, and an undo takes it back with the rest.
+    if (before && before.saleId !== after.saleId)
+        note("platformId", after.platformId, !after.saleId);
+    return typed;
+}
+
+async function takeStep(phone, step, n) {
+    server.clock.advance(HOUR_MS);
+    phone.network = NETWORKS.offline;
+    const requests = requestsOf(phone, step, n);
+    const shownBefore = requests.map(request => recordOn(phone, request));
+    await phone.save(requests);
+    const typed = requests.flatMap((request, place) =>
+        typedBy(request, shownBefore[place], recordOn(phone, request), n),
+    );
+    await phone.sync();
+
+    phone.network = NETWORKS[step.network];
+    phone.storage.writesLeft = step.crashAfter ?? Infinity;
+    await phone.sync();
+    phone.network = NETWORKS.offline;
+    if (step.crashAfter !== null) await phone.restart();
+    return typed;
+}
+
+function stands({ kind, recordId, path, value }, records) {
+    const record = records[kind.name].find(({ id }) => id === recordId);
+    return Boolean(record) && isDeepStrictEqual(valueAt(record, path), value);
+}
+
+/** A sale's figures are replaced only by an edit of that same sale, and anything by a removal that saw it. */
+function wasReplaced(earlier, allTyped) {
+    return allTyped.some(
+        later =>
+            later.step > earlier.step &&
+            later.recordId === earlier.recordId &&
+            later.path === earlier.path &&
+            (!later.isRemoval || later.value === earlier.value) &&
+            (!SALE_FIGURES.includes(earlier.path) ||
+                later.saleId === earlier.saleId),
+    );
+}
+
+const wasReported = ({ recordId, path, value }, { notices }) =>
+    notices.some(
+        notice =>
+            notice.recordId === recordId && notice.setAside[path] === value,
     );
 
-const anyStep = fc.record({
-    phoneNumber: fc.nat(1),
-    itemNumber: fc.nat(2),
-    edit: weighted({
-        add: 1,
-        delete: 1,
-        rename: 3,
-        reprice: 3,
-        redate: 2,
-        sell: 4,
-        move: 5,
-    }),
-    network: weighted({ good: 2, offline: 4, losesReplies: 2 }),
-    // How many more writes reach storage before the app dies and is opened again.
-    crashAfter: fc.option(fc.nat(4), { freq: 2 }),
-});
-const anyClockError = fc.constantFrom(0, -48 * HOUR_MS, 48 * HOUR_MS);
+/** A status is a button, not a value, and an undo types nothing. The sale's own figures cover both. */
+const isTypedValue = ({ kind, path, value, isRemoval }) =>
+    !isRemoval &&
+    path !== "status" &&
+    !(kind === ITEMS && value === ITEMS.blank[path]);
 
-const oldestFirst = items =>
-    items.toSorted((a, b) => a.createdAt.localeCompare(b.createdAt));
-
-/** Gives the edit that the phone queued. */
-async function takeStep(phone, { itemNumber, edit, network, crashAfter }, n) {
-    server.clock.advance(HOUR_MS);
-    phone.network = NETWORKS[network];
-    const items = oldestFirst(phone.state().items);
-    const item = items[itemNumber % items.length];
-    await (item ? EDITS[edit] : add)(phone, item, n);
-    const queued = phone.state().waiting.at(-1);
-
-    phone.storage.writesLeft = crashAfter ?? Infinity;
-    await phone.sync();
-    if (crashAfter !== null) await phone.restart();
-    return queued;
+async function recordsOnServer(user) {
+    const records = {};
+    for (const kind of KINDS)
+        records[kind.name] = await listRecords(server.db, kind, user.id);
+    return records;
 }
 
-/** The last value that each field was given, in the order that the edits were really made. */
-function lastValues(firstItemId, edits) {
-    const fieldsById = new Map([[firstItemId, {}]]);
-    for (const { kind, itemId, fields } of edits) {
-        if (kind === "delete") fieldsById.delete(itemId);
-        else if (kind === "add" || fieldsById.has(itemId)) {
-            fieldsById.set(itemId, { ...fieldsById.get(itemId), ...fields });
-        }
-    }
-    return fieldsById;
-}
+const comparable = records =>
+    KINDS.map(kind =>
+        records[kind.name]
+            .map(record => compact(kind, record))
+            .sort((a, b) => a.id.localeCompare(b.id)),
+    );
 
 async function checkStory(steps, clockErrors) {
-    const { user, id } = await sellerWithItem(server);
+    const { user } = await sellerWithItem(server);
     const phones = await Promise.all(
         clockErrors.map(clockError => startPhone(server, user, { clockError })),
     );
-    const edits = [];
+    const typed = [];
+    let restore = await backUp(server, user);
     try {
-        for (const [n, step] of steps.entries()) {
-            edits.push(await takeStep(phones[step.phoneNumber], step, n));
+        for (const [place, step] of steps.entries()) {
+            typed.push(
+                ...(await takeStep(phones[step.phoneNumber], step, place + 1)),
+            );
+            if (step.operator === "backsUp")
+                restore = await backUp(server, user);
+            if (step.operator === "restores") await restore();
         }
-        for (const phone of [...phones, phones[0]]) await phone.reconnect();
+        await reconnectAll(...phones);
     } finally {
         phones.forEach(phone => phone.stop());
     }
 
-    const onServer = oldestFirst((await user.get("/items")).body.items);
+    const records = await recordsOnServer(user);
     for (const phone of phones)
-        assert.deepEqual(oldestFirst(phone.state().items), onServer);
+        assert.deepEqual(comparable(phone.records()), comparable(records));
 
-    const rejectedIds = phones.flatMap(phone =>
-        phone.state().rejected.map(edit => edit.id),
-    );
-    const expected = lastValues(
-        id,
-        edits.filter(edit => !rejectedIds.includes(edit.id)),
-    );
+    const lost = typed
+        .filter(isTypedValue)
+        .filter(
+            value =>
+                !stands(value, records) &&
+                !wasReplaced(value, typed) &&
+                !wasReported(value, records),
+        );
     assert.deepEqual(
-        onServer.map(item => item.id),
-        [...expected.keys()],
+        lost.map(({ step, path, value }) => ({ step, path, value })),
+        [],
     );
-    for (const item of onServer) {
-        const fields = expected.get(item.id);
-        // A sale stands until it is undone, whatever a phone that had not heard of it marked.
-        const standingSale = fields.soldDate ? { status: "sold" } : {};
-        assert.deepEqual(item, { ...item, ...fields, ...standingSale });
-    }
 }
 
-test("two phones end equal, and lose no accepted edit, through lost replies, crashes and wrong clocks", () =>
+const anyClockError = fc.constantFrom(0, -48 * HOUR_MS, 48 * HOUR_MS);
+
+test("two phones end equal, and every typed value stands, was replaced by a later edit of its field, or was reported", () =>
     fc.assert(
         fc.asyncProperty(
             fc.array(anyStep, { maxLength: 30, size: "max" }),
             fc.tuple(anyClockError, anyClockError),
             checkStory,
         ),
-        { seed: 2027, numRuns: 30 },
+        { seed: 2027, numRuns: 40 },
     ));

@@ -3,17 +3,17 @@ import { periodOf, stepPeriod } from "@tagworth/rules/periods";
 import { useMemo } from "react";
 import Card from "../../Components/Card";
 import GoalHistory from "../../Components/GoalHistory";
-import { useItems } from "../../stores/inventory";
+import { useBooks } from "../../stores/books";
 
 const FIRST_MONTHS = 3;
 
-const EarlierMonths = ({ goals, currency, today }) => {
-    const { items } = useItems();
+const EarlierMonths = ({ today }) => {
+    const books = useBooks();
     const results = useMemo(() => {
         const lastMonth = stepPeriod(periodOf("month", today), -1);
         const period = { from: null, to: lastMonth.to };
-        return goalResults({ items, goals, currency, period, today });
-    }, [items, goals, currency, today]);
+        return goalResults(books, period, today);
+    }, [books, today]);
     if (results.length === 0) return null;
 
     return (
@@ -21,7 +21,7 @@ const EarlierMonths = ({ goals, currency, today }) => {
             <GoalHistory
                 results={results}
                 count={FIRST_MONTHS}
-                currency={currency}
+                currency={books.currency}
             />
         </Card>
     );

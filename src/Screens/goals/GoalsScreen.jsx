@@ -1,14 +1,14 @@
 import { goalToOffer } from "@tagworth/rules/goals";
 import { GOAL_TEXTS } from "@tagworth/rules/goalText";
 import { useState } from "react";
-import { useToday } from "../../Api/account";
-import { useGoals } from "../../Api/goals";
 import Button from "../../Components/Button";
 import Notice from "../../Components/Notice";
 import NotLoaded from "../../Components/NotLoaded";
 import Screen from "../../Components/Screen";
+import { useGoals } from "../../stores/goals";
 import { useItems } from "../../stores/inventory";
 import { useThisMonth } from "../../stores/thisMonth";
+import { useToday } from "../../stores/today";
 import EarlierMonths from "./EarlierMonths";
 import GoalsSheet from "./GoalsSheet";
 import MonthSoFar from "./MonthSoFar";
@@ -70,11 +70,7 @@ const GoalsScreen = () => {
                         />
                     ),
             )}
-            <EarlierMonths
-                goals={goals.data}
-                currency={currency}
-                today={today}
-            />
+            <EarlierMonths today={today} />
             <GoalsSheet
                 visible={isEditing}
                 thisMonth={thisMonth}

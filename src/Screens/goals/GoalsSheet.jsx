@@ -1,10 +1,11 @@
 import { goalSchema } from "@tagworth/rules/goals";
+import { changedEntries } from "@tagworth/rules/lists";
 import { monthName } from "@tagworth/rules/periods";
-import { useSaveGoal } from "../../Api/goals";
 import MoneyField from "../../Components/form/MoneyField";
 import NumberField from "../../Components/form/NumberField";
 import { fieldOf, useForm } from "../../Components/form/useForm";
 import FormSheet from "../../Components/FormSheet";
+import { useSaveGoal } from "../../stores/goals";
 
 const GoalsSheet = ({
     visible,
@@ -14,13 +15,14 @@ const GoalsSheet = ({
     const saveGoal = useSaveGoal();
     const form = useForm({
         schema: goalSchema,
+        enableReinitialize: !visible,
         initialValues: {
             profitTarget:
                 goal?.currency === currency ? goal.profitTarget : null,
             itemsSoldTarget: goal?.itemsSoldTarget ?? null,
         },
         async onSubmit(targets) {
-            await saveGoal.mutateAsync({ month, ...targets });
+            await saveGoal(month, changedEntries(form.initialValues, targets));
             onClose();
         },
     });

@@ -1,14 +1,21 @@
 import { targetsText } from "@tagworth/rules/goalText";
 import { monthName } from "@tagworth/rules/periods";
-import { useSaveGoal } from "../../Api/goals";
 import Button from "../../Components/Button";
 import Card from "../../Components/Card";
 import EmptyState from "../../Components/EmptyState";
-import ErrorNotice from "../../Components/ErrorNotice";
+import { useToast } from "../../Config/contexts";
+import { useSaveGoal } from "../../stores/goals";
 
 /** A month without goals. With an `offer` of earlier ones, a tap takes those up again. */
 const NoGoalsCard = ({ month, offer }) => {
     const saveGoal = useSaveGoal();
+    const toast = useToast();
+    const takeOffer = () => {
+        const { profitTarget, itemsSoldTarget } = offer;
+        saveGoal(month, { profitTarget, itemsSoldTarget }).catch(error =>
+            toast(error.message),
+        );
+    };
     const message = offer
         ? `In ${monthName(offer.month)} you aimed for ${targetsText(offer)}.`
         : "Pick a profit to aim for, and see each day what it takes to get there.";
@@ -24,12 +31,10 @@ const NoGoalsCard = ({ month, offer }) => {
                     <Button
                         label="Use the same goals"
                         variant="outline"
-                        busy={saveGoal.isPending}
-                        onPress={() => saveGoal.mutate({ ...offer, month })}
+                        onPress={takeOffer}
                     />
                 )}
             </EmptyState>
-            <ErrorNotice error={saveGoal.error} />
         </Card>
     );
 };

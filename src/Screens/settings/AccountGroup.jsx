@@ -1,13 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { countText } from "@tagworth/rules/text";
 import { useState } from "react";
-import { useAccount } from "../../Api/account";
 import { useSignOut } from "../../Api/auth";
 import ConfirmDialog from "../../Components/ConfirmDialog";
 import Group from "../../Components/Group";
 import LinkRow from "../../Components/LinkRow";
-import { useWaitingEditCount } from "../../stores/inventory";
-import { useQueuedScans, useWaitingScanEdits } from "../../stores/scans";
+import { useAccount } from "../../stores/account";
+import { useSyncState } from "../../stores/records";
 
 function signOutQuestion(unsynced) {
     if (unsynced === 0)
@@ -26,10 +25,7 @@ const AccountGroup = () => {
     const navigation = useNavigation();
     const { email } = useAccount();
     const signOut = useSignOut();
-    const unsynced =
-        useWaitingEditCount() +
-        useQueuedScans().length +
-        useWaitingScanEdits().length;
+    const unsynced = useSyncState(state => state.waiting.length);
     const [isAsking, setIsAsking] = useState(false);
 
     return (
@@ -45,7 +41,6 @@ const AccountGroup = () => {
                     icon="log-out"
                     title="Sign out"
                     detail={email}
-                    disabled={signOut.isPending}
                     onPress={() => setIsAsking(true)}
                 />
                 <LinkRow
@@ -59,7 +54,7 @@ const AccountGroup = () => {
                 visible={isAsking}
                 title="Sign out?"
                 {...signOutQuestion(unsynced)}
-                onConfirm={signOut.mutate}
+                onConfirm={signOut}
                 onClose={() => setIsAsking(false)}
             />
         </>

@@ -1,8 +1,8 @@
 import { shortMoneyText } from "@tagworth/rules/money";
 import { useState } from "react";
-import { useAccount } from "../../Api/account";
 import Group from "../../Components/Group";
 import LinkRow from "../../Components/LinkRow";
+import { useAccount } from "../../stores/account";
 import TargetsSheet from "./TargetsSheet";
 
 const BuyingGroup = () => {

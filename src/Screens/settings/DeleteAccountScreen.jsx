@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { useAccount, useDeleteAccount } from "../../Api/account";
+import { useDeleteAccount } from "../../Api/account";
 import { useUsage } from "../../Api/usage";
 import Button from "../../Components/Button";
 import Card from "../../Components/Card";
@@ -8,6 +8,7 @@ import ErrorNotice from "../../Components/ErrorNotice";
 import Notice from "../../Components/Notice";
 import Screen from "../../Components/Screen";
 import Text from "../../Components/Text";
+import { useAccount } from "../../stores/account";
 import { useManageSubscription } from "../billing/useManageSubscription";
 
 const DeleteAccountScreen = ({ navigation }) => {
@@ -33,8 +34,8 @@ const DeleteAccountScreen = ({ navigation }) => {
         <Screen title="Delete account" footer={footer}>
             <Card title="This can't be undone">
                 <Text color="muted">
-                    Your inventory, scans, photos, goals and credits will be
-                    removed, and every phone signed out.
+                    Your inventory, returns, expenses, scans, photos, goals and
+                    credits will be removed, and every phone signed out.
                 </Text>
                 <Notice
                     tone="caution"
@@ -49,8 +50,12 @@ const DeleteAccountScreen = ({ navigation }) => {
                     />
                 )}
             </Card>
-            <Card title="Keep your books">
-                <Text color="muted">You may need your sales at tax time.</Text>
+            <Card title="Keep your records">
+                <Text color="muted">
+                    You may need them at tax time. Export the whole ledger to
+                    keep returns and expenses too, and each year's receipts if
+                    you have any.
+                </Text>
                 <Button
                     label="Export first"
                     icon="share"

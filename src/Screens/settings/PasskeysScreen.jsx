@@ -1,7 +1,6 @@
 import { dayText } from "@tagworth/rules/dates";
+import moment from "moment";
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
-import { phoneDate } from "../../Api/account";
 import {
     useCreatePasskey,
     usePasskeys,
@@ -9,26 +8,36 @@ import {
     useSupportsPasskeys,
 } from "../../Api/passkeys";
 import Button from "../../Components/Button";
-import Card from "../../Components/Card";
 import ConfirmDialog from "../../Components/ConfirmDialog";
 import EmptyState from "../../Components/EmptyState";
 import ErrorNotice from "../../Components/ErrorNotice";
-import IconButton from "../../Components/IconButton";
-import IconTile from "../../Components/IconTile";
+import Group from "../../Components/Group";
+import LinkRow from "../../Components/LinkRow";
 import Notice from "../../Components/Notice";
 import NotLoaded from "../../Components/NotLoaded";
 import Screen from "../../Components/Screen";
-import Text from "../../Components/Text";
-import { space } from "../../Config/theme";
+import { phoneDate, useToday } from "../../stores/today";
+import PasskeySheet from "./PasskeySheet";
+
+function historyText({ createdAt, lastUsedAt }, today) {
+    const when = instant =>
+        `${dayText(phoneDate(instant), today)}, ${moment(instant).format("LT")}`;
+    const use = lastUsedAt ? `Last used ${when(lastUsedAt)}` : "Not used yet";
+    return `Created ${when(createdAt)}\n${use}`;
+}
 
 const PasskeysScreen = () => {
     const isSupported = useSupportsPasskeys();
     const { data: passkeys, error, refetch } = usePasskeys();
     const create = useCreatePasskey();
     const remove = useRemovePasskey();
-    const [removingId, setRemovingId] = useState(null);
+    const today = useToday();
+    const [sheet, setSheet] = useState({
+        passkey: { name: "" },
+        visible: false,
+    });
+    const [isRemoving, setIsRemoving] = useState(false);
 
-    const dayOf = instant => dayText(phoneDate(instant));
     const footer = isSupported ? (
         <Button
             label="Create a passkey"
@@ -52,46 +61,34 @@ const PasskeysScreen = () => {
                     message="Sign in with your face, fingerprint or screen lock instead of an emailed code."
                 />
             )}
-            {passkeys?.map(({ id, createdAt, lastUsedAt }) => (
-                <Card key={id} style={styles.row}>
-                    <IconTile icon="key" />
-                    <View style={styles.words}>
-                        <Text variant="label">Created {dayOf(createdAt)}</Text>
-                        <Text variant="caption" color="muted">
-                            {lastUsedAt
-                                ? `Last used ${dayOf(lastUsedAt)}`
-                                : "Not used yet"}
-                        </Text>
-                    </View>
-                    <IconButton
-                        icon="trash-2"
-                        label={`Remove the passkey created ${dayOf(createdAt)}`}
-                        color="loss"
-                        onPress={() => setRemovingId(id)}
-                    />
-                </Card>
-            ))}
+            {passkeys?.length > 0 && (
+                <Group title="Your passkeys">
+                    {passkeys.map(passkey => (
+                        <LinkRow
+                            key={passkey.id}
+                            title={passkey.name}
+                            detail={historyText(passkey, today)}
+                            onPress={() => setSheet({ passkey, visible: true })}
+                        />
+                    ))}
+                </Group>
+            )}
+            <PasskeySheet
+                {...sheet}
+                onRemove={() => setIsRemoving(true)}
+                onClose={() => setSheet({ ...sheet, visible: false })}
+            />
             <ConfirmDialog
-                visible={removingId !== null}
-                title="Remove this passkey?"
-                message="It will stop working. You can always sign in with your email."
+                visible={isRemoving}
+                title={`Remove “${sheet.passkey.name}”?`}
+                message="This passkey will stop working. You can always sign in with your email."
                 confirmLabel="Remove passkey"
                 isDestructive
-                onConfirm={() => remove.mutate(removingId)}
-                onClose={() => setRemovingId(null)}
+                onConfirm={() => remove.mutate(sheet.passkey.id)}
+                onClose={() => setIsRemoving(false)}
             />
         </Screen>
     );
 };
 
 export default PasskeysScreen;
-
-const styles = StyleSheet.create({
-    row: {
-        flexDirection: "row",
-        alignItems: "center",
-        padding: space.md,
-        paddingRight: space.xs,
-    },
-    words: { flex: 1 },
-});

@@ -1,7 +1,6 @@
+import { changedEntries, pick } from "@tagworth/rules/lists";
 import { platformSchema } from "@tagworth/rules/platforms";
 import { StyleSheet, View } from "react-native";
-import { useAccount, useUpdateAccount } from "../../Api/account";
-import { useSavePlatform } from "../../Api/platforms";
 import Button from "../../Components/Button";
 import FieldPair from "../../Components/form/FieldPair";
 import MoneyField from "../../Components/form/MoneyField";
@@ -10,27 +9,28 @@ import TextField from "../../Components/form/TextField";
 import { fieldOf, useForm } from "../../Components/form/useForm";
 import FormSheet from "../../Components/FormSheet";
 import { space } from "../../Config/theme";
+import { useAccount, useChangeSettings } from "../../stores/account";
+import { usePlatformActions } from "../../stores/platforms";
 
 /** Edits a platform, or adds one when `platform` has no id. */
 const PlatformSheet = ({ platform, visible, onClose }) => {
     const { currency, defaultPlatformId } = useAccount();
-    const save = useSavePlatform();
-    const updateAccount = useUpdateAccount();
+    const { addPlatform, changePlatform } = usePlatformActions();
+    const changeSettings = useChangeSettings();
     const { id, archived } = platform;
 
     const form = useForm({
-        initialValues: platform,
+        initialValues: pick(platform, Object.keys(platformSchema.fields)),
         schema: platformSchema,
         async onSubmit(values) {
-            await save.mutateAsync(values);
+            if (id) await changePlatform(id, changedEntries(platform, values));
+            else await addPlatform(values);
             onClose();
         },
     });
 
-    const closing = {
-        onSuccess: onClose,
-        onError: error => form.setStatus(error.message),
-    };
+    const closeAfter = saving =>
+        saving.then(onClose, error => form.setStatus(error.message));
 
     return (
         <FormSheet
@@ -78,9 +78,8 @@ const PlatformSheet = ({ platform, visible, onClose }) => {
                             disabled={form.dirty}
                             style={styles.action}
                             onPress={() =>
-                                updateAccount.mutate(
-                                    { defaultPlatformId: id },
-                                    closing,
+                                closeAfter(
+                                    changeSettings({ defaultPlatformId: id }),
                                 )
                             }
                         />
@@ -91,7 +90,9 @@ const PlatformSheet = ({ platform, visible, onClose }) => {
                         disabled={form.dirty}
                         style={styles.action}
                         onPress={() =>
-                            save.mutate({ id, archived: !archived }, closing)
+                            closeAfter(
+                                changePlatform(id, { archived: !archived }),
+                            )
                         }
                     />
                 </View>

@@ -6,14 +6,14 @@ import {
 } from "@tagworth/rules/platforms";
 import { foldText } from "@tagworth/rules/text";
 import { useState } from "react";
-import { useAccount } from "../../Api/account";
-import { usePlatforms } from "../../Api/platforms";
 import Group from "../../Components/Group";
 import LinkRow from "../../Components/LinkRow";
 import Notice from "../../Components/Notice";
 import NotLoaded from "../../Components/NotLoaded";
 import Screen from "../../Components/Screen";
 import Text from "../../Components/Text";
+import { useAccount } from "../../stores/account";
+import { usePlatforms } from "../../stores/platforms";
 import PlatformSheet from "./PlatformSheet";
 
 const BLANK = {

@@ -1,18 +1,20 @@
 import { targetsSchema } from "@tagworth/rules/account";
-import { useAccount, useUpdateAccount } from "../../Api/account";
+import { changedEntries } from "@tagworth/rules/lists";
 import MoneyField from "../../Components/form/MoneyField";
 import NumberField from "../../Components/form/NumberField";
 import { fieldOf, useForm } from "../../Components/form/useForm";
 import FormSheet from "../../Components/FormSheet";
+import { useAccount, useChangeSettings } from "../../stores/account";
 
 const TargetsSheet = ({ visible, onClose }) => {
     const { roiTargetPct, minProfit, currency } = useAccount();
-    const update = useUpdateAccount();
+    const changeSettings = useChangeSettings();
     const form = useForm({
         initialValues: { roiTargetPct, minProfit },
         schema: targetsSchema,
+        enableReinitialize: !visible,
         async onSubmit(targets) {
-            await update.mutateAsync(targets);
+            await changeSettings(changedEntries(form.initialValues, targets));
             onClose();
         },
     });
