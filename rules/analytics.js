@@ -1,8 +1,9 @@
 // The one definition of each sales figure, for Home, Analytics, Goals and the assistant.
 import { percentile } from "./compFigures.js";
 import { daysBetween, monthOf } from "./dates.js";
-import { itemProfit, itemRevenue } from "./itemFigures.js";
-import { groupBy, sumOf } from "./lists.js";
+import { itemRevenue } from "./itemFigures.js";
+import { isReturn, lineProfit } from "./ledger.js";
+import { groupBy } from "./lists.js";
 import { roiOf } from "./money.js";
 import { isWithin } from "./periods.js";
 import { NO_PLATFORM } from "./platforms.js";
@@ -13,29 +14,45 @@ export function inCurrency(items, currency) {
     return items.filter(item => item.currency === currency);
 }
 
-export function soldIn(items, period) {
-    return items.filter(
-        item => item.status === "sold" && isWithin(item.soldDate, period),
-    );
+/** The ledger lines, of sales and of returns, that are dated in a period. */
+export function linesIn(lines, period) {
+    return lines.filter(line => isWithin(line.soldDate, period));
 }
 
 // One pass, because a phone runs this over every sale for each breakdown.
-function addUp(sales) {
+function addUp(lines) {
     const sums = {
+        itemsSold: 0,
+        unknownCostCount: 0,
         soldPrice: 0,
         revenue: 0,
+        costedRevenue: 0,
+        refunds: 0,
         cost: 0,
+        costBeforeReturns: 0,
         fees: 0,
         shipping: 0,
         profit: 0,
     };
-    for (const sale of sales) {
-        sums.soldPrice += sale.soldPrice;
-        sums.revenue += itemRevenue(sale);
-        sums.cost += sale.cost ?? 0;
-        sums.fees += sale.fees;
-        sums.shipping += sale.shipping;
-        sums.profit += itemProfit(sale) ?? 0;
+    for (const line of lines) {
+        sums.cost += line.cost ?? 0;
+        sums.fees += line.fees;
+        sums.shipping += line.shipping;
+        sums.profit += lineProfit(line) ?? 0;
+        if (isReturn(line)) {
+            sums.refunds += line.refund;
+            continue;
+        }
+
+        sums.itemsSold += 1;
+        sums.soldPrice += line.soldPrice;
+        sums.revenue += itemRevenue(line);
+        if (line.cost === null) {
+            sums.unknownCostCount += 1;
+        } else {
+            sums.costedRevenue += itemRevenue(line);
+            sums.costBeforeReturns += line.cost;
+        }
     }
     return sums;
 }
@@ -45,32 +62,29 @@ const averageOf = (total, count) =>
     count > 0 ? Math.floor(total / count) : null;
 
 /**
- * What some sales add up to. A sale whose cost is unknown counts in items sold, revenue, fees and
- * shipping, and in nothing that needs a cost.
+ * What some ledger lines add up to. Fees, shipping and cost are net of returns. A sale whose cost is
+ * unknown counts in items sold, revenue, refunds, fees and shipping, and in nothing that needs a cost.
  */
-export function salesTotals(sales) {
-    const { soldPrice, revenue, cost, fees, shipping, profit } = addUp(sales);
-    const uncosted = sales.filter(sale => sale.cost === null);
-    const costedRevenue = revenue - sumOf(uncosted, itemRevenue);
+export function salesTotals(lines) {
+    const { soldPrice, costedRevenue, ...sums } = addUp(lines);
+    const { itemsSold, unknownCostCount, profit } = sums;
+    const proceeds = sums.revenue - sums.refunds - sums.fees - sums.shipping;
 
     return {
-        revenue,
-        cost,
-        fees,
-        shipping,
-        profit,
-        itemsSold: sales.length,
-        unknownCostCount: uncosted.length,
-        roiPct: roiOf(profit, cost),
+        returnCount: lines.length - itemsSold,
+        ...sums,
+        unknownCostProceeds: proceeds - sums.cost - profit,
+        // A restock of an earlier period's sale must not shrink what this period's ROI is measured by.
+        roiPct: roiOf(profit, sums.costBeforeReturns),
         marginPct: costedRevenue > 0 ? (profit * 100) / costedRevenue : null,
-        averageProfit: averageOf(profit, sales.length - uncosted.length),
-        averageSoldPrice: averageOf(soldPrice, sales.length),
+        averageProfit: averageOf(profit, itemsSold - unknownCostCount),
+        averageSoldPrice: averageOf(soldPrice, itemsSold),
     };
 }
 
 /** True when there are sales and none has a cost, so that a profit of 0 would say too much. */
-export function isProfitUnknown({ itemsSold, unknownCostCount }) {
-    return itemsSold > 0 && unknownCostCount === itemsSold;
+export function isProfitUnknown({ itemsSold, unknownCostCount, profit }) {
+    return itemsSold > 0 && unknownCostCount === itemsSold && profit === 0;
 }
 
 /** Days from listing to sale. Null unless the item was listed and then sold. */
@@ -80,7 +94,8 @@ function daysToSell({ listedDate, soldDate }) {
     return daysBetween(listedDate, soldDate);
 }
 
-export function sellingSpeed(sales) {
+export function sellingSpeed(lines) {
+    const sales = lines.filter(line => !isReturn(line));
     const days = sales.map(daysToSell).filter(count => count !== null);
     return {
         medianDays: percentile(days, 0.5),
@@ -88,12 +103,7 @@ export function sellingSpeed(sales) {
     };
 }
 
-const groupOf = (key, name, sales) => ({
-    key,
-    name,
-    sales,
-    ...salesTotals(sales),
-});
+const groupOf = (key, name, lines) => ({ key, name, ...salesTotals(lines) });
 
 const mostProfitableFirst = (a, b) =>
     isProfitUnknown(a) - isProfitUnknown(b) ||
@@ -101,11 +111,11 @@ const mostProfitableFirst = (a, b) =>
     b.itemsSold - a.itemsSold ||
     (a.name < b.name ? -1 : 1);
 
-/** Groups of `{key, name, sales, ...salesTotals}`. Sales without a platform have the key null. */
-export function salesByPlatform(sales, platforms) {
+/** Groups of `{key, name, ...salesTotals}`. Sales without a platform have the key null. */
+export function salesByPlatform(lines, platforms) {
     const nameOf = id =>
         (platforms.find(platform => platform.id === id) ?? NO_PLATFORM).name;
-    return [...groupBy(sales, sale => sale.platformId)]
+    return [...groupBy(lines, line => line.platformId)]
         .map(([id, group]) => groupOf(id, nameOf(id), group))
         .sort(mostProfitableFirst);
 }
@@ -114,11 +124,11 @@ export function salesByPlatform(sales, platforms) {
  * The same groups by "category" or "source". Spellings that differ only in case or accents are one
  * group, named by the commonest.
  */
-export function salesByField(sales, field) {
-    const spellings = [...groupBy(sales, sale => sale[field]).values()].sort(
+export function salesByField(lines, field) {
+    const spellings = [...groupBy(lines, line => line[field]).values()].sort(
         (a, b) => b.length - a.length,
     );
-    return [...groupBy(spellings, ([sale]) => foldText(sale[field]))]
+    return [...groupBy(spellings, ([line]) => foldText(line[field]))]
         .map(([key, alike]) => {
             const group = alike.flat();
             return groupOf(
@@ -130,15 +140,19 @@ export function salesByField(sales, field) {
         .sort(mostProfitableFirst);
 }
 
-/** A Map from each "YYYY-MM" that had a sale to its sales. */
-export function salesByMonth(sales) {
-    return groupBy(sales, sale => monthOf(sale.soldDate));
+/** A Map from each "YYYY-MM" that had a sale or a return to its lines. */
+export function salesByMonth(lines) {
+    return groupBy(lines, line => monthOf(line.soldDate));
 }
 
 /** Of `salesByPlatform`, the platform with the highest total profit, or null. */
 export function bestPlatform(groups) {
     return (
-        groups.find(group => group.key !== null && !isProfitUnknown(group)) ??
-        null
+        groups.find(
+            group =>
+                group.key !== null &&
+                group.itemsSold > 0 &&
+                !isProfitUnknown(group),
+        ) ?? null
     );
 }

@@ -1,30 +1,71 @@
-// What the screens show. Here `items` are all of the account's, in any currency.
+// What Home, Analytics and Goals show.
 import {
     inCurrency,
+    linesIn,
     salesByField,
     salesByMonth,
     salesByPlatform,
     salesTotals,
     sellingSpeed,
-    soldIn,
 } from "./analytics.js";
-import { monthText } from "./dates.js";
+import { addMonths, monthOf } from "./dates.js";
+import { expensesIn, expenseTotals } from "./expenses.js";
 import { goalProgress } from "./goals.js";
+import { isReturn, ledgerLines, returnsByItem } from "./ledger.js";
 import { isWithin, periodToCompare } from "./periods.js";
-import { isInStock, portfolioLine, portfolioOf } from "./portfolio.js";
+import { portfolioOf } from "./portfolio.js";
+import { acquiredOn, costByReason, isInStock, removedIn } from "./stock.js";
+
+/**
+ * All of an account's records, in any currency, with the settings that its figures depend on.
+ *
+ * @typedef {object} Books
+ * @property {object[]} items
+ * @property {object[]} returns
+ * @property {object[]} hauls
+ * @property {object[]} expenses
+ * @property {object[]} distanceRates
+ * @property {object[]} platforms
+ * @property {object[]} goals
+ * @property {string} currency
+ * @property {string} taxYearStart
+ */
+
+const CHART_MONTHS = 12;
+
+function totalsIn(currency, lines) {
+    return {
+        ...salesTotals(inCurrency(lines, currency)),
+        otherCurrencyCount: lines.filter(
+            line => line.currency !== currency && !isReturn(line),
+        ).length,
+    };
+}
 
 /** The `salesTotals` of a period, with how many of its sales were in other currencies. */
-export function periodTotals({ items, currency, period }) {
-    const everySale = soldIn(items, period);
-    const sales = inCurrency(everySale, currency);
+export function periodTotals(books, period) {
+    return totalsIn(books.currency, linesIn(ledgerLines(books), period));
+}
+
+/** A period's expenses and removed stock, and what they leave of its profit. */
+export function netTotals(books, period, profit) {
+    const { currency } = books;
+    const expenses = expenseTotals(
+        inCurrency(expensesIn(period, books.expenses), currency),
+        books,
+    );
+    const removed = costByReason(
+        inCurrency(removedIn(period, books.items), currency),
+    );
     return {
-        ...salesTotals(sales),
-        otherCurrencyCount: everySale.length - sales.length,
+        expenses,
+        removed,
+        netProfit: profit - expenses.total - removed.lost,
     };
 }
 
 /** The portfolio now, with how many items in stock are in other currencies. */
-function stockTotals({ items, currency }) {
+export function stockTotals({ items, currency }) {
     const everyItem = items.filter(isInStock);
     const stock = inCurrency(everyItem, currency);
     return {
@@ -34,8 +75,9 @@ function stockTotals({ items, currency }) {
 }
 
 /** `{month, ...goalProgress}` for each month of the period that has begun and has a target. */
-export function goalResults({ items, goals, currency, period, today }) {
-    const months = salesByMonth(inCurrency(soldIn(items, period), currency));
+export function goalResults(books, period, today) {
+    const { goals, currency } = books;
+    const months = salesByMonth(inCurrency(ledgerLines(books), currency));
     return goals
         .filter(
             ({ month }) =>
@@ -51,52 +93,44 @@ export function goalResults({ items, goals, currency, period, today }) {
         .filter(result => result.profit || result.itemsSold);
 }
 
-/** The date of the first purchase or sale, before which there is nothing to show. */
-export function firstBusinessDay(items, today) {
-    return items.reduce((first, item) => {
-        const date = item.purchaseDate ?? item.soldDate ?? today;
-        return date < first ? date : first;
-    }, today);
+/** The date of the first purchase, sale or expense, before which there is nothing to show. */
+export function firstBusinessDay({ items, returns, expenses }, today) {
+    const returnsOf = returnsByItem(returns);
+    return [
+        ...items.map(item => acquiredOn(item, returnsOf(item))),
+        ...expenses.map(expense => expense.date),
+    ].reduce((first, date) => (date < first ? date : first), today);
 }
 
-function monthsNewestFirst(sales) {
-    return [...salesByMonth(sales)]
-        .map(([key, group]) => ({
-            key,
-            name: monthText(key),
-            ...salesTotals(group),
-        }))
-        .sort((a, b) => (a.key < b.key ? 1 : -1));
+/** `{month, ...salesTotals}` for the twelve months that end with the period, or with today. */
+function chartMonths(lines, period, today) {
+    const months = salesByMonth(lines);
+    const lastDay = period.to !== null && period.to < today ? period.to : today;
+    return Array.from({ length: CHART_MONTHS }, (_, place) => {
+        const month = monthOf(addMonths(lastDay, place + 1 - CHART_MONTHS));
+        return { month, ...salesTotals(months.get(month) ?? []) };
+    });
 }
 
-/** Every figure of the Analytics screen for one period. */
-export function analyticsReport({
-    items,
-    platforms,
-    goals,
-    snapshots,
-    currency,
-    period,
-    today,
-}) {
-    const counted = inCurrency(items, currency);
-    const sales = soldIn(counted, period);
+/** The sales figures of the Analytics screen for one period. */
+export function analyticsReport(books, period, today) {
+    const { currency } = books;
+    const everyLine = ledgerLines(books);
+    const inPeriod = linesIn(everyLine, period);
+    const lines = inCurrency(inPeriod, currency);
+    const totals = totalsIn(currency, inPeriod);
     const before =
         period.kind === "all" ? null : periodToCompare(period, today);
 
     return {
-        totals: periodTotals({ items, currency, period }),
-        totalsBefore:
-            before && periodTotals({ items, currency, period: before }),
-        speed: sellingSpeed(sales),
-        platforms: salesByPlatform(sales, platforms),
-        categories: salesByField(sales, "category"),
-        sources: salesByField(sales, "source"),
-        months: monthsNewestFirst(sales),
-        goals: goalResults({ items, goals, currency, period, today }),
-        stock: stockTotals({ items, currency }),
-        line: portfolioLine(counted, snapshots, today).filter(point =>
-            isWithin(point.date, period),
-        ),
+        totals,
+        totalsBefore: before && totalsIn(currency, linesIn(everyLine, before)),
+        net: netTotals(books, period, totals.profit),
+        speed: sellingSpeed(lines),
+        platforms: salesByPlatform(lines, books.platforms),
+        categories: salesByField(lines, "category"),
+        sources: salesByField(lines, "source"),
+        months: chartMonths(inCurrency(everyLine, currency), period, today),
+        goals: goalResults(books, period, today),
     };
 }

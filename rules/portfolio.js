@@ -1,16 +1,15 @@
-// Portfolio value is the list price, or else the cost, of every item that is not sold.
+// Portfolio value is the list price, or else the cost, of every item in stock. Its history is worked
+// out from the records as they stand now, so it follows every correction.
 // Each function takes the items of one currency.
 import { addDays } from "./dates.js";
+import { returnsByItem } from "./ledger.js";
 import { sumOf } from "./lists.js";
+import { costOf, isInStock, staysInStock } from "./stock.js";
 
 // Ten years, so that one mistyped purchase date can't make a history of 28,000 days.
 const LONGEST_HISTORY_DAYS = 3653;
 
-export const isInStock = item => item.status !== "sold";
-
-function stockValue(item) {
-    return item.listPrice ?? item.cost ?? 0;
-}
+const stockValue = item => item.listPrice ?? item.cost ?? 0;
 
 export function portfolioOf(items) {
     const stock = items.filter(isInStock);
@@ -18,49 +17,72 @@ export function portfolioOf(items) {
     return {
         itemCount: stock.length,
         value: sumOf(stock, stockValue),
-        cost: sumOf(stock, item => item.cost ?? 0),
+        cost: costOf(stock),
         unknownCostCount: uncosted.length,
         unvaluedCount: uncosted.filter(item => item.listPrice === null).length,
     };
 }
 
-/** By how much the value moved on each day: at a purchase, at a listing and at a sale. */
-function changesByDay(items, today) {
+function valueOn(day, item, today) {
+    if (day >= today) return stockValue(item);
+
+    const { listPrice, listedDate } =
+        item.earlierListings.find(({ until }) => day < until) ?? item;
+    const isListedYet = listedDate === null || listedDate <= day;
+    return (isListedYet ? listPrice : null) ?? item.cost ?? 0;
+}
+
+/** The days on which an item's value may have moved, in order. */
+function repricingDays(item, today) {
+    const days = [item.listedDate, today];
+    for (const { listedDate, until } of item.earlierListings) {
+        days.push(listedDate, until);
+    }
+    return days.filter(day => day !== null && day <= today).sort();
+}
+
+/** By how much the portfolio's value moved on each day. */
+function changesByDay({ items, returns }, today) {
     const changes = new Map();
-    function add(date, amount) {
-        // A missing or future date counts as today, so that history ends at the value now.
-        const day = date !== null && date < today ? date : today;
+    const add = (day, amount) =>
         changes.set(day, (changes.get(day) ?? 0) + amount);
+    // A future date counts as today, so that the history ends at the value now.
+    const notAfterToday = date => (date > today ? today : date);
+
+    function addStay(item, from, until) {
+        let value = 0;
+        for (const day of [from, ...repricingDays(item, today)]) {
+            if (day < from || (until !== null && day >= until)) continue;
+            const newValue = valueOn(day, item, today);
+            add(day, newValue - value);
+            value = newValue;
+        }
+        if (until !== null) add(until, -value);
     }
 
+    const returnsOf = returnsByItem(returns);
     for (const item of items) {
-        const { purchaseDate, listedDate, soldDate } = item;
-        const notAfterSale = date =>
-            soldDate !== null && date > soldDate ? soldDate : date;
-        const boughtOn = notAfterSale(purchaseDate ?? listedDate ?? soldDate);
-        const listedOn =
-            listedDate !== null && listedDate > boughtOn
-                ? notAfterSale(listedDate)
-                : boughtOn;
-        const cost = item.cost ?? 0;
-
-        add(boughtOn, cost);
-        add(listedOn, stockValue(item) - cost);
-        if (soldDate !== null) add(soldDate, -stockValue(item));
+        const stays = staysInStock(item, returnsOf(item));
+        // An import can lack the purchase date, but the item was in stock by its first listing.
+        if (item.purchaseDate === null) {
+            const [firstPricedOn] = repricingDays(item, today);
+            if (firstPricedOn < stays[0].from) stays[0].from = firstPricedOn;
+        }
+        for (const { from, until } of stays) {
+            addStay(item, notAfterToday(from), until && notAfterToday(until));
+        }
     }
     return changes;
 }
 
-/**
- * `{date, portfolioValue}` for each day after `lastRecorded` up to today, worked out from the items'
- * dates and present prices. With nothing recorded, it starts at the first purchase.
- */
-export function portfolioHistory(items, lastRecorded, today) {
-    const changes = changesByDay(items, today);
+/** `{date, portfolioValue}` for each day from the first purchase to today. */
+export function portfolioHistory(records, today) {
+    const changes = changesByDay(records, today);
     const days = [...changes.keys()].sort();
-    const wanted = lastRecorded ? addDays(lastRecorded, 1) : (days[0] ?? today);
+    if (days.length === 0) return [];
+
     const earliest = addDays(today, -LONGEST_HISTORY_DAYS);
-    const from = wanted > earliest ? wanted : earliest;
+    const from = days[0] > earliest ? days[0] : earliest;
 
     const history = [];
     let portfolioValue = sumOf(
@@ -72,14 +94,4 @@ export function portfolioHistory(items, lastRecorded, today) {
         history.push({ date, portfolioValue });
     }
     return history;
-}
-
-/** The recorded days, then those not recorded yet. Today always comes from the items themselves. */
-export function portfolioLine(items, snapshots, today) {
-    const recorded = snapshots.filter(snapshot => snapshot.date < today);
-    if (recorded.length === 0 && items.length === 0) return [];
-    return [
-        ...recorded,
-        ...portfolioHistory(items, recorded.at(-1)?.date, today),
-    ];
 }

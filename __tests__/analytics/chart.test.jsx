@@ -1,10 +1,8 @@
-import { addDays, dayText } from "@tagworth/rules/dates";
+import { addDays, monthOf, monthText } from "@tagworth/rules/dates";
 import { fireEvent, render, screen } from "@testing-library/react-native";
 import PortfolioChart from "../../src/Screens/analytics/PortfolioChart";
 import { sellerWith } from "../inventory/steps";
-import { tap } from "../support/app";
-import { sql } from "../support/backend";
-import { openAnalytics, TODAY } from "./steps";
+import { A_MONTH_AGO, figure, openAnalytics, saleMaking } from "./steps";
 
 const WIDTH = 300;
 
@@ -94,20 +92,18 @@ test("a period with no points says so", async () => {
     expect(await screen.findByText("Nothing to chart")).toBeVisible();
 });
 
-test("earlier days come from the recorded snapshots", async () => {
-    const yesterday = addDays(TODAY, -1);
-    const user = await sellerWith({ purchaseDate: TODAY });
-    await sql(
-        "insert into value_snapshots (user_id, currency, date, portfolio_value, revision) values ($1, 'USD', $2, 7700, 1)",
-        [user.id, yesterday],
+test("a touch on the chart of months reads that month's profit", async () => {
+    await openAnalytics(
+        await sellerWith(
+            saleMaking(30_00),
+            saleMaking(-7_00, { soldDate: A_MONTH_AGO }),
+        ),
     );
-    await openAnalytics(user);
-    await tap("All time", "radio");
+    const chart = await screen.findByRole("img", { name: /^Profit by month/ });
+    fireEvent(chart, "layout", { nativeEvent: { layout: { width: 120 } } });
+    fireEvent(chart, "responderGrant", { nativeEvent: { locationX: 105 } });
 
     expect(
-        await screen.findByLabelText(
-            `from $77.00 on ${dayText(yesterday, TODAY)}`,
-            { exact: false },
-        ),
+        await figure(`${monthText(monthOf(A_MONTH_AGO))}: −$7.00`),
     ).toBeVisible();
 });

@@ -145,7 +145,9 @@ test("profit is broken down by category and by source", async () => {
             saleMaking(-4_00, { category: "Toys", source: "Goodwill" }),
         ),
     );
+    await tap("Category", "radio");
     expect(await figure(/^Toys: −\$4\.00/)).toBeVisible();
+    await tap("Source", "radio");
     expect(await figure(/^Goodwill: \$26\.00/)).toBeVisible();
 });
 

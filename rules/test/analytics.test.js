@@ -9,7 +9,7 @@ import {
 } from "../analytics.js";
 import { periodTotals } from "../analyticsReport.js";
 import { monthPeriod } from "../periods.js";
-import { sold, stocked } from "./support/business.js";
+import { booksOf, refunded, sold, stocked } from "./support/business.js";
 
 const PLATFORMS = [
     { id: "a", name: "eBay" },
@@ -17,7 +17,9 @@ const PLATFORMS = [
 ];
 
 const januaryOf = items =>
-    periodTotals({ items, currency: "USD", period: monthPeriod("2027-01") });
+    periodTotals(booksOf({ items }), monthPeriod("2027-01"));
+const februaryOf = records =>
+    periodTotals(booksOf(records), monthPeriod("2027-02"));
 const bestOf = sales => bestPlatform(salesByPlatform(sales, PLATFORMS))?.name;
 
 test("a period counts only the items sold in it", () => {
@@ -35,6 +37,30 @@ test("ROI is total profit over total cost, not the average of each sale's", () =
         sold({ cost: 900, soldPrice: 900 }),
     ];
     assert.equal(salesTotals(sales).roiPct, 100);
+});
+
+test("a return takes its refund and postage, less fees given back, off its own month", () => {
+    const returns = [
+        refunded({ refund: 15_00, returnPostage: 6_00, feesRefunded: 2_00 }),
+    ];
+    assert.equal(
+        februaryOf({ items: [sold({ fees: 5_00 })], returns }).profit,
+        -19_00,
+    );
+});
+
+test("restocking brings the item's cost back", () => {
+    const returns = [refunded({ refund: 40_00, restock: true, sale: sold() })];
+    assert.equal(februaryOf({ items: [stocked()], returns }).profit, -30_00);
+});
+
+test("restocking an earlier month's sale doesn't shrink the cost that ROI is measured by", () => {
+    const items = [
+        stocked(),
+        sold({ id: "vase", soldPrice: 60_00, soldDate: "2027-02-01" }),
+    ];
+    const returns = [refunded({ refund: 40_00, restock: true, sale: sold() })];
+    assert.equal(februaryOf({ items, returns }).roiPct, 200);
 });
 
 test("free finds have a profit and no ROI", () => {
@@ -67,6 +93,11 @@ test("a sale in another currency is counted as left out", () => {
         sold({ currency: "EUR" }),
     ]);
     assert.deepEqual([profit, otherCurrencyCount], [3000, 1]);
+});
+
+test("the average sold price is over every sale", () => {
+    const sales = [1000, 2000].map(soldPrice => sold({ soldPrice }));
+    assert.equal(salesTotals(sales).averageSoldPrice, 1500);
 });
 
 test("an average loss of under a cent is still a loss", () => {

@@ -5,6 +5,7 @@ import {
     expectedSaleCosts,
     itemProfit,
     itemRevenue,
+    usualFees,
 } from "../itemFigures.js";
 import { BLANK_ITEM } from "../items.js";
 
@@ -65,8 +66,18 @@ test("an item without a list price has no estimate", () => {
 });
 
 test("a small sale is expected to pay the platform's minimum fee", () => {
-    assert.deepEqual(expectedSaleCosts(9_00, POSHMARK), {
+    assert.deepEqual(expectedSaleCosts({ listPrice: 9_00 }, POSHMARK), {
         fees: 2_95,
         shipping: 1_00,
     });
+});
+
+test("the usual fee is charged on the buyer's shipping too", () => {
+    const sale = { soldPrice: 40_00, shippingCharged: 10_00 };
+    assert.equal(usualFees(sale, POSHMARK), 10_00);
+});
+
+test("an item's own shipping cost replaces its platform's", () => {
+    const heavy = { listPrice: 9_00, shipping: 12_00 };
+    assert.equal(expectedSaleCosts(heavy, POSHMARK).shipping, 12_00);
 });

@@ -1,8 +1,19 @@
-import { listSnapshots } from "./store.js";
+import { dateIn } from "@tagworth/rules/dates";
+import { withUserLocked } from "../account/lock.js";
+import { listSnapshots, refreshSnapshots } from "./store.js";
 
-export async function snapshotRoutes(app, { db }) {
-    app.get("/snapshots", async request => ({
-        currency: request.user.currency,
-        snapshots: await listSnapshots(db, request.user),
-    }));
+export async function snapshotRoutes(app, { db, clock }) {
+    app.get("/snapshots", request =>
+        withUserLocked(db, request.user.id, async (tx, user) => {
+            await refreshSnapshots(
+                tx,
+                user,
+                dateIn(user.timeZone, clock.now()),
+            );
+            return {
+                currency: user.currency,
+                snapshots: await listSnapshots(tx, user),
+            };
+        }),
+    );
 }

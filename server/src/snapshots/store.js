@@ -1,5 +1,8 @@
-import { groupBy } from "@tagworth/rules/lists";
+// A snapshot is one day of the portfolio's history. The history follows every correction, so an
+// account's snapshots are all worked out again whenever its records have changed.
 import { portfolioHistory } from "@tagworth/rules/portfolio";
+import { RETURNS } from "@tagworth/rules/returns";
+import { listRecords } from "../records/store.js";
 
 /** The snapshots in the account's present currency, oldest first. */
 export function listSnapshots(db, user) {
@@ -10,93 +13,53 @@ export function listSnapshots(db, user) {
     );
 }
 
-export async function timeZonesInUse(db) {
-    const rows = await db.rows("select distinct time_zone from users");
-    return rows.map(row => row.timeZone);
-}
-
-/**
- * The next accounts after `afterId` that have had an item, and whose snapshot for their own today is
- * missing or older than their last edit. `todays` gives the date in each time zone.
- */
-export function accountsDue(db, todays, afterId, limit) {
-    return db.rows(
-        `select id, currency, today, newest.revision,
-                (select max(date) from value_snapshots
-                 where user_id = users.id and currency = users.currency and date < today) as last_recorded
-         from users,
-              lateral (select ($1::jsonb ->> time_zone)::date as today) calendar,
-              lateral (select max(revision) as revision from items where user_id = users.id) newest
-         where id > $2 and today is not null and newest.revision > coalesce(
-             (select revision from value_snapshots
-              where user_id = users.id and currency = users.currency and date = today), 0)
-         order by id limit $3`,
-        [todays, afterId, limit],
+function isUpToDate(tx, { id, currency, lastRevision }, today) {
+    return tx.row(
+        `select date from value_snapshots
+         where user_id = $1 and currency = $2 and date = $3 and revision = $4`,
+        [id, currency, today, lastRevision],
     );
 }
 
-/** An item sold by the last recorded day adds nothing to any later one, so it is not read. */
-function itemsToValue(db, accounts) {
-    // The planner can't see into JSON, and without the ids as an array it reads every item.
-    return db.rows(
-        `select user_id, cost, list_price, purchase_date, listed_date, sold_date
-         from json_to_recordset($1) as account(id uuid, currency text, "lastRecorded" date)
-         join items on user_id = account.id and items.currency = account.currency
-         where user_id = any($2) and deleted_at is null
-           and (sold_date is null or "lastRecorded" is null or sold_date > "lastRecorded")`,
-        [JSON.stringify(accounts), accounts.map(account => account.id)],
-    );
-}
-
-/** Of two writers, the one that read the later edit wins. An account deleted meanwhile is skipped. */
-function writeSnapshots(db, snapshots) {
-    return db.run(
-        `insert into value_snapshots (user_id, currency, date, portfolio_value, revision)
-         select snapshot.* from json_to_recordset($1)
-             as snapshot("userId" uuid, currency text, date date, "portfolioValue" bigint, revision bigint)
-         where exists (select from users where id = "userId" for key share)
-         order by "userId", date
-         on conflict (user_id, currency, date) do update
-         set portfolio_value = excluded.portfolio_value, revision = excluded.revision
-         where excluded.revision > value_snapshots.revision`,
-        [JSON.stringify(snapshots)],
-    );
-}
-
-/** Writes each day that these accounts, as `accountsDue` gives them, have not recorded. */
-export async function recordSnapshots(db, accounts) {
-    const itemsByUser = groupBy(
-        await itemsToValue(db, accounts),
-        item => item.userId,
-    );
-    const snapshots = accounts.flatMap(
-        ({ id, currency, revision, lastRecorded, today }) =>
-            portfolioHistory(
-                itemsByUser.get(id) ?? [],
-                lastRecorded,
-                today,
-            ).map(day => ({
-                userId: id,
-                currency,
-                revision,
-                ...day,
-            })),
-    );
-    await writeSnapshots(db, snapshots);
-}
-
-/** Works the whole history out afresh, for when an import has changed the past. */
-export async function rebuildSnapshots(tx, { id, currency }, today) {
-    await tx.run(
-        "delete from value_snapshots where user_id = $1 and currency = $2",
+async function historyOf(tx, { id, currency }, today) {
+    const items = await tx.rows(
+        `select id, status, sale_id, cost, list_price, earlier_listings, purchase_date, listed_date,
+                sold_date, removed_date, (created_at at time zone 'UTC')::date as created_at
+         from items where user_id = $1 and currency = $2 and deleted_at is null`,
         [id, currency],
     );
-    const { revision } = await tx.row(
-        "select max(revision) as revision from items where user_id = $1",
-        [id],
+    const returns = await listRecords(tx, RETURNS, id);
+    return portfolioHistory({ items, returns }, today);
+}
+
+/** Brings the account's snapshots up to `today`. Call it with the user locked. */
+export async function refreshSnapshots(tx, user, today) {
+    if (await isUpToDate(tx, user, today)) return;
+
+    const history = await historyOf(tx, user, today);
+    await tx.run(
+        "delete from value_snapshots where user_id = $1 and currency = $2 and date <> all($3)",
+        [user.id, user.currency, history.map(day => day.date)],
     );
-    if (revision === null) return;
-    await recordSnapshots(tx, [
-        { id, currency, revision, lastRecorded: null, today },
-    ]);
+    // Only the days that moved are written, and today, whose revision says what has been taken in.
+    await tx.run(
+        `insert into value_snapshots (user_id, currency, revision, date, portfolio_value)
+         select $1, $2, $3, * from json_to_recordset($4) as day(date date, "portfolioValue" bigint)
+         on conflict (user_id, currency, date) do update
+         set portfolio_value = excluded.portfolio_value, revision = excluded.revision
+         where excluded.portfolio_value <> value_snapshots.portfolio_value or excluded.date = $5`,
+        [
+            user.id,
+            user.currency,
+            user.lastRevision,
+            JSON.stringify(history),
+            today,
+        ],
+    );
+}
+
+export function accountsWithItems(db) {
+    return db.rows(
+        "select id from users where exists (select from items where user_id = users.id)",
+    );
 }

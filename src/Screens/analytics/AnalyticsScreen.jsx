@@ -4,47 +4,34 @@ import {
 } from "@tagworth/rules/analyticsReport";
 import { isWithin, periodOf, stepPeriod } from "@tagworth/rules/periods";
 import { useMemo, useState } from "react";
-import { useAccount, useToday } from "../../Api/account";
-import { useGoals } from "../../Api/goals";
-import { usePlatforms } from "../../Api/platforms";
-import { useSnapshots } from "../../Api/snapshots";
 import Button from "../../Components/Button";
 import EmptyState from "../../Components/EmptyState";
+import IconButton from "../../Components/IconButton";
 import NotLoaded from "../../Components/NotLoaded";
 import Screen from "../../Components/Screen";
 import Text from "../../Components/Text";
+import { useBooks } from "../../stores/books";
 import { useItems } from "../../stores/inventory";
+import { useToday } from "../../stores/today";
+import BreakdownCard from "./BreakdownCard";
 import GoalsCard from "./GoalsCard";
+import MoneyCard from "./MoneyCard";
+import MonthsCard from "./MonthsCard";
 import PeriodCard from "./PeriodCard";
 import PeriodPills from "./PeriodPills";
 import PortfolioCard from "./PortfolioCard";
-import SalesCards from "./SalesCards";
 
-const Report = ({ items }) => {
-    const { currency } = useAccount();
+const Report = ({ books }) => {
+    const { currency } = books;
     const today = useToday();
     const [period, setPeriod] = useState(() => periodOf("month", today));
     const firstDay = useMemo(
-        () => firstBusinessDay(items, today),
-        [items, today],
+        () => firstBusinessDay(books, today),
+        [books, today],
     );
-
-    // The totals never wait for these three. Each card says so if its own is missing.
-    const { data: platforms } = usePlatforms();
-    const { data: goals } = useGoals();
-    const { data: snapshots } = useSnapshots();
     const report = useMemo(
-        () =>
-            analyticsReport({
-                items,
-                platforms: platforms ?? [],
-                goals: goals ?? [],
-                snapshots: snapshots ?? [],
-                currency,
-                period,
-                today,
-            }),
-        [items, platforms, goals, snapshots, currency, period, today],
+        () => analyticsReport(books, period, today),
+        [books, period, today],
     );
 
     return (
@@ -64,31 +51,50 @@ const Report = ({ items }) => {
             <Text variant="caption" color="muted" align="center">
                 ROI is profit as a share of what the items cost.
             </Text>
-            <PortfolioCard
-                line={report.line}
-                stock={report.stock}
+            <MoneyCard
+                totals={report.totals}
+                net={report.net}
                 currency={currency}
-                today={today}
             />
+            <MonthsCard
+                months={report.months}
+                period={period}
+                currency={currency}
+            />
+            <BreakdownCard report={report} currency={currency} />
+            <PortfolioCard books={books} period={period} today={today} />
             <GoalsCard
                 results={report.goals}
                 currency={currency}
                 isRunning={isWithin(today, period)}
             />
-            <SalesCards report={report} currency={currency} />
         </>
     );
 };
 
 const AnalyticsScreen = ({ navigation }) => {
-    const { items, isLoading, error, retry } = useItems();
+    const { isLoading, error, retry } = useItems();
+    const books = useBooks();
     const isHere = !isLoading && !error;
+    const hasFigures = books.items.length + books.expenses.length > 0;
 
     return (
-        <Screen title="Analytics">
+        <Screen
+            title="Analytics"
+            trailing={
+                hasFigures && (
+                    <IconButton
+                        icon="file-text"
+                        label="Year's report"
+                        color="inverse"
+                        onPress={() => navigation.navigate("YearReport")}
+                    />
+                )
+            }
+        >
             {!isHere && <NotLoaded error={error} onRetry={retry} />}
-            {isHere && items.length > 0 && <Report items={items} />}
-            {isHere && items.length === 0 && (
+            {isHere && hasFigures && <Report books={books} />}
+            {isHere && !hasFigures && (
                 <EmptyState
                     icon="trending-up"
                     title="No figures yet"

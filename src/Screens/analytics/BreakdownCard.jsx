@@ -1,77 +1,54 @@
-import { isProfitUnknown } from "@tagworth/rules/analytics";
-import { moneyText, percentText } from "@tagworth/rules/money";
-import { countText } from "@tagworth/rules/text";
-import { StyleSheet, View } from "react-native";
+import { bestPlatform } from "@tagworth/rules/analytics";
+import { useState } from "react";
 import Card from "../../Components/Card";
+import EmptyState from "../../Components/EmptyState";
+import { optionsOf } from "../../Components/form/optionsOf";
+import Segments from "../../Components/Segments";
 import ShortList from "../../Components/ShortList";
-import Tag from "../../Components/Tag";
-import Text from "../../Components/Text";
-import { factsText } from "../../Components/wording";
-import { colors, radius, space } from "../../Config/theme";
+import GroupRow from "./GroupRow";
+import TypicalSale from "./TypicalSale";
 
-const FIRST_ROWS = 5;
-
-function detailsOf({ itemsSold, roiPct, unknownCostCount }) {
-    return [
-        countText(itemsSold, "sold", "sold"),
-        roiPct !== null && `ROI ${percentText(roiPct)}`,
-        unknownCostCount > 0 && `${unknownCostCount} with no cost`,
-    ].filter(Boolean);
-}
-
-const GroupRow = ({ group, share, isBest, currency }) => {
-    const profit = isProfitUnknown(group)
-        ? "Unknown"
-        : moneyText(group.profit, currency);
-    const details = detailsOf(group);
-    const isLoss = group.profit < 0;
-
-    return (
-        <View
-            accessible
-            role="group"
-            aria-label={`${group.name}${isBest ? ", best" : ""}: ${[profit, ...details].join(", ")}`}
-        >
-            <View style={styles.line}>
-                <View style={styles.name}>
-                    <Text
-                        variant="label"
-                        numberOfLines={3}
-                        style={styles.shrinking}
-                    >
-                        {group.name}
-                    </Text>
-                    {isBest && (
-                        <Tag label="Best" tone={isLoss ? "neutral" : "gain"} />
-                    )}
-                </View>
-                <Text variant="strong" color={isLoss ? "loss" : "ink"}>
-                    {profit}
-                </Text>
-            </View>
-            <Text variant="caption" color="muted">
-                {factsText(details)}
-            </Text>
-            <View
-                style={[
-                    styles.bar,
-                    isLoss && styles.lossBar,
-                    { width: `${share * 100}%` },
-                ]}
-            />
-        </View>
-    );
+const FIRST_ROWS = 3;
+const BREAKDOWNS = {
+    platforms: "Platform",
+    categories: "Category",
+    sources: "Source",
 };
 
-/** Groups of sales, each with its profit and a bar to compare them by. */
-const BreakdownCard = ({ title, groups, best, currency }) => {
+/** A period's profit by platform, by category or by source. */
+const BreakdownCard = ({ report, currency }) => {
+    const [breakdown, setBreakdown] = useState("platforms");
+    const groups = report[breakdown];
+
+    if (groups.length === 0) {
+        return (
+            <Card>
+                <EmptyState
+                    icon="tag"
+                    title="No sales in this period"
+                    message="Mark an item sold to see which platforms, categories and sources pay best."
+                />
+            </Card>
+        );
+    }
+
+    const title = `Profit by ${BREAKDOWNS[breakdown].toLowerCase()}`;
+    const best = bestPlatform(report.platforms);
     const largest = groups.reduce(
         (most, group) => Math.max(most, Math.abs(group.profit)),
         1,
     );
+
     return (
         <Card title={title}>
+            <Segments
+                label="Show profit by"
+                options={optionsOf(BREAKDOWNS)}
+                selected={breakdown}
+                onSelect={setBreakdown}
+            />
             <ShortList
+                key={breakdown}
                 rows={groups}
                 count={FIRST_ROWS}
                 label={title}
@@ -85,28 +62,13 @@ const BreakdownCard = ({ title, groups, best, currency }) => {
                     />
                 )}
             />
+            <TypicalSale
+                totals={report.totals}
+                speed={report.speed}
+                currency={currency}
+            />
         </Card>
     );
 };
 
 export default BreakdownCard;
-
-const styles = StyleSheet.create({
-    line: { flexDirection: "row", gap: space.sm },
-    name: {
-        flex: 1,
-        flexDirection: "row",
-        flexWrap: "wrap",
-        alignItems: "center",
-        columnGap: space.sm,
-    },
-    shrinking: { flexShrink: 1 },
-    bar: {
-        height: 6,
-        minWidth: 6,
-        marginTop: space.xs,
-        borderRadius: radius.pill,
-        backgroundColor: colors.primaryLight,
-    },
-    lossBar: { backgroundColor: colors.loss },
-});

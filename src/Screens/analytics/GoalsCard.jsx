@@ -1,22 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
-import { useGoals } from "../../Api/goals";
 import Button from "../../Components/Button";
 import Card from "../../Components/Card";
 import GoalHistory from "../../Components/GoalHistory";
-import NotLoaded from "../../Components/NotLoaded";
 import Text from "../../Components/Text";
 
 /** How each month of a period did against its goals. Goals can be set while it `isRunning`. */
 const GoalsCard = ({ results, currency, isRunning }) => {
     const navigation = useNavigation();
-    const goals = useGoals();
-    const hasNone = goals.data && results.length === 0;
+    const hasNone = results.length === 0;
 
     return (
         <Card title="Goal progress">
-            {!goals.data && (
-                <NotLoaded error={goals.error} onRetry={goals.refetch} />
-            )}
             <GoalHistory results={results} count={1} currency={currency} />
             {hasNone && (
                 <Text color="muted">No goals were set for this period.</Text>

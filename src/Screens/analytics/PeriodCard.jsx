@@ -2,14 +2,13 @@ import { isProfitUnknown } from "@tagworth/rules/analytics";
 import { moneyText, percentText } from "@tagworth/rules/money";
 import { periodText } from "@tagworth/rules/periods";
 import { StyleSheet, View } from "react-native";
-import Figures from "../../Components/Figures";
 import GradientCard from "../../Components/GradientCard";
-import Heading from "../../Components/Heading";
+import GradientFigures from "../../Components/GradientFigures";
 import HeadlineProfit from "../../Components/HeadlineProfit";
-import IconButton from "../../Components/IconButton";
 import LeftOutSales from "../../Components/LeftOutSales";
+import PeriodStepper from "../../Components/PeriodStepper";
 import Text from "../../Components/Text";
-import { colors, space, TOUCH_TARGET } from "../../Config/theme";
+import { colors, radius, space } from "../../Config/theme";
 
 function profitCaption({ totals, totalsBefore }, period, currency, today) {
     const canCompare =
@@ -28,64 +27,51 @@ function profitCaption({ totals, totalsBefore }, period, currency, today) {
 
 /** A period's main figures, with steps back as far as `firstDay` and on as far as today. */
 const PeriodCard = ({ report, period, currency, firstDay, today, onStep }) => {
-    const { totals } = report;
-    const canStep = period.kind !== "all";
+    const { totals, net } = report;
+    const showsNet =
+        net.netProfit !== totals.profit && !isProfitUnknown(totals);
 
     return (
-        <GradientCard style={styles.card}>
-            <View style={styles.stepper}>
-                {canStep && (
-                    <IconButton
-                        icon="chevron-left"
-                        label={`Previous ${period.kind}`}
-                        color="inverse"
-                        disabled={period.from <= firstDay}
-                        onPress={() => onStep(-1)}
-                    />
-                )}
-                <Heading
-                    variant="label"
-                    color="inverse"
-                    align="center"
-                    style={styles.title}
-                >
-                    {periodText(period)}
-                </Heading>
-                {canStep && (
-                    <IconButton
-                        icon="chevron-right"
-                        label={`Next ${period.kind}`}
-                        color="inverse"
-                        disabled={period.to >= today}
-                        onPress={() => onStep(1)}
-                    />
-                )}
-            </View>
-            <HeadlineProfit
-                totals={totals}
-                currency={currency}
-                style={styles.profit}
+        <GradientCard>
+            <PeriodStepper
+                title={periodText(period)}
+                unit={period.kind === "all" ? null : period.kind}
+                isFirst={period.from <= firstDay}
+                isLast={period.to >= today}
+                onStep={onStep}
             />
-            <Text variant="caption" color="inverse" align="center">
-                {profitCaption(report, period, currency, today)}
-            </Text>
-            <View style={styles.figures}>
-                <Figures
-                    isInverse
-                    figures={[
-                        {
-                            label: "Revenue",
-                            value: moneyText(totals.revenue, currency),
-                        },
-                        { label: "ROI", value: percentText(totals.roiPct) },
-                        {
-                            label: "Items sold",
-                            value: totals.itemsSold.toLocaleString("en-US"),
-                        },
-                    ]}
+            <View>
+                <HeadlineProfit
+                    totals={totals}
+                    currency={currency}
+                    style={styles.profit}
                 />
-                <LeftOutSales totals={totals} align="center" />
+                <Text variant="caption" color="inverse" align="center">
+                    {profitCaption(report, period, currency, today)}
+                </Text>
             </View>
+            {showsNet && (
+                <View style={styles.net}>
+                    <Text variant="label" color="inverse" align="center">
+                        Net profit {moneyText(net.netProfit, currency)}
+                    </Text>
+                </View>
+            )}
+            <GradientFigures
+                figures={[
+                    {
+                        label: "Revenue",
+                        value: moneyText(totals.revenue, currency),
+                    },
+                    { label: "ROI", value: percentText(totals.roiPct) },
+                    {
+                        label: "Items sold",
+                        value: totals.itemsSold.toLocaleString("en-US"),
+                    },
+                ]}
+            >
+                <LeftOutSales totals={totals} align="center" />
+            </GradientFigures>
         </GradientCard>
     );
 };
@@ -93,20 +79,13 @@ const PeriodCard = ({ report, period, currency, firstDay, today, onStep }) => {
 export default PeriodCard;
 
 const styles = StyleSheet.create({
-    card: { gap: 0, paddingTop: space.xs },
-    stepper: {
-        minHeight: TOUCH_TARGET,
-        flexDirection: "row",
-        alignItems: "center",
-        marginHorizontal: -space.md,
-    },
-    title: { flex: 1 },
     profit: { justifyContent: "center" },
-    figures: {
-        gap: space.md,
-        marginTop: space.md,
-        paddingTop: space.md,
-        borderTopWidth: 1,
-        borderTopColor: colors.inverseFaint,
+    net: {
+        alignSelf: "center",
+        marginTop: space.xs,
+        paddingHorizontal: space.md,
+        paddingVertical: space.xs,
+        borderRadius: radius.pill,
+        backgroundColor: colors.primaryDark,
     },
 });

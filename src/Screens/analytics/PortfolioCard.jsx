@@ -1,10 +1,12 @@
+import { inCurrency } from "@tagworth/rules/analytics";
+import { stockTotals } from "@tagworth/rules/analyticsReport";
 import { moneyText } from "@tagworth/rules/money";
+import { isWithin } from "@tagworth/rules/periods";
+import { portfolioHistory } from "@tagworth/rules/portfolio";
 import { countText } from "@tagworth/rules/text";
-import { useSnapshots } from "../../Api/snapshots";
+import { useMemo } from "react";
 import Card from "../../Components/Card";
 import EmptyState from "../../Components/EmptyState";
-import Loading from "../../Components/Loading";
-import Notice from "../../Components/Notice";
 import Text from "../../Components/Text";
 import PortfolioChart from "./PortfolioChart";
 
@@ -13,7 +15,7 @@ function stockText(
     currency,
 ) {
     return [
-        "What you haven't sold, at its list price or else its cost.",
+        "Your stock, at its list price or else its cost.",
         itemCount > 0 &&
             `You now hold ${countText(itemCount, "item")}, bought for ${unknownCostCount > 0 ? "at least " : ""}${moneyText(cost, currency)}.`,
         unvaluedCount > 0 &&
@@ -25,16 +27,28 @@ function stockText(
         .join(" ");
 }
 
-const PortfolioCard = ({ line, stock, currency, today }) => {
-    const snapshots = useSnapshots();
+const PortfolioCard = ({
+    books: { items, returns, currency },
+    period,
+    today,
+}) => {
+    const stock = useMemo(
+        () => stockTotals({ items, currency }),
+        [items, currency],
+    );
+    const history = useMemo(
+        () =>
+            portfolioHistory(
+                { items: inCurrency(items, currency), returns },
+                today,
+            ),
+        [items, returns, currency, today],
+    );
+    const line = useMemo(
+        () => history.filter(point => isWithin(point.date, period)),
+        [history, period],
+    );
 
-    if (snapshots.isLoading) {
-        return (
-            <Card title="Portfolio value">
-                <Loading />
-            </Card>
-        );
-    }
     return (
         <Card title="Portfolio value">
             {line.length > 0 ? (
@@ -53,18 +67,6 @@ const PortfolioCard = ({ line, stock, currency, today }) => {
             <Text variant="caption" color="muted">
                 {stockText(stock, currency)}
             </Text>
-            {!snapshots.data && (
-                <Notice
-                    tone="caution"
-                    message="Your daily history hasn't loaded, so earlier days are estimated from your items."
-                    action={
-                        snapshots.isError && {
-                            label: "Try again",
-                            onPress: () => snapshots.refetch(),
-                        }
-                    }
-                />
-            )}
         </Card>
     );
 };

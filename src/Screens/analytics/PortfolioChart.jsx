@@ -1,37 +1,51 @@
 import { dayText } from "@tagworth/rules/dates";
 import { moneyText } from "@tagworth/rules/money";
-import { useMemo, useState } from "react";
-import { StyleSheet, View } from "react-native";
-import Text from "../../Components/Text";
-import { space } from "../../Config/theme";
+import { memo, useMemo, useState } from "react";
+import { StyleSheet } from "react-native";
+import { Circle, Line, Path } from "react-native-svg";
+import { colors } from "../../Config/theme";
+import AxisLabels from "./AxisLabels";
+import Chart from "./Chart";
 import {
     chartSummary,
     dateLabels,
-    PLOT_HEIGHT,
-    tickText,
+    xScale,
+    INSET,
     valueTicks,
+    yScale,
 } from "./chartScale";
-import PortfolioPlot from "./PortfolioPlot";
 
-const AxisLabels = ({ labels, style }) => (
-    <View aria-hidden style={style}>
-        {labels.map((label, place) => (
-            <Text
-                key={place}
-                variant="caption"
-                color="muted"
-                maxFontSizeMultiplier={1.15}
-            >
-                {label}
-            </Text>
-        ))}
-    </View>
-);
+// Years of days make a long path, which a drag must not work out again.
+const ValueLine = memo(({ points, ticks, width }) => {
+    const xOf = xScale(points.length, width);
+    const yOf = yScale(ticks);
+    const line = `M${points.map((point, n) => `${xOf(n).toFixed(1)} ${yOf(point.portfolioValue).toFixed(1)}`).join("L")}`;
+    return (
+        <>
+            <Path
+                d={`${line}V${yOf(0)}H${xOf(0)}Z`}
+                fill={colors.primary}
+                fillOpacity={0.12}
+            />
+            <Path
+                d={line}
+                fill="none"
+                stroke={colors.primary}
+                strokeWidth={2}
+                strokeLinejoin="round"
+                strokeLinecap="round"
+            />
+        </>
+    );
+});
 
 /** One or more days of portfolio value. Above them stands the day last touched, or else the last. */
 const PortfolioChart = ({ points, currency, today }) => {
     const [pickedDate, setPickedDate] = useState(null);
-    const ticks = useMemo(() => valueTicks(points), [points]);
+    const ticks = useMemo(
+        () => valueTicks(points.map(point => point.portfolioValue)),
+        [points],
+    );
     const summary = useMemo(
         () => chartSummary(points, currency, today),
         [points, currency, today],
@@ -39,64 +53,65 @@ const PortfolioChart = ({ points, currency, today }) => {
 
     const marked =
         points.find(point => point.date === pickedDate) ?? points.at(-1);
-    const day = marked.date === today ? "Today" : dayText(marked.date, today);
-    const value = moneyText(marked.portfolioValue, currency);
+    const pick = share =>
+        setPickedDate(
+            share === null
+                ? null
+                : points[Math.round(share * (points.length - 1))].date,
+        );
+
+    const draw = ({ width, yOf }) => {
+        const x = xScale(points.length, width)(points.indexOf(marked));
+        return (
+            <>
+                <ValueLine points={points} ticks={ticks} width={width} />
+                <Line
+                    x1={x}
+                    x2={x}
+                    y1={INSET}
+                    y2={yOf(0)}
+                    stroke={colors.border}
+                    strokeDasharray="3 3"
+                />
+                <Circle
+                    cx={x}
+                    cy={yOf(marked.portfolioValue)}
+                    r={6}
+                    fill={colors.primary}
+                    stroke={colors.surface}
+                    strokeWidth={2}
+                />
+            </>
+        );
+    };
 
     return (
-        <View>
-            <View
-                accessible
-                role="group"
-                aria-label={`${day}: ${value}`}
-                style={styles.reading}
-            >
-                <Text variant="title">{value}</Text>
-                <Text color="muted">{day}</Text>
-            </View>
-            <View style={styles.chart}>
-                <AxisLabels
-                    labels={ticks.map(tick => tickText(tick, currency))}
-                    style={styles.values}
-                />
-                <View style={styles.plot}>
-                    <PortfolioPlot
-                        points={points}
-                        ticks={ticks}
-                        summary={summary}
-                        markedIndex={points.indexOf(marked)}
-                        onPick={setPickedDate}
-                    />
-                    <AxisLabels
-                        labels={dateLabels(points)}
-                        style={[
-                            styles.dates,
-                            points.length === 1 && styles.loneDate,
-                        ]}
-                    />
-                </View>
-            </View>
-        </View>
+        <Chart
+            reading={{
+                label:
+                    marked.date === today
+                        ? "Today"
+                        : dayText(marked.date, today),
+                value: moneyText(marked.portfolioValue, currency),
+            }}
+            ticks={ticks}
+            currency={currency}
+            summary={summary}
+            inset={INSET}
+            draw={draw}
+            onPick={pick}
+        >
+            <AxisLabels
+                labels={dateLabels(points)}
+                style={[styles.dates, points.length === 1 && styles.loneDate]}
+            />
+        </Chart>
     );
 };
 
 export default PortfolioChart;
 
 const styles = StyleSheet.create({
-    reading: {
-        flexDirection: "row",
-        flexWrap: "wrap",
-        alignItems: "baseline",
-        columnGap: space.sm,
-        marginTop: -space.sm,
-        marginBottom: space.sm,
-    },
-    chart: { flexDirection: "row", gap: space.sm },
-    values: {
-        height: PLOT_HEIGHT,
-        justifyContent: "space-between",
-        alignItems: "flex-end",
-    },
-    plot: { flex: 1 },
     dates: { flexDirection: "row", justifyContent: "space-between" },
     loneDate: { justifyContent: "center" },
 });

@@ -1,16 +1,17 @@
 import { countText } from "@tagworth/rules/text";
+import { StyleSheet, View } from "react-native";
 import { profitColor } from "../../Components/Amount";
-import Card from "../../Components/Card";
 import Figures from "../../Components/Figures";
 import Text from "../../Components/Text";
 import { amountText } from "../../Components/wording";
+import { colors, space } from "../../Config/theme";
 
-const TypicalSaleCard = ({
+const TypicalSale = ({
     totals: { averageSoldPrice, averageProfit },
     speed: { medianDays, undatedCount },
     currency,
 }) => (
-    <Card title="A typical sale">
+    <View style={styles.foot}>
         <Figures
             figures={[
                 {
@@ -25,12 +26,21 @@ const TypicalSaleCard = ({
                 { label: "Days to sell", value: String(medianDays ?? "–") },
             ]}
         />
-        <Text variant="caption" color="muted">
+        <Text variant="caption" color="muted" align="center">
             Days to sell is the median from listing to sale.
             {undatedCount > 0 &&
                 ` It leaves out ${countText(undatedCount, "sale")} with no earlier listed date.`}
         </Text>
-    </Card>
+    </View>
 );
 
-export default TypicalSaleCard;
+export default TypicalSale;
+
+const styles = StyleSheet.create({
+    foot: {
+        gap: space.sm,
+        paddingTop: space.md,
+        borderTopWidth: 1,
+        borderTopColor: colors.divider,
+    },
+});

@@ -1,0 +1,108 @@
+// The year's report, for the phone, the API, the PDF and its rows.
+import {
+    inCurrency,
+    linesIn,
+    salesByPlatform,
+    salesTotals,
+} from "./analytics.js";
+import { netTotals } from "./analyticsReport.js";
+import { addDays } from "./dates.js";
+import { rateFor } from "./distances.js";
+import { expensesIn } from "./expenses.js";
+import { ledgerLines } from "./ledger.js";
+import { costOf, purchasedIn, removedIn, stockOn } from "./stock.js";
+import { taxYearPeriod, taxYearText } from "./taxYear.js";
+import { yearProblems } from "./yearProblems.js";
+
+/** The records behind each of a period's figures, in the account's currency. */
+export function recordsBehind(books, period) {
+    const items = inCurrency(books.items, books.currency);
+    const stock = { items, returns: books.returns };
+    return {
+        lines: linesIn(ledgerLines(stock), period),
+        openingStock: stockOn(addDays(period.from, -1), stock),
+        purchases: purchasedIn(period, stock),
+        removals: removedIn(period, items),
+        closingStock: stockOn(period.to, stock),
+        expenses: inCurrency(
+            expensesIn(period, books.expenses),
+            books.currency,
+        ),
+    };
+}
+
+/** A period's figures. Fees are less those given back, and postage includes that of returns. */
+export function periodReport(
+    books,
+    period,
+    records = recordsBehind(books, period),
+) {
+    const sales = salesTotals(records.lines);
+    const { expenses, removed, netProfit } = netTotals(
+        books,
+        period,
+        sales.profit,
+    );
+
+    return {
+        itemsSold: sales.itemsSold,
+        returnCount: sales.returnCount,
+        revenue: sales.revenue,
+        refunds: sales.refunds,
+        fees: sales.fees,
+        postage: sales.shipping,
+        openingStock: costOf(records.openingStock),
+        purchases: costOf(records.purchases),
+        removals: costOf(records.removals),
+        closingStock: costOf(records.closingStock),
+        costOfGoodsSold: sales.cost,
+        unknownCostProceeds: sales.unknownCostProceeds,
+        profit: sales.profit,
+        expenses: expenses.total,
+        netProfit,
+        removalsByReason: removed,
+        expensesByCategory: expenses.byCategory,
+        distances: expenses.distances,
+        platforms: salesByPlatform(records.lines, books.platforms)
+            .map(
+                ({
+                    key,
+                    name,
+                    itemsSold,
+                    revenue,
+                    refunds,
+                    fees,
+                    shipping,
+                }) => ({
+                    id: key,
+                    name,
+                    itemsSold,
+                    revenue,
+                    refunds,
+                    fees,
+                    postage: shipping,
+                }),
+            )
+            .sort((a, b) => b.revenue - a.revenue),
+    };
+}
+
+/** The report of the tax year that starts in `year`, with what would make it wrong. */
+export function yearReport(books, year) {
+    const period = taxYearPeriod(year, books.taxYearStart);
+    const records = recordsBehind(books, period);
+    return {
+        year,
+        name: taxYearText(year, books.taxYearStart),
+        ...period,
+        currency: books.currency,
+        ...periodReport(books, period, records),
+        distanceRate: rateFor(year, books),
+        problems: yearProblems(books, period, records),
+    };
+}
+
+export const reportFileName = year => `tagworth-report-${year}.pdf`;
+
+export const ledgerFileName = year =>
+    year ? `tagworth-ledger-${year}.csv` : "tagworth-ledger.csv";
