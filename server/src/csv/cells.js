@@ -1,12 +1,14 @@
 // Readers for one cell. Each gives null for a blank and throws a CellError rather than guess.
-import { isCalendarDate, MONTH_NAMES } from "@tagworth/rules/dates";
+import { isCalendarDate } from "@tagworth/rules/dates";
 import {
     CURRENCIES,
     decimalText,
     MAX_AMOUNT,
     parseMoney,
 } from "@tagworth/rules/money";
+import { foldText } from "@tagworth/rules/text";
 import moment from "moment";
+import { monthNamed } from "./months.js";
 
 export const DAY_FIRST = "day-first";
 export const MONTH_FIRST = "month-first";
@@ -26,10 +28,10 @@ const CURRENCY_CODES = new Set(Intl.supportedValuesOf("currency"));
 const TIME_OF_DAY = /(T|,?\s+(at\s+)?)\d{1,2}:\d{2}.*$/;
 const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,?\s+/i;
 const DATE_SPELLINGS = [
-    /^(?<year>\d{4})[-/. ](?<month>\d{1,2}|[a-z]{3,})[-/. ](?<day>\d{1,2})$/i,
+    /^(?<year>\d{4})[-/. ](?<month>\d{1,2}|\p{L}{3,})[-/. ](?<day>\d{1,2})$/iu,
     /^(?<year>\d{4})(?<month>\d{2})(?<day>\d{2})$/,
-    /^(?<month>[a-z]{3,})[-/. ]+(?<day>\d{1,2})(st|nd|rd|th)?[-/., ]+(?<year>\d{2}|\d{4})$/i,
-    /^(?<day>\d{1,2})(st|nd|rd|th)?[-/. ]+(?<month>[a-z]{3,})[-/., ]+(?<year>\d{2}|\d{4})$/i,
+    /^(?<month>\p{L}{3,})[-/. ]+(?<day>\d{1,2})(st|nd|rd|th)?[-/., ]+(?<year>\d{2}|\d{4})$/iu,
+    /^(?<day>\d{1,2})(st|nd|rd|th|er)?[-/. ]+(de |of )?(?<month>\p{L}{3,})[-/., ]+(de )?(?<year>\d{2}|\d{4})$/iu,
 ];
 const YEAR_LAST = /^(\d{1,2})[-/.] ?(\d{1,2})[-/.] ?(\d{2}|\d{4})$/;
 
@@ -92,15 +94,16 @@ function closeUpMark(text) {
 /**
  * "YYYY-MM-DD": the day as written, whatever time follows it.
  * `order` is DAY_FIRST or MONTH_FIRST, and is needed only for a date like 03/04/2026.
+ * `language` is that of a month's name, if it is known.
  */
-export function readDate(text, order) {
+export function readDate(text, order, language) {
     if (isBlank(text)) return null;
 
-    const day = withoutTime(text);
+    const day = foldText(withoutTime(text));
     const parts = YEAR_LAST.test(day)
         ? yearLastParts(day, order ?? dateOrderOf(day))
         : DATE_SPELLINGS.find(spelling => spelling.test(day))?.exec(day).groups;
-    const date = parts && isoDate(parts);
+    const date = parts && isoDate(parts, language);
     if (!date || !isCalendarDate(date)) {
         throw new CellError(
             `${quoted(text)} isn't a full date. Write it like 2026-03-31.`,
@@ -116,6 +119,17 @@ export function dateOrderOf(text) {
     if (first === second || (first > 12 && second > 12)) return null;
     if (first > 12) return DAY_FIRST;
     return second > 12 ? MONTH_FIRST : EITHER_ORDER;
+}
+
+/** The order in which a language, such as "de" or "en-US", writes dates. Plain "en" writes them both ways. */
+export function dateOrderIn(language) {
+    if (language.toLowerCase() === "en") return undefined;
+    const parts = new Intl.DateTimeFormat(language)
+        .formatToParts()
+        .map(part => part.type);
+    return parts.indexOf("day") < parts.indexOf("month")
+        ? DAY_FIRST
+        : MONTH_FIRST;
 }
 
 function yearLastParts(text, order) {
@@ -134,10 +148,8 @@ function withoutTime(text) {
     return text.replace(TIME_OF_DAY, "").replace(WEEKDAY, "");
 }
 
-function isoDate({ year, month, day }) {
-    const monthNumber =
-        Number(month) ||
-        MONTH_NAMES.findIndex(name => name.startsWith(month.toLowerCase())) + 1;
+function isoDate({ year, month, day }, language) {
+    const monthNumber = Number(month) || monthNamed(month, language);
     return [
         year.length === 2 ? moment.parseTwoDigitYear(year) : year,
         String(monthNumber).padStart(2, "0"),

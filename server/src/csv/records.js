@@ -1,26 +1,32 @@
 import { Refusal } from "../core/refusal.js";
-import { openTable } from "./table.js";
+import { columnName, openTable } from "./table.js";
 
 /**
- * Streams a CSV with known columns as `{ line, record, problem }`. A record has every required
- * and optional column, as trimmed text that is "" where the file has none.
+ * Streams a CSV with known columns as `{ line, cells, problem, record }`. A record has every
+ * required and optional column, as trimmed text that is "" where the file has none. `headings` gives
+ * the file's own heading for a column that it calls something else: `{ sold_price: "Final bid" }`.
  */
-export async function* readRecords(bytes, { required, optional = [] }) {
+export async function* readRecords(
+    bytes,
+    { required, optional = [], headings = {} },
+) {
     const columns = [...required, ...optional];
+    const nameOf = column => columnName(headings[column] ?? column);
+    const wanted = columns.map(nameOf);
     const table = await openTable(bytes, {
         rateHeader: names =>
-            columns.filter(column => indexIn(names, column) >= 0).length,
+            wanted.filter(column => indexIn(names, column) >= 0).length,
     });
     try {
-        checkHeader(table.names, required, columns);
-        const indexes = columns.map(column => indexIn(table.names, column));
+        checkHeader(table.names, required.map(nameOf), wanted);
+        const indexes = wanted.map(column => indexIn(table.names, column));
 
         for await (const { line, cells, problem } of table.rows) {
             const record = {};
             columns.forEach(
                 (column, at) => (record[column] = cells[indexes[at]] ?? ""),
             );
-            yield { line, record, problem };
+            yield { line, cells, problem, record };
         }
     } finally {
         await table.close();

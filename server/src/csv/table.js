@@ -3,7 +3,7 @@ import { countText, foldText } from "@tagworth/rules/text";
 import { parse } from "csv-parse";
 import { parse as parseText } from "csv-parse/sync";
 import { Refusal } from "../core/refusal.js";
-import { piecesOfText } from "./text.js";
+import { blocksOfText } from "./text.js";
 
 const SEPARATORS = [",", ";", "\t", "|"];
 // Marketplaces put up to a dozen lines of notes above the header.
@@ -24,10 +24,10 @@ const LINE_BREAK = /\r\n?|\n/g;
 const TEXT_FORMULA = /^="([^"]*)"$/;
 const ENDLESS_ROW = Symbol("a row with an unclosed quote");
 
-/** "Sold Price ($)" → "sold_price", and "Item #" → "item_number". */
-function columnName(heading) {
+/** "Sold Price ($)" → "sold_price", "Item #" → "item_number", and "# Sold" → "number_sold". */
+export function columnName(heading) {
     const spelled = foldText(heading.replace(CAMEL_CASE_JOINT, " "))
-        .replace(/#$/, " number")
+        .replace(/#$|^#(?= ?(of|sold)\b)/, " number ")
         .replace("%", " percent ");
     return (spelled.match(/[\p{L}\p{N}]+/gu) ?? []).join("_");
 }
@@ -38,27 +38,22 @@ function columnName(heading) {
  * `rows` streams `{ line, cells, problem }` for each later row that isn't blank.
  */
 export async function openTable(bytes, { rateHeader, maxRows = Infinity }) {
-    const pieces = piecesOfText(bytes);
-    const { value: opening } = await pieces.next();
-    const { delimiter, headings, above } = findHeader(opening.text, rateHeader);
-    const format = {
-        delimiter,
-        headings,
-        headerLine: linesIn(above),
-        encoding: opening.encoding,
-    };
+    const blocks = blocksOfText(bytes);
+    const { value: opening } = await blocks.next();
+    const { delimiter, headings, above } = findHeader(opening, rateHeader);
+    const format = { delimiter, headings, headerLine: linesIn(above) };
 
     // The parser is several times slower on rows that are wider than the first one it sees.
     async function* textFromHeader() {
-        yield opening.text.slice(above.length);
-        for await (const { text } of pieces) yield text;
+        yield opening.slice(above.length);
+        yield* blocks;
     }
     return {
         headings,
         names: headings.map(columnName),
         rows: rowsOf(textFromHeader(), format, maxRows),
         /** Lets go of the stream when `rows` won't be read. */
-        close: () => pieces.return(),
+        close: () => blocks.return(),
     };
 }
 
@@ -141,7 +136,7 @@ function cleanCell(cell) {
     return storable.trim().replace(TEXT_FORMULA, "$1").normalize();
 }
 
-function problemWith(cells, { headings, delimiter, encoding }) {
+function problemWith(cells, { headings, delimiter }) {
     if (cells.slice(headings.length).some(Boolean)) {
         return `The row has more cells than the header. Put quotation marks around text that holds ${JSON.stringify(delimiter)}.`;
     }
@@ -151,10 +146,6 @@ function problemWith(cells, { headings, delimiter, encoding }) {
         cell.split(delimiter).length >= headings.length;
     if (cells.some(swallowsRows)) {
         return "A quotation mark isn't closed, so the row runs into the next ones.";
-    }
-    // After a plain opening, an accent can turn out not to be UTF-8.
-    if (encoding === "ASCII" && cells.some(cell => cell.includes("\ufffd"))) {
-        return 'The row has a character of unknown encoding. Save the file as "CSV UTF-8", which adds a byte-order mark.';
     }
     return null;
 }

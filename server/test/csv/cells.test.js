@@ -3,6 +3,7 @@ import { test } from "node:test";
 import {
     CellError,
     DAY_FIRST,
+    dateOrderIn,
     foreignMark,
     MONTH_FIRST,
     readAmount,
@@ -117,4 +118,35 @@ test("a partial or impossible date is an error", () => {
     for (const text of ["June", "June 2026", "3/24", "2026-02-30", "46105"]) {
         assert.throws(() => readDate(text), CellError, text);
     }
+});
+
+for (const [cell, date] of Object.entries({
+    "14. Dez 2026": "2026-12-14",
+    "2. Mrz 2026": "2026-03-02",
+    "2. März 2026": "2026-03-02",
+    "1er août 2026": "2026-08-01",
+    "5 de enero de 2026": "2026-01-05",
+    "7 października 2026": "2026-10-07",
+})) {
+    test(`a month in another language is read: ${cell}`, () => {
+        assert.equal(readDate(cell), date);
+    });
+}
+
+test("an abbreviation that fits two months is refused", () => {
+    assert.throws(() => readDate("3 jui 2026"), /isn't a full date/);
+});
+
+test("a month's name is read in any language that is named", () => {
+    assert.equal(readDate("14 Aralık 2026", undefined, "tr"), "2026-12-14");
+    assert.equal(readDate("3 ноября 2026", undefined, "ru"), "2026-11-03");
+});
+
+test("a language says whether the day comes first, unless it is plain English", () => {
+    assert.deepEqual(["de", "en-GB", "en-US", "en"].map(dateOrderIn), [
+        DAY_FIRST,
+        DAY_FIRST,
+        MONTH_FIRST,
+        undefined,
+    ]);
 });

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import iconv from "iconv-lite";
+import writeExcelFile from "write-excel-file/node";
 import { readRecords } from "../../src/csv/records.js";
 
 const COLUMNS = { required: ["title", "sold_price"], optional: ["url"] };
@@ -103,12 +104,12 @@ test("a long UTF-8 file can have its first accent at the end", async () => {
     assert.equal(rows.at(-1).record.title, "Café chair");
 });
 
-test("a late first accent in another encoding is flagged, never misread", async () => {
+test("a long Windows-1252 file can have its first accent at the end", async () => {
     const rows = await read(
         PLAIN_OPENING,
         iconv.encode("Café chair,2", "windows-1252"),
     );
-    assert.match(rows.at(-1).problem, /CSV UTF-8/);
+    assert.equal(rows.at(-1).record.title, "Café chair");
 });
 
 test("an unclosed quotation mark early in a long file is refused with its line", async () => {
@@ -143,10 +144,8 @@ test("a repeated column is named", async () => {
 });
 
 test("a workbook is refused with how to save it as CSV", async () => {
-    await assert.rejects(
-        read("PK\x03\x04\x14\0[Content_Types].xml"),
-        /Save As > CSV/,
-    );
+    const workbook = await writeExcelFile([["title", "sold_price"]]).toBuffer();
+    await assert.rejects(read(workbook), /Save As > CSV/);
 });
 
 test("a PDF is refused", async () => {
@@ -155,4 +154,13 @@ test("a PDF is refused", async () => {
 
 test("an empty file is refused", async () => {
     await assert.rejects(read(""), { code: "empty_file" });
+});
+
+test("a column can be found under another heading", async () => {
+    const records = readRecords([Buffer.from("Title,Final bid ($)\nLamp,4")], {
+        ...COLUMNS,
+        headings: { sold_price: "Final Bid" },
+    });
+    assert.equal((await records.next()).value.record.sold_price, "4");
+    await records.return();
 });

@@ -1,0 +1,114 @@
+import { EXPENSES } from "@tagworth/rules/expenses";
+import { ITEMS } from "@tagworth/rules/items";
+import { groupBy } from "@tagworth/rules/lists";
+import { RETURNS } from "@tagworth/rules/returns";
+import { inBatches } from "../../core/inBatches.js";
+import { findRecords, listRecords } from "../../records/store.js";
+import {
+    findEntries,
+    findItemIds,
+    findItemIdsOfLikeRows,
+} from "../saving/entryStore.js";
+import { plainTitle } from "../titles.js";
+import { heldItem } from "./inventory.js";
+import { similarTitles } from "./similarTitles.js";
+
+const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
+const ITEMS_PER_READ = 10_000;
+
+const valuesOf = (things, name) => [
+    ...new Set(things.map(thing => thing[name]).filter(Boolean)),
+];
+
+/**
+ * The part of an account that `entries` can concern: its `items`, their `returns`, the `earlier`
+ * entries and those entries' `expenses`. A short file loads little, however large the account.
+ */
+export async function loadKnown(db, userId, entries, links) {
+    const [keys, orders] = [
+        valuesOf(entries, "key"),
+        valuesOf(entries, "order"),
+    ];
+    const items = new Map();
+    async function loadItems(ids) {
+        for await (const batch of inBatches(
+            new Set(ids.filter(id => !items.has(id))),
+            ITEMS_PER_READ,
+        )) {
+            for (const item of await findRecords(db, ITEMS, userId, batch))
+                items.set(item.id, heldItem(item));
+        }
+    }
+
+    const itemIdsByKey = await findItemIds(db, userId, { keys, orders });
+    const exportedIds = valuesOf(entries, "exportedId").filter(id =>
+        UUID.test(id),
+    );
+    await loadItems([
+        ...itemIdsByKey.values(),
+        ...exportedIds,
+        ...valuesOf(links, "itemId"),
+    ]);
+
+    const unknown = entries.filter(
+        ({ fields, key, exportedId }) =>
+            fields && !itemIdsByKey.has(key) && !items.has(exportedId),
+    );
+    const refundRows = entries.filter(entry => entry.isRefundRow);
+    const { ids, similar } = await findLikeTitles(db, userId, [
+        ...new Set([
+            ...unknown.map(entry => entry.plainTitle),
+            ...refundRows.map(row => plainTitle(row.adjustment.title)),
+        ]),
+    ]);
+    await loadItems(ids);
+    await loadItems(
+        await findItemIdsOfLikeRows(
+            db,
+            userId,
+            unknown.filter(entry => !entry.order),
+        ),
+    );
+
+    const itemIds = [...items.keys()];
+    const exported = new Set(exportedIds);
+    const earlier = await findEntries(db, userId, {
+        keys,
+        orders,
+        itemIds: itemIds.filter(id => !exported.has(id)),
+        exportedIds,
+        withRefundRows: refundRows.length > 0,
+    });
+    return {
+        items: [...items.values()],
+        similarTitles: similar,
+        earlier,
+        returns: await listRecords(db, RETURNS, userId, { itemId: itemIds }),
+        expenses: await findRecords(
+            db,
+            EXPENSES,
+            userId,
+            valuesOf(earlier, "expenseId"),
+        ),
+    };
+}
+
+/** Only titles are read for the whole account. The database can't fold them as `plainTitle` does. */
+async function findLikeTitles(db, userId, fileTitles) {
+    if (fileTitles.length === 0) return { ids: [], similar: new Map() };
+
+    const { titles } = await db.row(
+        "select coalesce(json_agg(title), '[]') as titles from items where user_id = $1 and deleted_at is null",
+        [userId],
+    );
+    const spellings = groupBy(new Set(titles), plainTitle);
+    const similar = similarTitles(fileTitles, [...spellings.keys()]);
+    const wanted = [
+        ...new Set([...fileTitles, ...[...similar.values()].flat()]),
+    ].flatMap(title => spellings.get(title) ?? []);
+    const found = await db.rows(
+        "select id from items where user_id = $1 and title = any($2)",
+        [userId, wanted],
+    );
+    return { ids: found.map(({ id }) => id), similar };
+}

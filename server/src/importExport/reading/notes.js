@@ -1,0 +1,34 @@
+// Rows that belong to a report's furniture rather than to its items.
+const MONTH =
+    "(jan(uary)?|feb(ruary)?|mar(ch)?|apr(il)?|may|june?|july?|aug(ust)?|sep(t|tember)?|oct(ober)?|nov(ember)?|dec(ember)?)";
+const TOTAL = new RegExp(
+    `^((grand|sub|year|ytd|\\d{4}|q\\d|${MONTH})\\W*)?(totals?|sum)(\\W+(\\d{4}|sales|profit))?\\W*$`,
+    "i",
+);
+const DIVIDER = new RegExp(`^(${MONTH}(\\W+\\d+)?|[-=*_~\`]+)$`, "i");
+// "6, record(s) downloaded" fills two cells.
+const MOST_CELLS_IN_A_NOTE = 2;
+
+/** The opening words of a total, footnote, divider or repeated header. Null for any other row. */
+export function noteIn(row, cells, headings) {
+    const filled = cells.filter(Boolean);
+    const isHeader = headings.every(
+        (heading, index) => heading === cells[index],
+    );
+    return isHeader || isNote(row, filled)
+        ? filled.slice(0, MOST_CELLS_IN_A_NOTE).join(" ")
+        : null;
+}
+
+function isNote({ title, status, soldDate, purchaseDate }, filled) {
+    if (!title)
+        return (
+            filled.length <= MOST_CELLS_IN_A_NOTE ||
+            filled.some(cell => TOTAL.test(cell))
+        );
+    if (filled.length === 1 && DIVIDER.test(title)) return true;
+    // A record can be called "Total", but nothing is called "March total".
+    const mayBeATitle =
+        /^(total|sum)$/i.test(title) && (status || soldDate || purchaseDate);
+    return TOTAL.test(title) && !mayBeATitle;
+}

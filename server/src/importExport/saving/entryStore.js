@@ -1,0 +1,128 @@
+// What each imported row said, so that a later file changes only what is news.
+import { pick } from "@tagworth/rules/lists";
+import { tagworth } from "../layouts/tagworth.js";
+
+export const IMPORTED_ENTRIES = {
+    name: "imported_entries",
+    noun: "imported row",
+    limit: 500_000,
+};
+
+// Nothing here is about the buyer.
+const STORED = [
+    "origin",
+    "order",
+    "fields",
+    "reversed",
+    "refund",
+    "included",
+    "adjustment",
+    "place",
+    "estimates",
+    "saleId",
+    "returnIds",
+    "expenseId",
+    "isClosed",
+    "sheetId",
+    "wasOnlyRow",
+    "unitsSold",
+    "quantitySold",
+    "soldBefore",
+    "leftAfter",
+    "saleKey",
+];
+const BESIDES_THE_TITLE = ["soldDate", "soldPrice", "purchaseDate", "cost"];
+
+/** The part of an entry that is kept, as `{key, itemId, entry}`. */
+export function storedRow(entry) {
+    const stated = STORED.filter(name => entry[name] !== undefined);
+    return {
+        key: entry.key,
+        itemId: entry.itemId ?? null,
+        entry: pick(entry, stated),
+    };
+}
+
+/** A Map from key to item id, for the entries with one of the `keys` or `orders`. */
+export async function findItemIds(db, userId, { keys, orders }) {
+    const rows = await db.rows(
+        `select key, item_id from imported_entries
+         where user_id = $1 and (key = any($2) or entry ->> 'order' = any($3)) and item_id is not null`,
+        [userId, keys, orders],
+    );
+    return new Map(rows.map(({ key, itemId }) => [key, itemId]));
+}
+
+/** The items of the earlier rows that have the title of one of `entries`, or all its dates and amounts. */
+export async function findItemIdsOfLikeRows(db, userId, entries) {
+    if (entries.length === 0) return [];
+    const otherCells = BESIDES_THE_TITLE.map(
+        field => `entry #>> '{fields,${field}}'`,
+    ).join(", '|', ");
+    const rows = await db.rows(
+        `select item_id from imported_entries
+         where user_id = $1 and entry ->> 'order' is null and entry ->> 'origin' = $2 and item_id is not null
+           and (entry #>> '{fields,title}' = any($3) or concat(${otherCells}) = any($4))`,
+        [
+            userId,
+            entries[0].origin,
+            [...new Set(entries.map(({ fields }) => fields.title))],
+            [
+                ...new Set(
+                    entries.map(({ fields }) =>
+                        BESIDES_THE_TITLE.map(field => fields[field]).join("|"),
+                    ),
+                ),
+            ],
+        ],
+    );
+    return rows.map(({ itemId }) => itemId);
+}
+
+/** Of the items with `exportedIds`, only the entries from our own export are wanted. */
+export async function findEntries(
+    db,
+    userId,
+    {
+        keys,
+        orders = [],
+        itemIds = [],
+        exportedIds = [],
+        withRefundRows = false,
+    },
+) {
+    const rows = await db.rows(
+        `select key, item_id, entry from imported_entries
+         where user_id = $1 and (key = any($2) or entry ->> 'order' = any($3) or item_id = any($4)
+                                 or (item_id = any($5) and entry ->> 'origin' = $6)
+                                 or ($7 and entry ->> 'saleKey' is not null))`,
+        [
+            userId,
+            keys,
+            orders,
+            itemIds,
+            exportedIds,
+            tagworth.name,
+            withRefundRows,
+        ],
+    );
+    return rows.map(({ key, itemId, entry }) =>
+        Object.assign(entry, { key, itemId }),
+    );
+}
+
+export function writeEntries(tx, userId, storedRows) {
+    return tx.run(
+        `insert into imported_entries (user_id, key, item_id, entry)
+         select $1, * from json_to_recordset($2) as record(key text, "itemId" uuid, entry jsonb)
+         on conflict (user_id, key) do update set item_id = excluded.item_id, entry = excluded.entry`,
+        [userId, JSON.stringify(storedRows)],
+    );
+}
+
+export function forgetEntries(tx, userId, { keys, itemIds }) {
+    return tx.run(
+        "delete from imported_entries where user_id = $1 and (key = any($2) or item_id = any($3))",
+        [userId, keys, itemIds],
+    );
+}
