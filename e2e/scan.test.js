@@ -9,7 +9,7 @@ async function verdictOfSample(page, sample) {
     await tap(page, /Scan an item|Scan another/);
     await pointCameraAt(page, sample);
     await tap(page, "Take photo");
-    await page.getByRole("heading", { name: "Value range" }).waitFor();
+    await page.getByRole("heading", { name: "Sold comps" }).waitFor();
     return page
         .getByText(/^(BUY|WAIT|PASS)$/)
         .filter({ visible: true })
@@ -45,4 +45,18 @@ test("each row of the drawer opens its screen", async () => {
         );
         await tap(page, "Back");
     }
+});
+
+test("a result shows its first two sales without scrolling", async () => {
+    const page = await preview.signIn("hurried@example.com");
+    await verdictOfSample(page, "Camera");
+    const second = await page
+        .getByRole("button", { name: /^Leave out/ })
+        .nth(1)
+        .boundingBox();
+    const footer = await page
+        .getByRole("button", { name: "Add to inventory" })
+        .boundingBox();
+
+    assert.ok(second.y + second.height < footer.y);
 });

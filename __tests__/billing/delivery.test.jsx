@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { createFakeBilling } from "../../dev/billing";
 import { fakePurchase } from "../../dev/billing/receipts";
 import { openApp, tap } from "../support/app";
@@ -22,6 +22,34 @@ async function buyAsTheSignalDrops() {
     closeStoreSheet({ status: "bought", purchase });
     await screen.findByText(/Your payment went through/);
     return phone;
+}
+
+/** Gives the requests that reach the failing route. */
+function failVerification() {
+    const requests = [];
+    jest.spyOn(global, "fetch").mockImplementation(async request => {
+        if (!request.url.endsWith("/billing/verify"))
+            return wiredFetch(request);
+        requests.push(await request.json());
+        return new Response(null, { status: 503 });
+    });
+    return requests;
+}
+
+/** Orders a pack as Google Play does for cash: with a receipt, before it is paid for. */
+async function orderForCash() {
+    const user = await newUser();
+    const purchase = {
+        ...fakePurchase("credits_10", user.id),
+        isPending: true,
+    };
+    const { billing } = await openPaywall(user);
+    jest.spyOn(billing, "purchase").mockResolvedValue({
+        status: "pending",
+        purchase,
+    });
+    await tap(BUY_PACK);
+    return purchase;
 }
 
 async function restoreInSettings(user, overrides) {
@@ -54,15 +82,25 @@ test("a purchase that lost the signal is credited when it returns", async () => 
 test("a payment that the server has yet to confirm cannot be made again", async () => {
     const user = await newUser();
     await payOnly(user, "credits_10");
-    jest.spyOn(global, "fetch").mockImplementation(async request =>
-        request.url.endsWith("/billing/verify")
-            ? new Response(null, { status: 503 })
-            : wiredFetch(request),
-    );
+    failVerification();
     await openPaywall(user);
 
     await screen.findByText(/Your payment went through/);
     expect(screen.getByRole("button", { name: BUY_PACK })).toBeDisabled();
+});
+
+test("a pending purchase is sent to the server, which can then watch for its payment", async () => {
+    const requests = failVerification();
+    const purchase = await orderForCash();
+    await waitFor(() => expect(requests).toEqual([purchase]));
+});
+
+test("a pending purchase that the server missed is not called paid", async () => {
+    failVerification();
+    await orderForCash();
+    expect(
+        await screen.findByText(/waiting for approval or payment/),
+    ).toBeVisible();
 });
 
 test("a receipt that the server refuses does not hold up the next", async () => {

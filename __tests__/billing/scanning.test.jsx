@@ -1,5 +1,12 @@
 import { screen } from "@testing-library/react-native";
-import { scanPhoto, spendFreeScans } from "../scan/scanning";
+import {
+    CANON,
+    giveCredits,
+    scanPhoto,
+    scanTitle,
+    searchFor,
+    spendFreeScans,
+} from "../scan/scanning";
 import { openApp, tap } from "../support/app";
 import { newUser } from "../support/backend";
 import { BUY_PACK, buyBeforehand, SUBSCRIBE } from "./steps";
@@ -41,7 +48,7 @@ test("acceptance 7: a subscriber's Deep Scan leaves the free quota and credits u
     });
 });
 
-test("after a purchase the camera still has the photo and asking price", async () => {
+test("after a purchase the scan runs, with its photo and asking price", async () => {
     const user = await newUser();
     await spendFreeScans(user);
     const phone = await openApp(user);
@@ -50,7 +57,6 @@ test("after a purchase the camera still has the photo and asking price", async (
 
     await tap(/^10 credits/, "radio");
     await tap(BUY_PACK);
-    await tap("Scan 1 photo");
     await screen.findByText("Figures are estimates, not financial advice.");
 
     const [scan] = (await user.get("/scans")).scans;
@@ -68,4 +74,73 @@ test("subscribing from the upsell unlocks Deep Scan", async () => {
     expect(
         await screen.findByLabelText("Deep Scan", { exact: true }),
     ).toBeVisible();
+});
+
+async function typeTitleWithNoScans() {
+    const user = await newUser();
+    await spendFreeScans(user);
+    await openApp(user);
+    await screen.findByText("0 scans left");
+    await tap(/Scan an item/);
+    await tap("Type it");
+    await searchFor(CANON);
+}
+
+test("after a purchase a typed scan runs", async () => {
+    await typeTitleWithNoScans();
+    await tap(SUBSCRIBE);
+    expect((await screen.findAllByText(CANON))[0]).toBeVisible();
+});
+
+test("leaving the paywall without buying returns to the camera", async () => {
+    await typeTitleWithNoScans();
+    await tap("Back");
+    expect(await screen.findByTestId("running camera")).toBeVisible();
+});
+
+test("after a purchase a search from a result runs", async () => {
+    const user = await newUser();
+    await openApp(user);
+    await scanTitle("Zorblax quantum flange");
+    await spendFreeScans(user);
+    await tap(/Wrong item/);
+    await searchFor(CANON);
+    await tap(SUBSCRIBE);
+
+    expect(await screen.findByText("BUY")).toBeVisible();
+    expect(screen.queryByText(/You've used this month's/)).toBeNull();
+});
+
+async function openDeepScan() {
+    const user = await newUser();
+    await giveCredits(user, 3);
+    await openApp(user);
+    await tap(/Scan an item/);
+    await tap("Deep Scan", "switch");
+}
+
+test("the camera shows what a Deep Scan costs", async () => {
+    await openDeepScan();
+    expect(screen.getByText("Uses 3 credits")).toBeVisible();
+});
+
+test("a search on a Deep Scan says what it costs", async () => {
+    await openDeepScan();
+    await tap("Type it");
+    await searchFor("Zorblax quantum flange");
+    await tap(/Wrong item/);
+
+    expect(
+        await screen.findByText("Uses 3 credits only if it finds sales."),
+    ).toBeOnTheScreen();
+});
+
+test("Type it asks before it discards photos", async () => {
+    await openDeepScan();
+    await tap("Take photo");
+    await tap("Type it");
+
+    expect(
+        await screen.findByText(/discards the 1 photo that you took/),
+    ).toBeOnTheScreen();
 });

@@ -1,7 +1,12 @@
 import { keepLocalCopy, pick } from "@react-native-documents/picker";
 import Share from "react-native-share";
 import { files } from "../../src/Device/files";
-import { CachesDirectoryPath, textAt, writeFile } from "./phoneDisk";
+import {
+    CachesDirectoryPath,
+    downloadFile,
+    textAt,
+    writeFile,
+} from "./phoneDisk";
 
 jest.mock("@dr.pogodin/react-native-fs", () => require("./phoneDisk"));
 jest.mock("react-native-share", () => ({ open: jest.fn() }));
@@ -53,6 +58,36 @@ test("an export is shared as a file with its name and its text", async () => {
     const [{ url }] = Share.open.mock.lastCall;
     expect(url).toMatch(/\/Sales%202026\.csv$/);
     expect(textAt(url)).toBe(CSV);
+});
+
+test("a report is shared as a PDF file with its bytes", async () => {
+    await files.sharePdf({ name: "report.pdf", bytes: Buffer.from("%PDF é") });
+
+    const [{ url, type }] = Share.open.mock.lastCall;
+    expect([type, textAt(url)]).toEqual(["application/pdf", "%PDF é"]);
+});
+
+const ZIP = { name: "receipts.zip", type: "application/zip", url: "/receipts" };
+
+const answerDownloadWith = (statusCode, text) =>
+    downloadFile.mockImplementation(({ toFile }) => ({
+        promise: writeFile(toFile, text).then(() => ({ statusCode })),
+    }));
+
+test("a download is shared once it is on the phone", async () => {
+    answerDownloadWith(200, "photos");
+    await files.shareDownload(ZIP);
+
+    const [{ url }] = Share.open.mock.lastCall;
+    expect(textAt(url)).toBe("photos");
+});
+
+test("a download that the server refuses fails in plain words", async () => {
+    answerDownloadWith(429, "Too many requests");
+
+    await expect(files.shareDownload(ZIP)).rejects.toThrow(
+        "Couldn't share the file",
+    );
 });
 
 test("closing the share sheet is not a failure", async () => {

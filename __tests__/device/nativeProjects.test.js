@@ -47,3 +47,18 @@ test("debug builds of both projects ask Metro for the debug entry", () => {
     expect(kotlin("MainApplication")).toContain('"dev/phone/main"');
     expect(swift("AppDelegate")).toContain('"dev/phone/main"');
 });
+
+test("nothing is built as a framework module, where React's headers can't be imported", () => {
+    expect(read("ios/Podfile")).not.toContain("use_frameworks!");
+    expect(xcodeProject).not.toContain("DEFINES_MODULE = YES");
+});
+
+test("patches change only iOS files, since only the Podfile applies them", () => {
+    const patched = readdirSync("patches").flatMap(name =>
+        read(`patches/${name}`).match(/(?<=^\+\+\+ b\/).+/gm),
+    );
+
+    expect(patched.filter(path => !/\/ios\/|\.podspec$/.test(path))).toEqual(
+        [],
+    );
+});

@@ -13,6 +13,7 @@ export const mkdir = async path => fs.mkdirSync(path, { recursive: true });
 export const unlink = async path => fs.rmSync(path, { recursive: true });
 export const stat = async uri => fs.statSync(fileURLToPath(uri));
 export const { writeFile } = fs.promises;
+export const downloadFile = jest.fn();
 
 export async function moveFile(from, to) {
     fs.copyFileSync(from, to, fs.constants.COPYFILE_EXCL);

@@ -48,6 +48,17 @@ test("the clear start of an unclear price is not kept as the price", async () =>
     expect(await screen.findByText("Sells for about $50")).toBeVisible();
 });
 
+test("an unclear price leaves the saved one, and its PASS on Home", async () => {
+    await openApp(await newUser());
+    await scanTitle(await productSoldAt(50_00), "60");
+    for (const typed of ["", "1", "123.45", "123.455"])
+        await type("Asking price", typed);
+    await tap("Back");
+    expect(
+        await screen.findByRole("button", { name: /Loses \$16.51/ }),
+    ).toBeVisible();
+});
+
 test("Home shows the verdict that follows from a comp left out with no signal", async () => {
     await loseSignalOnResult();
     await tap("Leave out the $52.00 sale");

@@ -1,10 +1,15 @@
 import { POLL_EVERY_MS } from "@tagworth/rules/scans";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { act, renderHook } from "@testing-library/react-native";
+import { createStore } from "zustand";
 import { createQueryClient } from "../../src/Api/queryCache";
-import { useScan } from "../../src/Api/scans";
-import { AccountScopeContext } from "../../src/Config/contexts";
-import { endpoints } from "../../src/Config/endpoints";
+import {
+    AccountScopeContext,
+    ScanStoreContext,
+    SyncContext,
+} from "../../src/Config/contexts";
+import { useScan } from "../../src/stores/scans";
+import { openScans } from "../../src/stores/scans/openScans";
 
 beforeEach(() => jest.useFakeTimers({ now: 0 }));
 afterEach(() => jest.useRealTimers());
@@ -19,19 +24,28 @@ function openScan({ takesSeconds }) {
     const endsAt = takesSeconds * 1000;
     const pollSeconds = [];
 
-    async function get(path) {
-        if (path === endpoints.scans) return { scans: [] };
+    async function get() {
         pollSeconds.push(Math.floor(Date.now() / 1000));
         const held = Math.min(POLL_EVERY_MS, endsAt - Date.now());
         await new Promise(resolve => setTimeout(resolve, held));
-        return { id: "slow", status: Date.now() < endsAt ? "pending" : "done" };
+        return {
+            id: "slow",
+            comps: [],
+            status: Date.now() < endsAt ? "pending" : "done",
+        };
     }
 
     const queryClient = createQueryClient();
+    const scans = openScans({ onEnded() {} });
+    const emptyOutbox = { store: createStore(() => ({ waiting: [] })) };
     const wrapper = ({ children }) => (
         <AccountScopeContext value={{ api: { get } }}>
             <QueryClientProvider client={queryClient}>
-                {children}
+                <SyncContext value={emptyOutbox}>
+                    <ScanStoreContext value={scans}>
+                        {children}
+                    </ScanStoreContext>
+                </SyncContext>
             </QueryClientProvider>
         </AccountScopeContext>
     );

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, within } from "@testing-library/react-native";
 import { colors } from "../../src/Config/theme";
 import { openApp, tap, type } from "../support/app";
 import { newUser } from "../support/backend";
@@ -44,7 +44,8 @@ test("acceptance 4: a loss shows as a red negative amount as soon as the price i
     await openApp(await sellerPaying(0));
     await scanTitle(await fiveSalesAt(20_00));
     await type("Asking price", "20");
-    expect(screen.getByText("−$0.01")).toHaveStyle({ color: colors.loss });
+    const profit = within(screen.getByLabelText(/^Est. profit/));
+    expect(profit.getByText("−$0.01")).toHaveStyle({ color: colors.loss });
 });
 
 test("acceptance 5: a good price on three comps shows WAIT and why", async () => {
@@ -67,7 +68,8 @@ test("an unclear asking price takes the verdict away", async () => {
 test("an account with no platform is told which fees are assumed", async () => {
     await openApp(await newUser());
     await scanTitle(CANON);
-    expect(screen.getByText("Assumes 13% fees and no shipping.")).toBeVisible();
+    expect(screen.getByText(/assuming 13%/)).toBeVisible();
+    expect(screen.getByLabelText("Shipping: None counted")).toBeVisible();
 });
 
 test("switching platform applies its fees", async () => {

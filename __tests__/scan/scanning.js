@@ -1,31 +1,73 @@
-import { randomUUID } from "node:crypto";
+import { randomInt, randomUUID } from "node:crypto";
+import { withCheckDigit } from "@tagworth/rules/barcodes";
 import { addDays, dateIn } from "@tagworth/rules/dates";
-import { screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { tap, type } from "../support/app";
 import { addMarketSales, sql } from "../support/backend";
 
 export const CANON = "Canon AE-1 35mm Film Camera";
 
-/** Makes up a product that sold at each of these prices yesterday, and gives its title. */
-export async function productSoldAt(...prices) {
+function madeUpTitle() {
     const madeUpWord = () =>
         randomUUID()
             .slice(-12)
             .replace(/\d/g, digit => "ghijklmnop"[digit]);
-    const title = [madeUpWord(), madeUpWord(), madeUpWord()].join(" ");
+    return [madeUpWord(), madeUpWord(), madeUpWord()].join(" ");
+}
+
+export const madeUpIsbn = () => withCheckDigit(String(978e9 + randomInt(1e9)));
+
+/** Makes up a product that sold at each of these prices yesterday, and gives its title. */
+export async function productSoldAt(...prices) {
+    const title = madeUpTitle();
+    await sellAt(title, prices);
+    return title;
+}
+
+/** Makes up a book that sold `count` times at this price, and gives its `title` and `barcode`. */
+export async function bookSoldAt(price, count = 5) {
+    const book = { title: madeUpTitle(), barcode: madeUpIsbn() };
+    await sellAt(book.title, Array(count).fill(price), "Used", book.barcode);
+    return book;
+}
+
+// A screen drawn during a frame reads this time too, so it must fall on today.
+let frameTime = new Date().setHours(0, 0, 0, 0);
+
+/** Holds a barcode steady before the camera for half a second, some seconds after the last one. */
+export async function holdUp({ barcode }) {
+    const camera = await screen.findByTestId("running camera");
+    frameTime += 5000;
+    for (let frame = 0; frame < 5; frame++) {
+        frameTime += 100;
+        const clock = jest.spyOn(Date, "now").mockReturnValue(frameTime);
+        fireEvent(camera, "barcodes", [barcode]);
+        clock.mockRestore();
+    }
+}
+
+/** Presses the shutter while the barcode is in view. */
+export async function shoot(book) {
+    const shutter = await screen.findByRole("button", { name: "Take photo" });
+    await holdUp(book);
+    fireEvent.press(shutter);
+}
+
+/** Adds a sale of `title` from yesterday at each of the prices. */
+export function sellAt(title, prices, condition = "Used", barcode = null) {
     const soldDate = addDays(dateIn("UTC", new Date()), -1);
-    await addMarketSales(
+    return addMarketSales(
         prices.map(soldPrice => ({
             title,
             soldPrice,
             soldDate,
             currency: "USD",
             platform: "eBay",
-            condition: "Used",
+            condition,
+            barcode,
             url: `https://market.example/${randomUUID()}`,
         })),
     );
-    return title;
 }
 
 export const giveCredits = (user, credits) =>
@@ -50,26 +92,14 @@ export async function addSlowScan(user) {
 }
 
 /** Ends the user's slow scan as unrecognised, with whatever was made out. */
-export function endScan(user, { kind = null, candidates = [] } = {}) {
+export function endScan(
+    user,
+    { kind = null, candidates = [], suggestedTitle = null } = {},
+) {
     return sql(
-        `update scans set status = 'failed', failure = 'unrecognised', kind = $2, candidates = $3
+        `update scans set status = 'failed', failure = 'unrecognised', kind = $2, candidates = $3, suggested_title = $4
          where user_id = $1`,
-        [user.id, kind, candidates],
-    );
-}
-
-/** Scans `title` for the user, and makes the result a best guess. */
-export async function addGuess(user, title, candidates) {
-    const id = randomUUID();
-    await user.post("/scans", { id, title });
-    await waitFor(async () =>
-        expect(await user.get(`/scans/${id}`)).toMatchObject({
-            status: "done",
-        }),
-    );
-    await sql(
-        "update scans set is_guess = true, candidates = $2 where id = $1",
-        [id, candidates],
+        [user.id, kind, candidates, suggestedTitle],
     );
 }
 

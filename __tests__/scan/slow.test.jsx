@@ -28,7 +28,7 @@ test("a scan that loses the signal stays pending on Home", async () => {
     await openWithSlowScan();
     await tap(/Looking it up/);
     goOffline();
-    await tap("Back to Home");
+    await tap("Back");
     expect(await screen.findByText("Pending")).toBeVisible();
 });
 
@@ -42,8 +42,8 @@ test("Home counts the credit that a pending scan gives back when it fails", asyn
 test("the list of scans shows a pending one end", async () => {
     const user = await openWithSlowScan();
     await tap("See all");
-    await screen.findByText(/· Looking it up/);
+    await screen.findByText("1 scan");
 
     await endScan(user);
-    expect(await screen.findByText(/· Tap to name it/)).toBeVisible();
+    expect(await screen.findByText("Tap to name it")).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
+import { Linking } from "react-native";
 import { kindText } from "../../src/Screens/scan/kindText";
-import { openApp, tap } from "../support/app";
+import { openApp, tap, type } from "../support/app";
 import { newUser } from "../support/backend";
 import { addSlowScan, CANON, endScan } from "./scanning";
 
@@ -29,6 +30,21 @@ test("no scan is spent on searching for the kind alone", async () => {
 test("tapping a candidate gives its verdict", async () => {
     await openUnsureScan({ candidates: ["Canon A-1 35mm Film Camera", CANON] });
     await tap(new RegExp(CANON));
+    expect(await screen.findByText("BUY")).toBeVisible();
+});
+
+test("what was read from the photo can be looked up on eBay", async () => {
+    await openUnsureScan({ suggestedTitle: "9780000000002" });
+    await tap("Search sold on eBay");
+    expect(Linking.openURL).toHaveBeenLastCalledWith(
+        expect.stringContaining("9780000000002&LH_Sold=1"),
+    );
+});
+
+test("what was read from the photo can be edited and searched for", async () => {
+    await openUnsureScan({ suggestedTitle: "Canon" });
+    await type("Title", CANON);
+    await tap("Search");
     expect(await screen.findByText("BUY")).toBeVisible();
 });
 

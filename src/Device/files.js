@@ -1,5 +1,6 @@
 import {
     CachesDirectoryPath,
+    downloadFile,
     stat,
     writeFile,
 } from "@dr.pogodin/react-native-fs";
@@ -8,6 +9,7 @@ import {
     keepLocalCopy,
     pick,
 } from "@react-native-documents/picker";
+import { fromByteArray } from "base64-js";
 import Share from "react-native-share";
 import { withFailureMessage } from "./failure";
 
@@ -30,18 +32,35 @@ export const files = {
             return { name, size, part: { uri, name, type: CSV_TYPE } };
         }),
 
-    // The file stays for the system to purge: the receiving app may read it after the sheet closes.
     shareCsv: ({ name, text }) =>
-        withFailureMessage(NOT_SHARED, async () => {
-            const path = `${CachesDirectoryPath}/${name}`;
-            await writeFile(path, text, "utf8");
-            await Share.open({
-                url: encodeURI(`file://${path}`),
-                type: CSV_TYPE,
-                failOnCancel: false,
-            });
+        share(name, CSV_TYPE, path => writeFile(path, text, "utf8")),
+
+    sharePdf: ({ name, bytes }) =>
+        share(name, "application/pdf", path =>
+            writeFile(path, fromByteArray(bytes), "base64"),
+        ),
+
+    /** For a file that may be too large to hold in memory. */
+    shareDownload: ({ name, type, url, headers }) =>
+        share(name, type, async toFile => {
+            const download = downloadFile({ fromUrl: url, toFile, headers });
+            const { statusCode } = await download.promise;
+            if (statusCode !== 200) throw new Error(`HTTP ${statusCode}`);
         }),
 };
+
+// The file stays for the system to purge: the receiving app may read it after the sheet closes.
+function share(name, type, writeTo) {
+    return withFailureMessage(NOT_SHARED, async () => {
+        const path = `${CachesDirectoryPath}/${name}`;
+        await writeTo(path);
+        await Share.open({
+            url: encodeURI(`file://${path}`),
+            type,
+            failOnCancel: false,
+        });
+    });
+}
 
 // Any type: apps label a CSV in too many ways to list, and the server refuses what is not one.
 async function pickFile() {

@@ -1,3 +1,4 @@
+import { Platform } from "react-native";
 import { Passkey } from "react-native-passkey";
 
 const MESSAGES = {
@@ -13,6 +14,10 @@ const OTHER_FAILURE =
 
 /** Both prompts take the server's WebAuthn options, and give its answer or null when cancelled. */
 export const passkeys = {
+    phoneName: Platform.select({
+        ios: "iPhone",
+        android: Platform.constants.Model,
+    }),
     isSupported: async () => Passkey.isSupported(),
     create: options => Passkey.create(options).catch(nullIfCancelled),
     get: options => Passkey.get(options).catch(nullIfCancelled),

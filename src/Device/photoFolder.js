@@ -6,15 +6,15 @@ import {
     moveFile,
     unlink,
 } from "@dr.pogodin/react-native-fs";
-import { UPLOADED_PHOTO } from "../Config/photos";
+import { FULL_PHOTO } from "../Config/photos";
 import { withFailureMessage } from "./failure";
 
 const NOT_KEPT =
     "Couldn't save that photo. Try another, or free some space on your phone.";
 
 /**
- * An account's photos that wait to upload. They live among the documents, since the system purges
- * caches. That folder's path changes when iOS updates the app, so store a photo's id, never its uri.
+ * An account's waiting and recently uploaded photos. They live among the documents, since the system
+ * purges caches. That folder's path changes when iOS updates the app, so store a photo's id, never its uri.
  */
 export function photoFolder(accountId) {
     const folder = `${DocumentDirectoryPath}/photos/v1/${accountId}`;
@@ -23,9 +23,9 @@ export function photoFolder(accountId) {
         (await exists(pathOf(id))) ? `file://${pathOf(id)}` : null;
 
     return {
-        keep: (id, uri) =>
+        keep: (id, uri, size = FULL_PHOTO) =>
             withFailureMessage(NOT_KEPT, async () => {
-                const shrunk = await shrink(uri);
+                const shrunk = await shrink(uri, size);
                 await mkdir(folder);
                 // iOS will not move a file onto another.
                 await removeIfThere(pathOf(id));
@@ -45,8 +45,7 @@ export function photoFolder(accountId) {
 }
 
 /** Gives an upright JPEG without the original's metadata, which holds the user's location. */
-function shrink(uri) {
-    const { longSide, quality } = UPLOADED_PHOTO;
+function shrink(uri, { longSide, quality }) {
     return ImageResizer.createResizedImage(
         uri,
         longSide,

@@ -1,17 +1,24 @@
-// Barcodes are padded to 14 digits, so that a UPC and its EAN form are the same code.
+import { barcodeKey } from "../catalogue/barcodes.js";
 
 export function rememberCorrection(db, userId, barcode, title) {
     return db.run(
         `insert into barcode_corrections values ($1, $2, $3)
          on conflict (user_id, barcode) do update set title = $3`,
-        [userId, barcode.padStart(14, "0"), title],
+        [userId, barcodeKey(barcode), title],
+    );
+}
+
+export function forgetCorrection(db, userId, barcode) {
+    return db.run(
+        "delete from barcode_corrections where user_id = $1 and barcode = $2",
+        [userId, barcodeKey(barcode)],
     );
 }
 
 export async function findCorrectedTitle(db, userId, barcode) {
     const correction = await db.row(
         "select title from barcode_corrections where user_id = $1 and barcode = $2",
-        [userId, barcode.padStart(14, "0")],
+        [userId, barcodeKey(barcode)],
     );
     return correction?.title ?? null;
 }

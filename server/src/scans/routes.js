@@ -1,21 +1,29 @@
-import { withLeftOut } from "@tagworth/rules/compFigures";
+import compress from "@fastify/compress";
 import { dateIn } from "@tagworth/rules/dates";
-import { flag, id } from "@tagworth/rules/fields";
+import { flag, id, text } from "@tagworth/rules/fields";
 import {
-    addedSaleSchema,
     compChangesSchema,
+    conditionSchema,
+    MAX_TITLE_LENGTH,
     POLL_EVERY_MS,
     scanChangesSchema,
     titleSchema,
 } from "@tagworth/rules/scans";
+import { searchWords } from "@tagworth/rules/scanHistory";
 import * as yup from "yup";
 import { checked, idParam } from "../core/input.js";
 import { perMinute } from "../core/rateLimits.js";
 import { notFound } from "../core/refusal.js";
 import { findPlatform, listPlatforms } from "../platforms/store.js";
-import { acceptScan, readNewScan } from "./accept.js";
-import { withAddedSale } from "./addedSales.js";
-import { retitleScan } from "./retitle.js";
+import { readNewScan, startScan } from "./accept.js";
+import { readAddedPhoto, rescanWithPhoto } from "./addedPhoto.js";
+import {
+    readAddedSales,
+    withAddedSales,
+    withoutAddedSale,
+} from "./addedSales.js";
+import { withSaleMarked } from "./markedSales.js";
+import { forgetTitle, repriceScan, retitleScan } from "./searchAgain.js";
 import { watchSettledScans } from "./settledScans.js";
 import { discardScan, editScan, listScans, requireScan } from "./store.js";
 import { scanSummary, scanView } from "./view.js";
@@ -23,12 +31,24 @@ import { scanSummary, scanView } from "./view.js";
 // Failed scans are free, so the quota alone would not bound the work that one account can cause.
 const SEARCH_LIMIT = perMinute(120);
 
-const listQuery = yup.object({ before: id() });
+const listQuery = yup.object({
+    before: id(),
+    q: text(MAX_TITLE_LENGTH).default(""),
+});
 const readQuery = yup.object({ wait: flag() });
 
 export async function scanRoutes(app, { db, clock, log }) {
+    // These answers are awaited on a shop's weak signal, and shrink to about a fifth.
+    await app.register(compress, {
+        encodings: ["gzip"],
+        globalDecompression: false,
+    });
+
     const settledScans = watchSettledScans({ db, log });
     app.addHook("onClose", settledScans.close);
+
+    const scanOf = request =>
+        requireScan(db, request.user.id, idParam(request));
 
     async function show({ user }, scan) {
         return scanView(scan, user, await listPlatforms(db, user.id));
@@ -43,13 +63,16 @@ export async function scanRoutes(app, { db, clock, log }) {
 
     app.post("/scans", { config: SEARCH_LIMIT }, async (request, reply) => {
         const fields = await readNewScan(request);
-        const scan = await acceptScan(db, request.user.id, fields, clock.now());
+        const scan = await startScan({ db, clock }, request.user, fields);
         return reply.code(202).send(await show(request, scan));
     });
 
     app.get("/scans", async ({ user, query }) => {
-        const { before } = checked(listQuery, query);
-        const { scans, next } = await listScans(db, user.id, before);
+        const { before, q } = checked(listQuery, query);
+        const { scans, next } = await listScans(db, user.id, {
+            beforeId: before,
+            words: searchWords(q),
+        });
         const platforms = await listPlatforms(db, user.id);
         return {
             scans: scans.map(scan => scanSummary(scan, user, platforms)),
@@ -87,31 +110,53 @@ export async function scanRoutes(app, { db, clock, log }) {
 
     app.post("/scans/:id/title", { config: SEARCH_LIMIT }, async request => {
         const { title } = checked(titleSchema, request.body);
-        return show(
-            request,
-            await retitleScan(
-                { db, clock },
-                request.user.id,
-                idParam(request),
-                title,
-            ),
+        const scan = await scanOf(request);
+        return show(request, await retitleScan({ db, clock }, scan, title));
+    });
+
+    app.delete("/scans/:id/title", { config: SEARCH_LIMIT }, async request => {
+        const scan = await scanOf(request);
+        return show(request, await forgetTitle({ db, clock }, scan));
+    });
+
+    app.post(
+        "/scans/:id/condition",
+        { config: SEARCH_LIMIT },
+        async request => {
+            const { condition } = checked(conditionSchema, request.body);
+            const scan = await scanOf(request);
+            return show(
+                request,
+                await repriceScan({ db, clock }, scan, condition),
+            );
+        },
+    );
+
+    app.post("/scans/:id/photos", { config: SEARCH_LIMIT }, async request => {
+        const photo = await readAddedPhoto(request);
+        return edit(request, (scan, locked) =>
+            rescanWithPhoto(scan, photo, { ...locked, now: clock.now() }),
         );
     });
 
     app.post("/scans/:id/comps", async request => {
-        const sale = checked(addedSaleSchema, request.body);
+        const sales = readAddedSales(request.body);
         const today = dateIn(request.user.timeZone, clock.now());
         return edit(request, scan => ({
-            comps: withAddedSale(scan, sale, today),
+            comps: withAddedSales(scan, sales, today),
         }));
     });
 
     app.patch("/scans/:id/comps/:compId", async request => {
-        const { leftOut } = checked(compChangesSchema, request.body);
+        const changes = checked(compChangesSchema, request.body);
         const compId = idParam(request, "compId");
-        return edit(request, ({ comps }) => {
-            if (!comps.some(comp => comp.id === compId)) throw notFound("sale");
-            return { comps: withLeftOut(comps, compId, leftOut) };
-        });
+        return edit(request, scan => withSaleMarked(scan, compId, changes));
+    });
+
+    app.delete("/scans/:id/comps/:compId", async request => {
+        const compId = idParam(request, "compId");
+        return edit(request, scan => ({
+            comps: withoutAddedSale(scan, compId),
+        }));
     });
 }

@@ -1,41 +1,25 @@
 // A worker tells every API process that a scan has ended, so that a waiting phone hears at once.
 import { EventEmitter, once } from "node:events";
-import pg from "pg";
+import { listenTo, notify } from "../core/notifications.js";
 
 const CHANNEL = "scan_settled";
 
 const keyOf = ({ userId, id }) => `${userId} ${id}`;
 
 export function announceSettled(tx, scan) {
-    return tx.run("select pg_notify($1, $2)", [CHANNEL, keyOf(scan)]);
+    return notify(tx, CHANNEL, keyOf(scan));
 }
 
-/** Listens on a connection of its own, which a wait opens if there is none or the last one broke. */
-export function watchSettledScans({ db, log }) {
+export function watchSettledScans(services) {
     const announcements = new EventEmitter().setMaxListeners(0);
-    let connection = null;
-
-    function connect() {
-        const client = new pg.Client(db.pool.options);
-        function drop(error) {
-            log.warn(`Stopped listening for scans: ${error.message}`);
-            if (connection?.client === client) connection = null;
-            client.end();
-        }
-        client.on("error", drop);
-        client.on("notification", ({ payload }) => announcements.emit(payload));
-        const ready = client
-            .connect()
-            .then(() => client.query(`listen ${CHANNEL}`))
-            .catch(drop);
-        return { client, ready };
-    }
+    const listener = listenTo(services, CHANNEL, key =>
+        announcements.emit(key),
+    );
 
     return {
         /** Gives `read()` as soon as the scan that it reads has ended, or after `timeoutMs`. */
         async readWhenSettled(scanKey, read, timeoutMs) {
-            connection ??= connect();
-            await connection.ready;
+            await listener.ready();
 
             // Listening starts before the first read, so no announcement falls between the two.
             const signal = AbortSignal.timeout(timeoutMs);
@@ -49,6 +33,6 @@ export function watchSettledScans({ db, log }) {
             return read();
         },
 
-        close: async () => connection?.client.end(),
+        close: listener.close,
     };
 }

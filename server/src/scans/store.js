@@ -6,25 +6,43 @@ const PAGE_SIZE = 30;
 // Longer than a phone would go on repeating an upload.
 const KEEP_DISCARDED_MS = 30 * DAY_MS;
 
-export function addScan(
-    tx,
-    user,
-    { id, deep, title, askingPrice, photoIds, charge },
-    now,
-) {
+/** What an appraisal finds. */
+export const RESULT_FIELDS = [
+    ...["title", "titleSource", "suggestedTitle", "category", "barcode"],
+    ...["kind", "candidates", "lookAlikes", "nextPhoto"],
+    ...["comps", "setAside", "unlistedCounts", "doubt", "choices"],
+    "appraisedOn",
+];
+
+const SAVED_FIELDS = [
+    ...["status", "failure", "charge", "corrections", "isRepeat", "deep"],
+    ...["askingPrice", "platformId", "postage", "isOwned", "condition"],
+    ...["photoIds", "photoAddedAt"],
+    ...RESULT_FIELDS,
+];
+
+const containing = word => `%${word.replace(/[\\%_]/g, "\\$&")}%`;
+const columnOf = field => field.replace(/[A-Z]/g, "_$&").toLowerCase();
+
+export function addScan(tx, scan) {
     return tx.row(
-        `insert into scans (user_id, currency, id, deep, title, asking_price, photo_ids, charge, created_at)
-         values ($1, $2, $3, $4, $5, $6, $7, $8, $9) returning *`,
+        `insert into scans (user_id, id, created_at, currency, deep, title, title_source, sent_barcode,
+                            photo_ids, asking_price, is_owned, condition, charge)
+         values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13) returning *`,
         [
-            user.id,
-            user.currency,
-            id,
-            deep,
-            title,
-            askingPrice,
-            photoIds,
-            charge,
-            now,
+            scan.userId,
+            scan.id,
+            scan.createdAt,
+            scan.currency,
+            scan.deep,
+            scan.title,
+            scan.title ? "typed" : "recognised",
+            scan.sentBarcode,
+            scan.photoIds,
+            scan.askingPrice,
+            scan.isOwned,
+            scan.condition,
+            scan.charge,
         ],
     );
 }
@@ -45,15 +63,16 @@ export async function requireScan(db, userId, id) {
     return scan;
 }
 
-/** A page of scans, newest first. `next` is the id to ask `before` for the page after it. */
-export async function listScans(db, userId, beforeId) {
+/** A page of the scans that have all of `words`, newest first. `next` is the id to ask `before` for the page after it. */
+export async function listScans(db, userId, { beforeId, words }) {
     const found = await db.rows(
         `select * from scans
          where user_id = $1 and discarded_at is null
            and ($2::uuid is null
                 or (created_at, id) < (select created_at, id from scans where user_id = $1 and id = $2))
+           and lower(unaccent(concat_ws(' ', coalesce(title, suggested_title), category, barcode))) like all ($4)
          order by created_at desc, id desc limit $3`,
-        [userId, beforeId, PAGE_SIZE + 1],
+        [userId, beforeId, PAGE_SIZE + 1, words.map(containing)],
     );
     const scans = found.slice(0, PAGE_SIZE);
     return { scans, next: found.length > PAGE_SIZE ? scans.at(-1).id : null };
@@ -75,31 +94,21 @@ export function editScan(db, userId, id, changesTo) {
 
 /** Lock the user before reading the scan that is saved here. */
 export function saveScan(tx, scan) {
+    const columns = SAVED_FIELDS.map(columnOf).join(", ");
+    const row = SAVED_FIELDS.map(field => [columnOf(field), scan[field]]);
     return tx.row(
-        `update scans
-         set status = $3, failure = $4, asking_price = $5, platform_id = $6, title = $7, category = $8,
-             barcode = $9, kind = $10, candidates = $11, comps = $12, appraised_on = $13, charge = $14,
-             corrections = $15, is_guess = $16
+        `update scans set (${columns}) = (select ${columns} from jsonb_populate_record(null::scans, $3))
          where user_id = $1 and id = $2 returning *`,
-        [
-            scan.userId,
-            scan.id,
-            scan.status,
-            scan.failure,
-            scan.askingPrice,
-            scan.platformId,
-            scan.title,
-            scan.category,
-            scan.barcode,
-            scan.kind,
-            scan.candidates,
-            JSON.stringify(scan.comps),
-            scan.appraisedOn,
-            scan.charge,
-            scan.corrections,
-            scan.isGuess,
-        ],
+        [scan.userId, scan.id, Object.fromEntries(row)],
     );
+}
+
+/** The account's next scans are priced in this condition. */
+export function rememberCondition(db, userId, condition) {
+    return db.run("update users set scan_condition = $2 where id = $1", [
+        userId,
+        condition,
+    ]);
 }
 
 /** Discarding twice is no error, since the first reply may have been lost. */
@@ -109,13 +118,6 @@ export async function discardScan(db, userId, id, now) {
         [userId, id, now],
     );
     if (count === 0) throw notFound("scan");
-}
-
-export function listPendingSince(db, instant) {
-    return db.rows(
-        "select user_id, id, created_at from scans where status = 'pending' and created_at <= $1 order by created_at",
-        [instant],
-    );
 }
 
 export function deleteDiscardedScans(db, now) {

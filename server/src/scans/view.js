@@ -1,27 +1,20 @@
-import { compFigures } from "@tagworth/rules/compFigures";
-import { platformFor } from "@tagworth/rules/platforms";
-import { FREE_CORRECTIONS } from "@tagworth/rules/scans";
-import { judge } from "@tagworth/rules/verdict";
+import { platformsIn } from "@tagworth/rules/platforms";
+import { judgeScan } from "@tagworth/rules/scanJudgement";
 import { photoUrl } from "../photos/store.js";
+import { correctionsLeftOf } from "./payment.js";
+import { postageKindOf } from "./postageKind.js";
 
 // Having no comps yet is not a PASS.
 const NO_VERDICT = { verdict: null, reason: null };
 
 /** A scan as lists show it. The verdict is never stored, so it follows today's settings. */
 export function scanSummary(scan, user, platforms) {
-    const figures = compFigures(scan.comps, scan.appraisedOn);
-    const judgement = judge({
-        figures,
-        askingPrice: scan.askingPrice,
-        platform: platformFor(
-            platforms,
-            scan.platformId,
-            user.defaultPlatformId,
-        ),
-        targets: user,
-        currency: scan.currency,
-        isGuess: scan.isGuess,
-    });
+    const postageKind = postageKindOf(scan);
+    const { figures, platform, postage, ...judgement } = judgeScan(
+        { ...scan, postageKind },
+        user,
+        platformsIn(platforms, scan.currency),
+    );
 
     return {
         id: scan.id,
@@ -33,16 +26,28 @@ export function scanSummary(scan, user, platforms) {
         photoIds: scan.photoIds,
         photoUrls: scan.photoIds.map(photoUrl),
         title: scan.title,
-        isGuess: scan.isGuess,
+        titleSource: scan.title && scan.titleSource,
+        suggestedTitle: scan.suggestedTitle,
         category: scan.category,
         barcode: scan.barcode,
+        sentBarcode: scan.sentBarcode,
         kind: scan.kind,
         candidates: scan.candidates,
+        choices: scan.choices,
+        nextPhoto: scan.nextPhoto,
+        condition: scan.condition,
         askingPrice: scan.askingPrice,
         platformId: scan.platformId,
+        isOwned: scan.isOwned,
+        postage: scan.postage,
+        postageKind,
+        shipping: postage.amount,
+        isRepeat: scan.isRepeat,
         chargedFrom: scan.charge?.from ?? null,
-        correctionsLeft: FREE_CORRECTIONS - scan.corrections,
+        correctionsLeft: correctionsLeftOf(scan),
         appraisedOn: scan.appraisedOn,
+        doubt: scan.doubt,
+        unlistedCounts: scan.unlistedCounts,
         ...figures,
         ...judgement,
         ...(scan.status !== "done" && NO_VERDICT),
@@ -50,5 +55,24 @@ export function scanSummary(scan, user, platforms) {
 }
 
 export function scanView(scan, user, platforms) {
-    return { ...scanSummary(scan, user, platforms), comps: scan.comps };
+    return {
+        ...scanSummary(scan, user, platforms),
+        comps: scan.comps.map(compView),
+    };
+}
+
+function compView(comp) {
+    return {
+        id: comp.id,
+        title: comp.title,
+        soldPrice: comp.soldPrice,
+        soldDate: comp.soldDate,
+        platformName: comp.platformName,
+        url: comp.url,
+        condition: comp.condition,
+        origin: comp.origin,
+        match: comp.match,
+        markedSame: comp.markedSame,
+        leftOut: comp.leftOut,
+    };
 }

@@ -69,6 +69,7 @@ const NOT_COMPS = {
     "a sale in another currency": { currency: "EUR" },
     "a sale from before the scan's window": { soldDate: daysAgo(server, 100) },
     "an item given away": { soldPrice: 0 },
+    "an item sold together with others": { orderId: randomUUID() },
     "an item that is only listed": {
         status: "listed",
         listPrice: 50_00,

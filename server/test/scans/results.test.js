@@ -10,6 +10,7 @@ import {
     sell,
     sendScan,
     startScanningServer,
+    UNSOLD,
 } from "../support/scans.js";
 import { signInWith } from "../support/usage.js";
 
@@ -68,7 +69,7 @@ test("a typed title is looked up without a photo", async () => {
 
 test("an item that the store has never seen is a PASS for want of sales", async () => {
     const { verdict, reason } = await scan(await server.signIn(), {
-        title: "Zenith Trans-Oceanic H500",
+        title: UNSOLD,
     });
     assert.deepEqual([verdict, reason], ["PASS", "No sales found"]);
 });
@@ -190,4 +191,9 @@ test("a discard sent twice succeeds twice", async () => {
     const { id } = await scan(user);
     await user.delete(`/scans/${id}`);
     assert.equal((await user.delete(`/scans/${id}`)).status, 204);
+});
+
+test("a result is compressed for a caller that accepts gzip", async () => {
+    const reply = await sendScan(await server.signIn(), { title: CAMERA });
+    assert.equal(reply.headers.get("content-encoding"), "gzip");
 });

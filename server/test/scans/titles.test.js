@@ -3,6 +3,7 @@ import { test } from "node:test";
 import {
     BOWL,
     CAMERA,
+    retitle,
     scan,
     scanSeeing,
     sell,
@@ -18,9 +19,6 @@ await sell(server, GAME.title, {
     soldPrice: 22_00,
     barcode: GAME.barcode,
 });
-
-const retitle = (user, { id }, title) =>
-    user.post(`/scans/${id}/title`, { title });
 
 test("a corrected title gets its own category, comps and verdict", async () => {
     const user = await server.signIn();
@@ -54,6 +52,27 @@ test("a correction sent twice counts once", async () => {
     const result = await scan(user);
     await retitle(user, result, BOWL);
     assert.equal((await retitle(user, result, BOWL)).body.correctionsLeft, 1);
+});
+
+test("a title in other capitals is no correction", async () => {
+    const user = await server.signIn();
+    const result = await scan(user, { title: BOWL });
+    const { body } = await retitle(user, result, BOWL.toLowerCase());
+    assert.equal(body.correctionsLeft, 2);
+});
+
+test("the same title finds the sales that have come since, free", async () => {
+    const title = "Marantz 2230 Stereo Receiver";
+    await sell(server, title, { count: 2, soldPrice: 600_00 });
+    const user = await server.signIn();
+    const result = await scan(user, { title });
+    await sell(server, title, { count: 3, soldPrice: 600_00 });
+
+    const { body } = await retitle(user, result, title);
+    assert.deepEqual(
+        [body.compCount, body.correctionsLeft, await freeLeft(user)],
+        [5, 2, 2],
+    );
 });
 
 test("typing a title for a failed scan charges it then", async () => {
@@ -110,4 +129,62 @@ test("one account's correction never reaches another", async () => {
         (await scanSeeing(await server.signIn(), GAME)).title,
         GAME.title,
     );
+});
+
+test("a barcode's digits as the title find its sales", async () => {
+    const user = await server.signIn();
+    const { body } = await retitle(
+        user,
+        await scanSeeing(user, {}),
+        GAME.barcode,
+    );
+    assert.deepEqual([body.match, body.compMedian], ["same", 22_00]);
+});
+
+const forgetTitle = (user, { id }) => user.delete(`/scans/${id}/title`);
+
+async function scanOfCorrectedBarcode(seen) {
+    const user = await server.signIn();
+    await retitle(user, await scanSeeing(user, seen), BOWL);
+    return { user, result: await scanSeeing(user, seen) };
+}
+
+test("a scan says when its title is the account's own for the barcode", async () => {
+    const { result } = await scanOfCorrectedBarcode(GAME);
+    assert.equal(result.titleSource, "remembered");
+});
+
+test("forgetting a barcode's title prices the store's product, free", async () => {
+    const { user, result } = await scanOfCorrectedBarcode(GAME);
+    const { body } = await forgetTitle(user, result);
+    assert.deepEqual(
+        [body.title, body.compMedian, body.correctionsLeft],
+        [GAME.title, 22_00, 2],
+    );
+});
+
+test("a forgotten title is not given to later scans", async () => {
+    const { user, result } = await scanOfCorrectedBarcode(GAME);
+    await forgetTitle(user, result);
+    assert.equal((await scanSeeing(user, GAME)).title, GAME.title);
+});
+
+test("a scan of a barcode that the store lacks keeps its result when the title is forgotten", async () => {
+    const { user, result } = await scanOfCorrectedBarcode({
+        barcode: "2000000000091",
+    });
+    assert.deepEqual((await forgetTitle(user, result)).body, {
+        ...result,
+        titleSource: "typed",
+    });
+});
+
+test("a choice among the products under one barcode is not remembered", async () => {
+    const user = await server.signIn();
+    await retitle(
+        user,
+        await scanSeeing(user, { ...GAME, candidates: [BOWL] }),
+        BOWL,
+    );
+    assert.equal((await scanSeeing(user, GAME)).title, GAME.title);
 });

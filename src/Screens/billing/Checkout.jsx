@@ -4,12 +4,15 @@ import Notice from "../../Components/Notice";
 import OfflineNotice from "../../Components/OfflineNotice";
 import Text from "../../Components/Text";
 import { useAnnouncement } from "../../Components/useAnnouncement";
+import PendingNotice from "./PendingNotice";
 import { billedText } from "./purchaseText";
 
 /** The paywall's footer: how the last try ended, and the button that buys `product`. */
 const Checkout = ({ product, checkout }) => {
     const isOnline = useIsOnline();
     const { notice } = checkout;
+    const doubledId = checkout.pendingFor(product.id);
+    const pendingId = doubledId ?? checkout.pendingIds[0];
     const action = product.period ? "Subscribe" : `Buy ${product.name}`;
 
     // A Notice speaks only errors by itself.
@@ -17,6 +20,12 @@ const Checkout = ({ product, checkout }) => {
 
     return (
         <>
+            {pendingId && (
+                <PendingNotice
+                    productId={pendingId}
+                    onDeclined={checkout.forgetPending}
+                />
+            )}
             {notice ? (
                 <Notice {...notice} />
             ) : (
@@ -26,7 +35,10 @@ const Checkout = ({ product, checkout }) => {
                 label={`${action} for ${billedText(product)}`}
                 busy={checkout.isBuying}
                 disabled={
-                    checkout.isBusy || checkout.isUnconfirmed || !isOnline
+                    checkout.isBusy ||
+                    checkout.isUnconfirmed ||
+                    Boolean(doubledId) ||
+                    !isOnline
                 }
                 onPress={() => checkout.buy(product.id)}
             />

@@ -2,10 +2,10 @@ import { FAIR_USE_SCANS, FREE_SCANS } from "@tagworth/rules/allowance";
 import { compWindow } from "@tagworth/rules/compFigures";
 import { dayText } from "@tagworth/rules/dates";
 import { MAX_DEEP_PHOTOS } from "@tagworth/rules/scans";
-import { useToday } from "../../Api/account";
 import GradientCard from "../../Components/GradientCard";
 import Heading from "../../Components/Heading";
 import Text from "../../Components/Text";
+import { useToday } from "../../stores/today";
 
 function wordsFor(reason, resetDay) {
     switch (reason) {

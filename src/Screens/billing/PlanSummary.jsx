@@ -2,10 +2,10 @@ import { FAIR_USE_SCANS, FREE_SCANS } from "@tagworth/rules/allowance";
 import { dayText } from "@tagworth/rules/dates";
 import { countText } from "@tagworth/rules/text";
 import { StyleSheet, View } from "react-native";
-import { phoneDate, useToday } from "../../Api/account";
 import Tag from "../../Components/Tag";
 import Text from "../../Components/Text";
 import { space } from "../../Config/theme";
+import { phoneDate, useToday } from "../../stores/today";
 import DebtNotice from "./DebtNotice";
 
 const PlanSummary = ({ usage }) => {

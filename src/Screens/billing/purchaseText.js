@@ -1,10 +1,9 @@
 import { findProduct, isPlan } from "@tagworth/rules/products";
 
 const NOTICES = {
-    pending: {
-        tone: "caution",
-        message:
-            "Your purchase is waiting for approval or payment. It will be added when the store confirms it.",
+    cancelled: {
+        tone: "info",
+        message: "Purchase cancelled. You haven't been charged.",
     },
     unconfirmed: {
         tone: "caution",
@@ -35,6 +34,14 @@ const NOTICES = {
 /** What to say about a finished Buy or Restore, as a Notice's props, if anything. */
 export function noticeFor({ data: outcome, error }) {
     return error ? { tone: "loss", message: error.message } : NOTICES[outcome];
+}
+
+export function pendingText(productId) {
+    const { name } = findProduct(productId);
+    const purchase = isPlan(productId)
+        ? `Your ${name.toLowerCase()} plan`
+        : `Your pack of ${name}`;
+    return `${purchase} is waiting for approval or payment.`;
 }
 
 export function grantedText(productId) {

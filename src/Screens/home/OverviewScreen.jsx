@@ -1,24 +1,37 @@
+import { PLATFORMS } from "@tagworth/rules/platforms";
 import { StyleSheet } from "react-native";
 import Card from "../../Components/Card";
-import Icon from "../../Components/Icon";
 import IconButton from "../../Components/IconButton";
 import NotLoaded from "../../Components/NotLoaded";
 import ScansLeftTag from "../../Components/ScansLeftTag";
 import Screen from "../../Components/Screen";
-import Text from "../../Components/Text";
-import Touchable from "../../Components/Touchable";
-import { colors, radius, space } from "../../Config/theme";
+import { space } from "../../Config/theme";
 import { useItems } from "../../stores/inventory";
+import { useRecords } from "../../stores/records";
 import { useThisMonth } from "../../stores/thisMonth";
+import ListingsToEnd from "../inventory/ListingsToEnd";
+import ReviewNotice from "../notices/ReviewNotice";
 import RecentScans from "../scan/RecentScans";
 import PasskeyOffer from "../settings/PasskeyOffer";
 import MonthCard from "./MonthCard";
+import ScanButtons from "./ScanButtons";
 import TargetsRow from "./TargetsRow";
 import Tiles from "./Tiles";
+import WhereYouSellCard from "./WhereYouSellCard";
 
 const OverviewScreen = ({ navigation }) => {
-    const { error, retry } = useItems();
+    const { items, error, retry } = useItems();
     const thisMonth = useThisMonth();
+    const platforms = useRecords(PLATFORMS);
+    // With no item and no goal, the month's card has only zeros to show, so it does not lead.
+    const isNew = items.length === 0 && Boolean(thisMonth?.lacksGoals);
+    const month = thisMonth ? (
+        <MonthCard thisMonth={thisMonth} />
+    ) : (
+        <Card>
+            <NotLoaded error={error} onRetry={retry} />
+        </Card>
+    );
 
     return (
         <Screen
@@ -34,24 +47,14 @@ const OverviewScreen = ({ navigation }) => {
             }
             trailing={<ScansLeftTag tone="header" style={styles.scansLeft} />}
         >
-            {thisMonth ? (
-                <MonthCard thisMonth={thisMonth} />
-            ) : (
-                <Card>
-                    <NotLoaded error={error} onRetry={retry} />
-                </Card>
-            )}
-            <Touchable
-                style={styles.scan}
-                onPress={() => navigation.navigate("Camera")}
-            >
-                <Icon name="camera" size={26} color="inverse" />
-                <Text variant="title" color="inverse">
-                    Scan an item
-                </Text>
-            </Touchable>
+            <ReviewNotice />
+            {isNew && platforms.length === 0 && <WhereYouSellCard />}
+            {!isNew && month}
+            <ScanButtons />
+            <ListingsToEnd items={items} />
             <Tiles thisMonth={thisMonth} />
             <RecentScans />
+            {isNew && month}
             <PasskeyOffer />
             <TargetsRow />
         </Screen>
@@ -62,13 +65,4 @@ export default OverviewScreen;
 
 const styles = StyleSheet.create({
     scansLeft: { marginRight: space.md },
-    scan: {
-        minHeight: 68,
-        flexDirection: "row",
-        alignItems: "center",
-        justifyContent: "center",
-        gap: space.md,
-        borderRadius: radius.card,
-        backgroundColor: colors.primary,
-    },
 });

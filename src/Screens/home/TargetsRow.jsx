@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { shortMoneyText } from "@tagworth/rules/money";
 import { StyleSheet } from "react-native";
-import { useAccount } from "../../Api/account";
 import Card from "../../Components/Card";
 import LinkRow from "../../Components/LinkRow";
 import { space } from "../../Config/theme";
+import { useAccount } from "../../stores/account";
 
 /** The way to Settings, with the targets that every verdict is judged by. */
 const TargetsRow = () => {

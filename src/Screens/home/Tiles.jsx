@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { GOAL_TEXTS } from "@tagworth/rules/goalText";
 import { percentText } from "@tagworth/rules/money";
-import { isInStock } from "@tagworth/rules/portfolio";
+import { isInStock } from "@tagworth/rules/stock";
 import { countText } from "@tagworth/rules/text";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { cardSurface } from "../../Components/Card";

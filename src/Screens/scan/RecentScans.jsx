@@ -1,30 +1,28 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
-import { useRecentScans } from "../../Api/scans";
 import Button from "../../Components/Button";
 import Card from "../../Components/Card";
 import NotLoaded from "../../Components/NotLoaded";
 import Rows from "../../Components/Rows";
 import { space } from "../../Config/theme";
-import { useWithQueuedScans } from "../../stores/scans";
+import { isUnfinished, useRecentScans } from "../../stores/scans";
 import NoScansYet from "./NoScansYet";
 import ScanRow from "./ScanRow";
 
 const SHOWN = 3;
-const UNFINISHED = ["queued", "pending"];
 
 /** The newest few scans, and every unfinished one. */
 const RecentScans = () => {
     const navigation = useNavigation();
-    const { data, error, refetch } = useRecentScans();
-    const scans = useWithQueuedScans(data).filter(
-        (scan, index) => index < SHOWN || UNFINISHED.includes(scan.status),
+    const { scans: all, hasList, error, refetch } = useRecentScans();
+    const scans = all.filter(
+        (scan, index) => index < SHOWN || isUnfinished(scan),
     );
 
     if (scans.length === 0) {
         return (
             <Card>
-                {data ? (
+                {hasList ? (
                     <NoScansYet />
                 ) : (
                     <NotLoaded error={error} onRetry={refetch} />

@@ -1,28 +1,52 @@
 import { FlashList } from "@shopify/flash-list";
-import { dayText } from "@tagworth/rules/dates";
-import { StyleSheet } from "react-native";
-import { phoneDate, useToday } from "../../Api/account";
-import { useRecentScans, useScanHistory } from "../../Api/scans";
+import { MAX_TITLE_LENGTH } from "@tagworth/rules/scans";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 import Button from "../../Components/Button";
-import { cardSurface } from "../../Components/Card";
+import EmptyState from "../../Components/EmptyState";
 import NotLoaded from "../../Components/NotLoaded";
+import Pills from "../../Components/Pills";
 import Screen from "../../Components/Screen";
 import { space } from "../../Config/theme";
-import { useWithQueuedScans } from "../../stores/scans";
+import SearchBox from "../../Components/SearchBox";
+import DayHeading from "./history/DayHeading";
+import HistoryRow from "./history/HistoryRow";
+import { useHistoryRows } from "./history/useHistoryRows";
 import NoScansYet from "./NoScansYet";
-import ScanRow from "./ScanRow";
+import { VERDICT_LOOKS } from "./useJudgement";
+
+const FILTERS = [
+    { value: "", label: "All" },
+    ...Object.keys(VERDICT_LOOKS).map(value => ({ value, label: value })),
+];
 
 const ScanHistoryScreen = ({ navigation }) => {
-    const today = useToday();
-    const history = useScanHistory();
-    const recent = useRecentScans();
-    const scans = useWithQueuedScans(history.data ?? recent.data);
+    const [search, setSearch] = useState("");
+    const [verdict, setVerdict] = useState("");
+    const { rows, hasNoScans, error, hasMore, loadMore } = useHistoryRows(
+        search,
+        verdict,
+    );
 
-    const hasMore = !history.data || history.hasNextPage;
-    const loadMore = () => history.fetchNextPage({ cancelRefetch: false });
-    const dateOf = scan => dayText(phoneDate(scan.createdAt), today);
+    const showAll = () => {
+        setSearch("");
+        setVerdict("");
+    };
+    const noMatch = (
+        <EmptyState
+            icon="search"
+            title="No scans match"
+            message="Try other words, or another verdict."
+        >
+            <Button
+                label="Show all scans"
+                variant="outline"
+                onPress={showAll}
+            />
+        </EmptyState>
+    );
 
-    if (scans.length === 0 && !hasMore) {
+    if (hasNoScans) {
         return (
             <Screen title="Scans">
                 <NoScansYet>
@@ -35,27 +59,44 @@ const ScanHistoryScreen = ({ navigation }) => {
             </Screen>
         );
     }
-
     return (
         <Screen title="Scans" scrolls={false}>
+            <View style={styles.filters}>
+                <SearchBox
+                    label="Search scans"
+                    placeholder="Title or barcode"
+                    maxLength={MAX_TITLE_LENGTH}
+                    value={search}
+                    onChange={setSearch}
+                />
+                <Pills
+                    label="Verdict"
+                    options={FILTERS}
+                    selected={verdict}
+                    onSelect={setVerdict}
+                />
+            </View>
             <FlashList
-                data={scans}
-                keyExtractor={scan => scan.id}
-                renderItem={({ item }) => (
-                    <ScanRow
-                        scan={item}
-                        date={dateOf(item)}
-                        style={styles.row}
-                    />
-                )}
-                contentContainerStyle={styles.list}
+                data={rows}
+                keyExtractor={row => row.day ?? row.scan.id}
+                getItemType={row => (row.day ? "day" : "scan")}
+                renderItem={({ item }) =>
+                    item.day ? (
+                        <DayHeading {...item} />
+                    ) : (
+                        <HistoryRow {...item} />
+                    )
+                }
+                keyboardShouldPersistTaps="handled"
+                keyboardDismissMode="on-drag"
                 maintainVisibleContentPosition={{ disabled: true }}
+                ListEmptyComponent={hasMore ? null : noMatch}
                 ListFooterComponent={
                     hasMore ? (
-                        <NotLoaded error={history.error} onRetry={loadMore} />
+                        <NotLoaded error={error} onRetry={loadMore} />
                     ) : null
                 }
-                onEndReached={() => history.hasNextPage && loadMore()}
+                onEndReached={() => hasMore && loadMore()}
             />
         </Screen>
     );
@@ -64,11 +105,9 @@ const ScanHistoryScreen = ({ navigation }) => {
 export default ScanHistoryScreen;
 
 const styles = StyleSheet.create({
-    list: { paddingTop: space.lg },
-    row: {
-        ...cardSurface,
-        marginHorizontal: space.lg,
-        marginBottom: space.md,
-        paddingHorizontal: space.md,
+    filters: {
+        gap: space.xs,
+        paddingHorizontal: space.lg,
+        paddingTop: space.lg,
     },
 });

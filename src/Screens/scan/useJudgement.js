@@ -1,8 +1,8 @@
-import { compFigures } from "@tagworth/rules/compFigures";
-import { platformFor } from "@tagworth/rules/platforms";
-import { judge } from "@tagworth/rules/verdict";
-import { useAccount } from "../../Api/account";
-import { usePlatforms } from "../../Api/platforms";
+import { PLATFORMS, platformsIn } from "@tagworth/rules/platforms";
+import { judgeScan } from "@tagworth/rules/scanJudgement";
+import { useMemo } from "react";
+import { useAccount } from "../../stores/account";
+import { useLoadState, useRecords } from "../../stores/records";
 
 export const VERDICT_LOOKS = {
     BUY: { tone: "gain", icon: "check-circle" },
@@ -11,34 +11,27 @@ export const VERDICT_LOOKS = {
 };
 
 /**
- * A done scan's figures and verdict under the current settings. It is worked out on the phone so
- * that every change shows at once. Null until the platforms are known: guessed fees could say BUY.
+ * Gives a function that judges a done scan, or a waiting one by its earlier result. The phone does
+ * this so that every change shows at once. It gives null until the platforms are known, since
+ * guessed fees could say BUY.
  */
-export function useJudgement(scan) {
+export function useJudge() {
     const account = useAccount();
-    const { data: platforms } = usePlatforms();
-    if (scan.status !== "done" || !platforms) return null;
+    const platforms = useRecords(PLATFORMS);
+    const { isLoaded } = useLoadState(PLATFORMS);
 
-    // A scan from a list has its figures but not its comps.
-    const figures = scan.comps
-        ? compFigures(scan.comps, scan.appraisedOn)
-        : scan;
-    const platform = platformFor(
-        platforms,
-        scan.platformId,
-        account.defaultPlatformId,
-    );
-    const { askingPrice, currency, isGuess } = scan;
-    return {
-        figures,
-        platform,
-        ...judge({
-            figures,
-            askingPrice,
-            platform,
-            targets: account,
-            currency,
-            isGuess,
-        }),
-    };
+    return useMemo(() => {
+        const byCurrency = {};
+        return scan => {
+            const result = scan.earlierResult ?? scan;
+            if (result.status !== "done" || !isLoaded) return null;
+            byCurrency[result.currency] ??= platformsIn(
+                platforms,
+                result.currency,
+            );
+            return judgeScan(result, account, byCurrency[result.currency]);
+        };
+    }, [account, platforms, isLoaded]);
 }
+
+export const useJudgement = scan => useJudge()(scan);

@@ -3,10 +3,9 @@ import { countText } from "@tagworth/rules/text";
 import { Image, StyleSheet, View } from "react-native";
 import Button from "../../../Components/Button";
 import Icon from "../../../Components/Icon";
-import Tag from "../../../Components/Tag";
 import Text from "../../../Components/Text";
 import Touchable from "../../../Components/Touchable";
-import { colors, radius, space } from "../../../Config/theme";
+import { colors, radius } from "../../../Config/theme";
 
 const DEEP_SHOTS = [
     { name: "Front", hint: "Start with the whole front" },
@@ -15,20 +14,20 @@ const DEEP_SHOTS = [
     { name: "Detail", hint: "Last, a mark or other detail" },
 ];
 
-/** Lies over the viewfinder: what to photograph next, and the photos taken so far. */
-const PhotoTray = ({ draft, showsHint, canSend }) => {
+/** What to photograph next, if anything. */
+export function nextShotHint({ deep, photoUris }) {
+    if (deep) return DEEP_SHOTS[photoUris.length]?.hint;
+    return photoUris.length === 0 ? "Show the label, model or barcode" : null;
+}
+
+/** The photos taken so far, and the button that scans them. */
+const PhotoTray = ({ draft, canSend }) => {
     const { deep, photoUris } = draft;
     const count = photoUris.length;
-    const hint = deep
-        ? DEEP_SHOTS[count]?.hint
-        : count === 0 && "Show the label, model or barcode";
     const emptySlots = deep ? DEEP_SHOTS.slice(count, MAX_DEEP_PHOTOS) : [];
 
     return (
-        <View style={styles.tray}>
-            {showsHint && hint && (
-                <Tag tone="night" label={hint} style={styles.hint} />
-            )}
+        <>
             {(deep || count > 0) && (
                 <View style={styles.slots}>
                     {photoUris.map((uri, index) => (
@@ -71,15 +70,13 @@ const PhotoTray = ({ draft, showsHint, canSend }) => {
                     onPress={draft.sendPhotos}
                 />
             )}
-        </View>
+        </>
     );
 };
 
 export default PhotoTray;
 
 const styles = StyleSheet.create({
-    tray: { gap: space.sm, padding: space.md },
-    hint: { alignSelf: "center", paddingVertical: 6 },
     slots: { flexDirection: "row", justifyContent: "center", gap: 6 },
     slot: {
         width: 60,

@@ -1,21 +1,19 @@
 import { useNavigation } from "@react-navigation/native";
 import { DEEP_SCAN_CREDITS } from "@tagworth/rules/allowance";
 import { compWindow } from "@tagworth/rules/compFigures";
-import { CURRENCIES } from "@tagworth/rules/money";
 import { MAX_DEEP_PHOTOS } from "@tagworth/rules/scans";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { useAccount } from "../../../Api/account";
 import ConfirmDialog from "../../../Components/ConfirmDialog";
-import Input from "../../../Components/form/Input";
 import { fieldBox } from "../../../Components/form/Labelled";
-import { MONEY, useTypedNumber } from "../../../Components/form/useTypedNumber";
 import Icon from "../../../Components/Icon";
 import Notice from "../../../Components/Notice";
 import Text from "../../../Components/Text";
 import Touchable from "../../../Components/Touchable";
 import { colors, space } from "../../../Config/theme";
 import { paywallParams } from "../paywallParams";
+import { useScanPrice } from "../useScanPrice";
+import AskingPriceBox from "./AskingPriceBox";
 
 const { days, limit } = compWindow(true);
 const UPSELL = `Deep Scan reads up to ${MAX_DEEP_PHOTOS} photos and compares up to ${limit} sales from ${days} days. It comes with a subscription, or costs ${DEEP_SCAN_CREDITS} credits.`;
@@ -23,12 +21,7 @@ const UPSELL = `Deep Scan reads up to ${MAX_DEEP_PHOTOS} photos and compares up 
 /** The asking price and the Deep Scan switch. */
 const ScanOptions = ({ draft, priceError }) => {
     const navigation = useNavigation();
-    const { currency } = useAccount();
-    const typing = useTypedNumber(
-        MONEY,
-        draft.askingPrice,
-        draft.setAskingPrice,
-    );
+    const deepPrice = useScanPrice(true);
     const [showsUpsell, setShowsUpsell] = useState(false);
     const isLocked = draft.isDeepLocked && !draft.deep;
     const unlockedIcon = draft.deep ? "check" : "layers";
@@ -37,28 +30,18 @@ const ScanOptions = ({ draft, priceError }) => {
         <>
             {priceError && <Notice tone="loss" message={priceError} />}
             <View style={styles.options}>
-                <View
-                    style={[
-                        fieldBox({ error: priceError }),
-                        styles.box,
-                        styles.price,
-                    ]}
-                >
-                    <Text color="nightMuted" aria-hidden>
-                        {CURRENCIES[currency].symbol.trim()}
-                    </Text>
-                    <Input
-                        label="Asking price"
-                        placeholder="Asking price"
-                        placeholderTextColor={colors.nightMuted}
-                        style={styles.input}
-                        {...typing}
+                {!draft.isOwned && (
+                    <AskingPriceBox
+                        value={draft.askingPrice}
+                        error={priceError}
+                        onChange={draft.setAskingPrice}
                     />
-                </View>
+                )}
                 <Touchable
                     role="switch"
                     aria-label={isLocked ? "Deep Scan, locked" : "Deep Scan"}
                     aria-checked={draft.deep}
+                    accessibilityHint={`Uses ${deepPrice}`}
                     style={[
                         fieldBox({}),
                         styles.box,
@@ -73,13 +56,22 @@ const ScanOptions = ({ draft, priceError }) => {
                         size={16}
                         color="inverse"
                     />
-                    <Text
-                        variant="label"
-                        color="inverse"
-                        maxFontSizeMultiplier={1.3}
-                    >
-                        Deep Scan
-                    </Text>
+                    <View>
+                        <Text
+                            variant="label"
+                            color="inverse"
+                            maxFontSizeMultiplier={1.3}
+                        >
+                            Deep Scan
+                        </Text>
+                        <Text
+                            variant="caption"
+                            color="inverse"
+                            maxFontSizeMultiplier={1.3}
+                        >
+                            Uses {deepPrice}
+                        </Text>
+                    </View>
                 </Touchable>
             </View>
             <ConfirmDialog
@@ -103,10 +95,8 @@ const ScanOptions = ({ draft, priceError }) => {
 export default ScanOptions;
 
 const styles = StyleSheet.create({
-    options: { flexDirection: "row", gap: space.sm },
+    options: { flexDirection: "row", justifyContent: "center", gap: space.sm },
     box: { backgroundColor: colors.nightRaised },
-    price: { flex: 1 },
-    input: { color: colors.inverse, fontSize: 15 },
     switchedOn: {
         borderColor: colors.primaryLight,
         backgroundColor: colors.primary,

@@ -1,12 +1,10 @@
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Icon from "../../../Components/Icon";
 import Text from "../../../Components/Text";
 import Touchable from "../../../Components/Touchable";
 import { colors, radius } from "../../../Config/theme";
-import TitleSheet from "../TitleSheet";
 
-const SideButton = ({ icon, label, ...props }) => (
+export const SideButton = ({ icon, label, ...props }) => (
     <Touchable style={styles.side} {...props}>
         <Icon name={icon} size={24} color="inverse" />
         <Text variant="caption" color="inverse">
@@ -15,55 +13,26 @@ const SideButton = ({ icon, label, ...props }) => (
     </Touchable>
 );
 
-/** The three ways to start a scan: the gallery, the shutter and a typed title. */
-const ShutterBar = ({
-    canShoot,
-    canPick,
-    canType,
-    onShoot,
-    onPickPhoto,
-    onTitle,
-}) => {
-    const [title, setTitle] = useState("");
-    const [isTyping, setIsTyping] = useState(false);
-
-    const search = typed => {
-        setTitle(typed);
-        onTitle(typed);
-    };
-
-    return (
-        <View style={styles.bar}>
-            <SideButton
-                icon="image"
-                label="Gallery"
-                disabled={!canPick}
-                onPress={onPickPhoto}
-            />
-            <Touchable
-                aria-label="Take photo"
-                disabled={!canShoot}
-                style={styles.ring}
-                onPress={onShoot}
-            >
-                <View style={styles.shutter} />
-            </Touchable>
-            <SideButton
-                icon="type"
-                label="Type it"
-                disabled={!canType}
-                onPress={() => setIsTyping(true)}
-            />
-            <TitleSheet
-                visible={isTyping}
-                startingTitle={title}
-                hint="Brand and model find the best matches."
-                onSearch={search}
-                onClose={() => setIsTyping(false)}
-            />
-        </View>
-    );
-};
+/** The gallery and the shutter. `children` is a SideButton for the far side. */
+const ShutterBar = ({ canShoot, canPick, onShoot, onPickPhoto, children }) => (
+    <View style={styles.bar}>
+        <SideButton
+            icon="image"
+            label="Gallery"
+            disabled={!canPick}
+            onPress={onPickPhoto}
+        />
+        <Touchable
+            aria-label="Take photo"
+            disabled={!canShoot}
+            style={styles.ring}
+            onPress={onShoot}
+        >
+            <View style={styles.shutter} />
+        </Touchable>
+        {children ?? <View style={styles.side} />}
+    </View>
+);
 
 export default ShutterBar;
 

@@ -5,38 +5,25 @@ import Rows from "../../../Components/Rows";
 import Text from "../../../Components/Text";
 import { space } from "../../../Config/theme";
 
-const Candidates = ({
-    heading,
-    hint,
-    titles,
-    retitle,
-    onSomethingElse,
-    children,
-}) => (
-    <Card title={heading} style={styles.card}>
-        <Text variant="caption" color="muted">
-            {hint}
-        </Text>
-        {children}
-        <Rows>
-            {titles.map(title => (
-                <LinkRow
-                    key={title}
-                    title={title}
-                    disabled={retitle.isSearching}
-                    onPress={() => retitle.search(title)}
-                />
-            ))}
-            {onSomethingElse && (
-                <LinkRow
-                    title="Something else"
-                    disabled={retitle.isSearching}
-                    onPress={onSomethingElse}
-                />
-            )}
-        </Rows>
-    </Card>
-);
+/** What else a photo that got no price could show. */
+const Candidates = ({ scan, search }) =>
+    scan.candidates.length > 0 && (
+        <Card title="Is it one of these?" style={styles.card}>
+            <Text variant="caption" color="muted">
+                {search.costText}
+            </Text>
+            <Rows>
+                {scan.candidates.map(title => (
+                    <LinkRow
+                        key={title}
+                        title={title}
+                        disabled={search.isRunning}
+                        onPress={() => search.byTitle(title)}
+                    />
+                ))}
+            </Rows>
+        </Card>
+    );
 
 export default Candidates;
 

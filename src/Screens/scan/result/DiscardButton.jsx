@@ -1,24 +1,49 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import Button from "../../../Components/Button";
 import ConfirmDialog from "../../../Components/ConfirmDialog";
+import IconButton from "../../../Components/IconButton";
+import { useDiscardScan } from "../../../stores/scans";
 
-const DiscardButton = ({ message, onDiscard, ...button }) => {
+function consequenceText({ status, chargedFrom, mayHaveArrived, refusal }) {
+    if (status === "queued") {
+        const charge =
+            mayHaveArrived && !refusal
+                ? "If it has reached Tagworth, it has used a scan."
+                : "It hasn't been charged.";
+        return `${charge} It will be removed from this phone.`;
+    }
+    if (status === "pending")
+        return "It still counts as a scan if it finds sales.";
+    if (status === "failed") return "It hasn't been charged.";
+
+    const charge = chargedFrom ? " but still counts as a scan" : "";
+    return `It leaves your history${charge}. An item made from it stays in your inventory.`;
+}
+
+/** Asks, then discards the scan and leaves its result. */
+const DiscardButton = ({ scan }) => {
+    const navigation = useNavigation();
+    const discard = useDiscardScan(scan.id);
     const [isAsking, setIsAsking] = useState(false);
+
     return (
         <>
-            <Button
+            <IconButton
+                icon="trash-2"
                 label="Discard"
-                variant="outline"
+                color="inverse"
                 onPress={() => setIsAsking(true)}
-                {...button}
             />
             <ConfirmDialog
                 visible={isAsking}
                 title="Discard this scan?"
-                message={message}
+                message={consequenceText(scan)}
                 confirmLabel="Discard scan"
                 isDestructive
-                onConfirm={onDiscard}
+                onConfirm={() => {
+                    navigation.goBack();
+                    discard();
+                }}
                 onClose={() => setIsAsking(false)}
             />
         </>

@@ -1,149 +1,126 @@
-import { useNavigation } from "@react-navigation/native";
-import { titleBesideGuessSchema, titleSchema } from "@tagworth/rules/scans";
-import { countText } from "@tagworth/rules/text";
 import { useState } from "react";
-import Card from "../../../Components/Card";
-import IconButton from "../../../Components/IconButton";
-import Notice from "../../../Components/Notice";
-import Screen from "../../../Components/Screen";
+import { useToast } from "../../../Config/contexts";
 import { useScanEdits } from "../../../stores/scans";
-import { askingPriceError } from "../askingPriceError";
 import TitleSheet from "../TitleSheet";
-import { useJudgement } from "../useJudgement";
-import AddSaleSheet from "./AddSaleSheet";
+import AddSalesSheet from "./AddSalesSheet";
 import Candidates from "./Candidates";
-import GuessCheck from "./GuessCheck";
+import Choices from "./Choices";
+import EditSaleSheet from "./EditSaleSheet";
 import Identity from "./Identity";
+import NextStep from "./NextStep";
 import NoSales from "./NoSales";
-import ResultActions from "./ResultActions";
-import RetitleNotice from "./RetitleNotice";
-import SoldComps from "./SoldComps";
-import { useRetitle } from "./useRetitle";
-import ValueRange from "./ValueRange";
+import OwnedCards from "./OwnedCards";
+import ProfitBreakdown from "./ProfitBreakdown";
+import ResultNotices from "./ResultNotices";
+import SalesCard from "./SalesCard";
+import SaleTerms from "./SaleTerms";
+import { searchNews } from "./searchNews";
+import SearchNotice from "./SearchNotice";
+import { useSearch } from "./useSearch";
 import VerdictCard from "./VerdictCard";
 
-function correctionHint({ correctionsLeft }) {
-    return correctionsLeft > 0
-        ? `${countText(correctionsLeft, "free correction")} left for this scan.`
-        : "Searching again uses another scan.";
-}
+/** `compsPlaceholder` shows until the sales have loaded; the figures come with the list of scans. */
+const DoneScan = ({ scan, judgement, price, compsPlaceholder }) => {
+    const toast = useToast();
+    const edits = useScanEdits(scan);
+    const search = useSearch(scan, (found, asked) => {
+        const news = searchNews(scan, found, asked);
+        if (news) toast(news);
+    });
+    // A sheet keeps its `title` or `sale` while it slides away.
+    const [sheet, setSheet] = useState({});
 
-/** `compsPlaceholder` shows until the comps have loaded; the figures come with the list of scans. */
-const DoneScan = ({ scan: savedScan, compsPlaceholder }) => {
-    const navigation = useNavigation();
-    const edits = useScanEdits(savedScan);
-    const retitle = useRetitle(savedScan.id);
-    const [typedPrice, setTypedPrice] = useState();
-    const [sheet, setSheet] = useState(null);
-
-    const askingPrice =
-        typedPrice === undefined ? savedScan.askingPrice : typedPrice;
-    const priceError = askingPriceError(askingPrice);
-    const scan = { ...savedScan, askingPrice: priceError ? null : askingPrice };
-    const judgement = useJudgement(scan);
     const { figures } = judgement;
-    const offersOthers =
-        !scan.isGuess && scan.candidates.length > 0 && scan.correctionsLeft > 0;
+    const isPriced = figures.compCount > 0;
+    const hasSales = isPriced || figures.leftOutCount > 0;
 
-    const editTitle = () => setSheet("title");
-    const addSale = scan.isGuess ? null : () => setSheet("sale");
-    const closeSheet = () => setSheet(null);
-    const changePrice = typed => {
-        setTypedPrice(typed);
-        // On the way to an unclear "1.299" the field held 1.29, which must not stay saved.
-        edits.setAskingPrice(askingPriceError(typed) ? null : typed);
-    };
+    const editTitle = title => setSheet({ open: "title", title });
+    const addSales = () => setSheet({ open: "addSales" });
+    const closeSheet = () => setSheet(last => ({ ...last, open: null }));
+    const terms = <SaleTerms scan={scan} judgement={judgement} edits={edits} />;
 
     return (
-        <Screen
-            title="Scan result"
-            trailing={
-                <IconButton
-                    icon="camera"
-                    label="Scan another"
-                    color="inverse"
-                    onPress={() => navigation.replace("Camera")}
-                />
-            }
-            footer={<ResultActions scan={scan} judgement={judgement} />}
-        >
+        <>
             <Identity
+                figures={figures}
                 scan={scan}
-                compCount={figures.compCount}
+                search={search}
+                onEditTitle={() => editTitle(scan.title)}
+            />
+            <SearchNotice search={search} showsProgress={!hasSales} />
+            <ResultNotices
+                scan={scan}
+                search={search}
                 onEditTitle={editTitle}
             />
-            {scan.isGuess ? (
-                <GuessCheck
-                    scan={scan}
-                    retitle={retitle}
-                    onEditTitle={editTitle}
-                />
-            ) : (
-                <RetitleNotice retitle={retitle} />
-            )}
-            {figures.compCount === 0 ? (
-                <NoSales
+            {scan.isOwned && isPriced && (
+                <OwnedCards
                     scan={scan}
                     judgement={judgement}
-                    onEditTitle={editTitle}
-                    onAddSale={addSale}
+                    isSearching={search.isRunning}
+                >
+                    {terms}
+                </OwnedCards>
+            )}
+            {!scan.isOwned && hasSales && (
+                <VerdictCard
+                    judgement={judgement}
+                    currency={scan.currency}
+                    price={price}
+                    isSearching={search.isRunning}
+                    onPlatform={edits.setPlatform}
+                >
+                    {isPriced && terms}
+                </VerdictCard>
+            )}
+            {!hasSales && <NoSales scan={scan} onAddSales={addSales} />}
+            {scan.choices.length > 0 && <Choices scan={scan} search={search} />}
+            {figures.match === "similar" && (
+                <NextStep
+                    scan={scan}
+                    search={search}
+                    onEditTitle={() => editTitle(`${scan.title} `)}
+                />
+            )}
+            {hasSales ? (
+                <SalesCard
+                    scan={scan}
+                    figures={figures}
+                    search={search}
+                    placeholder={compsPlaceholder}
+                    onAddSales={addSales}
+                    onEditSale={sale => setSheet({ open: "editSale", sale })}
                 />
             ) : (
-                <>
-                    <VerdictCard
-                        judgement={judgement}
-                        currency={scan.currency}
-                        price={{
-                            value: askingPrice,
-                            error: priceError,
-                            onChange: changePrice,
-                        }}
-                        onPlatform={edits.setPlatform}
-                    />
-                    {figures.variesWidely && (
-                        <Notice
-                            tone="caution"
-                            message="Prices vary widely. Check which sales match your item's model and condition."
-                        />
-                    )}
-                    <ValueRange
-                        figures={figures}
-                        comps={scan.comps}
-                        currency={scan.currency}
-                    />
-                </>
+                <Candidates scan={scan} search={search} />
             )}
-            {offersOthers && (
-                <Candidates
-                    heading="Or is it one of these?"
-                    hint={correctionHint(scan)}
-                    titles={scan.candidates}
-                    retitle={retitle}
+            {isPriced && !scan.isOwned && (
+                <ProfitBreakdown
+                    judgement={judgement}
+                    askingPrice={scan.askingPrice}
+                    currency={scan.currency}
                 />
-            )}
-            {!scan.comps && <Card title="Sold comps">{compsPlaceholder}</Card>}
-            {scan.comps?.length > 0 && (
-                <SoldComps scan={scan} onAddSale={addSale} />
             )}
 
             <TitleSheet
-                visible={sheet === "title"}
-                startingTitle={scan.title}
-                schema={
-                    scan.isGuess
-                        ? titleBesideGuessSchema(scan.title)
-                        : titleSchema
-                }
-                hint={correctionHint(scan)}
-                onSearch={retitle.search}
+                visible={sheet.open === "title"}
+                startingTitle={sheet.title ?? scan.title}
+                hint={search.costText}
+                onSearch={search.byTitle}
                 onClose={closeSheet}
             />
-            <AddSaleSheet
-                visible={sheet === "sale"}
+            <AddSalesSheet
+                visible={sheet.open === "addSales"}
                 scan={scan}
                 onClose={closeSheet}
             />
-        </Screen>
+            <EditSaleSheet
+                visible={sheet.open === "editSale"}
+                scan={scan}
+                sale={sheet.sale}
+                onClose={closeSheet}
+            />
+        </>
     );
 };
 

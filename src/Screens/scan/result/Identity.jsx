@@ -1,42 +1,42 @@
-import { compWindow } from "@tagworth/rules/compFigures";
-import { dayText } from "@tagworth/rules/dates";
-import { countText } from "@tagworth/rules/text";
+import { photoIdOf } from "@tagworth/rules/scannedItems";
 import { StyleSheet, View } from "react-native";
-import { useToday } from "../../../Api/account";
 import Photo from "../../../Components/Photo";
 import Text from "../../../Components/Text";
 import Touchable from "../../../Components/Touchable";
+import { useIsShortScreen } from "../../../Components/useIsShortScreen";
 import { factsText } from "../../../Components/wording";
 import { space } from "../../../Config/theme";
+import { saleCountText } from "./salesText";
 
 /** What the item was taken to be. The whole row opens the title for editing. */
-const Identity = ({ scan, compCount, onEditTitle }) => {
-    const today = useToday();
-    const facts = [
+const Identity = ({ scan, figures, search, onEditTitle }) => {
+    const isShort = useIsShortScreen();
+    const photoId = photoIdOf(scan);
+    const facts = factsText([
         scan.deep && "Deep Scan",
         scan.category,
-        scan.isGuess
-            ? "Best guess"
-            : `${countText(compCount, "sale")} in ${compWindow(scan.deep).days} days`,
-        scan.appraisedOn !== today &&
-            `as of ${dayText(scan.appraisedOn, today)}`,
-    ];
+        figures.compCount > 0 && saleCountText(figures, scan.deep),
+    ]);
 
     return (
-        <Touchable style={styles.row} onPress={onEditTitle}>
-            {scan.photoIds.length > 0 && (
-                <Photo photoId={scan.photoIds[0]} size={52} />
-            )}
+        <Touchable
+            disabled={search.isRunning}
+            style={styles.row}
+            onPress={onEditTitle}
+        >
+            {photoId && <Photo photoId={photoId} size={56} />}
             <View style={styles.words}>
                 <Text
-                    variant="heading"
-                    numberOfLines={scan.isGuess ? undefined : 3}
+                    variant={isShort ? "strong" : "heading"}
+                    numberOfLines={2}
                 >
-                    {scan.title}
+                    {search.running?.title ?? scan.title}
                 </Text>
-                <Text variant="caption" color="muted">
-                    {factsText(facts)}
-                </Text>
+                {facts !== "" && (
+                    <Text variant="caption" color="muted">
+                        {facts}
+                    </Text>
+                )}
                 <Text variant="caption" color="primary">
                     Wrong item? Edit title and re-search
                 </Text>
@@ -48,6 +48,11 @@ const Identity = ({ scan, compCount, onEditTitle }) => {
 export default Identity;
 
 const styles = StyleSheet.create({
-    row: { flexDirection: "row", alignItems: "center", gap: space.md },
+    row: {
+        flexDirection: "row",
+        alignItems: "center",
+        gap: space.md,
+        marginTop: -space.xs,
+    },
     words: { flex: 1 },
 });

@@ -1,51 +1,52 @@
-import { Linking } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Button from "../../../Components/Button";
 import Card from "../../../Components/Card";
+import Heading from "../../../Components/Heading";
+import IconTile from "../../../Components/IconTile";
+import Tag from "../../../Components/Tag";
 import Text from "../../../Components/Text";
-import VerdictBanner from "./VerdictBanner";
+import { space } from "../../../Config/theme";
+import SoldSearchButton from "./SoldSearchButton";
 
-const EBAY_SITES = {
-    AUD: "com.au",
-    CAD: "ca",
-    CHF: "ch",
-    EUR: "de",
-    GBP: "co.uk",
-    PLN: "pl",
-};
-
-function soldSearchUrl({ title, currency }) {
-    const site = EBAY_SITES[currency] ?? "com";
-    return `https://www.ebay.${site}/sch/i.html?_nkw=${encodeURIComponent(title)}&LH_Sold=1&LH_Complete=1`;
-}
-
-const NoSales = ({ scan, judgement, onEditTitle, onAddSale }) => (
-    <Card>
-        <VerdictBanner judgement={judgement} currency={scan.currency} />
-        <Text color="muted">
-            This PASS comes from missing data, not from a low price. The item
-            may still be worth buying.
-        </Text>
+const NoSales = ({ scan, onAddSales }) => (
+    <Card style={styles.card}>
+        <View style={styles.summary}>
+            <IconTile icon="search" size={56} />
+            <Heading variant="title" align="center">
+                No sales found
+            </Heading>
+            <View style={styles.tags}>
+                {!scan.isOwned && <Tag label="PASS" />}
+                {scan.chargedFrom === null && (
+                    <Tag tone="gain" icon="check" label="No charge" />
+                )}
+            </View>
+            <Text color="muted" align="center">
+                {scan.isOwned
+                    ? "We have no sales to price it by. It may still be worth selling."
+                    : "This PASS comes from missing data, not from a low price. The item may still be worth buying."}
+            </Text>
+        </View>
+        <SoldSearchButton title={scan.title} currency={scan.currency} />
         <Button
-            label="Edit the title"
-            icon="edit-2"
-            variant="outline"
-            onPress={onEditTitle}
+            label="Add prices you saw"
+            icon="plus"
+            variant="link"
+            onPress={onAddSales}
         />
-        <Button
-            label="Search sold on eBay"
-            icon="external-link"
-            variant="outline"
-            onPress={() => Linking.openURL(soldSearchUrl(scan))}
-        />
-        {onAddSale && (
-            <Button
-                label="Add a sale you saw"
-                icon="plus"
-                variant="outline"
-                onPress={onAddSale}
-            />
-        )}
     </Card>
 );
 
 export default NoSales;
+
+const styles = StyleSheet.create({
+    card: { flexGrow: 1, gap: space.xs, paddingBottom: space.xs },
+    summary: {
+        flexGrow: 1,
+        justifyContent: "center",
+        alignItems: "center",
+        gap: space.sm,
+        marginBottom: space.sm,
+    },
+    tags: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+});

@@ -3,34 +3,37 @@ import { useIsOnline } from "../../../Api/connection";
 import { isOutOfScans } from "../../../Api/failures";
 import Button from "../../../Components/Button";
 import EmptyState from "../../../Components/EmptyState";
-import { useScanQueue } from "../../../stores/scans";
+import { useDiscardScan, useScanQueue } from "../../../stores/scans";
 import { paywallParams } from "../paywallParams";
-import DiscardButton from "./DiscardButton";
-import Progress from "./Progress";
+import { useScanAnother } from "../useScanAnother";
+import WaitingScan from "./WaitingScan";
+
+function sendingText({ photoIds, title }) {
+    if (photoIds.length > 0)
+        return `Uploading your ${photoIds.length > 1 ? "photos" : "photo"}`;
+    return title ? `Looking up sales of ${title}` : "Looking up the barcode";
+}
 
 /** A scan that is still on the phone. */
 const QueuedScan = ({ scan }) => {
     const navigation = useNavigation();
     const queue = useScanQueue();
     const isOnline = useIsOnline();
-    const { refusal, askingPrice, deep } = scan;
+    const { refusal } = scan;
 
-    if (scan.isOnItsWay) return <Progress scan={scan} />;
-
-    const discard = (
-        <DiscardButton
-            variant="dangerLink"
-            message="It hasn't been charged. Its photos will be removed from this phone."
-            onDiscard={() => {
-                navigation.goBack();
-                queue.remove(scan);
-            }}
-        />
-    );
-
+    if (scan.isOnItsWay) {
+        return (
+            <WaitingScan
+                scan={scan}
+                title={sendingText(scan)}
+                message="You can go on to the next item. The result will show on Home."
+            />
+        );
+    }
     if (isOutOfScans(refusal)) {
         return (
-            <EmptyState
+            <WaitingScan
+                scan={scan}
                 icon="zap"
                 title="This scan is waiting"
                 message={`${refusal.message} It stays on Home until then.`}
@@ -44,51 +47,49 @@ const QueuedScan = ({ scan }) => {
                         )
                     }
                 />
-                {discard}
-            </EmptyState>
+            </WaitingScan>
         );
     }
-
-    if (refusal) {
-        const retake = () => {
-            navigation.replace("Camera", { askingPrice, deep });
-            queue.remove(scan);
-        };
-        return (
-            <EmptyState
-                icon="alert-circle"
-                tone="loss"
-                title="Couldn't scan this"
-                message={`${refusal.message} You haven't been charged.`}
-            >
-                <Button label="Retake" icon="camera" onPress={retake} />
-                {discard}
-            </EmptyState>
-        );
-    }
+    if (refusal)
+        return <RefusedScan scan={scan} onRetry={() => queue.retry(scan)} />;
 
     return (
-        <EmptyState
+        <WaitingScan
+            scan={scan}
             icon="cloud-off"
-            tone="caution"
             title="Saved for later"
             message={`${isOnline ? "Tagworth can't be reached" : "You're offline"}. This scan will upload by itself, and is charged only when it's done.`}
         >
-            <Button
-                label="Scan another"
-                icon="camera"
-                onPress={() => navigation.replace("Camera")}
-            />
             {isOnline && (
                 <Button
                     label="Try now"
-                    variant="outline"
+                    variant="link"
                     onPress={() => queue.retry(scan)}
                 />
             )}
-            {discard}
-        </EmptyState>
+        </WaitingScan>
     );
 };
 
 export default QueuedScan;
+
+const RefusedScan = ({ scan, onRetry }) => {
+    const scanAnother = useScanAnother();
+    const discard = useDiscardScan(scan.id);
+    const retake = () => {
+        scanAnother({ askingPrice: scan.askingPrice, deep: scan.deep });
+        discard();
+    };
+
+    return (
+        <EmptyState
+            icon="alert-circle"
+            tone="loss"
+            title="Couldn't scan this"
+            message={`${scan.refusal.message} You haven't been charged.`}
+        >
+            <Button label="Retake" icon="camera" onPress={retake} />
+            <Button label="Try again" variant="outline" onPress={onRetry} />
+        </EmptyState>
+    );
+};

@@ -1,43 +1,41 @@
 import { StyleSheet, View } from "react-native";
-import Text from "../../../Components/Text";
+import Button from "../../../Components/Button";
 import { space } from "../../../Config/theme";
 import AddFromScanButton from "../../inventory/AddFromScanButton";
-import DiscardButton from "./DiscardButton";
-import { useDiscardAndLeave } from "./useDiscardAndLeave";
+import { useScanAnother } from "../useScanAnother";
+import ListItButton from "./ListItButton";
 
+/** Keep the item, or go on to the next. The filled button is the one that the result advises. */
 const ResultActions = ({ scan, judgement }) => {
-    const discardAndLeave = useDiscardAndLeave(scan.id);
+    const scanAnother = useScanAnother();
+    const canList = scan.isOwned && judgement?.figures.compCount > 0;
+    const advisesKeeping = canList || judgement?.verdict === "BUY";
+    // "No sales found" has a main action of its own.
+    const advisesMovingOn =
+        !advisesKeeping && judgement?.figures.compCount !== 0;
+    const KeepButton = canList ? ListItButton : AddFromScanButton;
+
     return (
-        <>
-            <View style={styles.buttons}>
-                <DiscardButton
-                    message="It leaves your history but still counts as a scan. An item made from it stays in your inventory."
-                    {...discardAndLeave}
-                />
-                <AddFromScanButton
-                    scan={scan}
-                    askingPrice={scan.askingPrice}
-                    platformId={judgement.platform.id}
-                    suggestedList={judgement.suggestedList}
-                    style={styles.add}
-                />
-            </View>
-            <Text
-                variant="caption"
-                color="muted"
-                align="center"
-                maxFontSizeMultiplier={1.3}
-            >
-                {scan.isGuess && "Confirm the item to add it.\n"}Figures are
-                estimates, not financial advice.
-            </Text>
-        </>
+        <View style={styles.buttons}>
+            <KeepButton
+                scan={scan}
+                judgement={judgement}
+                variant={advisesKeeping ? "filled" : "outline"}
+                style={styles.button}
+            />
+            <Button
+                label="Scan another"
+                variant={advisesMovingOn ? "filled" : "outline"}
+                style={styles.button}
+                onPress={() => scanAnother()}
+            />
+        </View>
     );
 };
 
 export default ResultActions;
 
 const styles = StyleSheet.create({
-    buttons: { flexDirection: "row", gap: space.md },
-    add: { flex: 1 },
+    buttons: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+    button: { flexGrow: 1, minWidth: "40%", paddingHorizontal: space.sm },
 });

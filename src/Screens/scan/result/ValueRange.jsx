@@ -1,11 +1,10 @@
 import { moneyText } from "@tagworth/rules/money";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Line } from "react-native-svg";
-import Card from "../../../Components/Card";
-import Figures from "../../../Components/Figures";
-import { colors } from "../../../Config/theme";
+import Text from "../../../Components/Text";
+import { colors, space } from "../../../Config/theme";
 
-const HEIGHT = 28;
+const HEIGHT = 22;
 const MIDDLE = HEIGHT / 2;
 const MARGIN_PERCENT = 4;
 // The axis runs this share of the range past each end, so one freak sale cannot squash the rest.
@@ -14,7 +13,7 @@ const OVERHANG = 0.25;
 /** Each sale is a dot, the band runs from low to high, and the tall mark is the median. */
 const ValueRange = ({
     figures: { compLow, compMedian, compHigh },
-    comps = [],
+    sales,
     currency,
 }) => {
     const range = compHigh - compLow;
@@ -29,7 +28,7 @@ const ValueRange = ({
     const level = { y1: MIDDLE, y2: MIDDLE, strokeLinecap: "round" };
 
     return (
-        <Card title="Value range">
+        <View style={styles.range}>
             <View aria-hidden>
                 <Svg width="100%" height={HEIGHT}>
                     <Line
@@ -46,17 +45,15 @@ const ValueRange = ({
                         strokeWidth={12}
                         {...level}
                     />
-                    {comps
-                        .filter(comp => !comp.leftOut)
-                        .map(comp => (
-                            <Circle
-                                key={comp.id}
-                                cx={x(comp.soldPrice)}
-                                cy={MIDDLE}
-                                r={3.5}
-                                fill={colors.primaryLight}
-                            />
-                        ))}
+                    {sales.map(sale => (
+                        <Circle
+                            key={sale.id}
+                            cx={x(sale.soldPrice)}
+                            cy={MIDDLE}
+                            r={3.5}
+                            fill={colors.primaryLight}
+                        />
+                    ))}
                     <Line
                         x1={x(compMedian)}
                         x2={x(compMedian)}
@@ -68,19 +65,47 @@ const ValueRange = ({
                     />
                 </Svg>
             </View>
-            <Figures
-                figures={[
-                    { label: "Low", value: moneyText(compLow, currency) },
-                    {
-                        label: "Median",
-                        value: moneyText(compMedian, currency),
-                        color: "primaryDark",
-                    },
-                    { label: "High", value: moneyText(compHigh, currency) },
-                ]}
-            />
-        </Card>
+            <View style={styles.prices}>
+                <Price
+                    label="Low"
+                    align="left"
+                    text={moneyText(compLow, currency)}
+                />
+                <Price
+                    label="Median"
+                    align="center"
+                    text={moneyText(compMedian, currency)}
+                    color="primaryDark"
+                />
+                <Price
+                    label="High"
+                    align="right"
+                    text={moneyText(compHigh, currency)}
+                />
+            </View>
+        </View>
     );
 };
 
 export default ValueRange;
+
+const Price = ({ label, text, color, align }) => (
+    <View accessible role="group" aria-label={`${label}: ${text}`}>
+        <Text variant="strong" color={color} align={align}>
+            {text}
+        </Text>
+        <Text variant="caption" color="muted" align={align}>
+            {label}
+        </Text>
+    </View>
+);
+
+const styles = StyleSheet.create({
+    range: { marginBottom: space.xs },
+    prices: {
+        flexDirection: "row",
+        flexWrap: "wrap",
+        justifyContent: "space-between",
+        columnGap: space.sm,
+    },
+});
