@@ -8,18 +8,24 @@ after(preview.stop);
 
 const listPriceOn = page => page.getByRole("textbox", { name: "List price" });
 
-const editSentBy = page => page.waitForResponse("**/api/items/*");
+const editSentBy = page =>
+    page.waitForResponse(
+        response =>
+            response.url().endsWith("/sync") &&
+            response.request().postDataJSON().edits.length > 0,
+    );
 
-async function openLamp(page) {
+async function editLamp(page) {
     await tap(page, /^Inventory/);
     await tap(page, /^Brass lamp/);
+    await tap(page, "Edit item");
 }
 
 test("acceptance 9: a list price edited in airplane mode appears on a second device", async () => {
     const { user } = await sellerWithItem(preview.backend, LISTING);
     const phone = await preview.signIn(user.email);
     const tablet = await preview.signIn(user.email);
-    await openLamp(phone);
+    await editLamp(phone);
 
     await phone.context().setOffline(true);
     await listPriceOn(phone).fill("39.50");
@@ -31,8 +37,9 @@ test("acceptance 9: a list price edited in airplane mode appears on a second dev
     await Promise.all([editSentBy(phone), phone.context().setOffline(false)]);
 
     await tap(tablet, /^Inventory/);
-    await tablet.getByText("Stock value $39.50").waitFor();
+    await tablet.getByText("Portfolio value $39.50").waitFor();
     await tap(tablet, /^Brass lamp/);
+    await tap(tablet, "Edit item");
     assert.equal(await listPriceOn(tablet).inputValue(), "39.50");
 });
 
@@ -41,7 +48,7 @@ test("13 July entered in Sydney reads 13 July in Honolulu", async () => {
     const inSydney = await preview.signIn(user.email, {
         timezoneId: "Australia/Sydney",
     });
-    await openLamp(inSydney);
+    await editLamp(inSydney);
     await tap(inSydney, /^Purchase date/);
     await inSydney.getByLabel("Date", { exact: true }).fill("2026-07-13");
     await Promise.all([editSentBy(inSydney), tap(inSydney, "Save changes")]);
@@ -49,7 +56,8 @@ test("13 July entered in Sydney reads 13 July in Honolulu", async () => {
     const inHonolulu = await preview.signIn(user.email, {
         timezoneId: "Pacific/Honolulu",
     });
-    await openLamp(inHonolulu);
+    await editLamp(inHonolulu);
+    await tap(inSydney, "Edit item");
     for (const page of [inSydney, inHonolulu]) {
         const field = page.getByRole("button", { name: /^Purchase date/ });
         assert.match(await field.textContent(), /Jul 13, 2026/);

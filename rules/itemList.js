@@ -1,25 +1,7 @@
-import { STATUS_NAMES } from "./itemStatus.js";
+import { shelfOrder } from "./bins.js";
+import { statusOf } from "./itemStatus.js";
 import { groupBy, rising } from "./lists.js";
 import { foldText } from "./text.js";
-
-const withStatus = status => ({
-    name: STATUS_NAMES[status],
-    matches: item => item.status === status,
-});
-
-/** A rare filter is offered only when it would find something. */
-export const ITEM_FILTERS = {
-    all: { name: "All", matches: () => true },
-    sourced: withStatus("sourced"),
-    listed: withStatus("listed"),
-    sold: withStatus("sold"),
-    unsold: withStatus("unsold"),
-    unknownCost: {
-        name: "Cost unknown",
-        matches: item => item.cost === null,
-        isRare: true,
-    },
-};
 
 /** `rankOf(item, profitOf)` gives what an order compares. Items where it is null come last. */
 export const ITEM_ORDERS = {
@@ -32,6 +14,10 @@ export const ITEM_ORDERS = {
         name: "Oldest first",
         rankOf: item => item.purchaseDate ?? item.soldDate,
     },
+    listed: {
+        name: "Listed longest",
+        rankOf: item => (statusOf(item) === "listed" ? item.listedDate : null),
+    },
     sold: {
         name: "Recently sold",
         rankOf: item => item.soldDate,
@@ -41,37 +27,33 @@ export const ITEM_ORDERS = {
         name: "Highest profit",
         rankOf: (item, profitOf) => profitOf(item),
         isFalling: true,
+        isMoney: true,
     },
-    cost: { name: "Highest cost", rankOf: item => item.cost, isFalling: true },
+    cost: {
+        name: "Highest cost",
+        rankOf: item => item.cost,
+        isFalling: true,
+        isMoney: true,
+    },
     title: { name: "Title A to Z", rankOf: item => foldText(item.title) },
+    bin: { name: "Bin", rankOf: item => shelfOrder(item.bin) || null },
 };
-
-// An iPhone's keyboard types curly quotes, and a marketplace's report has straight ones.
-const searchable = text => foldText(text.replace(/['‘’"“”]/g, ""));
-
-const searchTextOf = ({ title, category, source, notes }) =>
-    searchable(`${title} ${category} ${source} ${notes}`);
-
-/**
- * Gives a function that finds the items holding every word of a query. No character has a
- * special meaning. The first search does the preparing, so opening a list does not wait for it.
- */
-export function searchOver(items) {
-    let texts;
-    return query => {
-        const words = searchable(query).split(/\s+/).filter(Boolean);
-        if (words.length === 0) return items;
-        texts ??= items.map(searchTextOf);
-        return items.filter((item, index) =>
-            words.every(word => texts[index].includes(word)),
-        );
-    };
-}
 
 const falling = (a, b) => rising(b, a);
 
+/** Amounts in two currencies can't be compared, so `currency` comes first and each other one after it. */
+export function sortItems(items, order, { profitOf, currency } = {}) {
+    if (!order.isMoney) return sortByRank(items, order);
+    const groups = groupBy(items, item =>
+        item.currency === currency ? "" : item.currency,
+    );
+    return [...groups.keys()]
+        .sort()
+        .flatMap(key => sortByRank(groups.get(key), order, profitOf));
+}
+
 /** Many items share a day or a price, so the ranks are sorted rather than every item. */
-export function sortItems(items, order, profitOf) {
+function sortByRank(items, order, profitOf) {
     const itemsByRank = groupBy(items, item => order.rankOf(item, profitOf));
 
     const compare = order.isFalling ? falling : rising;
@@ -84,7 +66,7 @@ export function sortItems(items, order, profitOf) {
     );
 }
 
-/** The categories or sources in use, commonest first, so that one shop gets one spelling. */
+/** The categories, sources or bins in use, commonest first, so that one shop gets one spelling. */
 export function usualValues(items, field) {
     const groups = groupBy(items, item => item[field]);
     return [...groups.keys()]

@@ -98,3 +98,19 @@ test("an item keeps its photo when the scan is discarded", async () => {
     });
     expect(photo.status).toBe(200);
 });
+
+test("an item's history keeps the verdict that it was bought on, whatever the targets become", async () => {
+    const { user, phone } = await scanCanon("35");
+    await tap("Add to inventory");
+    await expectOnServer(user, [{ title: CANON }]);
+    await user.patch("/account", { roiTargetPct: 1000 });
+
+    await phone.restart();
+    await tap(/^Inventory/);
+    await tap(/^Canon.*, Cost/);
+    expect(
+        await screen.findByLabelText(
+            /^The scan said BUY, \$35\.00 meets your 50% target/,
+        ),
+    ).toBeVisible();
+});

@@ -1,8 +1,11 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { tap, type } from "../support/app";
 import { sql } from "../support/backend";
 import {
+    addPlatforms,
     expectOnServer,
+    expectTitles,
+    itemsOnServer,
     LISTING,
     openInventory,
     openLamp,
@@ -10,14 +13,6 @@ import {
     SALE,
     sellerWith,
 } from "./steps";
-
-const expectTitles = titles =>
-    waitFor(() => {
-        const rows = screen.getAllByRole("button", { name: /, Cost / });
-        expect(
-            rows.map(({ props }) => props.accessibilityLabel.split(",")[0]),
-        ).toEqual(titles);
-    });
 
 test("an empty inventory says how to start", async () => {
     await openInventory(await sellerWith());
@@ -37,7 +32,8 @@ test("items with an unknown cost have a filter", async () => {
         [user.id],
     );
     await openInventory(user);
-    await tap("Cost unknown 1", "radio");
+    await tap("Filter");
+    await tap(/^Cost unknown, 1 item/, "radio");
     await expectTitles(["Vase"]);
 });
 
@@ -49,13 +45,13 @@ test("a search for cafe finds café", async () => {
 
 test("an unsold item's profit is marked as an estimate and enters no total", async () => {
     await openInventory(await sellerWith(LISTING, { title: "Vase", ...SALE }));
-    expect(await row(/^Brass lamp.*\$29\.15 est\. profit/)).toBeVisible();
+    expect(await row(/^Brass lamp.*Est\. profit \$29\.15/)).toBeVisible();
     expect(screen.getByText("Profit made $30.00")).toBeVisible();
 });
 
 test("totals say how many items in another currency they leave out", async () => {
     await openInventory(await sellerWith({}, { currency: "EUR" }));
-    expect(await screen.findByText("Stock value $10.00")).toBeVisible();
+    expect(await screen.findByText("Portfolio value $10.00")).toBeVisible();
     expect(
         screen.getByText("Leaves out 1 item in another currency"),
     ).toBeVisible();
@@ -81,4 +77,35 @@ test("a delete that is not confirmed keeps the item", async () => {
     await tap("Cancel");
     await tap("Back");
     await expectTitles(["Brass lamp"]);
+});
+
+test("a row shows the list price, the platform, the bin and the SKU", async () => {
+    const user = await sellerWith({ ...LISTING, bin: "A1", sku: "TW-7" });
+    const [platformId] = await addPlatforms(user, "Depop");
+    await user.patch(`/items/${(await itemsOnServer(user))[0].id}`, {
+        platformId,
+    });
+    await openInventory(user);
+    expect(await row(/^Brass lamp/)).toHaveTextContent(
+        /\$45\.00.*Listed.*Depop.*Bin A1 · TW-7/,
+    );
+});
+
+test("a stale filter says how much cash it ties up, and shows only its items", async () => {
+    await openInventory(await sellerWith(LISTING, { title: "Vase" }));
+    await tap("Filter");
+    await tap("Listed over 90 days, 1 item, $10.00 tied up", "radio");
+    await expectTitles(["Brass lamp"]);
+});
+
+test("a bin's filter comes off with a tap", async () => {
+    await openInventory(
+        await sellerWith({ bin: "A1" }, { title: "Vase", bin: "A12" }),
+    );
+    await tap("Filter");
+    await tap("Bin", "radio");
+    await tap(/^A1,/, "radio");
+    await expectTitles(["Brass lamp"]);
+    await tap("Clear filter: Bin A1");
+    await expectTitles(["Brass lamp", "Vase"]);
 });

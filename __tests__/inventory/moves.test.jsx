@@ -1,7 +1,9 @@
+import { randomUUID } from "node:crypto";
 import { screen } from "@testing-library/react-native";
 import { tap, type } from "../support/app";
 import {
     expectOnServer,
+    itemsOnServer,
     LISTING,
     openLamp,
     pickDate,
@@ -37,7 +39,7 @@ test("acceptance 8: cost 10, sold at 40 with fees 5 and shipping 4, shows a prof
     expect(await screen.findByLabelText("Profit: $21.00")).toBeOnTheScreen();
 
     await saveSaleAndGoBack();
-    expect(await row(/^Brass lamp.*Sold, \$21\.00 profit/)).toBeVisible();
+    expect(await row(/^Brass lamp.*Sold.*Profit \$21\.00/)).toBeVisible();
 });
 
 test("fees and shipping are filled in from the platform", async () => {
@@ -86,7 +88,7 @@ test("a sold item leaves the stock value", async () => {
     await openLamp(await sellerWith(LISTING, { title: "Vase", cost: 7_00 }));
     await tap("Mark sold");
     await saveSaleAndGoBack();
-    expect(await screen.findByText("Stock value $7.00")).toBeVisible();
+    expect(await screen.findByText("Portfolio value $7.00")).toBeVisible();
 });
 
 test("Mark listed needs a list price", async () => {
@@ -118,5 +120,45 @@ test("a sale marked by mistake can be undone", async () => {
     await tap("Put back in stock");
     await expectOnServer(user, [
         { status: "listed", soldPrice: null, fees: 0 },
+    ]);
+});
+
+test("Undo sale says at once that a refund is in the way", async () => {
+    const user = await sellerWith(SALE);
+    const [{ id: itemId }] = await itemsOnServer(user);
+    await user.put(`/returns/${randomUUID()}`, {
+        itemId,
+        date: "2026-07-20",
+        refund: 5_00,
+    });
+    await openLamp(user);
+    await tap("Undo sale");
+    expect(await screen.findByText(/Undo the return first/)).toBeOnTheScreen();
+});
+
+test("the usual fee covers the shipping that the buyer paid", async () => {
+    await startSaleOnPoshmark();
+    await type("Sold price", "50");
+    await type("Buyer's shipping", "10");
+    expect(screen.getByLabelText("Fees")).toHaveDisplayValue("12.00");
+});
+
+test("Mark sold says where the item is", async () => {
+    await openLamp(await sellerWith({ bin: "A1", sku: "TW-7" }));
+    await tap("Mark sold");
+    expect(
+        await screen.findByText("Where to find it: Bin A1 · TW-7"),
+    ).toBeOnTheScreen();
+});
+
+test("a sale from before the listed date asks for that date in the same form", async () => {
+    const user = await sellerWith({ ...LISTING, listedDate: "2026-07-20" });
+    await openLamp(user);
+    await tap("Mark sold");
+    await pickDate("Sold date", "2026-07-13");
+    await pickDate("Listed date", "2026-07-05");
+    await tap("Save sale");
+    await expectOnServer(user, [
+        { listedDate: "2026-07-05", soldDate: "2026-07-13" },
     ]);
 });

@@ -39,6 +39,25 @@ export async function openLamp(user) {
     return phone;
 }
 
+export async function editLamp(user) {
+    const phone = await openLamp(user);
+    await tap("Edit item");
+    return phone;
+}
+
+export async function saveChanges() {
+    await tap("Save changes");
+    await screen.findByRole("heading", { name: "Item" });
+}
+
+/** Adds platforms with a 10% fee, and gives their ids. */
+export async function addPlatforms(user, ...names) {
+    const ids = [];
+    for (const name of names)
+        ids.push((await user.post("/platforms", { name, feePct: 10 })).id);
+    return ids;
+}
+
 export async function pickDate(label, date) {
     await tap(new RegExp(`^${label}`));
     await type("Date", date);
@@ -50,3 +69,14 @@ export const expectOnServer = (user, items) =>
     waitFor(async () => expect(await itemsOnServer(user)).toMatchObject(items));
 
 export const row = name => screen.findByRole("button", { name });
+
+/** The titles of the rows, from A to Z. FlashList reuses rows, so the tree does not keep their order. */
+export const expectTitles = titles =>
+    waitFor(() => {
+        const rows = screen.getAllByRole("button", { name: /, Cost / });
+        expect(
+            rows
+                .map(({ props }) => props.accessibilityLabel.split(",")[0])
+                .sort(),
+        ).toEqual(titles);
+    });

@@ -1,13 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import {
-    ITEM_FILTERS,
-    ITEM_ORDERS,
-    searchOver,
-    sortItems,
-    usualValues,
-} from "../itemList.js";
+import { ITEM_ORDERS, sortItems, usualValues } from "../itemList.js";
 import { BLANK_ITEM } from "../items.js";
+import { searchOver } from "../itemSearch.js";
 
 const item = (title, fields) => ({
     ...BLANK_ITEM,
@@ -43,10 +38,48 @@ test("a search is text and never a pattern", () => {
     assert.deepEqual(searchOver(STOCK)(".*"), []);
 });
 
-test("a free find does not count as an unknown cost", () => {
-    const items = [item("Free", { cost: 0 }), item("Imported", { cost: null })];
-    assert.deepEqual(titles(items.filter(ITEM_FILTERS.unknownCost.matches)), [
-        "Imported",
+const SHELVED = [
+    item("Lamp", { bin: "A1", sku: "TW-10" }),
+    item("Vase", { bin: "A12", sku: "TW-100" }),
+    item("Galaxy A12 phone"),
+    item("Mug", { notes: "In a1, at the back" }),
+    item("Rug", { bin: "Shelf 2" }),
+    item("2 stools", { bin: "Shelf 12" }),
+];
+
+for (const [query, found] of [
+    ["a1", ["Lamp", "Mug"]],
+    ["bin A1", ["Lamp"]],
+    ["tw-10", ["Lamp"]],
+    ["shelf 2", ["Rug"]],
+    ["shelf", ["Rug", "2 stools"]],
+    ["vase a12", ["Vase"]],
+    ["vase a1", []],
+]) {
+    test(`a bin or SKU matches whole: "${query}" finds [${found}]`, () => {
+        assert.deepEqual(titles(searchOver(SHELVED)(query)), found);
+    });
+}
+
+test("SEK 90 does not rank above $70", () => {
+    const items = [
+        item("Krona", { cost: 90_00, currency: "SEK" }),
+        item("Cheap", { cost: 1_00, currency: "USD" }),
+        item("Dear", { cost: 70_00, currency: "USD" }),
+    ];
+    assert.deepEqual(
+        titles(sortItems(items, ITEM_ORDERS.cost, { currency: "USD" })),
+        ["Dear", "Cheap", "Krona"],
+    );
+});
+
+test("bins sort in shelf order, with unshelved items last", () => {
+    const items = ["", "A10", "b1", "a2"].map(bin => item(bin, { bin }));
+    assert.deepEqual(titles(sortItems(items, ITEM_ORDERS.bin)), [
+        "a2",
+        "A10",
+        "b1",
+        "",
     ]);
 });
 

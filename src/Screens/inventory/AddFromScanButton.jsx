@@ -1,45 +1,36 @@
 import { useNavigation } from "@react-navigation/native";
 import { costFormSchema } from "@tagworth/rules/itemForms";
-import { ITEM_TEXT_LIMITS } from "@tagworth/rules/items";
+import { ITEMS } from "@tagworth/rules/items";
+import { itemFieldsOf } from "@tagworth/rules/scannedItems";
 import { useState } from "react";
 import { v4 as newId } from "uuid";
-import { useToday } from "../../Api/account";
 import Button from "../../Components/Button";
 import MoneyField from "../../Components/form/MoneyField";
 import { fieldOf, useForm } from "../../Components/form/useForm";
 import FormSheet from "../../Components/FormSheet";
-import { useToast } from "../../Config/contexts";
-import { useInventoryActions, useItems } from "../../stores/inventory";
+import { useSync, useToast } from "../../Config/contexts";
+import { useItemOfScan } from "../../stores/inventory";
+import { useToday } from "../../stores/today";
 
 /** Adds a scanned item in one tap, and asks for its cost only if there is no asking price. */
-const AddFromScanButton = ({
-    scan,
-    askingPrice,
-    platformId,
-    suggestedList,
-    style,
-}) => {
+const AddFromScanButton = ({ scan, judgement, variant, style }) => {
+    const askingPrice = scan.isOwned ? 0 : scan.askingPrice;
     const navigation = useNavigation();
     const toast = useToast();
     const today = useToday();
-    const { addItem } = useInventoryActions();
-    const added = useItems().items.find(item => item.scanId === scan.id);
+    const sync = useSync();
+    const added = useItemOfScan(scan);
     // Both taps of a double tap carry the same id.
     const [nextId, setNextId] = useState(newId);
     const [isAskingCost, setIsAskingCost] = useState(false);
 
     const add = async ({ cost }) => {
-        await addItem({
+        await sync.add(ITEMS, {
+            ...itemFieldsOf(scan, judgement),
             id: nextId,
-            scanId: scan.id,
-            photoId: scan.photoIds[0] ?? null,
-            title: scan.title.slice(0, ITEM_TEXT_LIMITS.title),
-            category: scan.category?.slice(0, ITEM_TEXT_LIMITS.category) ?? "",
             currency: scan.currency,
             cost,
             purchaseDate: today,
-            platformId,
-            listPrice: suggestedList || null,
         });
         setNextId(newId());
         setIsAskingCost(false);
@@ -71,8 +62,10 @@ const AddFromScanButton = ({
                 />
             ) : (
                 <Button
-                    label="Add to inventory"
-                    disabled={scan.isGuess}
+                    label={
+                        scan.status === "done" ? "Add to inventory" : "Keep it"
+                    }
+                    variant={variant}
                     style={style}
                     onPress={addOrAsk}
                 />

@@ -1,64 +1,48 @@
-import { useEffect, useState } from "react";
-import IconButton from "../../Components/IconButton";
+import { useEffect } from "react";
 import NotLoaded from "../../Components/NotLoaded";
 import Screen from "../../Components/Screen";
-import { useInventoryActions, useItems } from "../../stores/inventory";
-import ActionSheet from "./ActionSheet";
-import AddButton from "./list/AddButton";
+import { useSync } from "../../Config/contexts";
+import { useItems } from "../../stores/inventory";
+import BulkBar from "./bulk/BulkBar";
+import BulkSheets from "./bulk/BulkSheets";
+import UndoBar from "./bulk/UndoBar";
+import { useBulkChanges } from "./bulk/useBulkChanges";
+import { useSelection } from "./bulk/useSelection";
+import { headerOf } from "./list/header";
 import ItemBrowser from "./list/ItemBrowser";
 import NoItemsYet from "./list/NoItemsYet";
+import { useBrowsing } from "./list/useBrowsing";
 
-const InventoryScreen = ({ navigation }) => {
-    const { items, isLoading, error, retry } = useItems();
-    const { sync } = useInventoryActions();
-    const [isMenuOpen, setIsMenuOpen] = useState(false);
-    const isLoaded = !isLoading && !error;
+const InventoryScreen = () => {
+    const { items, isLoaded, error, retry } = useItems();
+    const { sync } = useSync();
+    const browsing = useBrowsing(items);
+    const selection = useSelection(browsing);
+    const bulk = useBulkChanges(selection);
     const hasList = isLoaded && items.length > 0;
 
     useEffect(() => {
         sync();
     }, [sync]);
 
-    const menu = [
-        {
-            icon: "download",
-            title: "Import",
-            detail: "A marketplace report or your spreadsheet",
-            onPress: () => navigation.navigate("Import"),
-        },
-        {
-            icon: "share",
-            title: "Export",
-            detail: "All items, or one year's sales",
-            onPress: () => navigation.navigate("Export"),
-        },
-    ];
+    const footer = selection.isOn ? (
+        <BulkBar disabled={selection.items.length === 0} onOpen={bulk.open} />
+    ) : (
+        bulk.lastChange && <UndoBar {...bulk.lastChange} />
+    );
 
     return (
         <Screen
-            title="Inventory"
+            {...headerOf(selection, hasList)}
             scrolls={!hasList}
-            trailing={
-                <IconButton
-                    icon="more-vertical"
-                    label="Import or export"
-                    color="inverse"
-                    onPress={() => setIsMenuOpen(true)}
-                />
-            }
+            footer={footer}
         >
             {!isLoaded && <NotLoaded error={error} onRetry={retry} />}
             {isLoaded && !hasList && <NoItemsYet />}
-            {hasList && <ItemBrowser items={items} />}
             {hasList && (
-                <AddButton onPress={() => navigation.navigate("NewItem")} />
+                <ItemBrowser browsing={browsing} selection={selection} />
             )}
-            <ActionSheet
-                visible={isMenuOpen}
-                title="Your books"
-                actions={menu}
-                onClose={() => setIsMenuOpen(false)}
-            />
+            <BulkSheets bulk={bulk} />
         </Screen>
     );
 };

@@ -1,24 +1,27 @@
+import { useIsFocused } from "@react-navigation/native";
+import { ITEMS } from "@tagworth/rules/items";
 import { useEffect } from "react";
 import NotLoaded from "../../Components/NotLoaded";
 import Screen from "../../Components/Screen";
-import { useToast } from "../../Config/contexts";
-import { useInventoryActions, useItems } from "../../stores/inventory";
-import ItemEditor from "./item/ItemEditor";
+import { useSync, useToast } from "../../Config/contexts";
+import { useItems } from "../../stores/inventory";
+import ItemOverview from "./item/ItemOverview";
 
 const ItemScreen = ({ navigation, route }) => {
     const { itemId } = route.params;
     const toast = useToast();
     const { items, isLoading, error, retry } = useItems();
-    const { deleteItem } = useInventoryActions();
+    const { remove } = useSync();
+    const isFocused = useIsFocused();
     const item = items.find(({ id }) => id === itemId);
     const isDeleted = !item && !isLoading && !error;
 
-    // It may have been deleted here or on another phone.
+    // It may have been deleted here or on another phone. A form that is open on top is left alone.
     useEffect(() => {
-        if (!isDeleted) return;
+        if (!isDeleted || !isFocused) return;
         toast("Item deleted.");
         navigation.goBack();
-    }, [isDeleted, navigation, toast]);
+    }, [isDeleted, isFocused, navigation, toast]);
 
     if (!item) {
         return (
@@ -28,10 +31,10 @@ const ItemScreen = ({ navigation, route }) => {
         );
     }
     return (
-        <ItemEditor
+        <ItemOverview
             item={item}
             onDelete={() =>
-                deleteItem(itemId).catch(failure => toast(failure.message))
+                remove(ITEMS, itemId).catch(failure => toast(failure.message))
             }
         />
     );

@@ -1,23 +1,21 @@
-import { newItemSchema } from "@tagworth/rules/items";
+import { ITEMS, newItemSchema } from "@tagworth/rules/items";
 import { useEffect, useRef, useState } from "react";
-import { StyleSheet, View } from "react-native";
 import { v4 as newId } from "uuid";
-import { useAccount, useToday } from "../../Api/account";
+import ButtonPair from "../../Components/ButtonPair";
 import Card from "../../Components/Card";
 import DateField from "../../Components/form/DateField";
+import FormProblem from "../../Components/form/FormProblem";
 import MoneyField from "../../Components/form/MoneyField";
-import TextField from "../../Components/form/TextField";
 import { fieldOf, useForm } from "../../Components/form/useForm";
 import LeaveGuard from "../../Components/LeaveGuard";
 import Screen from "../../Components/Screen";
-import { useToast } from "../../Config/contexts";
-import { space } from "../../Config/theme";
-import { useInventoryActions } from "../../stores/inventory";
-import ButtonPair from "./ButtonPair";
-import FormProblem from "./fields/FormProblem";
+import { useSync, useToast } from "../../Config/contexts";
+import { useAccount } from "../../stores/account";
+import { useToday } from "../../stores/today";
+import MainFields from "./fields/MainFields";
 import NotesField from "./fields/NotesField";
-import PhotoField from "./fields/PhotoField";
-import SuggestingField from "./fields/SuggestingField";
+import SkuField from "./fields/SkuField";
+import SuggestingField from "../../Components/form/SuggestingField";
 
 const BLANK_FORM = {
     photoId: null,
@@ -25,6 +23,7 @@ const BLANK_FORM = {
     cost: null,
     listPrice: null,
     category: "",
+    sku: "",
     notes: "",
 };
 
@@ -32,7 +31,7 @@ const NewItemScreen = ({ navigation }) => {
     const { currency } = useAccount();
     const today = useToday();
     const toast = useToast();
-    const { addItem, editItem } = useInventoryActions();
+    const { add } = useSync();
     // The id outlasts a failed save and a double tap, so that neither adds the item twice.
     const [id, setId] = useState(newId);
     const [isFinished, setIsFinished] = useState(false);
@@ -40,17 +39,20 @@ const NewItemScreen = ({ navigation }) => {
     const titleInput = useRef(null);
 
     const form = useForm({
-        initialValues: { ...BLANK_FORM, source: "", purchaseDate: today },
+        initialValues: {
+            ...BLANK_FORM,
+            source: "",
+            bin: "",
+            purchaseDate: today,
+        },
         schema: newItemSchema,
         enableReinitialize: false,
-        async onSubmit({ photoId, ...fields }, { resetForm }) {
-            await addItem({ ...fields, id, currency });
-            // The item neither waits for its photo nor is refused with it.
-            if (photoId) await editItem(id, { photoId });
+        async onSubmit(fields, { resetForm }) {
+            await add(ITEMS, { ...fields, id, currency });
             toast("Added to your inventory.");
             if (!wantsAnother.current) return setIsFinished(true);
 
-            // The next item is likely from the same haul.
+            // The next item is likely from the same haul, and for the same bin.
             resetForm({ values: { ...fields, ...BLANK_FORM } });
             setId(newId());
             titleInput.current.focus();
@@ -87,23 +89,7 @@ const NewItemScreen = ({ navigation }) => {
 
     return (
         <Screen title="New item" footer={footer}>
-            <Card>
-                <TextField
-                    ref={titleInput}
-                    label="Title"
-                    placeholder="Brand, model, size"
-                    {...fieldOf(form, "title")}
-                />
-                <View style={styles.line}>
-                    <MoneyField
-                        label="Cost"
-                        currency={currency}
-                        style={styles.cost}
-                        {...fieldOf(form, "cost")}
-                    />
-                    <PhotoField {...fieldOf(form, "photoId")} />
-                </View>
-            </Card>
+            <MainFields form={form} currency={currency} titleRef={titleInput} />
             <Card title="Optional details">
                 <DateField
                     label="Purchase date"
@@ -117,6 +103,8 @@ const NewItemScreen = ({ navigation }) => {
                     currency={currency}
                     {...fieldOf(form, "listPrice")}
                 />
+                <SuggestingField form={form} name="bin" />
+                <SkuField form={form} />
                 <NotesField form={form} />
             </Card>
             <LeaveGuard
@@ -128,8 +116,3 @@ const NewItemScreen = ({ navigation }) => {
 };
 
 export default NewItemScreen;
-
-const styles = StyleSheet.create({
-    line: { flexDirection: "row", gap: space.md },
-    cost: { flex: 1 },
-});

@@ -1,27 +1,43 @@
-import { estimatedProfit, itemProfit } from "@tagworth/rules/itemFigures";
-import { platformFor } from "@tagworth/rules/platforms";
+import { estimatedProfit } from "@tagworth/rules/itemFigures";
+import { platformIdsOf } from "@tagworth/rules/itemFilters";
+import { isSold } from "@tagworth/rules/itemStatus";
+import { profitAfterReturns } from "@tagworth/rules/ledger";
+import { platformFor, PLATFORMS, platformsIn } from "@tagworth/rules/platforms";
 import { useMemo } from "react";
-import { useAccount } from "../../Api/account";
-import { usePlatforms } from "../../Api/platforms";
+import { useAccount } from "../../stores/account";
+import { useRecords } from "../../stores/records";
+import { useItemReturns } from "./useItemReturns";
 
-/** What the account's platforms mean for its items. */
+/** What the account's platforms mean for its items, each in its own currency. */
 export function useItemPlatforms() {
     const { defaultPlatformId } = useAccount();
-    const { data } = usePlatforms();
+    const platforms = useRecords(PLATFORMS);
+    const returnsOf = useItemReturns();
 
     return useMemo(() => {
-        const platforms = data ?? [];
+        const byCurrency = {};
+        const platformsOf = item =>
+            (byCurrency[item.currency] ??= platformsIn(
+                platforms,
+                item.currency,
+            ));
         const likelyPlatform = item =>
-            platformFor(platforms, item.platformId, defaultPlatformId);
-        // Until the platforms have loaded, an estimate would use the wrong fees.
-        const estimateOf = item =>
-            data ? estimatedProfit(item, likelyPlatform(item)) : null;
+            platformFor(
+                platformsOf(item),
+                platformIdsOf(item)[0] ?? item.platformId,
+                defaultPlatformId,
+            );
+        const nameOf = platformId =>
+            platforms.find(({ id }) => id === platformId)?.name;
         return {
-            platforms,
+            platformsOf,
             likelyPlatform,
-            platformName: item =>
-                platforms.find(({ id }) => id === item.platformId)?.name,
-            profitOrEstimate: item => itemProfit(item) ?? estimateOf(item),
+            nameOf,
+            platformNames: item => platformIdsOf(item).map(nameOf),
+            profitOrEstimate: item =>
+                isSold(item)
+                    ? profitAfterReturns(item, returnsOf(item))
+                    : estimatedProfit(item, likelyPlatform(item)),
         };
-    }, [data, defaultPlatformId]);
+    }, [platforms, defaultPlatformId, returnsOf]);
 }

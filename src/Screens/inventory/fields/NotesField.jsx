@@ -4,7 +4,7 @@ import { fieldOf } from "../../../Components/form/useForm";
 const NotesField = ({ form }) => (
     <TextField
         label="Notes"
-        placeholder="Flaws, size, where it's stored"
+        placeholder="Flaws, size, measurements"
         multiline
         {...fieldOf(form, "notes")}
     />

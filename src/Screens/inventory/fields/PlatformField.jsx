@@ -1,7 +1,6 @@
-import { useAccount } from "../../../Api/account";
 import ChoiceField from "../../../Components/form/ChoiceField";
 import { platformOptions } from "../../../Components/form/platformOptions";
-import { useItemPlatforms } from "../useItemPlatforms";
+import { usePlatforms } from "../../../stores/platforms";
 
 const NONE = {
     value: null,
@@ -9,9 +8,8 @@ const NONE = {
     detail: "Add your platforms and their fees in Settings",
 };
 
-const PlatformField = ({ value, ...field }) => {
-    const { currency } = useAccount();
-    const { platforms } = useItemPlatforms();
+const PlatformField = ({ value, currency, ...field }) => {
+    const { data: platforms = [] } = usePlatforms(currency);
     const options = platformOptions(platforms, value, currency);
 
     return (

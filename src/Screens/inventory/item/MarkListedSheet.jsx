@@ -1,28 +1,36 @@
 import { listingFormSchema } from "@tagworth/rules/itemForms";
+import { listedOnOnly } from "@tagworth/rules/listings";
 import { moneyText } from "@tagworth/rules/money";
-import { useToday } from "../../../Api/account";
 import DateField from "../../../Components/form/DateField";
 import MoneyField from "../../../Components/form/MoneyField";
 import { fieldOf, useForm } from "../../../Components/form/useForm";
 import FormSheet from "../../../Components/FormSheet";
-import PlatformField from "../fields/PlatformField";
+import { useToday } from "../../../stores/today";
+import PlatformsField from "../fields/PlatformsField";
+import SuggestingField from "../../../Components/form/SuggestingField";
 import { useItemPlatforms } from "../useItemPlatforms";
 
 const MarkListedSheet = ({ item, visible, onSave, onClose }) => {
     const { likelyPlatform, profitOrEstimate } = useItemPlatforms();
     const today = useToday();
+    const changesOf = ({ platformIds, ...values }) => ({
+        ...values,
+        ...listedOnOnly(item, platformIds),
+        status: "listed",
+    });
     const form = useForm({
         initialValues: {
             listPrice: item.listPrice,
-            platformId: item.platformId ?? likelyPlatform(item).id,
+            platformIds: [likelyPlatform(item).id].filter(Boolean),
             listedDate: today,
+            bin: item.bin,
         },
         schema: listingFormSchema(item),
         enableReinitialize: !visible,
-        onSubmit: listing => onSave({ ...listing, status: "listed" }),
+        onSubmit: values => onSave(changesOf(values)),
     });
     const profit = Number.isInteger(form.values.listPrice)
-        ? profitOrEstimate({ ...item, ...form.values })
+        ? profitOrEstimate({ ...item, ...changesOf(form.values) })
         : null;
 
     return (
@@ -43,8 +51,9 @@ const MarkListedSheet = ({ item, visible, onSave, onClose }) => {
                 selectTextOnFocus
                 {...fieldOf(form, "listPrice")}
             />
-            <PlatformField {...fieldOf(form, "platformId")} />
+            <PlatformsField {...fieldOf(form, "platformIds")} />
             <DateField label="Listed date" {...fieldOf(form, "listedDate")} />
+            <SuggestingField form={form} name="bin" />
         </FormSheet>
     );
 };

@@ -1,22 +1,18 @@
 import { expectedSaleCosts, itemProfit } from "@tagworth/rules/itemFigures";
 import { saleFormSchema } from "@tagworth/rules/itemForms";
+import { listedPlatformIds } from "@tagworth/rules/listings";
 import { percentText, roiOf } from "@tagworth/rules/money";
-import { platformFor } from "@tagworth/rules/platforms";
-import { useState } from "react";
-import { StyleSheet, View } from "react-native";
-import { useToday } from "../../../Api/account";
 import { profitColor } from "../../../Components/Amount";
-import Figures from "../../../Components/Figures";
 import DateField from "../../../Components/form/DateField";
-import FieldPair from "../../../Components/form/FieldPair";
-import MoneyField from "../../../Components/form/MoneyField";
 import { fieldOf, useForm } from "../../../Components/form/useForm";
 import FormSheet from "../../../Components/FormSheet";
+import Notice from "../../../Components/Notice";
 import { amountText } from "../../../Components/wording";
-import { colors, radius, space } from "../../../Config/theme";
-import PlatformField from "../fields/PlatformField";
+import { useToday } from "../../../stores/today";
+import SaleFields from "../fields/SaleFields";
+import { namesText, placeText } from "../itemWording";
 import { useItemPlatforms } from "../useItemPlatforms";
-import SaleCostFields from "./SaleCostFields";
+import Outcome from "./Outcome";
 
 /** A dash stands in while an amount is blank or unclear. */
 function outcomeOf(sale) {
@@ -37,94 +33,75 @@ function outcomeOf(sale) {
     ];
 }
 
-const MarkSoldSheet = ({ item, visible, onSave, onClose }) => {
-    const { platforms, likelyPlatform } = useItemPlatforms();
+/** `renderBelow(values)` may add something under the fields. */
+const MarkSoldSheet = ({
+    item,
+    title = "Mark sold",
+    visible,
+    renderBelow,
+    onSave,
+    onClose,
+    onHidden,
+}) => {
+    const { likelyPlatform, nameOf } = useItemPlatforms();
     const today = useToday();
-    const [isTyped, setIsTyped] = useState({});
+    const platform = likelyPlatform(item);
 
-    const expectedCosts = ({ soldPrice, platformId }) =>
-        expectedSaleCosts(
-            Number.isInteger(soldPrice) ? soldPrice : 0,
-            platformFor(platforms, platformId),
-        );
-    const offer = {
-        soldPrice: item.listPrice,
-        platformId: item.platformId ?? likelyPlatform(item).id,
-    };
     const form = useForm({
         initialValues: {
-            ...offer,
-            ...expectedCosts(offer),
+            soldPrice: item.listPrice,
+            platformId: platform.id,
+            ...expectedSaleCosts(item, platform),
             shippingCharged: 0,
             soldDate: today,
+            listedDate: item.listedDate,
         },
         schema: saleFormSchema(item),
         enableReinitialize: !visible,
         onSubmit: sale => onSave({ ...sale, status: "sold" }),
     });
-
-    // Fees and shipping follow the price and the platform until the seller types their own.
-    const changeOffer = field => value => {
-        const values = { ...form.values, [field]: value };
-        for (const [cost, cents] of Object.entries(expectedCosts(values))) {
-            if (!isTyped[cost]) values[cost] = cents;
-        }
-        form.setValues(values);
-    };
-
-    const platform = platformFor(platforms, form.values.platformId);
-    const feesOrigin = platform.id
-        ? `Usual for ${platform.name}`
-        : `Assumes ${platform.feePct}%`;
+    const { platformId, soldDate } = form.values;
+    const place = placeText(item);
+    const otherPlatforms = listedPlatformIds(item)
+        .filter(id => id !== platformId)
+        .map(nameOf);
 
     return (
         <FormSheet
             visible={visible}
-            title="Mark sold"
+            title={title}
             form={form}
             submitLabel="Save sale"
             onClose={onClose}
-            onHidden={() => setIsTyped({})}
+            onHidden={onHidden}
         >
-            <View style={styles.outcome}>
-                <Figures
-                    figures={outcomeOf({
-                        ...item,
-                        ...form.values,
-                        status: "sold",
-                    })}
-                />
-            </View>
-            <FieldPair>
-                <MoneyField
-                    label="Sold price"
-                    currency={item.currency}
-                    selectTextOnFocus
-                    {...fieldOf(form, "soldPrice")}
-                    onChange={changeOffer("soldPrice")}
-                />
-                <PlatformField
-                    {...fieldOf(form, "platformId")}
-                    onChange={changeOffer("platformId")}
-                />
-            </FieldPair>
-            <SaleCostFields
-                form={form}
-                currency={item.currency}
-                feesHint={isTyped.fees ? null : feesOrigin}
-                onTyped={cost => setIsTyped({ ...isTyped, [cost]: true })}
+            {place !== "" && (
+                <Notice icon="archive" message={`Where to find it: ${place}`} />
+            )}
+            <Outcome
+                figures={outcomeOf({ ...item, ...form.values, status: "sold" })}
             />
-            <DateField label="Sold date" {...fieldOf(form, "soldDate")} />
+            <SaleFields
+                form={form}
+                item={item}
+                ownCosts={item.shipping > 0 ? ["shipping"] : []}
+            />
+            {/* A sale that is entered late can be from before the day that the item was marked listed. */}
+            {item.listedDate > soldDate && (
+                <DateField
+                    label="Listed date"
+                    {...fieldOf(form, "listedDate")}
+                />
+            )}
+            {otherPlatforms.length > 0 && (
+                <Notice
+                    tone="caution"
+                    message={`It is also listed on ${namesText(otherPlatforms)}. Home will remind you to end that.`}
+                />
+            )}
+            {renderBelow?.(form.values)}
         </FormSheet>
     );
 };
 
 export default MarkSoldSheet;
-
-const styles = StyleSheet.create({
-    outcome: {
-        padding: space.md,
-        borderRadius: radius.control,
-        backgroundColor: colors.page,
-    },
-});

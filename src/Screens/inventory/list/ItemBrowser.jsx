@@ -1,100 +1,85 @@
-import {
-    ITEM_FILTERS,
-    ITEM_ORDERS,
-    searchOver,
-    sortItems,
-} from "@tagworth/rules/itemList";
-import { useDeferredValue, useEffect, useMemo, useRef, useState } from "react";
+import { useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import Button from "../../../Components/Button";
 import EmptyState from "../../../Components/EmptyState";
-import Pills from "../../../Components/Pills";
+import { useIsShortScreen } from "../../../Components/useIsShortScreen";
 import { space } from "../../../Config/theme";
 import SyncNotice from "../SyncNotice";
-import { useItemPlatforms } from "../useItemPlatforms";
+import ActiveFilters from "./ActiveFilters";
+import FilterButton from "./FilterButton";
 import ItemList from "./ItemList";
 import ListTotals from "./ListTotals";
-import SearchBox from "./SearchBox";
+import SearchBox from "../../../Components/SearchBox";
 import SortButton from "./SortButton";
+import StatusPills from "./StatusPills";
 
-function filterPills(items, selected) {
-    return Object.entries(ITEM_FILTERS).flatMap(
-        ([value, { name, matches, isRare }]) => {
-            const count = items.filter(matches).length;
-            const isHidden = isRare && count === 0 && value !== selected;
-            return isHidden
-                ? []
-                : { value, label: `${name} ${count.toLocaleString("en-US")}` };
-        },
-    );
-}
-
-/** The list with its search, filters and order. */
-const ItemBrowser = ({ items }) => {
-    const { profitOrEstimate } = useItemPlatforms();
+/** The list with its search, filters and order. On a short phone they all scroll away with the rows. */
+const ItemBrowser = ({ browsing, selection }) => {
+    const { query, filters, status, order, shown } = browsing;
     const list = useRef(null);
-    const [typed, setTyped] = useState("");
-    const [filter, setFilter] = useState("all");
-    const [order, setOrder] = useState("newest");
-    const query = useDeferredValue(typed);
-
-    // Sorting is the slow step, so it comes first and typing does not repeat it.
-    const search = useMemo(
-        () =>
-            searchOver(sortItems(items, ITEM_ORDERS[order], profitOrEstimate)),
-        [items, order, profitOrEstimate],
-    );
-    const found = useMemo(() => search(query), [search, query]);
-    const pills = useMemo(() => filterPills(found, filter), [found, filter]);
-    const shown = useMemo(
-        () => found.filter(ITEM_FILTERS[filter].matches),
-        [found, filter],
-    );
+    const isShort = useIsShortScreen();
 
     useEffect(() => {
         list.current.scrollToTop();
-    }, [query, filter, order]);
+    }, [query, filters, status, order]);
 
-    const showAll = () => {
-        setTyped("");
-        setFilter("all");
-    };
+    const controls = (
+        <View style={styles.controls}>
+            <View style={styles.searchLine}>
+                <View style={styles.search}>
+                    <SearchBox
+                        label="Search inventory"
+                        placeholder="Title, bin or SKU"
+                        value={browsing.typed}
+                        onChange={browsing.setTyped}
+                    />
+                </View>
+                <FilterButton browsing={browsing} />
+            </View>
+            <StatusPills
+                byStatus={browsing.byStatus}
+                selected={status}
+                onSelect={browsing.setStatus}
+            />
+            <SyncNotice />
+        </View>
+    );
+    const header = (
+        <>
+            {isShort && controls}
+            <ActiveFilters browsing={browsing} selection={selection} />
+            {shown.length > 0 && (
+                <ListTotals
+                    items={shown}
+                    aside={
+                        <SortButton
+                            order={order}
+                            onChange={browsing.setOrder}
+                        />
+                    }
+                />
+            )}
+        </>
+    );
 
     return (
         <>
-            <View style={styles.controls}>
-                <SearchBox value={typed} onChange={setTyped} />
-                <Pills
-                    label="Status"
-                    options={pills}
-                    selected={filter}
-                    onSelect={setFilter}
-                />
-                <SyncNotice />
-            </View>
+            {!isShort && <View style={styles.pinned}>{controls}</View>}
             <ItemList
                 ref={list}
                 items={shown}
-                header={
-                    shown.length === 0 ? null : (
-                        <ListTotals
-                            items={shown}
-                            aside={
-                                <SortButton order={order} onChange={setOrder} />
-                            }
-                        />
-                    )
-                }
+                selection={selection}
+                header={header}
                 empty={
                     <EmptyState
                         icon="search"
                         title="No items match"
-                        message="Try other words or another status."
+                        message="Try other words or fewer filters."
                     >
                         <Button
                             label="Show all items"
                             variant="link"
-                            onPress={showAll}
+                            onPress={browsing.showAll}
                         />
                     </EmptyState>
                 }
@@ -106,5 +91,8 @@ const ItemBrowser = ({ items }) => {
 export default ItemBrowser;
 
 const styles = StyleSheet.create({
-    controls: { gap: space.sm, padding: space.lg, paddingBottom: space.xs },
+    controls: { gap: space.sm, paddingTop: space.md, paddingBottom: space.xs },
+    pinned: { paddingHorizontal: space.md },
+    searchLine: { flexDirection: "row", gap: space.sm },
+    search: { flex: 1 },
 });

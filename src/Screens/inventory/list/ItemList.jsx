@@ -2,21 +2,18 @@ import { useNavigation } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
-import { useToday } from "../../../Api/account";
+import { FOLLOW_THE_TOP } from "../../../Components/lists";
+import { useSync } from "../../../Config/contexts";
 import { space } from "../../../Config/theme";
-import { useInventoryActions } from "../../../stores/inventory";
+import { useToday } from "../../../stores/today";
 import { useItemPlatforms } from "../useItemPlatforms";
-import { ADD_BUTTON_CLEARANCE } from "./AddButton";
 import ItemRow from "./ItemRow";
 
-// FlashList would hold the old rows still, and hide a new item above them.
-const FOLLOW_THE_TOP = { disabled: true };
-
-const ItemList = ({ ref, items, header, empty }) => {
+const ItemList = ({ ref, items, selection, header, empty }) => {
     const navigation = useNavigation();
     const today = useToday();
-    const { platformName, profitOrEstimate } = useItemPlatforms();
-    const { sync } = useInventoryActions();
+    const { platformNames, profitOrEstimate } = useItemPlatforms();
+    const { sync } = useSync();
     const [isRefreshing, setIsRefreshing] = useState(false);
 
     const refresh = async () => {
@@ -29,16 +26,21 @@ const ItemList = ({ ref, items, header, empty }) => {
         <FlashList
             ref={ref}
             data={items}
+            extraData={selection.ids}
             keyExtractor={item => item.id}
             renderItem={({ item }) => (
                 <ItemRow
                     item={item}
                     profit={profitOrEstimate(item)}
-                    platformName={platformName(item)}
+                    platformNames={platformNames(item)}
                     today={today}
+                    isSelected={selection.ids?.has(item.id)}
                     onPress={() =>
-                        navigation.navigate("Item", { itemId: item.id })
+                        selection.isOn
+                            ? selection.toggle(item.id)
+                            : navigation.navigate("Item", { itemId: item.id })
                     }
+                    onLongPress={() => selection.toggle(item.id)}
                 />
             )}
             ListHeaderComponent={header}
@@ -56,8 +58,5 @@ const ItemList = ({ ref, items, header, empty }) => {
 export default ItemList;
 
 const styles = StyleSheet.create({
-    content: {
-        paddingHorizontal: space.lg,
-        paddingBottom: ADD_BUTTON_CLEARANCE,
-    },
+    content: { paddingHorizontal: space.md, paddingBottom: space.sm },
 });

@@ -1,76 +1,156 @@
 import { daysBetween, dayText } from "@tagworth/rules/dates";
-import { STATUS_NAMES } from "@tagworth/rules/itemStatus";
+import { isSold, statusOf, statusText } from "@tagworth/rules/itemStatus";
 import { moneyText } from "@tagworth/rules/money";
+import { daysListed } from "@tagworth/rules/staleStock";
 import { countText } from "@tagworth/rules/text";
-import { StyleSheet, View } from "react-native";
-import Amount from "../../../Components/Amount";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { profitColor } from "../../../Components/Amount";
 import { cardSurface } from "../../../Components/Card";
+import CheckMark from "../../../Components/CheckMark";
+import Icon from "../../../Components/Icon";
 import Photo from "../../../Components/Photo";
 import Text from "../../../Components/Text";
 import Touchable from "../../../Components/Touchable";
 import { factsText, unbroken } from "../../../Components/wording";
-import { space } from "../../../Config/theme";
-import { useHasWaitingEdit } from "../../../stores/inventory";
-import ItemTags from "../ItemTags";
+import { colors, radius, space, tones } from "../../../Config/theme";
+import { useHasWaitingEdit } from "../../../stores/records";
+import { placeText, STATUS_TONES } from "../itemWording";
 
-/** Where a sold item went, or how long one in stock has been held. */
-function historyOf(item, platformName, today) {
-    if (item.status === "sold")
-        return platformName ?? unbroken(dayText(item.soldDate, today));
-    if (item.purchaseDate === null) return null;
-    const days = daysBetween(item.purchaseDate, today);
-    return days > 0 ? unbroken(countText(days, "day")) : "today";
+// With less room than this, as at large text sizes, each detail takes a line of its own.
+const TWO_COLUMN_WIDTH = 300;
+
+/** When an item left the stock, or else how long it has been listed or, failing that, held. */
+function ageOf(item, today) {
+    const leftOn = item.soldDate ?? item.removedDate;
+    if (leftOn) return dayText(leftOn, today);
+    const days =
+        daysListed(item, today) ??
+        (item.purchaseDate && daysBetween(item.purchaseDate, today));
+    if (days === null) return null;
+    return days > 0 ? countText(days, "day") : "today";
 }
 
-const ItemRow = ({ item, profit, platformName, today, onPress }) => {
-    const { title, status, cost, currency } = item;
+/** "Listed 32 days · eBay +1". Only the platform's name gives way to a narrow screen. */
+const StatusLine = ({ item, facts, more }) => (
+    <View style={styles.status}>
+        <Text
+            variant="tag"
+            style={{ color: tones[STATUS_TONES[statusOf(item)]].ink }}
+        >
+            {statusText(item)}
+        </Text>
+        <Text
+            variant="caption"
+            color="muted"
+            numberOfLines={1}
+            style={styles.shrinks}
+        >
+            {facts}
+        </Text>
+        {more && (
+            <Text variant="caption" color="muted">
+                {more}
+            </Text>
+        )}
+    </View>
+);
+
+/** While items are being selected, `isSelected` is true or false and the row is a checkbox. */
+const ItemRow = ({
+    item,
+    profit,
+    platformNames,
+    today,
+    isSelected,
+    ...presses
+}) => {
     const isWaiting = useHasWaitingEdit(item.id);
-    const isSold = status === "sold";
-    const facts = [
-        unbroken(
-            `Cost ${cost === null ? "unknown" : moneyText(cost, currency)}`,
-        ),
-        historyOf(item, platformName, today),
-    ];
-    const profitName = isSold ? "profit" : "est. profit";
+    const { width, fontScale } = useWindowDimensions();
+    const details = width / fontScale >= TWO_COLUMN_WIDTH && styles.line;
+    const isCheckbox = isSelected !== undefined;
+    const money = cents =>
+        cents === null ? null : moneyText(cents, item.currency);
+
+    const price = money(item.soldPrice ?? item.listPrice);
+    const cost = unbroken(`Cost ${money(item.cost) ?? "unknown"}`);
+    const place = placeText(item);
+    const [platform, ...otherPlatforms] = platformNames;
+    const facts = factsText([ageOf(item, today), platform]);
+    const more = otherPlatforms.length > 0 && `+${otherPlatforms.length}`;
+    const profitText =
+        profit !== null &&
+        `${isSold(item) ? "Profit" : "Est. profit"} ${money(profit)}`;
+    // In the order that they are shown, which voice control needs.
     const spoken = [
-        title,
-        ...facts,
-        STATUS_NAMES[status],
+        item.title,
+        price,
+        statusText(item),
+        facts,
+        more,
+        cost,
+        place,
+        profitText,
         isWaiting && "To sync",
-        profit !== null && `${moneyText(profit, currency)} ${profitName}`,
     ];
 
     return (
         <Touchable
+            role={isCheckbox ? "checkbox" : "button"}
+            aria-checked={isSelected}
             aria-label={spoken.filter(Boolean).join(", ")}
-            style={styles.row}
-            onPress={onPress}
+            style={[styles.row, isSelected && styles.selected]}
+            {...presses}
         >
-            <Photo photoId={item.photoId} size={64} />
-            <View style={styles.words}>
-                <Text variant="label" numberOfLines={1}>
-                    {title}
-                </Text>
-                <View style={styles.details}>
-                    <View style={styles.facts}>
-                        <Text variant="caption" color="muted">
-                            {factsText(facts)}
+            <View>
+                <Photo photoId={item.photoId} size={52} style={styles.photo} />
+                {isCheckbox && (
+                    <CheckMark
+                        isChecked={isSelected}
+                        style={styles.checkMark}
+                    />
+                )}
+            </View>
+            <View style={styles.grows}>
+                <View style={styles.line}>
+                    <Text
+                        variant="label"
+                        numberOfLines={1}
+                        style={styles.grows}
+                    >
+                        {item.title}
+                    </Text>
+                    {isWaiting && (
+                        <Icon name="upload-cloud" size={14} color="caution" />
+                    )}
+                    {price && <Text variant="strong">{price}</Text>}
+                </View>
+                <View style={details}>
+                    <StatusLine item={item} facts={facts} more={more} />
+                    <Text variant="caption" color="muted">
+                        {cost}
+                    </Text>
+                </View>
+                <View style={details}>
+                    <Text
+                        variant="caption"
+                        color="muted"
+                        numberOfLines={1}
+                        style={styles.shrinks}
+                    >
+                        {place}
+                    </Text>
+                    {profitText && (
+                        // Green is kept for money made, but an estimated loss is red.
+                        <Text
+                            variant="tag"
+                            color={
+                                isSold(item) || profit < 0
+                                    ? profitColor(profit)
+                                    : "ink"
+                            }
+                        >
+                            {profitText}
                         </Text>
-                        <ItemTags status={status} isWaiting={isWaiting} />
-                    </View>
-                    {profit !== null && (
-                        <View style={styles.profit}>
-                            {/* Green is kept for money made, but an estimated loss is red. */}
-                            <Amount
-                                cents={profit}
-                                currency={currency}
-                                isProfit={isSold || profit < 0}
-                            />
-                            <Text variant="caption" color="muted">
-                                {profitName}
-                            </Text>
-                        </View>
                     )}
                 </View>
             </View>
@@ -85,19 +165,23 @@ const styles = StyleSheet.create({
         ...cardSurface,
         flexDirection: "row",
         alignItems: "center",
-        gap: space.md,
-        marginBottom: space.md,
-        padding: space.md,
+        gap: space.sm,
+        marginBottom: 6,
+        paddingVertical: 6,
+        paddingLeft: space.sm,
+        paddingRight: 10,
+        borderRadius: radius.control,
     },
-    words: { flex: 1, gap: 2 },
-    // A long profit drops to a line of its own rather than squeeze the cost.
-    details: {
+    selected: { backgroundColor: colors.primaryTint },
+    photo: { borderRadius: space.sm },
+    checkMark: { position: "absolute", top: -space.xs, left: -space.xs },
+    line: {
         flexDirection: "row",
-        flexWrap: "wrap",
-        alignItems: "flex-end",
-        justifyContent: "flex-end",
-        columnGap: space.sm,
+        alignItems: "center",
+        justifyContent: "space-between",
+        gap: 6,
     },
-    facts: { flexGrow: 1, flexShrink: 1, flexBasis: 104, gap: 2 },
-    profit: { alignItems: "flex-end" },
+    status: { flexShrink: 1, flexDirection: "row", gap: space.xs },
+    grows: { flex: 1 },
+    shrinks: { flexShrink: 1 },
 });

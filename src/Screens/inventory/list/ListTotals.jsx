@@ -3,34 +3,45 @@ import {
     isProfitUnknown,
     salesTotals,
 } from "@tagworth/rules/analytics";
-import { isInStock, portfolioOf } from "@tagworth/rules/portfolio";
+import { ledgerLines } from "@tagworth/rules/ledger";
+import { portfolioOf } from "@tagworth/rules/portfolio";
+import { RETURNS } from "@tagworth/rules/returns";
 import { countText } from "@tagworth/rules/text";
 import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
-import { useAccount } from "../../../Api/account";
 import Amount from "../../../Components/Amount";
 import Text from "../../../Components/Text";
 import { space } from "../../../Config/theme";
+import { useAccount } from "../../../stores/account";
+import { useRecords } from "../../../stores/records";
 
-function totalsOf(items, currency) {
+function totalsOf(items, returns, currency) {
     const counted = inCurrency(items, currency);
-    const sales = salesTotals(counted.filter(item => !isInStock(item)));
+    const sales = salesTotals(ledgerLines({ items: counted, returns }));
+    const stock = portfolioOf(counted);
+    const isAllStock =
+        stock.itemCount > 0 && stock.itemCount === counted.length;
     const foreignCount = items.length - counted.length;
     const leftOut = [
-        sales.unknownCostCount > 0 &&
+        !isAllStock &&
+            sales.unknownCostCount > 0 &&
             `${countText(sales.unknownCostCount, "sale")} without a cost`,
+        isAllStock &&
+            stock.unknownCostCount > 0 &&
+            countText(stock.unknownCostCount, "unknown cost"),
         foreignCount > 0 &&
             `${countText(foreignCount, "item")} in another currency`,
     ].filter(Boolean);
-    return { stock: portfolioOf(counted), sales, leftOut };
+    return { stock, sales, isAllStock, leftOut };
 }
 
 /** What the listed items add up to, and what that leaves out. Estimates are no part of it. */
 const ListTotals = ({ items, aside }) => {
     const { currency } = useAccount();
-    const { stock, sales, leftOut } = useMemo(
-        () => totalsOf(items, currency),
-        [items, currency],
+    const returns = useRecords(RETURNS);
+    const { stock, sales, isAllStock, leftOut } = useMemo(
+        () => totalsOf(items, returns, currency),
+        [items, returns, currency],
     );
 
     return (
@@ -39,7 +50,7 @@ const ListTotals = ({ items, aside }) => {
                 <View style={styles.totals}>
                     {stock.itemCount > 0 && (
                         <Text variant="caption" color="muted">
-                            Stock value{" "}
+                            Portfolio value{" "}
                             <Amount
                                 variant="strong"
                                 cents={stock.value}
@@ -47,17 +58,29 @@ const ListTotals = ({ items, aside }) => {
                             />
                         </Text>
                     )}
-                    {sales.itemsSold > 0 && !isProfitUnknown(sales) && (
+                    {isAllStock && stock.cost > 0 && (
                         <Text variant="caption" color="muted">
-                            Profit made{" "}
+                            Cash tied up{" "}
                             <Amount
                                 variant="strong"
-                                cents={sales.profit}
+                                cents={stock.cost}
                                 currency={currency}
-                                isProfit
                             />
                         </Text>
                     )}
+                    {!isAllStock &&
+                        sales.itemsSold > 0 &&
+                        !isProfitUnknown(sales) && (
+                            <Text variant="caption" color="muted">
+                                Profit made{" "}
+                                <Amount
+                                    variant="strong"
+                                    cents={sales.profit}
+                                    currency={currency}
+                                    isProfit
+                                />
+                            </Text>
+                        )}
                 </View>
                 {aside}
             </View>
@@ -73,7 +96,7 @@ const ListTotals = ({ items, aside }) => {
 export default ListTotals;
 
 const styles = StyleSheet.create({
-    block: { padding: space.xs, paddingBottom: space.sm },
+    block: { padding: space.xs, paddingTop: 0 },
     line: { flexDirection: "row", alignItems: "center", gap: space.sm },
     totals: { flex: 1 },
 });
