@@ -20,4 +20,5 @@ export const SUGGESTED_QUESTIONS = [
     "What's my inventory worth?",
     "What should I mark down?",
     "This month vs last month",
+    "What do I need for my taxes?",
 ];

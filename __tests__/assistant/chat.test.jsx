@@ -37,7 +37,7 @@ test("an answer shows the figures that it cites", async () => {
     await ask("what is my profit");
 
     expect(
-        await screen.findByText("$30.00 profit from 1 sale, all time."),
+        await screen.findByText("You made $30.00 profit on 1 sale, all time."),
     ).toBeOnTheScreen();
     expect(screen.getByText("$40.00")).toBeOnTheScreen();
 });
@@ -46,7 +46,7 @@ test("a suggested question is asked with one tap", async () => {
     await openChat(await newUser());
     await tap("Am I on track?");
 
-    expect(await screen.findByText(/You have no goal for/)).toBeOnTheScreen();
+    expect(await screen.findByText(/You have no goal in/)).toBeOnTheScreen();
 });
 
 test("an item cited in an earlier answer opens", async () => {
@@ -55,7 +55,31 @@ test("an item cited in an earlier answer opens", async () => {
     await openChat(user);
     await tap(/^Brass lamp/);
 
-    expect(await screen.findByDisplayValue("Brass lamp")).toBeOnTheScreen();
+    expect(
+        await screen.findByRole("button", { name: "Edit item" }),
+    ).toBeOnTheScreen();
+});
+
+test("a question that a refusal offers is asked with one tap", async () => {
+    await openChat(await sellerOfOneLamp());
+    await ask("median ROI");
+    await tap("What's my ROI?");
+
+    expect(await screen.findByText(/^Your ROI is 300%/)).toBeOnTheScreen();
+});
+
+test("an answer about taxes opens the report of the year that was asked about", async () => {
+    const user = await sellerOfOneLamp();
+    await user.put(`/items/${randomUUID()}`, {
+        title: "Oak stool",
+        cost: 4_00,
+        purchaseDate: "2024-03-01",
+    });
+    await openChat(user);
+    await ask("my tax numbers for 2024");
+    await tap("Open the 2024 report");
+
+    expect(await screen.findByText("2024")).toBeOnTheScreen();
 });
 
 test("the limit message shows when another phone has used up the day's questions", async () => {
@@ -78,7 +102,7 @@ test("a question that could not be sent can be tried again", async () => {
     brokenFetch.mockRestore();
     await tap("Try again");
 
-    expect(await screen.findByText(/profit from 1 sale/)).toBeOnTheScreen();
+    expect(await screen.findByText(/profit on 1 sale/)).toBeOnTheScreen();
 });
 
 test("offline, a typed question is kept but cannot be sent", async () => {

@@ -14,8 +14,6 @@ export const WEEKDAYS = [
 
 const DAYS_IN = { day: 1, week: 7 };
 
-export const isCalendarUnit = word => word in DAYS_IN || word in MONTHS_IN;
-
 /** 0 for Monday to 6 for Sunday. */
 export const weekdayOf = date => (new Date(date).getUTCDay() + 6) % 7;
 
@@ -32,12 +30,8 @@ export function unitAround(unit, date) {
     return { kind: unit, from, to: addDays(from, DAYS_IN[unit] - 1) };
 }
 
-export function unitSoFar(unit, today) {
-    return { unit, from: unitAround(unit, today).from, to: today };
-}
-
 /** The `count` days, weeks or months that end on `date`. */
-export function unitsEnding(date, count, unit) {
+export function unitsEnding(date, count, unit = "day") {
     return { from: addDays(addUnits(date, -count, unit), 1), to: date };
 }
 
@@ -47,6 +41,13 @@ export function shiftPeriod(period, count, unit) {
     return period.kind
         ? unitAround(period.kind, from)
         : { from, to: addUnits(period.to, count, unit) };
+}
+
+/** The days of `period` that lie within `bounds`: the period itself, if all do. */
+export function cutTo(bounds, period) {
+    const from = bounds.from > period.from ? bounds.from : period.from;
+    const to = bounds.to < period.to ? bounds.to : period.to;
+    return from === period.from && to === period.to ? period : { from, to };
 }
 
 /** "all time", "October 2026" or "Nov 15, 2026 to Dec 15, 2026". */

@@ -4,10 +4,10 @@ import {
     QUESTIONS_A_DAY,
 } from "@tagworth/rules/assistant";
 import { addDays, dateIn } from "@tagworth/rules/dates";
+import { withUserLocked } from "../account/lock.js";
 import { MINUTE_MS } from "../core/clock.js";
 import { Refusal } from "../core/refusal.js";
 import { addTurn, countTurnsSince, findTurn, listTurns } from "./store.js";
-import { buildSummary } from "./summary.js";
 
 const TURNS_PER_PAGE = 30;
 // After a longer silence, a short question is a new one rather than a follow-up.
@@ -22,45 +22,56 @@ export async function questionsLeft(db, user, now) {
     return Math.max(QUESTIONS_A_DAY - asked, 0);
 }
 
-/** Answers a question and records the turn. Lock the user first, so that the count stays exact. */
+/** The turn that a question has had already, if any. Otherwise it is refused if the day has no room for it. */
+async function earlierTurn(db, user, id, now) {
+    const turn = await findTurn(db, user.id, id);
+    if (!turn && (await questionsLeft(db, user, now)) === 0) {
+        throw new Refusal(429, "daily_limit", DAILY_LIMIT_MESSAGE, {
+            resetsOn: addDays(dateIn(user.timeZone, now), 1),
+        });
+    }
+    return turn;
+}
+
+/** Has `ask` answer a question, and records the turn. */
 export async function takeTurn(
-    tx,
-    answerer,
+    db,
+    ask,
     user,
     { id = randomUUID(), question },
     now,
 ) {
-    const repeated = await findTurn(tx, user.id, id);
+    const repeated = await earlierTurn(db, user, id, now);
     if (repeated) return repeated;
 
     const today = dateIn(user.timeZone, now);
-    if ((await questionsLeft(tx, user, now)) === 0) {
-        throw new Refusal(429, "daily_limit", DAILY_LIMIT_MESSAGE, {
-            resetsOn: addDays(today, 1),
-        });
-    }
+    const [last] = await listTurns(db, user.id, { limit: 1 });
+    const context =
+        last && now - last.createdAt < FOLLOW_UP_MS ? last.context : null;
+    const answer = await ask({ user, today, question, context });
 
-    const [last] = await listTurns(tx, user.id, { limit: 1 });
-    const answer = await answerer.answer({
-        question,
-        summary: await buildSummary(tx, user, today),
-        context:
-            last && now - last.createdAt < FOLLOW_UP_MS ? last.context : null,
-    });
-    return addTurn(tx, user.id, { ...answer, id, question, today, now });
+    // Another API may have taken a turn meanwhile, so the checks are repeated under the lock.
+    return withUserLocked(
+        db,
+        user.id,
+        async tx =>
+            (await earlierTurn(tx, user, id, now)) ??
+            addTurn(tx, user.id, { id, question, today, now }, answer),
+    );
 }
 
-export function messagesOf({
-    id,
-    question,
-    answerId,
-    answer,
+export const replyOf = ({ answer, figures, suggestions, link }) => ({
+    text: answer,
     figures,
-    createdAt,
-}) {
+    suggestions,
+    link,
+});
+
+export function messagesOf(turn) {
+    const { id, question, answerId, createdAt } = turn;
     return [
         { id, role: "user", text: question, figures: [], createdAt },
-        { id: answerId, role: "assistant", text: answer, figures, createdAt },
+        { id: answerId, role: "assistant", ...replyOf(turn), createdAt },
     ];
 }
 

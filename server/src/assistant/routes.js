@@ -1,25 +1,33 @@
 import { questionSchema } from "@tagworth/rules/assistant";
 import { id } from "@tagworth/rules/fields";
 import * as yup from "yup";
-import { withUserLocked } from "../account/lock.js";
 import { checked } from "../core/input.js";
-import { ruleAnswerer } from "./answerer.js";
-import { messagesOf, questionsLeft, readHistory, takeTurn } from "./chat.js";
+import { takingTurns } from "../core/takingTurns.js";
+import { startAsking } from "./asking.js";
+import {
+    messagesOf,
+    questionsLeft,
+    readHistory,
+    replyOf,
+    takeTurn,
+} from "./chat.js";
 
 const pageSchema = yup.object({ before: id() });
 
-export async function assistantRoutes(
-    app,
-    { db, clock, answerer = ruleAnswerer },
-) {
+export async function assistantRoutes(app, services) {
+    const { db, clock } = services;
+    const { ask, close } = startAsking(services);
+    app.addHook("onClose", close);
+    // An account's questions take turns, so that it holds one thread at most and follow-ups stay in order.
+    const inTurn = takingTurns();
+
     app.post("/assistant", async ({ user, body }) => {
         const asked = checked(questionSchema, body);
-        const turn = await withUserLocked(db, user.id, tx =>
-            takeTurn(tx, answerer, user, asked, clock.now()),
+        const turn = await inTurn(user.id, () =>
+            takeTurn(db, ask, user, asked, clock.now()),
         );
         return {
-            text: turn.answer,
-            figures: turn.figures,
+            ...replyOf(turn),
             messages: messagesOf(turn),
             questionsLeft: await questionsLeft(db, user, clock.now()),
         };

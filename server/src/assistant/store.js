@@ -25,23 +25,12 @@ export async function countTurnsSince(db, userId, date) {
     return count;
 }
 
-export function addTurn(
-    tx,
-    userId,
-    { id, question, text, figures, context, today, now },
-) {
+export function addTurn(tx, userId, { id, question, today, now }, answer) {
+    const { text, suggestions = [], link, context } = answer;
+    const reply = [text, JSON.stringify(answer.figures), suggestions, link];
     return tx.row(
-        `insert into chat_turns (user_id, id, question, answer, figures, context, asked_on, created_at)
-         values ($1, $2, $3, $4, $5, $6, $7, $8) returning *`,
-        [
-            userId,
-            id,
-            question,
-            text,
-            JSON.stringify(figures),
-            context,
-            today,
-            now,
-        ],
+        `insert into chat_turns (user_id, id, question, asked_on, created_at, context, answer, figures, suggestions, link)
+         values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10) returning *`,
+        [userId, id, question, today, now, context, ...reply],
     );
 }

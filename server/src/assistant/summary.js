@@ -1,67 +1,71 @@
+import { targetsIn } from "@tagworth/rules/account";
 import { inCurrency } from "@tagworth/rules/analytics";
+import { ITEMS } from "@tagworth/rules/items";
+import { ledgerLines, returnsByItem } from "@tagworth/rules/ledger";
+import { omit } from "@tagworth/rules/lists";
+import { platformsIn } from "@tagworth/rules/platforms";
+import { acquiredOn } from "@tagworth/rules/stock";
+import { readBooks } from "../bookkeeping/store.js";
 import { listGoals } from "../goals/store.js";
-import { listPlatforms } from "../platforms/store.js";
+import { listItemFields } from "../items/store.js";
 
-const COLUMNS = [
+const UNSEEN_FIELDS = [
+    "notes",
+    "photoId",
+    "scanId",
+    "scanVerdict",
+    "orderId",
+    "endedSales",
+    "stockStatus",
+    "returnVersions",
+    "priceChecks",
+];
+const ITEM_FIELDS = [
     "id",
-    "title",
-    "category",
-    "source",
-    "status",
-    "currency",
-    "platform_id",
-    "cost",
-    "purchase_date",
-    "list_price",
-    "listed_date",
-    "sold_price",
-    "sold_date",
-    "fees",
-    "shipping",
-    "shipping_charged",
+    "createdAt",
+    ...Object.keys(omit(ITEMS.fields, UNSEEN_FIELDS)),
 ];
 
-/** Each column comes as one JSON array, which Node reads three times as fast as that many rows. */
-async function itemsOf(db, userId) {
-    const columns = await db.row(
-        `select ${COLUMNS.map(name => `coalesce(json_agg(${name}), '[]') as ${name}`).join(", ")}
-         from (select * from items where user_id = $1 and deleted_at is null order by revision desc) as newest_first`,
-        [userId],
+/**
+ * All that an answerer may know: the account's `Books` in its present currency, with their ledger
+ * `lines` and the account's targets.
+ */
+export function summaryOf(books, user, today) {
+    const { currency, returns } = books;
+    const [items, expenses] = [books.items, books.expenses].map(records =>
+        inCurrency(records, currency),
     );
-    return columns.id.map((id, index) => ({
-        id,
-        title: columns.title[index],
-        category: columns.category[index],
-        source: columns.source[index],
-        status: columns.status[index],
-        currency: columns.currency[index],
-        platformId: columns.platformId[index],
-        cost: columns.cost[index],
-        purchaseDate: columns.purchaseDate[index],
-        listPrice: columns.listPrice[index],
-        listedDate: columns.listedDate[index],
-        soldPrice: columns.soldPrice[index],
-        soldDate: columns.soldDate[index],
-        fees: columns.fees[index],
-        shipping: columns.shipping[index],
-        shippingCharged: columns.shippingCharged[index],
-    }));
-}
 
-/** All that an answerer may know: every item's figures, without notes, photos or who the owner is. */
-export async function buildSummary(db, user, today) {
-    const allItems = await itemsOf(db, user.id);
-    const items = inCurrency(allItems, user.currency);
+    // Only an import leaves a purchase undated.
+    const returnsOf = returnsByItem(returns);
+    for (const item of items.filter(each => each.purchaseDate === null))
+        item.presumedPurchaseDate = acquiredOn(item, returnsOf(item));
 
     return {
+        ...books,
         today,
-        currency: user.currency,
-        roiTargetPct: user.roiTargetPct,
-        minProfit: user.minProfit,
-        defaultPlatformId: user.defaultPlatformId,
         items,
-        otherCurrencyCount: allItems.length - items.length,
-        platforms: await listPlatforms(db, user.id),
-        goals: await listGoals(db, user.id),
+        expenses,
+        lines: ledgerLines({ items, returns }),
+        platforms: platformsIn(books.platforms, currency),
+        otherCurrencyCount:
+            books.items.length +
+            books.expenses.length -
+            items.length -
+            expenses.length,
+        roiTargetPct: user.roiTargetPct,
+        minProfit: targetsIn(user, currency).minProfit,
+        defaultPlatformId: user.defaultPlatformId,
     };
+}
+
+export async function readSummary(db, user, today) {
+    const books = await readBooks(db, user, tx =>
+        listItemFields(tx, user.id, ITEM_FIELDS),
+    );
+    return summaryOf(
+        { ...books, goals: await listGoals(db, user.id) },
+        user,
+        today,
+    );
 }

@@ -41,10 +41,7 @@ test("acceptance 10: the most profitable platform is A, with 30", async () => {
 
     const { body } = await ask(user, "most profitable platform?");
 
-    assert.equal(
-        body.text,
-        "A is highest, with $30.00 profit from 2 sales, all time.",
-    );
+    assert.equal(body.text, "A, with $30.00 profit on 2 sales, all time.");
     assert.deepEqual(
         body.figures.map(({ label, value }) => [label, value]),
         [
@@ -58,7 +55,10 @@ test("a deleted item is in no answer", async () => {
     const user = await server.signIn();
     await user.delete(`/items/${await sell(user, 5_00)}`);
 
-    assert.equal((await ask(user, "profit")).body.text, "No sales, all time.");
+    assert.equal(
+        (await ask(user, "profit")).body.text,
+        "You have no sales, all time.",
+    );
 });
 
 test("items in another currency are left out and counted", async () => {
@@ -68,7 +68,7 @@ test("items in another currency are left out and counted", async () => {
 
     assert.match(
         (await ask(user, "profit")).body.text,
-        /^\$5\.00 profit.*leaves out 1 item in other currencies/,
+        /\$5\.00 profit.*leaves out 1 record in other currencies/,
     );
 });
 
@@ -81,7 +81,7 @@ test("one account's sales and chat never reach another", async () => {
 
     assert.deepEqual(textsIn(await stranger.get("/chat")), [
         "profit",
-        "No sales, all time.",
+        "You have no sales, all time.",
     ]);
 });
 
@@ -92,7 +92,7 @@ test("a follow-up carries over from the last request", async () => {
 
     assert.match(
         (await ask(user, "and this month")).body.text,
-        /^\$15\.00 revenue/,
+        /^You took in \$15\.00/,
     );
 });
 
@@ -158,6 +158,31 @@ test("history pages back to the first question", async () => {
 
     assert.deepEqual(textsIn(await user.get(`/chat?before=${next}`)), [
         "revenue",
-        "No sales, all time.",
+        "You have no sales, all time.",
     ]);
+});
+
+test("a refusal's suggestions stay in the history", async () => {
+    const user = await server.signIn();
+    await ask(user, "median ROI");
+
+    const [, refusal] = (await user.get("/chat")).body.messages;
+
+    assert.equal(refusal.suggestions[0], "What's my ROI?");
+});
+
+test("an account too large to answer in place gets the same figures from a thread", async () => {
+    const user = await server.signIn();
+    await server.db.run(
+        `insert into items
+         select copy.* from items, generate_series(1, 4999) as place,
+             jsonb_populate_record(items, jsonb_build_object('id', gen_random_uuid(), 'revision', place)) as copy
+         where items.id = $1`,
+        [await sell(user, 1_00)],
+    );
+
+    assert.equal(
+        (await ask(user, "profit")).body.text,
+        "You made $5,000.00 profit on 5,000 sales, all time.",
+    );
 });

@@ -32,13 +32,16 @@ test("a new rank keeps the grouping", () => {
 });
 
 test("“it” is the item that came first", () => {
-    assert.equal(leadOf("biggest sale", "what did it cost"), "Cost $70.00");
+    assert.equal(
+        leadOf("biggest sale", "what did it cost"),
+        "Frye boots $70.00",
+    );
 });
 
 test("“those” are the items of the last answer", () => {
     assert.equal(
         leadOf("what did I buy in March", "how many of those sold"),
-        "Items 1",
+        "Items sold 1",
     );
 });
 
@@ -52,7 +55,7 @@ test("“there” is the store that won, not only its sales", () => {
 test("a price alone is an offer on the last item", () => {
     assert.equal(
         leadOf("is the coat listed", "what if I take 50"),
-        "Profit if sold at $50.00 $20.00",
+        "Profit $20.00",
     );
 });
 
@@ -64,7 +67,10 @@ test("a whole question starts afresh", () => {
 });
 
 test("“that” inside a question does not point back", () => {
-    assert.equal(leadOf("biggest sale", "how many items that sold"), "Items 4");
+    assert.equal(
+        leadOf("biggest sale", "how many items that sold"),
+        "Items sold 4",
+    );
 });
 
 test("a follow-up that was not understood can be tried again", () => {
@@ -75,5 +81,54 @@ test("a follow-up that was not understood can be tried again", () => {
 });
 
 test("“those” with nothing before it is asked about", () => {
-    assert.match(textOf("what did those cost"), /not sure which items/);
+    assert.match(textOf("what did those cost"), /ask the question in full/);
+});
+
+test("a follow-up to a refused question is not answered as a new one", () => {
+    assert.match(
+        textOf("how many views on eBay", "and on posh"),
+        /ask the question in full/,
+    );
+});
+
+test("a period of sales is not carried over to the stock", () => {
+    assert.equal(
+        leadOf("profit in January", "and what's my stock worth"),
+        "Value $146.00",
+    );
+});
+
+test("“vs” keeps the last question as one side", () => {
+    assert.match(
+        textOf("revenue on eBay", "vs posh"),
+        /^Poshmark leads, with \$155\.00.*eBay has \$95\.00/,
+    );
+});
+
+test("a question that opens with “monthly” starts afresh", () => {
+    assert.match(
+        textOf("eBay revenue", "monthly profit"),
+        /\$95\.00 profit, all time/,
+    );
+});
+
+test("“break that down” splits the last figure", () => {
+    assert.equal(
+        leadOf("revenue in March", "break that down by platform"),
+        "eBay $80.00",
+    );
+});
+
+test("“how does that compare” compares the last figure", () => {
+    assert.match(
+        textOf("revenue in February", "how does that compare to November"),
+        /^Up by \$110\.00/,
+    );
+});
+
+test("“it” is still the item after a question about its cost", () => {
+    assert.equal(
+        leadOf("what did the coat cost", "break even on it"),
+        "Price $25.00",
+    );
 });

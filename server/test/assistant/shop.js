@@ -1,11 +1,15 @@
 // A shop small enough to check by hand. Today is Wednesday, March 17, 2027.
 import { BLANK_ITEM } from "@tagworth/rules/items";
-import { PLATFORM_PRESETS } from "@tagworth/rules/platforms";
-import { ruleAnswerer } from "../../src/assistant/answerer.js";
+
+import { PLATFORM_PRESETS, platformFields } from "@tagworth/rules/platforms";
+import { answer } from "../../src/assistant/answerer.js";
+import { summaryOf } from "../../src/assistant/summary.js";
 
 export const bought = (title, category, source, dollars, purchaseDate) => ({
     ...BLANK_ITEM,
     id: title,
+    currency: "USD",
+    createdAt: "2027-03-16T12:00:00.000Z",
     title,
     category,
     source,
@@ -76,17 +80,17 @@ export const ITEMS = [
     bought("Brass lamp", "Home & Kitchen", "goodwill", 6, "2027-03-15"),
 ];
 
-const SUMMARY = {
-    today: "2027-03-17",
+const BOOKS = {
     currency: "USD",
-    roiTargetPct: 50,
-    minProfit: 5_00,
-    defaultPlatformId: "eBay",
+    taxYearStart: "01-01",
     items: ITEMS,
-    otherCurrencyCount: 0,
+    returns: [],
+    hauls: [],
+    expenses: [],
+    distanceRates: [],
     platforms: PLATFORM_PRESETS.filter(({ name }) =>
         /eBay|Poshmark|Facebook/.test(name),
-    ).map(preset => ({ ...preset, id: preset.name })),
+    ).map(preset => ({ ...platformFields(preset, "USD"), id: preset.name })),
     goals: [
         {
             month: "2027-03",
@@ -103,19 +107,24 @@ const SUMMARY = {
     ],
 };
 
-/** Asks the questions in turn, of the shop with `changes` made to it, and gives the last answer. */
+const OWNER = { roiTargetPct: 50, minProfits: {}, defaultPlatformId: "eBay" };
+
+export const summaryWith = changes =>
+    summaryOf({ ...BOOKS, ...changes }, OWNER, "2027-03-17");
+
+/** Asks the questions in turn, of the shop with `changes` made to its books, and gives the last answer. */
 export function askWith(changes, ...questions) {
-    const summary = { ...SUMMARY, ...changes };
-    let answer = { context: null };
+    const summary = summaryWith(changes);
+    let reply = { context: null };
     for (const question of questions) {
-        answer = ruleAnswerer.answer({
-            question,
-            summary,
-            context: JSON.parse(JSON.stringify(answer.context)),
-        });
+        const context = JSON.parse(JSON.stringify(reply.context));
+        reply = answer({ question, summary, context });
     }
-    return answer;
+    return reply;
 }
+
+export const itemsWith = (title, changes) =>
+    ITEMS.map(item => (item.title === title ? { ...item, ...changes } : item));
 
 export const ask = (...questions) => askWith({}, ...questions);
 export const textOf = (...questions) => ask(...questions).text;

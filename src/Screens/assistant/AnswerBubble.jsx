@@ -1,9 +1,12 @@
+import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
+import Button from "../../Components/Button";
 import Card from "../../Components/Card";
 import Spinner from "../../Components/Spinner";
 import Text from "../../Components/Text";
 import { colors, space } from "../../Config/theme";
 import CitedFigure from "./CitedFigure";
+import OfferedQuestions from "./OfferedQuestions";
 
 /** The text with its main amount in bold. A bare count is left plain, since a date could match it. */
 function withEmphasis(text, figure) {
@@ -19,7 +22,21 @@ function withEmphasis(text, figure) {
     );
 }
 
-const AnswerBubble = ({ text, figures }) => (
+const ScreenLink = ({ link: { label, screen, params } }) => {
+    const navigation = useNavigation();
+    return (
+        <Button
+            variant="outline"
+            label={label}
+            onPress={() => navigation.navigate(screen, params)}
+        />
+    );
+};
+
+const AnswerBubble = ({
+    answer: { text, figures, suggestions, link },
+    onAsk,
+}) => (
     <Card style={styles.bubble}>
         <Text selectable>{withEmphasis(text, figures[0])}</Text>
         {figures.length > 0 && (
@@ -29,6 +46,10 @@ const AnswerBubble = ({ text, figures }) => (
                 ))}
             </View>
         )}
+        {suggestions?.length > 0 && (
+            <OfferedQuestions questions={suggestions} onAsk={onAsk} />
+        )}
+        {link && <ScreenLink link={link} />}
     </Card>
 );
 

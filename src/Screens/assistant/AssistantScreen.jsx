@@ -22,7 +22,7 @@ import OfflineNotice from "../../Components/OfflineNotice";
 import Pills from "../../Components/Pills";
 import Screen from "../../Components/Screen";
 import Text from "../../Components/Text";
-import { useWaitingEditCount } from "../../stores/inventory";
+import { useWaitingEditCount } from "../../stores/records";
 import MessageList from "./MessageList";
 import QuestionBox from "./QuestionBox";
 
@@ -47,6 +47,7 @@ const AssistantScreen = () => {
         );
     }
     const { messages, questionsLeft } = chat.data;
+    const canAsk = isOnline && questionsLeft > 0;
 
     function send(question) {
         if (ask.isPending) return;
@@ -92,7 +93,7 @@ const AssistantScreen = () => {
             <QuestionBox
                 value={draft}
                 onChange={setDraft}
-                canSend={isOnline && questionsLeft > 0 && !ask.isPending}
+                canSend={canAsk && !ask.isPending}
                 onSend={() => send(draft)}
             />
             {isOnline && waitingEdits > 0 && (
@@ -128,6 +129,7 @@ const AssistantScreen = () => {
                     messages={messages}
                     awaited={ask.isPending ? ask.variables : null}
                     header={earlier}
+                    onAsk={canAsk ? send : null}
                 />
             ) : (
                 <ScrollView contentContainerStyle={styles.empty}>

@@ -30,7 +30,10 @@ const CitedFigure = ({ figure: { label, value, text, detail, itemId } }) => {
     );
 
     return itemId ? (
-        <Touchable onPress={() => navigation.navigate("Item", { itemId })}>
+        <Touchable
+            style={styles.item}
+            onPress={() => navigation.navigate("Item", { itemId })}
+        >
             {content}
         </Touchable>
     ) : (
@@ -41,6 +44,7 @@ const CitedFigure = ({ figure: { label, value, text, detail, itemId } }) => {
 export default CitedFigure;
 
 const styles = StyleSheet.create({
+    item: { paddingVertical: space.xs },
     line: { flexDirection: "row", gap: space.md },
     label: { flex: 1 },
 });

@@ -7,15 +7,8 @@ import QuestionBubble from "./QuestionBubble";
 
 const FROM_THE_BOTTOM = { startRenderingFromBottom: true };
 
-const renderMessage = ({ item: { role, text, figures } }) =>
-    role === "user" ? (
-        <QuestionBubble text={text} />
-    ) : (
-        <AnswerBubble text={text} figures={figures} />
-    );
-
 /** `awaited` is the `{id, question}` that has no answer yet, if any. */
-const MessageList = ({ messages, awaited, header }) => {
+const MessageList = ({ messages, awaited, header, onAsk }) => {
     const list = useRef(null);
     const isAwaiting =
         Boolean(awaited) && !messages.some(({ id }) => id === awaited.id);
@@ -36,6 +29,13 @@ const MessageList = ({ messages, awaited, header }) => {
             list.current.scrollToIndex({ index: lastQuestion, animated: true });
         seenId.current = lastId;
     }, [lastId, lastQuestion]);
+
+    const renderMessage = ({ item }) =>
+        item.role === "user" ? (
+            <QuestionBubble text={item.text} />
+        ) : (
+            <AnswerBubble answer={item} onAsk={onAsk} />
+        );
 
     return (
         <FlashList

@@ -1,254 +1,98 @@
-// Parts that act on their neighbours. Each step takes the parts and gives them with one kind joined up.
-import { EVERYDAY_WORDS } from "../vocabulary/synonyms.js";
-import { readAmount } from "./amounts.js";
-import {
-    hasCue,
-    opensSecondQuestion,
-    settleLooseWords,
-    unknown,
-} from "./looseWords.js";
-import { titleName } from "./names.js";
-import { applyNegations } from "./negations.js";
-import { readPeriod } from "./periods.js";
-import { SUPERLATIVE_STEPS } from "./superlatives.js";
+// Joins the parts that belong together. What finds nothing to join stays as it is, and so is left over.
+import { addDays } from "@tagworth/rules/dates";
+import { groupBy } from "@tagworth/rules/lists";
+import { SENSES } from "../vocabulary/senses.js";
+import { has, implied, is, only, runsIn, runsOf } from "../vocabulary/tags.js";
+import { keysOf } from "./words.js";
 
-const isGoods = part => ["title", "category"].includes(part?.names?.[0].field);
-
-const isTitle = part => part.names?.[0].field === "title";
-
-/** "Nike shoes" is one thing, not Nike and also shoes. */
-function joinGoods(parts) {
-    const joined = [];
-    for (const part of parts) {
-        const last = joined.at(-1);
-        if ([last, part].every(isGoods) && [last, part].some(isTitle)) {
-            const words = [...last.words, ...part.words];
-            joined.splice(-1, 1, {
-                ...last,
-                words,
-                end: part.end,
-                names: [titleName(words)],
-            });
-        } else {
-            joined.push(part);
-        }
-    }
-    return joined;
-}
-
-/** Titles hold "big" and "running", but alone such a word is more likely one that was not understood. */
-function doubtLoneTitleWords(parts) {
-    return parts.map((part, index) => {
-        if (!isTitle(part) || part.words.length > 1) return part;
-        const before = parts[index - 1];
-        // "What are fees running?"
-        const isVerb =
-            part.words[0].endsWith("ing") &&
-            before?.end === part.start &&
-            (before.names || (before.measure && before.measure !== "count"));
-        return isVerb || EVERYDAY_WORDS.has(part.plain) ? unknown(part) : part;
-    });
-}
-
-/** In "stuff that sold" and "my shoes, what did they cost", the pronoun points at nothing earlier in the chat. */
-function dropLocalPronouns(parts) {
-    const isThings = part => isGoods(part) || hasCue(part, "item", "inventory");
-    const isNoun = part =>
-        isThings(part) ||
-        part.names ||
-        part.period ||
-        part.groupBy ||
-        hasCue(part, "show", "sale", "list", "flip");
-
-    const joinAt = parts.findIndex((part, index) =>
-        opensSecondQuestion(part, parts[index + 1]),
+const textOf = run => [...new Set(run.map(({ text }) => text))].join(" ");
+const replaced = (parts, run, others) =>
+    parts.flatMap(part =>
+        part === run[0] ? others : run.includes(part) ? [] : part,
     );
 
-    return parts.filter((part, index) => {
-        if (
-            part.plain === "it" &&
-            hasCue(parts[index + 1], "worthIt", "comparative") &&
-            parts.some(other => other.names)
-        )
-            return false;
-        if (part.plain === "that")
-            return !(
-                parts[index - 1]?.end === part.start && isNoun(parts[index - 1])
-            );
-        const hasReferent =
-            parts.slice(0, index).some(isThings) ||
-            (joinAt > 0 && joinAt < index);
-        return !(/^(it|they|them|their)$/.test(part.plain) && hasReferent);
-    });
+function withSense(typed, sense) {
+    const [pattern, tags] = sense.split(" =>");
+    const [run, ...conditions] = pattern.split(" ");
+    if (!has(typed, conditions.join(" "))) return typed;
+
+    return runsOf(typed, run).reduce((parts, meant) => {
+        const { value } = meant.find(part => part.value) ?? {};
+        const part = (tag, at) => ({
+            tag,
+            value,
+            text: textOf(meant),
+            lead: at ? "" : meant[0].lead,
+            trail: meant.at(-1).trail,
+        });
+        return replaced(parts, meant, runsIn(tags).map(part));
+    }, typed);
 }
 
-/** A name that is both a platform and a source is the source in a question about buying. */
-function chooseFields(parts) {
-    const isAboutFees = parts.some(part =>
-        ["fees", "shipping"].includes(part.measure),
-    );
-    const isAboutBuying =
-        !isAboutFees &&
-        parts.some(
-            part => hasCue(part, "buy", "pay") || part.groupBy === "source",
-        );
-    return parts.map(part => {
-        if (!part.names) return part;
-        const source =
-            isAboutBuying && part.names.find(name => name.field === "source");
-        return { ...part, name: source || part.names[0] };
-    });
-}
+const excluded = name => ({ ...name, isExcluded: true });
 
-/** "60 days" is an age in "sitting 60 days", a speed in "sold in 60 days" and otherwise the last 60 days. */
-function placeDurations(parts, today) {
-    const isAboutAge = parts.some(
-        part => part.status || hasCue(part, "sit", "list", "stale", "have"),
-    );
-    return parts.map((part, index) => {
-        const isOneUnit =
-            part.per &&
-            isAboutAge &&
-            !parts.some(other => hasCue(other, "average", "habit"));
-        const amount = isOneUnit
-            ? readAmount(part.plain.replace(/^in /, ""))?.amount
-            : part.amount;
-        if (amount?.unit !== "days") return part;
-
-        const bare = {
-            ...part,
-            amount: undefined,
-            per: undefined,
-            groupBy: undefined,
+/** For each run of neighbours whose values combine: what they become, or nothing if they stay as they are. */
+const JOINS = {
+    "title+title|categoryName:bare"(run) {
+        const text = textOf(run);
+        return {
+            ...run[0],
+            text,
+            value: { label: `“${text}”`, keys: keysOf(text) },
         };
-        if (isAboutAge)
-            return { ...bare, bounds: [{ ...amount, relation: "atLeast" }] };
-        if (hasCue(parts[index - 1], "sell"))
-            return { ...bare, bounds: [{ ...amount, relation: "atMost" }] };
-        const { period } =
-            readPeriod(`last ${amount.value} day`, { today }) ?? {};
-        return period
-            ? { ...bare, period: { ...period, days: amount.value } }
-            : unknown(bare);
-    });
-}
-
-const MONEY_MEASURES = [
-    "profit",
-    "cost",
-    "fees",
-    "shipping",
-    "soldPrice",
-    "listPrice",
-    "value",
-    "revenue",
-];
-const MEASURE_OF_CUE = {
-    make: "profit",
-    loss: "loss",
-    pay: "cost",
-    buy: "cost",
-    list: "listPrice",
-    sell: "soldPrice",
-    sale: "soldPrice",
+    },
+    "not+name": ([, name]) => excluded(name),
+    "name+and|vs+name"([first, and, second]) {
+        if (first.isExcluded) return [first, excluded(second)];
+        return is(and, "and") && first.tag === second.tag && [first, second];
+    },
+    // "November and December" is one period, unless its `ends` are being compared.
+    "dates+and+period"(run) {
+        const [{ value: first }, , { value: second }] = run;
+        const ends = [second, first];
+        const value = { from: first.from, to: second.to, ends };
+        const isUnbroken = first.to && addDays(first.to, 1) === second.from;
+        return isUnbroken && { ...run[0], text: textOf(run), value };
+    },
 };
 
-/** A bound limits the measure beside it, which is then not what the question asks for. */
-function attachBounds(parts) {
-    const used = new Set();
-    const attached = parts.map((part, index) => {
-        if (!part.bounds) return part;
-        const [{ unit }] = part.bounds;
-        const fitting =
-            { days: ["age", "daysToSell"], percent: ["roi", "margin"] }[unit] ??
-            MONEY_MEASURES;
-        const [before, after] = [parts[index - 1], parts[index + 1]];
+function withJoin(parts, [pattern, join]) {
+    const run = runsOf(parts, pattern).find(join);
+    return run
+        ? withJoin(replaced(parts, run, join(run)), [pattern, join])
+        : parts;
+}
 
-        const neighbour = [after, before].find(other =>
-            fitting.includes(other?.measure),
-        );
-        used.add(neighbour);
-        const cue =
-            fitting === MONEY_MEASURES &&
-            before?.cues.find(name => name in MEASURE_OF_CUE);
-        const measure =
-            neighbour?.measure ??
-            MEASURE_OF_CUE[cue] ??
-            { days: "age", percent: "roi" }[unit] ??
-            "price";
-        // "Over 10 sales" bounds a count, which no item has.
-        const countsThings =
-            unit === null &&
-            after?.start === part.end &&
-            hasCue(after, "sale", "item", "flip");
-        return countsThings
-            ? unknown(part)
-            : {
-                  ...part,
-                  bounds: part.bounds.map(bound => ({ measure, ...bound })),
-              };
-    });
-    return attached.map(part =>
-        used.has(part) ? { ...part, measure: undefined } : part,
+/** A question's parts, each in its sense and joined to those that it belongs with. */
+export function linked(typed, senses = SENSES) {
+    // A name that is both a platform and a source is the source when the question is about buying.
+    const isBuying = has(typed, "buy|pay !fees|sell");
+    const named = typed.map(({ asSource, ...part }) =>
+        isBuying ? { ...part, ...asSource } : part,
+    );
+    return Object.entries(JOINS).reduce(
+        withJoin,
+        Object.values(senses).reduce(withSense, named),
     );
 }
 
-function dateNamedBy(part) {
-    if (hasCue(part, "buy")) return "purchaseDate";
-    if (hasCue(part, "list")) return "listedDate";
-    const isSale =
-        hasCue(part, "sell", "sale", "make") ||
-        ["profit", "revenue"].includes(part.measure);
-    return isSale ? "soldDate" : null;
-}
-
-/** A period dates the nearest event before it, or else after it: "bought in May and sold in June". */
-function attachPeriods(parts) {
-    return parts.map((part, index) => {
-        if (!part.period) return part;
-        const nearestFirst = [
-            ...parts.slice(0, index).reverse(),
-            ...parts.slice(index + 1),
-        ];
-        return {
-            ...part,
-            period: {
-                ...part.period,
-                on: nearestFirst.map(dateNamedBy).find(Boolean),
-            },
-        };
-    });
-}
-
-/** In "May vs June 2025", the year is May's too. */
-function shareYear(parts) {
-    const year = parts
-        .findLast(part => part.period)
-        ?.plain.match(/ (20\d\d)$/)?.[1];
-    const lacksYear = part =>
-        part.period &&
-        ["month", "quarter"].includes(part.period.kind) &&
-        part.words.length === 1;
-    return parts.map(part =>
-        year && lacksYear(part)
-            ? { ...part, ...readPeriod(`${part.plain} ${year}`, {}) }
-            : part,
-    );
-}
-
-export function linkParts(parts, today) {
-    const steps = [
-        joinGoods,
-        doubtLoneTitleWords,
-        dropLocalPronouns,
-        settleLooseWords,
-        chooseFields,
-        shareYear,
-        applyNegations,
-        placeDurations,
-        attachBounds,
-        attachPeriods,
-        ...SUPERLATIVE_STEPS,
+/** Marks a second period as "otherPeriod", and adds a "pair" for names that are alternatives to each other. */
+export function paired(parts) {
+    const names = only(parts, "name").filter(name => !name.isExcluded);
+    const isVersus = names.length === 2 && has(parts, "name+vs+name");
+    const pairs = [
+        ...groupBy(names, name => isVersus || name.tag).values(),
+    ].filter(alike => alike.length > 1);
+    const [first, second] = only(parts, "dates");
+    const other =
+        second && (second.tag === first.tag || has(parts, "vs")) && second;
+    return [
+        ...parts.map(part =>
+            part === other ? { ...part, tag: "otherPeriod" } : part,
+        ),
+        ...pairs.map(alike => ({
+            ...implied("pair", alike),
+            text: alike[1].text,
+        })),
     ];
-    return steps.reduce((linked, step) => step(linked, today), parts);
 }

@@ -1,116 +1,118 @@
-// A name is `{field, label, values}`: the items whose platform, category, source or weekday is one of `values`.
-// For the field "title", `values` are words that must all be in an item's title or category.
+// Readers of the account's own words. A name's value is `{label, values}`: the platforms, categories
+// or sources that it stands for. A title's is `{label, keys}`: words that must all be in an item's title or category.
+import { binText } from "@tagworth/rules/bins";
+import { groupBy } from "@tagworth/rules/lists";
 import { PLATFORM_PRESETS } from "@tagworth/rules/platforms";
+import { brandSpelled, listedKind, termOf } from "../../catalogue/lexicon.js";
 import { WEEKDAYS } from "../calendar.js";
+import { meaningOf, QUESTION_WORDS } from "../vocabulary/meanings.js";
 import { OTHER_MARKETPLACES } from "../vocabulary/synonyms.js";
-import { isCommonWord, isFiller } from "./meanings.js";
-import { nameKey, wordsOf } from "./words.js";
+import { has } from "../vocabulary/tags.js";
+import { keysOf } from "./words.js";
 
-const BEFORE_A_NAME =
-    /^(at|from|on|in|about|vs|or|are|platform|category|source)$/;
+const entry = (tag, label, values = [label]) => ({
+    tag,
+    label,
+    values,
+    key: keysOf(label).join(" ").replace(/^the /, ""),
+});
 
-const keyOf = words => words.map(nameKey).join(" ");
-const unspaced = key => key.replace(/^the |\s/g, "");
-const contains = (key, part) =>
-    key.includes(part) && ` ${key} `.includes(` ${part} `);
+export const MARKETPLACES = [
+    ...PLATFORM_PRESETS.map(({ name }) => name),
+    ...OTHER_MARKETPLACES,
+].map(name => entry("platformName", name, []));
 
-/** Every platform, category and source of the account, and the marketplaces that it lacks. */
 export function namesIn({ items, platforms }) {
-    function entry(field, label, value) {
-        const key = keyOf(wordsOf(label));
-        return { field, label, value, key, unspacedKey: unspaced(key) };
-    }
     const used = field =>
-        [...new Set(items.map(item => item[field]))]
-            .filter(Boolean)
-            .map(text => entry(field, text, text));
-
-    return {
-        own: [
-            ...platforms.map(({ id, name }) => entry("platform", name, id)),
-            ...used("category"),
-            ...used("source"),
-        ],
-        lacking: [
-            ...PLATFORM_PRESETS.map(({ name }) => name),
-            ...OTHER_MARKETPLACES,
-        ].map(name => entry("platform", name)),
-    };
+        [...new Set(items.map(item => item[field]))].filter(Boolean);
+    return [
+        ...platforms.map(({ name }) => entry("platformName", name)),
+        ...used("category").map(name => entry("categoryName", name)),
+        ...used("source").map(name => entry("sourceName", name)),
+        ...used("bin").map(name => entry("binName", binText(name))),
+    ];
 }
 
-/** One name for each field: Facebook can be both where an item came from and where it sold. */
-function byField(entries) {
-    return [...new Set(entries.map(({ field }) => field))].map(field => {
-        const alike = entries.filter(entry => entry.field === field);
-        const labels = new Map(
-            alike.toReversed().map(({ key, label }) => [key, label]),
-        );
-        return {
-            field,
-            label: [...labels.values()].sort().join(" or "),
-            values: alike.flatMap(({ value }) => value ?? []),
-        };
-    });
-}
-
-/** The names that a phrase spells in full. One like "Target" counts only after a word like "at". */
-export function readWholeName({ words, key, wordBefore }, names) {
-    if (
-        words.length === 1 &&
-        isCommonWord(words[0]) &&
-        !BEFORE_A_NAME.test(wordBefore)
-    )
-        return null;
-    const unspacedKey = nameKey(words.join(""));
-    const found = names.own.filter(
-        name => name.key === key || name.unspacedKey === unspacedKey,
+/** Facebook can be both where an item sold and where it came from, so a platform keeps its `asSource`. */
+function nameAmong(entries) {
+    const [name, ...others] = [...groupBy(entries, ({ tag }) => tag)].map(
+        ([tag, alike]) => {
+            const spellings = [...groupBy(alike, ({ key }) => key).values()];
+            const labels = spellings.map(([first]) => first.label).sort();
+            const values = alike.flatMap(each => each.values);
+            return { tag, value: { label: labels.join(" or "), values } };
+        },
     );
-    return found.length > 0 ? { names: byField(found) } : null;
+    const asSource = others.find(({ tag }) => tag === "sourceName");
+    return name ? [{ ...name, asSource }] : null;
 }
 
-const couldBeName = words =>
-    !isFiller(words[0]) &&
-    !isFiller(words.at(-1)) &&
-    !words.every(isCommonWord);
+const unspaced = key => key.replaceAll(" ", "");
+const isFiller = word => meaningOf(word.plain)?.length === 0;
+const isCommon = word =>
+    meaningOf(word.plain)?.every(({ tag }) => tag !== "topic");
+const couldBeName = ({ words }) =>
+    !isFiller(words[0]) && !isFiller(words.at(-1)) && !words.every(isCommon);
+
+/** A name made of common words, like "Target", counts only after a word like "at". */
+export function readWholeName({ words, keys, wordBefore }, names) {
+    const name = nameAmong(
+        names.filter(({ key }) => unspaced(key) === keys.join("")),
+    );
+    const isIntroduced = /^(at|from|on|in|about|vs|or|are)$/.test(wordBefore);
+    return name && (isIntroduced || !words.every(isCommon)) ? name : null;
+}
 
 /** The names that hold a phrase, as "Goodwill Bins" holds "bins". */
-export function readPartOfName({ words, key }, entries) {
-    const found = entries.filter(name => contains(name.key, key));
-    return found.length > 0 && couldBeName(words)
-        ? { names: byField(found) }
-        : null;
+export function readPartOfName(phrase, names) {
+    const part = ` ${phrase.keys.join(" ")} `;
+    const name = nameAmong(
+        names.filter(
+            ({ tag, key }) => tag !== "binName" && ` ${key} `.includes(part),
+        ),
+    );
+    return name && couldBeName(phrase) ? name : null;
 }
 
-export function readTitle({ words, key, wordBefore }, titles) {
-    // "At Ross" names a store and "how fat" a degree, even if some title has that word.
+const means = ({ plain }, tags) => has(meaningOf(plain) ?? [], tags);
+
+/** A large account has nearly every word in some title, so the words must also read as a thing's name. */
+function readsAsThing({ words, text, wordBefore }) {
+    if (/^(at|how|i)$/.test(wordBefore)) return false;
     if (
-        ["at", "how"].includes(wordBefore) ||
-        !couldBeName(words) ||
-        titles.itemsWith(key).length === 0
+        text.startsWith("sku ") ||
+        brandSpelled(termOf(text)) ||
+        listedKind(termOf(text))
     )
-        return null;
-    return { names: [titleName(words)] };
+        return true;
+    if (
+        means(words[0], "asking|most|vs|and|sell|list") ||
+        means(words.at(-1), "figure|held|sell|list")
+    )
+        return false;
+    const isVerbLike =
+        /^\w{3,}(ing|ed|ly)$/.test(text) &&
+        !/^(on|the|my|of|any|many)$/.test(wordBefore);
+    const isOwnWord = ({ plain }) =>
+        !QUESTION_WORDS.has(plain) && !/^[\d.]+$/.test(plain);
+    return !isVerbLike && words.some(isOwnWord);
+}
+
+/** Words of an item's title, or with the tag "note", of an expense's note. */
+export function readText(phrase, search, tag) {
+    const { text, keys } = phrase;
+    return couldBeName(phrase) && readsAsThing(phrase) && search.hasPhrase(keys)
+        ? [{ tag, value: { label: `“${text}”`, keys } }]
+        : null;
 }
 
 /** "Mondays" and "weekends" mean every one of them, unlike "Monday" and "the weekend". */
-export function readWeekdays({ words }) {
-    const typed = words.join(" ");
-    const day = WEEKDAYS.findIndex(name => `${name.toLowerCase()}s` === typed);
-    if (day !== -1)
-        return {
-            names: [
-                { field: "weekday", label: `${WEEKDAYS[day]}s`, values: [day] },
-            ],
-        };
-    return typed === "weekends"
-        ? { names: [{ field: "weekday", label: typed, values: [5, 6] }] }
-        : null;
-}
-
-export function titleName(words) {
-    return {
-        field: "title",
-        label: words.join(" "),
-        values: words.map(nameKey),
-    };
+export function readWeekdays({ text }) {
+    const days = WEEKDAYS.map(day => `${day}s`);
+    const values =
+        text === "weekends"
+            ? days.slice(5)
+            : days.filter(day => day.toLowerCase() === text);
+    const value = { label: values.join(" and "), values };
+    return values.length > 0 && [{ tag: "weekdayName", value }];
 }

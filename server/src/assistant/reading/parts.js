@@ -1,127 +1,117 @@
-import { titlesOf } from "../titles.js";
+// Cuts a question into parts. The longest phrase that means something takes its words.
+import { meaningOf } from "../vocabulary/meanings.js";
+import { has, only } from "../vocabulary/tags.js";
 import { readAmount } from "./amounts.js";
-import { isFiller, meaningOf, VOCABULARY } from "./meanings.js";
 import {
+    MARKETPLACES,
     namesIn,
     readPartOfName,
-    readTitle,
+    readText,
     readWeekdays,
     readWholeName,
 } from "./names.js";
 import { readPeriod } from "./periods.js";
-import { respell } from "./spelling.js";
-import { phrasesOf, wordsOf } from "./words.js";
+import { meantBy } from "./spelling.js";
+import { keysOf, readWords } from "./words.js";
 
-// Each such word is held against every title. A question with more is gibberish, and is refused at once.
-const MOST_TITLE_WORDS = 20;
-const MOST_TYPOS = 5;
+const LONGEST_PHRASE = 10;
+// A question with more unknown words than this is not worth searching for typos.
+const MOST_TYPOS = 3;
 const MONTH_FIRST_CURRENCIES = ["USD", "CAD"];
 
-/** What would be lost in splitting a question into plain words. */
-const SHORTHAND = [
-    [/\bw\/o\b/gi, "without"],
-    [/\bw\//gi, "with "],
-    [/(?<=[a-z$])\/(?=item|sale|flip|day|week|wk|mo|year)/gi, " per "],
-    [/(\$?\d+)\+/g, "at least $1"],
-    [/ ['’](\d\d)\b/g, " 20$1"],
-    [/(?<=\d\/\d+) ?[-–] ?(?=\d+\/)/g, " to "],
-    [
-        /(?<=\d|jan|feb|mar|apr|may|jun|jul|aug|sept?|oct|nov|ber|ary) ?[-–] ?(?=jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)/gi,
-        " to ",
-    ],
-    [/\b(christmas|xmas|thanksgiving|black friday) week\b/gi, "week of $1"],
-    [/(?<!\bi )\bsell[ -]?(through|thru)\b/gi, "sellthrough"],
-    [/(?<=\b(last|this|on) )sat\b/gi, "saturday"],
-    [/\byoy\b/gi, "year over year"],
-    [/\b(total|my|all) costs\b/gi, "expenses"],
-    [/^\W*((please|can you|now|and) )?list\b(?! price)/gi, "show"],
-    [/\bcost of goods( sold)?/gi, "cogs"],
-    [/\b(difference|comparison|better) between\b/gi, "compare"],
-    [/\bp\/l\b/gi, "pnl"],
-    [
-        /(\d)(?:st|nd|rd|th)? (?:to|through|thru) (?:the )?(\d+)(?:st|nd|rd|th)\b(?! of)/gi,
-        "$1-$2",
-    ],
-    [/\bpays\b(?! off)/gi, "makes"],
-    [/\bstocks\b/gi, "stock market"],
-];
-
-/** Gives each word to the longest phrase that some reader understands. */
-function cover(words, read) {
-    const parts = [];
-    const isFree = words.map(() => true);
-    for (const phrase of phrasesOf(words)) {
-        if (!isFree.slice(phrase.start, phrase.end).every(Boolean)) continue;
-        const meaning =
-            read(phrase) ??
-            (phrase.words.length === 1 ? { isUnknown: true } : null);
-        if (!meaning) continue;
-        parts.push({ cues: [], ...phrase, ...meaning });
-        isFree.fill(false, phrase.start, phrase.end);
-    }
-    return parts
-        .filter(part => !part.isFiller)
-        .sort((a, b) => a.start - b.start);
+/** Every run of neighbouring words. */
+function phrasesOf(words) {
+    const keys = words.map(({ typed }) => keysOf(typed));
+    return words.flatMap((_, start) =>
+        words.slice(start, start + LONGEST_PHRASE).map((__, more) => {
+            const end = start + more + 1;
+            const run = words.slice(start, end);
+            return {
+                start,
+                end,
+                words: run,
+                text: run.map(({ typed }) => typed).join(" "),
+                plain: run.map(({ plain }) => plain).join(" "),
+                keys: keys.slice(start, end).flat(),
+                wordBefore: words[start - 1]?.plain ?? "",
+            };
+        }),
+    );
 }
 
-/**
- * Splits a question into its parts, in order. Every word ends up as filler, which is dropped, or in
- * a part, and a word that nothing explains is a part with `isUnknown`.
- */
-export function readParts(question, summary) {
-    const words = wordsOf(
-        SHORTHAND.reduce(
-            (text, [mark, meaning]) => text.replace(mark, meaning),
-            question,
-        ),
+/** The readings that cover a question, in its order. Of two that overlap, the longer wins, or else the earlier reader's. */
+function readingsOf(words, readers) {
+    const all = phrasesOf(words).flatMap(phrase => {
+        const order = readers.findIndex(read => read(phrase));
+        return order === -1 ? [] : { ...phrase, order };
+    });
+    all.sort((a, b) => b.words.length - a.words.length || a.order - b.order);
+
+    const kept = [];
+    for (const each of all) {
+        const isApart = ({ start, end }) =>
+            end <= each.start || start >= each.end;
+        if (kept.every(isApart))
+            kept.push({ ...each, meaning: readers[each.order](each) });
+    }
+    return kept.sort((a, b) => a.start - b.start);
+}
+
+function partsOf(words, readers) {
+    const said = readingsOf(words, readers).filter(
+        each => each.meaning.length > 0,
     );
+    const filler = (start, end) =>
+        words
+            .slice(start, end)
+            .map(word => word.plain)
+            .join(" ");
+    return said.flatMap(({ meaning, text, start, end }, place) =>
+        meaning.map((each, at) => ({
+            ...each,
+            text,
+            lead: at === 0 ? filler(said[place - 1]?.end, start) : "",
+            trail: filler(end, said[place + 1]?.start),
+        })),
+    );
+}
+
+/** Makes a function from a question to `{parts, respelled}`, for one account. */
+export function partsReader(summary) {
     const names = namesIn(summary);
+    const { titles, notes } = summary;
     const calendar = {
         today: summary.today,
         isDayFirst: !MONTH_FIRST_CURRENCIES.includes(summary.currency),
     };
-
-    const read = phrase =>
-        readWeekdays(phrase) ??
-        readPeriod(phrase.plain, calendar) ??
-        readWholeName(phrase, names) ??
-        meaningOf(phrase.plain) ??
-        readAmount(phrase.plain) ??
-        readPartOfName(phrase, names.own) ??
-        readPartOfName(phrase, names.lacking);
-    const withoutTitles = cover(words, read);
-    const unexplained = withoutTitles.filter(
-        part => part.isUnknown || part.topic,
-    );
-    if (unexplained.length === 0 || unexplained.length > MOST_TITLE_WORDS)
-        return { parts: withoutTitles, respelled: [] };
-
-    const titles = titlesOf(summary);
-    const readWithTitles = phrase => read(phrase) ?? readTitle(phrase, titles);
-    const asTyped = cover(words, readWithTitles);
-    const typos = asTyped.filter(part => part.isUnknown);
-    if (typos.length === 0 || typos.length > MOST_TYPOS)
-        return { parts: asTyped, respelled: [] };
-
-    const knownWords = [
-        ...[...names.own, ...names.lacking].flatMap(({ label }) =>
-            wordsOf(label),
-        ),
-        ...VOCABULARY,
-        ...titles.allWords(),
+    const readers = [
+        phrase => readWholeName(phrase, names),
+        readWeekdays,
+        ({ plain }) => readPeriod(plain, calendar),
+        ({ plain }) => meaningOf(plain),
+        ({ plain }) => readAmount(plain),
+        phrase => readPartOfName(phrase, names),
+        phrase => readPartOfName(phrase, MARKETPLACES),
+        phrase => readText(phrase, titles, "title"),
+        phrase => readText(phrase, notes, "note"),
+        ({ words }) => words.length === 1 && [{ tag: "unknown" }],
     ];
-    const respelled = typos
-        .map(({ words: [typed] }) => ({
-            typed,
-            meant: respell(typed, knownWords),
-        }))
-        .filter(({ meant }) => meant);
-    const meantWords = words.map(
-        word => respelled.find(({ typed }) => typed === word)?.meant ?? word,
-    );
 
-    return {
-        parts: cover(meantWords, readWithTitles),
-        respelled: respelled.filter(({ meant }) => !isFiller(meant)),
+    return question => {
+        const words = readWords(question);
+        const parts = partsOf(words, readers);
+        const unknown = only(parts, "unknown");
+        const asTyped = { parts, respelled: [] };
+        if (unknown.length === 0 || unknown.length > MOST_TYPOS) return asTyped;
+
+        const respelled = unknown.flatMap(part => {
+            const before = parts[parts.indexOf(part) - 1];
+            const word = meantBy(part.text, before, { names, titles });
+            return word ? [[part.text, word]] : [];
+        });
+        const meant = new Map(respelled);
+        const mended = words.map(({ typed }) => meant.get(typed) ?? typed);
+        const reread = partsOf(readWords(mended.join(" ")), readers);
+        return has(reread, "unknown") ? asTyped : { parts: reread, respelled };
     };
 }

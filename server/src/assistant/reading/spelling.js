@@ -1,48 +1,34 @@
-import { distance } from "fastest-levenshtein";
-import { NEAR_WORDS } from "../vocabulary/synonyms.js";
-import { singular } from "./words.js";
+import { listedBrand, listedKind, phraseAt } from "../../catalogue/lexicon.js";
+import { typosOf } from "../../catalogue/spelling.js";
+import { splitWords } from "../../catalogue/words.js";
+import { meaningOf, QUESTION_WORDS } from "../vocabulary/meanings.js";
+import { is } from "../vocabulary/tags.js";
 
-// In a shorter word, one other letter usually makes another real word: boots, books; coats, costs.
-const LETTERS_FOR_ONE_EDIT = 6;
-const LETTERS_FOR_TWO_EDITS = 9;
-const SHORTEST_SLIP = 3;
+// A shorter word is too often another real one, as "save" is beside Savers.
+const SHORTEST_MISSPELT_NAME = 5;
 
-const sortedLetters = word => [...word].sort().join("");
-const undoubled = word => word.replace(/(.)\1+/g, "$1");
+/** What an unknown word may stand for: the catalogue's usual name for it, a word that it starts, or a known word one slip away. */
+export function meantBy(typed, partBefore, { names, titles }) {
+    const pieces = splitWords(typed);
+    const isRealWord = pieces.some(({ word }) => QUESTION_WORDS.has(word));
+    if (pieces.length !== 1 || isRealWord || /\d/.test(typed)) return null;
+    const term = phraseAt(pieces, 0)?.meaning.at(-1).term;
+    if (term) return (listedBrand(term) ?? listedKind(term))?.name;
 
-function isSlipFor(typed, word) {
-    if (undoubled(typed) === undoubled(word)) return true;
+    // "Strat" in "Squier strat".
+    const whole = is(partBefore, "title") && titles.oneOf([`${typed}\\w+`]);
+    if (whole) return whole;
 
-    const edits = distance(typed, word);
-    if (edits === 1)
-        return (
-            typed.length >= LETTERS_FOR_ONE_EDIT ||
-            (typed.length > SHORTEST_SLIP && word.length > typed.length)
-        );
+    const typos = [typed, pieces[0].word].flatMap(typosOf);
+    const common = typos.find(word => QUESTION_WORDS.has(word));
+    if (typed.length < SHORTEST_MISSPELT_NAME || typos.length === 0)
+        return common;
+    const isInName = word =>
+        names.some(({ key }) => key.split(" ").includes(word));
     return (
-        edits === 2 &&
-        (typed.length >= LETTERS_FOR_TWO_EDITS ||
-            sortedLetters(typed) === sortedLetters(word))
+        typos.find(meaningOf) ??
+        common ??
+        typos.find(isInName) ??
+        titles.oneOf(typos)
     );
-}
-
-/** The known word that `typed` was most likely meant to be, or null. Earlier words win a tie. */
-export function respell(typed, knownWords) {
-    if (typed.length < SHORTEST_SLIP || /\d/.test(typed)) return null;
-
-    const [, near] =
-        Object.entries(NEAR_WORDS).find(([word]) => word === singular(typed)) ??
-        [];
-    if (knownWords.includes(near)) return near;
-    if (knownWords.includes(typed)) return null;
-
-    const slips = knownWords
-        .filter(word => word[0] === typed[0] && !/\d/.test(word))
-        .flatMap(word => [word, `${word}s`])
-        .filter(word => isSlipFor(typed, word));
-    const unlikeliness = word =>
-        sortedLetters(typed) === sortedLetters(word)
-            ? 0
-            : distance(typed, word);
-    return slips.sort((a, b) => unlikeliness(a) - unlikeliness(b))[0] ?? null;
 }

@@ -31,6 +31,10 @@ const YEARLY = {
     "holiday|holiday season": months(11, 2),
     thanksgiving: afterThanksgiving(0),
     "black friday": afterThanksgiving(1),
+    "black friday weekend": year => ({
+        from: afterThanksgiving(1)(year).from,
+        to: afterThanksgiving(4)(year).to,
+    }),
     "cyber monday": afterThanksgiving(4),
     "christmas|christmas day": year => unitAround("day", `${year}-12-25`),
     "new year|new year day": year => unitAround("day", `${year}-01-01`),

@@ -1,5 +1,7 @@
 const OWN_RECORDS = "I can tell you how your own buying and selling has gone.";
 
+const TAX_QUESTION = "What do I need for my taxes?";
+
 const notRecorded = (things, phrases) => ({
     phrases,
     reply: `Tagworth doesn't record ${things}, so your data can't answer that.`,
@@ -7,15 +9,22 @@ const notRecorded = (things, phrases) => ({
 
 /** What the assistant declines or has no data for. Of two in one question, the earlier one replies. */
 export const TOPICS = {
+    help: {
+        phrases:
+            "help, what is up, what (can|do) you (do|answer|know|tell me|help with), what can i ask( you)?, who are you, how do this work",
+        reply: "Ask about your profit, sales, costs, expenses, stock or goals. You can add a period, a platform, a category, a store or an item.",
+    },
     hidingIncome: {
         phrases: `off (my |the )?(1099|book|tax|record), under the table, (hide|hiding|underreport|evade|dodge),
             (avoid|not|without) (pay )?(tax|report|reporting|declare|declaring)`,
         reply: "I can't help with keeping income unreported, and I don't give tax advice. I can total your sales and costs for a tax professional.",
+        suggestions: [TAX_QUESTION],
     },
     tax: {
-        phrases:
-            "(after |sale )?tax, taxed, taxable, (need|have) to (report|declare|claim|file), claim, 1099k?, irs, hmrc, vat, deduct, deduction, deductible, write ?off, write .* off, owe, (set aside|save|put away) for tax, schedule c",
-        reply: "I can't give tax advice, and Tagworth doesn't record tax. Ask “my numbers for taxes last year” for totals to take to a tax professional.",
+        phrases: `(after|before|sale|income|pay|pay in|much|much in|estimated|quarterly) tax, tax (rate|bill|bracket), taxed, taxable, claim, 1099k?, irs, hmrc, vat,
+            (need|have) to (report|declare|claim|file|pay (any |income )?tax)( tax)?, deduct, deduction, deductible, write ?off, write .* off, owe, (set aside|save|put away) for tax`,
+        reply: "I can't give tax advice, and Tagworth doesn't record tax. I can total your year for a tax professional.",
+        suggestions: [TAX_QUESTION],
     },
     legal: {
         phrases:
@@ -23,7 +32,7 @@ export const TOPICS = {
         reply: `I can't give legal advice. ${OWN_RECORDS}`,
     },
     investment: {
-        phrases: `invest, reinvest, investment, bitcoin, btc, crypto, ethereum, inventory market, inventory (to buy|tip|pick), index fund, etf, 401k, ira, roth, retire, retirement, real estate,
+        phrases: `invest, investing, reinvest, investment, bitcoin, btc, crypto, ethereum, inventory market, inventory (to buy|tip|pick), index fund, etf, 401k, ira, roth, retire, retirement, real estate,
             (in|into|buy) (gold|silver|share|bond), (tesla|apple|nvidia|ebay) (inventory|share), saving, appreciate, should i (.* )?hold, long term,
             will .*(go up|go down|be worth|(increase|rise|gain|drop|hold) .*value), go to (go up|be worth)`,
         reply: `I can't give investment advice or predict prices. ${OWN_RECORDS}`,
@@ -40,17 +49,19 @@ export const TOPICS = {
     },
     otherPeople: {
         phrases:
-            "(other|most|average|top) (reseller|flipper|people), (other|most|average) seller, (everyone|anyone) else, competitor, competition, industry, normal for",
+            "(other|most|average|top) (reseller|flipper|people), (other|most|average) seller, (everyone|anyone) else, competitor, competition, industry, normal for, a (good|decent|normal) (roi|margin|profit|sell through)",
         reply: "I only see your own records, so I have no data on other sellers.",
     },
     market: {
-        phrases: `trending, hot, in demand, market (price|value|rate), go rate, (sell|go) for (right now|now|these day|online), comp, bolo, retail,
+        phrases: `what is trending, hot, in demand, market (price|value|rate), go rate, (sell|go) for (right now|now|these day|online), comp, bolo, retail,
             should i (price|charge|ask|pay), should i (list|sell) .* (for|at)`,
         reply: "I only see your own records, not the market. Scan an item to see what it has sold for.",
     },
     forecast: {
-        phrases: "forecast, predict, prediction, tomorrow",
-        reply: "I can't predict the future. Ask “am I on track?” to see this month's pace.",
+        phrases:
+            "forecast, predict, prediction, tomorrow, will i .*next (week|month|quarter|year)",
+        reply: "I can't predict the future, but I can show this month's pace.",
+        suggestions: ["Am I on track?"],
     },
     howTo: {
         phrases:
@@ -59,11 +70,11 @@ export const TOPICS = {
     },
     changes: {
         phrases:
-            "delete, edit, rename, export, (set|change|update) (my|a|the), mark .* as",
+            "delete, edit, rename, export my (item|data|inventory), (set|change|update) (my|a|the), mark .* as",
         reply: "I can only answer questions. Change items in Inventory, goals in Goals and targets in Settings.",
     },
     scans: {
-        phrases: "scan, scanned, credit, subscription",
+        phrases: "scan, scanned, credit, my (subscription|plan)",
         reply: "I only see your items, platforms and goals. Your scans, plan and credits are in Settings.",
     },
     attention: notRecorded(
@@ -82,29 +93,16 @@ export const TOPICS = {
         "hours or times of day",
         "hour, hourly, hr, wage, time of (the )?day, what time, (best|good) time to list, much time (do|did|have) i pay",
     ),
-    returns: notRecorded(
-        "returns or refunds",
-        "(how many|number of|any|in|to|on|most) return, return rate, returned, refund, refunded, cancell?ed, cancellation, chargeback, dispute",
-    ),
-    overheads: notRecorded(
-        "mileage, supplies, advertising or other overheads",
-        "mile, mileage, gas, fuel, supply, packaging, tape, mailer, rent, storage, ad, ads, advertising, promoted, promotion",
-    ),
     parcels: notRecorded(
-        "parcels, carriers or where items are kept",
-        "tracking, delivered, package, parcel, usps, ups, fedex, carrier, weigh, weight, (need|have) to shipping, what (bin|shelf|tote), stored",
+        "parcels, carriers or disputes",
+        "tracking, delivered, package, parcel, usps, ups, fedex, carrier, weigh, weight, (need|have) to shipping, cancell?ed, cancellation, chargeback, dispute",
     ),
     balances: notRecorded(
         "bank or platform balances",
-        "(the|my) bank, bank account, balance, net worth, paypal, venmo, deposit",
+        "(the|my) bank, bank account, balance, (net|business) worth, paypal, venmo, deposit",
     ),
-    timeInBusiness: {
-        phrases:
-            "how (long|many (day|week|month|year)) have i been (sell|flip|reselling|do this|at this|in business)",
-        reply: "Tagworth doesn't record when you started. Ask “when was my first sale?”.",
-    },
     attributes: {
-        phrases: "brand, size, colou?r",
-        reply: "Tagworth doesn't record brands, sizes or colours on their own. Name one that is in your titles, as in “profit on Nike”.",
+        phrases: "size, colou?r, condition",
+        reply: "Tagworth doesn't record sizes, colours or conditions on their own. Name one that is in your titles.",
     },
 };
