@@ -2,7 +2,7 @@ import pino from "pino";
 import { connectStores } from "../src/billing/stores.js";
 import { systemClock } from "../src/core/clock.js";
 import { openDatabase } from "../src/core/database.js";
-import { isMigrated } from "../src/core/migrate.js";
+import { isUpgraded } from "../src/upgrade.js";
 import { exitWith, settingsOrExit } from "./settingsOrExit.js";
 
 /** The services that the API and the worker both need, on a database that is ready for them. */
@@ -11,7 +11,7 @@ export async function servicesOrExit(schema) {
     const log = pino({ level: settings.LOG_LEVEL });
     const db = openDatabase(settings.DATABASE_URL, log);
 
-    const isReady = await isMigrated(db).catch(error =>
+    const isReady = await isUpgraded(db).catch(error =>
         exitWith(`Can't use DATABASE_URL: ${error.message || error.code}`),
     );
     if (!isReady)

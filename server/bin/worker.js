@@ -1,20 +1,17 @@
 import { constants, getPriority, setPriority } from "node:os";
 import closeWithGrace from "close-with-grace";
-import sharp from "sharp";
-import { loadRecogniser } from "../src/recognition/recogniser.js";
+import { startRecogniser } from "../src/recognition/startRecogniser.js";
 import { workerSettings } from "../src/settings.js";
 import { startWorker } from "../src/worker.js";
 import { servicesOrExit } from "./servicesOrExit.js";
 
 // Recognition gives way to an API or database on the same machine. Later threads inherit this.
 setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
-// On Linux sharp would use one thread, and a scan has nothing else to do while it decodes.
-sharp.concurrency(2);
 
 const services = await servicesOrExit(workerSettings);
 const { log, db } = services;
 
-const recogniser = await loadRecogniser(services);
+const recogniser = await startRecogniser(services);
 const worker = await startWorker({ ...services, recogniser });
 log.info("The worker is taking jobs");
 
