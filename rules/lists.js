@@ -15,3 +15,16 @@ export function groupBy(things, keyOf) {
 
 /** Compares two numbers, dates or texts, for sorting. */
 export const rising = (a, b) => (a < b ? -1 : Number(a > b));
+
+const withKeys = (object, keep) =>
+    Object.fromEntries(Object.entries(object).filter(([key]) => keep(key)));
+
+export const pick = (object, keys) =>
+    withKeys(object, key => keys.includes(key));
+
+export const omit = (object, keys) =>
+    withKeys(object, key => !keys.includes(key));
+
+/** The entries of `after` that differ from those of `before`. */
+export const changedEntries = (before, after) =>
+    withKeys(after, key => after[key] !== before[key]);

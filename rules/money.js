@@ -58,6 +58,9 @@ export function shortMoneyText(cents, currency) {
     return moneyText(cents, currency).replace(/\.00$/, "");
 }
 
+/** Unlike a plain minus sign, this never makes −0. */
+export const negated = cents => 0 - cents;
+
 /** Profit as a percentage of cost, or null when nothing was paid. */
 export function roiOf(profit, cost) {
     return cost > 0 ? (profit * 100) / cost : null;

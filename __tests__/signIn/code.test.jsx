@@ -1,17 +1,29 @@
 import { clearAllMockStorages } from "@react-native-async-storage/async-storage";
+import { CODE_MINUTES } from "@tagworth/rules/account";
 import { screen } from "@testing-library/react-native";
 import { openApp, signInByCode, tap, type } from "../support/app";
 import { codeMailedTo, newEmail, newUser } from "../support/backend";
 import { goOffline, goOnline } from "../support/signal";
 
-async function enterWrongCode() {
+afterEach(() => jest.spyOn(Date, "now").mockRestore());
+
+function passMinutes(minutes) {
+    const later = Date.now() + minutes * 60_000;
+    jest.spyOn(Date, "now").mockReturnValue(later);
+}
+
+async function askForCode() {
     const email = newEmail();
-    await openApp();
+    const phone = await openApp();
     await type("Email", email);
     await tap("Email me a code");
     await screen.findByText("Check your email");
-    const rightCode = await codeMailedTo(email);
-    await type("Sign-in code", rightCode === "000000" ? "000001" : "000000");
+    return { phone, email, code: await codeMailedTo(email) };
+}
+
+async function enterWrongCode() {
+    const { code } = await askForCode();
+    await type("Sign-in code", code === "000000" ? "000001" : "000000");
 }
 
 test("a mailed code leads a new user to Home", async () => {
@@ -42,6 +54,57 @@ test("trying again after a wrong code empties the field instead of using up a gu
     await enterWrongCode();
     await tap("Try again");
     expect(screen.getByLabelText("Sign-in code")).toHaveDisplayValue("");
+});
+
+test("a code pasted with a leading space signs in", async () => {
+    const { code } = await askForCode();
+    await type("Sign-in code", ` ${code}`);
+    expect(await screen.findByText("3 scans left")).toBeVisible();
+});
+
+test("a code can be entered after the app is reopened", async () => {
+    const { phone, code } = await askForCode();
+    await phone.restart();
+    await type("Sign-in code", code);
+    expect(await screen.findByText("3 scans left")).toBeVisible();
+});
+
+test("an app reopened after its code has expired asks for the address", async () => {
+    const { phone } = await askForCode();
+    passMinutes(CODE_MINUTES);
+    await phone.restart();
+    expect(screen.getByLabelText("Email")).toBeVisible();
+});
+
+test("a reopened app waits for a resent code after the first has expired", async () => {
+    const { phone } = await askForCode();
+    passMinutes(CODE_MINUTES);
+    await tap("Resend code");
+    await screen.findByText("We sent a new code.");
+
+    await phone.restart();
+    expect(screen.getByText("Check your email")).toBeVisible();
+});
+
+test("Change email offers the address again, also after reopening", async () => {
+    const { phone, email } = await askForCode();
+    await phone.restart();
+    await tap("Change email");
+    expect(screen.getByLabelText("Email")).toHaveDisplayValue(email);
+});
+
+test("a code that was already received can be entered without sending another", async () => {
+    const { code } = await askForCode();
+    await tap("Change email");
+    await tap("I already have a code");
+    await type("Sign-in code", code);
+    expect(await screen.findByText("3 scans left")).toBeVisible();
+});
+
+test("a code that was already received still needs its address", async () => {
+    await openApp();
+    await tap("I already have a code");
+    expect(await screen.findByText("Enter your email address")).toBeVisible();
 });
 
 test("an unreachable server can be tried again", async () => {

@@ -1,6 +1,7 @@
 import helmet from "@fastify/helmet";
 import multipart from "@fastify/multipart";
 import rateLimit from "@fastify/rate-limit";
+import { API_HEADER } from "@tagworth/rules/api";
 import Fastify from "fastify";
 import { requireSession } from "./auth/sessions.js";
 import { answerError } from "./core/answerError.js";
@@ -32,6 +33,10 @@ export async function buildApi(services) {
 
     app.decorateRequest("user", null);
     app.addHook("onRequest", requireSession(services));
+
+    app.addHook("onSend", async (request, reply) => {
+        reply.header(API_HEADER, "1");
+    });
 
     // Closing waits for every connection, so one that was busy must not be kept alive afterwards.
     app.addHook("onSend", async (request, reply) => {

@@ -1,7 +1,10 @@
 // The environment variables that each kind of process reads. docs/server.md explains them.
+import { isIP } from "node:net";
 import * as yup from "yup";
+import { layoutSchema } from "./marketData/files/layout.js";
 
 const FINGERPRINT = /^([0-9A-F]{2}:){31}[0-9A-F]{2}$/i;
+const NAMED_RANGES = ["loopback", "linklocal", "uniquelocal"];
 
 const required = () => yup.string().required("${path} is not set");
 
@@ -12,6 +15,12 @@ const address = (...protocols) =>
             !value ||
             protocols.includes(URL.parse(value)?.protocol.slice(0, -1)),
     });
+
+const ipRange = yup.string().test({
+    message: "${path} must be an IP address or a range, such as 10.0.0.0/8",
+    test: value =>
+        NAMED_RANGES.includes(value) || isIP(value.split("/")[0]) !== 0,
+});
 
 const commaList = entry =>
     yup
@@ -43,7 +52,8 @@ export const apiSettings = commonSettings.shape({
         .max(65535)
         .default(3000),
     PUBLIC_URL: address("https"),
-    TRUSTED_PROXIES: commaList(yup.string()),
+    // HTTPS needs a proxy, and everyone behind one that is not trusted shares the sign-in limits.
+    TRUSTED_PROXIES: commaList(ipRange).default(["loopback", "uniquelocal"]),
     CODE_SECRET: required().min(32),
     SMTP_URL: address("smtp", "smtps"),
     MAIL_FROM: required(),
@@ -68,14 +78,16 @@ export const workerSettings = commonSettings.shape({
         .min(1)
         .default(2),
     OCR_MODEL_DIR: required(),
-    LOOK_MODEL: yup.string().default("Xenova/siglip-base-patch16-224"),
+    IMAGE_MODEL_SOURCE: yup.string(),
     MODEL_CACHE_DIR: yup.string().default(".cache/models"),
     COMPS_FEEDS: yup
         .array(
-            yup.object({
-                url: address("https", "http"),
-                authorization: yup.string(),
-            }),
+            layoutSchema
+                .shape({
+                    url: address("https", "http"),
+                    authorization: yup.string(),
+                })
+                .exact(),
         )
         .json()
         .typeError('COMPS_FEEDS must be JSON like [{"url": "https://…"}]')

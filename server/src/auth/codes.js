@@ -3,6 +3,7 @@ import { CODE_LENGTH, CODE_MINUTES } from "@tagworth/rules/account";
 import { DAY_MS, MINUTE_MS, shifted } from "../core/clock.js";
 import { countUse, takeBackUse, tryAgainText } from "../core/rateLimits.js";
 import { Refusal } from "../core/refusal.js";
+import { isBadAddress } from "./mailer.js";
 
 const MAX_FAILURES = 5;
 const LOCK_MS = 15 * MINUTE_MS;
@@ -40,16 +41,17 @@ export async function sendCode({ db, clock, settings, mailer, log }, email) {
     try {
         await mailer.sendSignInCode(email, code);
     } catch (error) {
+        await takeBackUse(db, counter);
+        if (isBadAddress(error)) throw badAddress();
         log.error(
-            { code: error.code, responseCode: error.responseCode },
+            {
+                code: error.code,
+                command: error.command,
+                responseCode: error.responseCode,
+            },
             "The mail server did not take a message",
         );
-        await takeBackUse(db, counter);
-        throw new Refusal(
-            503,
-            "mail_failed",
-            "We couldn't send the email. Check the address and try again.",
-        );
+        throw mailFailed();
     }
 
     // Failures carry over, or asking for a new code would allow guessing without end.
@@ -120,6 +122,23 @@ function hashOf(settings, email, code) {
     return createHmac("sha256", settings.CODE_SECRET)
         .update(`${email} ${code}`)
         .digest();
+}
+
+function badAddress() {
+    return new Refusal(
+        400,
+        "bad_address",
+        "That address can't receive email. Check its spelling.",
+        { field: "email" },
+    );
+}
+
+function mailFailed() {
+    return new Refusal(
+        503,
+        "mail_failed",
+        "We can't send email right now. The problem is on our side, so try again in a few minutes.",
+    );
 }
 
 function wrongCode() {

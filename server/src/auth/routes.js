@@ -12,12 +12,12 @@ export async function authRoutes(app, services) {
     });
 
     app.post("/auth/code/verify", signInRoute, async request => {
-        const { email, code, timeZone } = checked(
+        const { email, code, ...phone } = checked(
             codeAnswerSchema,
             request.body,
         );
         await redeemCode(services, email, code);
-        return signIn(services, { email, timeZone });
+        return signIn(services, { email, ...phone });
     });
 
     app.post("/auth/sign-out", async (request, reply) => {

@@ -1,10 +1,11 @@
 import { createHash, randomBytes } from "node:crypto";
+import { ACCOUNT_HEADER } from "@tagworth/rules/api";
 import { DAY_MS, shifted } from "../core/clock.js";
-import { signedOut } from "../core/refusal.js";
+import { accountDeleted, signedOut } from "../core/refusal.js";
 
 const IDLE_LIMIT_MS = 90 * DAY_MS;
 
-const hashOf = token => createHash("sha256").update(token).digest();
+const hashOf = text => createHash("sha256").update(text).digest();
 const tokenOf = request =>
     request.headers.authorization?.replace(/^Bearer /i, "") ?? "";
 
@@ -36,12 +37,15 @@ export function requireSession({ db, clock }) {
     return async request => {
         if (request.is404 || request.routeOptions.config.public) return;
 
-        request.user = await sessionUser(
-            db,
-            hashOf(tokenOf(request)),
-            clock.now(),
+        const tokenHash = hashOf(tokenOf(request));
+        request.user = await sessionUser(db, tokenHash, clock.now());
+        if (request.user) return;
+
+        const wasDeleted = await db.row(
+            "select from deleted_accounts where id_hash = $1",
+            [hashOf(request.headers[ACCOUNT_HEADER] ?? "")],
         );
-        if (!request.user) throw signedOut();
+        throw wasDeleted ? accountDeleted() : signedOut();
     };
 }
 

@@ -1,5 +1,8 @@
+import { settingsEdit } from "@tagworth/rules/account";
+import { withUserLocked } from "../account/lock.js";
 import { accountView, findOrCreateUser } from "../account/store.js";
 import { perMinute } from "../core/rateLimits.js";
+import { applyOrRefuse } from "../records/edits.js";
 import { startSession } from "./sessions.js";
 
 // The limit is generous, because a mobile carrier puts many phones behind one address.
@@ -8,9 +11,15 @@ export const signInRoute = {
 };
 
 /** The answer to a proven sign-in. A new address gets a new account. */
-export async function signIn({ db, clock }, { email, timeZone }) {
+export async function signIn({ db, clock }, { email, timeZone, currency }) {
     const now = clock.now();
-    const user = await findOrCreateUser(db, { email, timeZone }, now);
+    const user = await findOrCreateUser(db, { email, timeZone, currency }, now);
+    if (timeZone && timeZone !== user.timeZone) {
+        await withUserLocked(db, user.id, tx =>
+            applyOrRefuse(tx, user.id, [settingsEdit({ timeZone }, user)], now),
+        );
+        user.timeZone = timeZone;
+    }
     return {
         token: await startSession(db, user.id, now),
         account: accountView(user, now),

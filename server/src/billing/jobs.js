@@ -5,28 +5,36 @@ import {
     purchasesToRecheck,
     stopRechecking,
 } from "./purchases.js";
+import { InvalidReceipt } from "./refusals.js";
 
-/** Apple tells us of renewals and refunds. Google Play has to be asked. */
+/** Apple tells us of late payments, renewals and refunds. Google Play has to be asked. */
 export function billingJobs({ db, clock, log, stores }) {
-    // A subscription that cannot be checked stays due, and must not hold up the rest.
-    async function recheck(subscription) {
-        const { productId, reference: receipt } = subscription;
+    // A purchase that cannot be checked stays due, and must not hold up the rest.
+    async function recheck(purchase) {
+        const { productId, reference: receipt } = purchase;
+        const now = clock.now();
         try {
-            await recordStatement(
-                db,
-                await stores.google.verify({ productId, receipt }, clock.now()),
+            const statement = await stores.google.verify(
+                { productId, receipt },
+                now,
             );
+            await recordStatement(db, statement);
+            if (statement.needsAcknowledging)
+                await stores.google.acknowledge(statement, now);
         } catch (error) {
-            if (error.code === "invalid_receipt")
-                await stopRechecking(db, subscription);
-            else log.warn(`Can't check a Play subscription: ${error.message}`);
+            if (error instanceof InvalidReceipt) {
+                log.warn(`Play no longer knows a purchase: ${error.reason}`);
+                await stopRechecking(db, purchase);
+            } else {
+                log.warn(`Can't check a Play purchase: ${error.message}`);
+            }
         }
     }
 
     async function checkRenewals() {
         if (!stores.google) return;
         const due = await purchasesToRecheck(db, "google", clock.now());
-        for (const subscription of due) await recheck(subscription);
+        for (const purchase of due) await recheck(purchase);
     }
 
     async function checkRefunds() {

@@ -3,26 +3,37 @@ import { findProduct, isPlan } from "@tagworth/rules/products";
 import { lockUsers } from "../account/lock.js";
 import { lockPurchase, savePurchase, settleAccount } from "./purchases.js";
 
-const isInForce = purchase => !purchase.isRevoked && !purchase.isVoid;
-const creditsInForce = purchase => (isInForce(purchase) ? purchase.credits : 0);
+const isInForce = purchase =>
+    !purchase.isPending && !purchase.isRevoked && !purchase.isVoid;
+const creditsInForce = purchase =>
+    isInForce(purchase) ? purchase.credits - purchase.refundedCredits : 0;
 
 /**
  * Brings a purchase and its owner's account in line with a store's statement, and gives the purchase.
  * Statements may come repeatedly and in any order. `senderId` is the account that sent the receipt.
  *
  * A statement is `{ store, reference, productId, purchasedAt, statedAt, isRevoked }`, and where the
- * store tells: `accountId`, `quantity`, `expiresAt`, `graceUntil`, `recheckAt` and `replaces`.
+ * store tells: `accountId`, `quantity`, `expiresAt`, `graceUntil`, `recheckAt`, `replaces`,
+ * `isPending`, and the `refundedShare` of a pack, from 0 to 1.
  */
 export async function recordStatement(db, statement, senderId) {
-    const { accountId, quantity, replaces, ...facts } = statement;
+    const {
+        accountId,
+        quantity,
+        replaces,
+        isPending = false,
+        refundedShare = 0,
+        ...facts
+    } = statement;
 
     const purchase = await db.transaction(async tx => {
         const known = await lockPurchase(tx, facts);
         const isNews = !known || isLaterWord(facts, known);
-        const current = {
-            ...(known ?? newPurchase(facts.productId, quantity)),
-            ...(isNews && facts),
-        };
+        const before = known ?? newPurchase(facts.productId, quantity);
+        const refundedCredits = Math.round(before.credits * refundedShare);
+        const current = isNews
+            ? { ...before, ...facts, isPending, refundedCredits }
+            : before;
 
         const buyerId =
             isNews && id().isValidSync(accountId) ? accountId : null;
@@ -30,7 +41,8 @@ export async function recordStatement(db, statement, senderId) {
             tx,
             possibleOwners(current, buyerId, senderId),
         );
-        const wasClaimed = current.wasClaimed || userId !== null;
+        const wasClaimed =
+            current.wasClaimed || (userId !== null && !current.isPending);
         return replacePurchase(tx, known, { ...current, userId, wasClaimed });
     });
 
@@ -50,6 +62,8 @@ export function voidPurchase(db, { store, reference }) {
 
 /** What a recorded purchase means for the account that sent its receipt. */
 export function outcomeFor(userId, purchase, now) {
+    if (purchase.isPending) return "pending";
+
     const { productId, expiresAt, graceUntil } = purchase;
     const hasLapsed =
         isPlan(productId) && Math.max(expiresAt, graceUntil) <= now;

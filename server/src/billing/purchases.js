@@ -14,11 +14,12 @@ export async function lockPurchase(tx, { store, reference }) {
 export function savePurchase(tx, purchase) {
     return tx.run(
         `insert into purchases (store, reference, user_id, was_claimed, product_id, credits, expires_at,
-             grace_until, is_revoked, is_void, purchased_at, stated_at, recheck_at)
-         values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13)
+             grace_until, is_revoked, is_void, purchased_at, stated_at, recheck_at, refunded_credits, is_pending)
+         values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15)
          on conflict (store, reference) do update
          set user_id = $3, was_claimed = $4, product_id = $5, credits = $6, expires_at = $7, grace_until = $8,
-             is_revoked = $9, is_void = $10, purchased_at = $11, stated_at = $12, recheck_at = $13`,
+             is_revoked = $9, is_void = $10, purchased_at = $11, stated_at = $12, recheck_at = $13,
+             refunded_credits = $14, is_pending = $15`,
         [
             purchase.store,
             purchase.reference,
@@ -33,6 +34,8 @@ export function savePurchase(tx, purchase) {
             purchase.purchasedAt,
             purchase.statedAt,
             purchase.recheckAt,
+            purchase.refundedCredits,
+            purchase.isPending,
         ],
     );
 }

@@ -6,7 +6,7 @@ import { perMinute } from "../core/rateLimits.js";
 import { signedOut } from "../core/refusal.js";
 import { usageOf } from "../usage/charges.js";
 import { outcomeFor, recordStatement } from "./ledger.js";
-import { invalidReceipt, storeNotSetUp } from "./refusals.js";
+import { InvalidReceipt, storeNotSetUp } from "./refusals.js";
 
 // Apple's receipts run to about 6,000 characters, and a notification wraps two of them.
 const RECEIPT_LENGTH = 20_000;
@@ -31,14 +31,14 @@ const notificationSchema = yup.object({
 
 export async function billingRoutes(app, { db, clock, stores }) {
     function storeNamed(name) {
-        if (!Object.hasOwn(stores, name)) throw invalidReceipt();
+        if (!Object.hasOwn(stores, name))
+            throw new InvalidReceipt("There is no such store.");
         if (!stores[name]) throw storeNotSetUp();
         return stores[name];
     }
 
     async function verify(sent, userId, now) {
         const statement = await storeNamed(sent.store).verify(sent, now);
-        if (!statement) return "pending";
         const purchase = await recordStatement(db, statement, userId);
         return outcomeFor(userId, purchase, now);
     }
@@ -50,6 +50,11 @@ export async function billingRoutes(app, { db, clock, stores }) {
         if (!user) throw signedOut();
         return usageOf(db, user, now);
     }
+
+    app.addHook("onError", async (request, reply, error) => {
+        if (error instanceof InvalidReceipt)
+            request.log.warn(`A receipt was refused: ${error.reason}`);
+    });
 
     app.post(
         "/billing/verify",

@@ -1,4 +1,4 @@
-import { Refusal, signedOut } from "./refusal.js";
+import { accountDeleted, Refusal } from "./refusal.js";
 
 export function answerError(error, request, reply) {
     if (error instanceof Refusal) {
@@ -7,7 +7,7 @@ export function answerError(error, request, reply) {
     }
     // The account was deleted while this request was writing to it.
     if (error.constraint?.endsWith("_user_id_fkey"))
-        return answerError(signedOut(), request, reply);
+        return answerError(accountDeleted(), request, reply);
     if (error.statusCode >= 400 && error.statusCode < 500) {
         const code = error.statusCode === 413 ? "too_large" : "invalid";
         return reply

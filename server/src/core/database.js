@@ -76,6 +76,6 @@ function queriesOn(connection) {
     };
 }
 
-function camelCase(name) {
+export function camelCase(name) {
     return name.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
 }

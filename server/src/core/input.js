@@ -28,10 +28,15 @@ export function checked(schema, input) {
             { field: nested[0] },
         );
 
+    return refusingInvalid(() =>
+        schema.validateSync(Object.fromEntries(known), { stripUnknown: true }),
+    );
+}
+
+/** Turns a ValidationError that `read` throws into a 400. */
+export function refusingInvalid(read) {
     try {
-        return schema.validateSync(Object.fromEntries(known), {
-            stripUnknown: true,
-        });
+        return read();
     } catch (error) {
         if (!yup.ValidationError.isError(error)) throw error;
         throw new Refusal(400, "invalid", error.message, { field: error.path });
@@ -44,10 +49,13 @@ export function idParam(request, name = "id") {
 }
 
 /**
- * A multipart request's text `fields` and its `files`, each `{ name, bytes }`.
+ * A multipart request's text `fields` and its `files`, each `{ name, fileName, bytes }`.
  * `refusals` explains a broken limit, by @fastify/multipart's error code.
  */
 export async function readForm(request, limits, refusals) {
+    // The parser would wait for ever on a request whose sender has already gone.
+    if (request.raw.destroyed) throw unreadableForm();
+
     const fields = {};
     const files = [];
     try {
@@ -55,19 +63,21 @@ export async function readForm(request, limits, refusals) {
             if (part.file)
                 files.push({
                     name: part.fieldname,
+                    fileName: part.filename,
                     bytes: await part.toBuffer(),
                 });
             else fields[part.fieldname] = part.value;
         }
     } catch (error) {
-        throw (
-            refusals[error.code]?.() ??
-            new Refusal(
-                400,
-                "invalid",
-                "The upload couldn't be read. Send it as a multipart form.",
-            )
-        );
+        throw refusals[error.code]?.() ?? unreadableForm();
     }
     return { fields, files };
+}
+
+function unreadableForm() {
+    return new Refusal(
+        400,
+        "invalid",
+        "The upload couldn't be read. Send it as a multipart form.",
+    );
 }

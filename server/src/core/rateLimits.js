@@ -1,3 +1,4 @@
+import { normalizeIP } from "@fastify/rate-limit";
 import { countText } from "@tagworth/rules/text";
 import { MINUTE_MS, shifted } from "./clock.js";
 import { Refusal } from "./refusal.js";
@@ -56,8 +57,9 @@ export function rateLimitOptions({ db, clock }) {
         max: DEFAULT_PER_MINUTE,
         timeWindow: MINUTE_MS,
         store: DatabaseStore,
+        // One IPv6 caller has a whole /64 of addresses, which `normalizeIP` makes one.
         keyGenerator: ({ method, routeOptions, user, ip }) =>
-            `${method} ${routeOptions.url} ${user?.id ?? ip}`,
+            `${method} ${routeOptions.url} ${user?.id ?? normalizeIP(ip)}`,
         errorResponseBuilder: (request, { ttl }) =>
             new Refusal(
                 429,

@@ -25,3 +25,9 @@ export function signedOut() {
         "Your session has ended. Sign in again.",
     );
 }
+
+export function accountDeleted() {
+    return new Refusal(401, "signed_out", "This account has been deleted.", {
+        accountDeleted: true,
+    });
+}

@@ -10,13 +10,9 @@ import {
     redeemChallenge,
     saveChallenge,
 } from "./challenges.js";
+import { addNamedPasskey } from "./names.js";
 import { relyingParty } from "./relyingParty.js";
-import {
-    addPasskey,
-    findByCredential,
-    listPasskeys,
-    recordUse,
-} from "./store.js";
+import { findByCredential, listPasskeys, recordUse } from "./store.js";
 
 const MAX_PASSKEYS = 20;
 
@@ -49,17 +45,18 @@ export async function registrationOptions({ db, clock, settings }, user) {
     return options;
 }
 
-export async function register(services, user, response) {
+export async function register(services, user, response, phoneName) {
     const { registrationInfo } = await verified(
         verifyRegistrationResponse({
             response,
             ...expectations(services, user.id),
         }),
     );
-    const passkey = await addPasskey(
+    const passkey = await addNamedPasskey(
         services.db,
         user.id,
         registrationInfo.credential,
+        phoneName,
         services.clock.now(),
     );
     if (!passkey)

@@ -1,4 +1,9 @@
-import { timeZone } from "@tagworth/rules/account";
+import { phoneSettings } from "@tagworth/rules/account";
+import { text } from "@tagworth/rules/fields";
+import {
+    PASSKEY_NAME_LENGTH,
+    passkeyNameSchema,
+} from "@tagworth/rules/passkeys";
 import * as yup from "yup";
 import { signIn, signInRoute } from "../auth/signIn.js";
 import { checked, idParam } from "../core/input.js";
@@ -9,6 +14,7 @@ import {
     register,
     registrationOptions,
 } from "./ceremonies.js";
+import { renamePasskey } from "./names.js";
 import { androidAssociation, appleAssociation } from "./relyingParty.js";
 import { deletePasskey, listPasskeys } from "./store.js";
 
@@ -21,7 +27,11 @@ const answerSchema = yup.object({
         test: credential =>
             typeof credential?.id === "string" && BASE64URL.test(credential.id),
     }),
-    timeZone,
+    ...phoneSettings,
+});
+
+const registrationSchema = answerSchema.shape({
+    phoneName: text(PASSKEY_NAME_LENGTH),
 });
 
 export async function passkeyRoutes(app, services) {
@@ -33,10 +43,15 @@ export async function passkeyRoutes(app, services) {
     );
 
     app.post("/auth/passkey/register", async (request, reply) => {
-        const { credential } = checked(answerSchema, request.body);
+        const { credential, phoneName } = checked(
+            registrationSchema,
+            request.body,
+        );
         return reply
             .code(201)
-            .send(await register(services, request.user, credential));
+            .send(
+                await register(services, request.user, credential, phoneName),
+            );
     });
 
     app.post("/auth/passkey/assert/options", signInRoute, () =>
@@ -44,16 +59,21 @@ export async function passkeyRoutes(app, services) {
     );
 
     app.post("/auth/passkey/assert", signInRoute, async request => {
-        const answer = checked(answerSchema, request.body);
+        const { credential, ...phone } = checked(answerSchema, request.body);
         return signIn(services, {
-            email: await provenEmail(services, answer.credential),
-            timeZone: answer.timeZone,
+            email: await provenEmail(services, credential),
+            ...phone,
         });
     });
 
     app.get("/passkeys", async request => ({
         passkeys: await listPasskeys(db, request.user.id),
     }));
+
+    app.patch("/passkeys/:id", request => {
+        const { name } = checked(passkeyNameSchema, request.body);
+        return renamePasskey(db, request.user.id, idParam(request), name);
+    });
 
     app.delete("/passkeys/:id", async (request, reply) => {
         if (!(await deletePasskey(db, request.user.id, idParam(request))))

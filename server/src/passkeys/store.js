@@ -1,6 +1,8 @@
+const SHOWN = "id, credential_id, name, created_at, last_used_at";
+
 export function listPasskeys(db, userId) {
     return db.rows(
-        "select id, credential_id, created_at, last_used_at from passkeys where user_id = $1 order by created_at",
+        `select ${SHOWN} from passkeys where user_id = $1 order by created_at`,
         [userId],
     );
 }
@@ -13,12 +15,19 @@ export function findByCredential(db, credentialId) {
 }
 
 /** Null if some account has this credential already. */
-export function addPasskey(db, userId, { id, publicKey, counter }, now) {
+export function addPasskey(db, userId, { id, publicKey, counter, name }, now) {
     return db.row(
-        `insert into passkeys (user_id, credential_id, public_key, counter, created_at)
-         values ($1, $2, $3, $4, $5) on conflict do nothing
-         returning id, credential_id, created_at, last_used_at`,
-        [userId, id, publicKey, counter, now],
+        `insert into passkeys (user_id, credential_id, public_key, counter, name, created_at)
+         values ($1, $2, $3, $4, $5, $6) on conflict do nothing
+         returning ${SHOWN}`,
+        [userId, id, publicKey, counter, name, now],
+    );
+}
+
+export function setName(db, userId, id, name) {
+    return db.row(
+        `update passkeys set name = $3 where user_id = $1 and id = $2 returning ${SHOWN}`,
+        [userId, id, name],
     );
 }
 

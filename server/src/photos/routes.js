@@ -1,10 +1,9 @@
 import { withUserLocked } from "../account/lock.js";
 import { idParam } from "../core/input.js";
 import { perMinute } from "../core/rateLimits.js";
-import { notFound, Refusal } from "../core/refusal.js";
-import { cleanImage } from "./images.js";
+import { notFound } from "../core/refusal.js";
 import { addPhoto, findCleanImage, findThumbnail, photoUrl } from "./store.js";
-import { readPhotoForm } from "./upload.js";
+import { readCleanPhoto } from "./upload.js";
 
 const UPLOAD_LIMIT = perMinute(60);
 // A fast scroll through a large inventory asks for a thumbnail a row.
@@ -13,12 +12,7 @@ const DOWNLOAD_LIMIT = perMinute(3000);
 export async function photoRoutes(app, { db, clock }) {
     app.put("/photos/:id", { config: UPLOAD_LIMIT }, async request => {
         const id = idParam(request);
-        const { photos } = await readPhotoForm(request);
-        if (photos.length > 1)
-            throw new Refusal(400, "too_many_photos", "Send one photo.");
-
-        const [{ image, thumbnail }] = photos;
-        const photo = { id, image: await cleanImage(image), thumbnail };
+        const photo = { id, ...(await readCleanPhoto(request)) };
         await withUserLocked(db, request.user.id, (tx, user) =>
             addPhoto(tx, user.id, photo, clock.now()),
         );

@@ -1,5 +1,7 @@
-import { checkRoom } from "../account/room.js";
-import { cleanImage } from "./images.js";
+import { enforceRowLimit } from "../account/rowLimits.js";
+import { cleanImage, inAccountsTurn } from "./images.js";
+
+const PHOTOS = { name: "photos", noun: "photo", limit: 50_000 };
 
 export const photoUrl = id => `/photos/${id}`;
 
@@ -16,7 +18,7 @@ export async function addPhoto(
          on conflict (user_id, id) do update set unused_since = null`,
         [userId, id, image, thumbnail, asUploaded, now],
     );
-    await checkRoom(tx, userId, "photos");
+    await enforceRowLimit(tx, userId, PHOTOS);
 }
 
 export async function findThumbnail(db, userId, id) {
@@ -28,10 +30,12 @@ export async function findThumbnail(db, userId, id) {
 }
 
 /** The photo fit to serve, also while its scan still needs the upload. */
-export async function findCleanImage(db, userId, id) {
-    const [photo] = await storedPhotos(db, userId, [id]);
-    if (!photo) return null;
-    return photo.asUploaded ? cleanImage(photo.image) : photo.image;
+export function findCleanImage(db, userId, id) {
+    return inAccountsTurn(userId, async () => {
+        const [photo] = await storedPhotos(db, userId, [id]);
+        if (!photo) return null;
+        return photo.asUploaded ? cleanImage(userId, photo.image) : photo.image;
+    });
 }
 
 export function storedPhotos(db, userId, ids) {
@@ -48,7 +52,7 @@ export async function cleanPhotos(db, userId, ids) {
     for (const { id, image } of photos.filter(photo => photo.asUploaded)) {
         await db.run(
             "update photos set image = $3, as_uploaded = false where user_id = $1 and id = $2",
-            [userId, id, await cleanImage(image)],
+            [userId, id, await cleanImage(userId, image)],
         );
     }
 }

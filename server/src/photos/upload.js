@@ -1,7 +1,11 @@
 import { MAX_DEEP_PHOTOS } from "@tagworth/rules/scans";
 import { readForm } from "../core/input.js";
 import { Refusal } from "../core/refusal.js";
-import { checkedThumbnail } from "./images.js";
+import {
+    checkedCleanImage,
+    checkedThumbnail,
+    inAccountsTurn,
+} from "./images.js";
 
 const MAX_MEGABYTES = 10;
 const LIMITS = {
@@ -26,17 +30,37 @@ const REFUSALS = {
         ),
 };
 
-/** Reads a multipart request as its text `fields` and its `photos`, each `{ image, thumbnail }`. */
-export async function readPhotoForm(request) {
+/** Reads a scan's form as its text `fields` and its `photos`, each `{ image, thumbnail }`. An image is the upload itself. */
+export function readPhotoForm(request) {
+    const userId = request.user.id;
+    return inAccountsTurn(userId, async () => {
+        const { fields, uploads } = await readUploads(request);
+        const photos = await Promise.all(
+            uploads.map(async image => ({
+                image,
+                thumbnail: await checkedThumbnail(userId, image),
+            })),
+        );
+        return { fields, photos };
+    });
+}
+
+/** Reads a form with one photo as its clean `image` and its `thumbnail`. */
+export function readCleanPhoto(request) {
+    const userId = request.user.id;
+    return inAccountsTurn(userId, async () => {
+        const { uploads } = await readUploads(request);
+        if (uploads.length > 1)
+            throw new Refusal(400, "too_many_photos", "Send one photo.");
+        const image = await checkedCleanImage(userId, uploads[0]);
+        return { image, thumbnail: await checkedThumbnail(userId, image) };
+    });
+}
+
+async function readUploads(request) {
     const { fields, files } = await readForm(request, LIMITS, REFUSALS);
     if (files.length === 0) {
         throw new Refusal(400, "invalid", "Add a photo.", { field: "photo" });
     }
-    const photos = await Promise.all(
-        files.map(async ({ bytes: image }) => ({
-            image,
-            thumbnail: await checkedThumbnail(image),
-        })),
-    );
-    return { fields, photos };
+    return { fields, uploads: files.map(file => file.bytes) };
 }

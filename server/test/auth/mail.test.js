@@ -51,3 +51,22 @@ test("codes that could not be sent do not count toward the limit", async () => {
     );
     assert.equal((await requestCode(email)).status, 200);
 });
+
+test("a mail outage is not blamed on the address", async () => {
+    const { body } = await whileMailIsDown(() =>
+        requestCode("fourth@example.com"),
+    );
+    assert.match(body.message, /The problem is on our side/);
+});
+
+test("a mailbox that does not exist is an error in the email field", async () => {
+    mail.refusals.set("typo@example.com", "5.1.1 No such user");
+    const { status, body } = await requestCode("typo@example.com");
+    assert.deepEqual([status, body.field], [400, "email"]);
+});
+
+test("a mail server that refuses to relay for us is not blamed on the address", async () => {
+    mail.refusals.set("fifth@example.com", "5.7.1 Relaying denied");
+    const { body } = await requestCode("fifth@example.com");
+    assert.equal(body.code, "mail_failed");
+});

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
-import { randomUUID } from "node:crypto";
 import { after, test } from "node:test";
+import { withUserLocked } from "../../src/account/lock.js";
+import { takeCharge } from "../../src/usage/charges.js";
 import { creditsOf } from "../support/usage.js";
 import { startAppleShop } from "./appleShop.js";
 import { createAppleSigner } from "./appleSigner.js";
@@ -16,6 +17,11 @@ async function userWithPack() {
     await sendReceipt(user, receipt);
     return { user, bought, receipt };
 }
+
+const payForDeepScan = ({ id }) =>
+    withUserLocked(server.db, id, (tx, user) =>
+        takeCharge(tx, user, true, server.clock.now()),
+    );
 
 test("a pack adds its credits, and the answer shows them", async () => {
     const user = await server.signIn();
@@ -121,7 +127,7 @@ test("a reversed refund gives the credits back", async () => {
 
 test("a refund of spent credits leaves a debt that the next pack pays first", async () => {
     const { user, bought } = await userWithPack();
-    await user.post("/scans", { id: randomUUID(), title: "Lamp", deep: true });
+    await payForDeepScan(user);
     await notify("REFUND", refunded(bought));
     assert.equal(await creditsOf(user), -3);
 

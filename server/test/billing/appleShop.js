@@ -58,6 +58,12 @@ export async function startAppleShop() {
             expiresDate: period.expiresDate + 30 * DAY_MS,
         }),
         refunded: transaction => ({ ...transaction, revocationDate: now() }),
+        prorated: (transaction, revocationPercentage) => ({
+            ...transaction,
+            revocationDate: now(),
+            revocationType: "REFUND_PRORATED",
+            revocationPercentage,
+        }),
 
         sendReceipt,
         send: async (user, transaction) =>

@@ -85,7 +85,7 @@ test("a wrong service account is not blamed on the receipt", async () => {
 
     await assert.rejects(
         store.verify(purchase, server.clock.now()),
-        /Can't sign in to Google Play/,
+        /Can't sign in to Google Play.*invalid_grant: Invalid JWT Signature/,
     );
 });
 

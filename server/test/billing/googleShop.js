@@ -9,9 +9,10 @@ import { startPlayServer } from "./playServer.js";
 export async function startGoogleShop() {
     const now = () => server.clock.now();
     const play = await startPlayServer(now);
+    const logLines = [];
     const server = await startTestServer({
         stores: { google: playStore(play.connection) },
-        log: pino({ level: "silent" }),
+        log: pino({ level: "warn" }, { write: line => logLines.push(line) }),
     });
 
     /** A subscription's state, paid up to `days` from now. */
@@ -28,6 +29,7 @@ export async function startGoogleShop() {
     return {
         server,
         play,
+        logLines,
 
         buyPack(user, fields) {
             const token = randomUUID();

@@ -35,6 +35,17 @@ test("the public address must be HTTPS", () => {
     );
 });
 
+test("a trusted proxy is an address or a range, and not a host name", () => {
+    const TRUSTED_PROXIES = "loopback, 10.0.0.0/8, fd00::1, nginx";
+    assert.throws(
+        () =>
+            readSettings(apiSettings.pick(["TRUSTED_PROXIES"]), {
+                TRUSTED_PROXIES,
+            }),
+        /settings:\n- TRUSTED_PROXIES\[3\] must be an IP address.*$/,
+    );
+});
+
 test("feeds are read from JSON", () => {
     const feeds = [
         { url: "https://feed.example/sales.csv", authorization: "Bearer abc" },

@@ -51,7 +51,8 @@ test("the account in these tests has a row in every table of user data", async (
     const { user } = await busyAccount(server);
     const filled = await tablesMentioning(user.id);
     const withUsers = await server.db.rows(
-        "select table_name from information_schema.columns where table_schema = 'public' and column_name = 'user_id'",
+        `select table_name from information_schema.columns join pg_stat_user_tables on relname = table_name
+         where table_schema = 'public' and column_name = 'user_id'`,
     );
     assert.deepEqual(
         withUsers.filter(({ tableName }) => !filled.includes(tableName)),

@@ -56,3 +56,12 @@ test("a failed call to Google logs neither the receipt nor our access token", as
     assert.match(logged, /status code 503/);
     assert.doesNotMatch(logged, new RegExp(`${receipt}|Bearer`));
 });
+
+test("a deleted account is logged by its id, so that it can be deleted from a restored backup", async () => {
+    const user = await server.signIn();
+    await user.delete("/account");
+
+    assert.ok(
+        logged.includes(`"accountId":"${user.id}","msg":"Deleted an account"`),
+    );
+});

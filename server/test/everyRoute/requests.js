@@ -2,9 +2,9 @@
 import { randomUUID } from "node:crypto";
 import { addDays } from "@tagworth/rules/dates";
 import { recordStatement } from "../../src/billing/ledger.js";
-import { rebuildSnapshots } from "../../src/snapshots/store.js";
 import { formOf, photoOf } from "../support/photos.js";
 import { CAMERA, daysAgo, scanSeeing } from "../support/scans.js";
+import { addBookkeeping, bookkeepingRequests } from "./bookkeeping.js";
 
 /** In the text of every record that `busyAccount` makes. */
 export const MARK = "Xylophonia";
@@ -13,9 +13,20 @@ const PHOTO = await photoOf({});
 
 function csvForm(text) {
     const form = new FormData();
+    form.append("choices", JSON.stringify({ dateOrder: "day-first" }));
     form.append("file", new Blob([text]), "items.csv");
     return form;
 }
+
+const itemEdit = (recordId, fields) => ({
+    id: randomUUID(),
+    kind: "items",
+    action: "change",
+    recordId,
+    updatedAt: new Date().toISOString(),
+    base: { title: "Lamp", currency: "USD" },
+    fields,
+});
 
 /** An account with a record of every kind. */
 export async function busyAccount(server) {
@@ -56,6 +67,10 @@ export async function busyAccount(server) {
         notes: MARK,
         editId: randomUUID(),
     });
+    // A platform that doesn't exist leaves a notice.
+    await user.post("/sync", {
+        edits: [itemEdit(ids.itemId, { platformId: randomUUID() })],
+    });
     await user.put("/goals/2027-01", {
         profitTarget: 500_00,
         itemsSoldTarget: 5,
@@ -67,6 +82,7 @@ export async function busyAccount(server) {
         "/items/import",
         csvForm(`title,cost,sold price,sold date\n${MARK} lamp,2,9,${today}\n`),
     );
+    ids.importId = (await user.get("/imports")).body.imports[0].id;
     await user.post("/auth/passkey/register/options");
     await recordStatement(server.db, {
         store: "apple",
@@ -77,10 +93,9 @@ export async function busyAccount(server) {
         statedAt: server.clock.now(),
         isRevoked: false,
     });
-    await server.db.transaction(async tx =>
-        rebuildSnapshots(tx, (await user.get("/account")).body, today),
-    );
-    return { user, ids };
+    const bookkeepingIds = await addBookkeeping(server, user.id, MARK);
+    await user.get("/snapshots");
+    return { user, ids: { ...ids, ...bookkeepingIds } };
 }
 
 /** A request to each route about the records with these ids. */
@@ -91,6 +106,8 @@ export function requestsAbout({
     compId,
     itemId,
     passkeyId,
+    importId,
+    ...bookkeepingIds
 }) {
     const email = `${randomUUID()}@example.com`;
     const credential = {
@@ -146,6 +163,10 @@ export function requestsAbout({
         "POST /auth/passkey/assert": { body: { credential, timeZone: "UTC" } },
         "POST /auth/sign-out": {},
         "GET /passkeys": {},
+        "PATCH /passkeys/:id": {
+            params: { id: passkeyId },
+            body: { name: "Work phone" },
+        },
         "DELETE /passkeys/:id": { params: { id: passkeyId } },
         "GET /account": {},
         "PATCH /account": {
@@ -170,7 +191,13 @@ export function requestsAbout({
         "PATCH /platforms/:id": { params: { id: platformId }, body: platform },
         "GET /scans": { query: { before: scanId } },
         "POST /scans": {
-            body: { id: scanId, title: "Lamp", deep: false, askingPrice: 1 },
+            body: {
+                id: scanId,
+                title: "Lamp",
+                deep: false,
+                askingPrice: 1,
+                condition: "new",
+            },
         },
         "GET /scans/:id": { params: ofScan, query: { wait: true } },
         "PATCH /scans/:id": {
@@ -179,6 +206,15 @@ export function requestsAbout({
         },
         "DELETE /scans/:id": { params: ofScan },
         "POST /scans/:id/title": { params: ofScan, body: { title: "Lamp" } },
+        "DELETE /scans/:id/title": { params: ofScan },
+        "POST /scans/:id/condition": {
+            params: ofScan,
+            body: { condition: "new" },
+        },
+        "POST /scans/:id/photos": {
+            params: ofScan,
+            form: formOf([PHOTO], { id: randomUUID() }),
+        },
         "POST /scans/:id/comps": {
             params: ofScan,
             body: {
@@ -190,13 +226,20 @@ export function requestsAbout({
         },
         "PATCH /scans/:id/comps/:compId": {
             params: { ...ofScan, compId },
-            body: { leftOut: true },
+            body: { leftOut: true, markedSame: true },
         },
+        "DELETE /scans/:id/comps/:compId": { params: { ...ofScan, compId } },
         "GET /photos/:id": {
             params: { id: photoId },
             query: { size: "thumb" },
         },
         "PUT /photos/:id": { params: { id: photoId }, form: formOf([PHOTO]) },
+        "POST /sync": {
+            body: {
+                cursor: null,
+                edits: [itemEdit(itemId, { platformId, photoId })],
+            },
+        },
         "GET /items": { query: { since: 0 } },
         "PUT /items/:id": {
             params: { id: randomUUID() },
@@ -209,6 +252,9 @@ export function requestsAbout({
             query: { preview: false },
             form: csvForm(`id,title,cost\n${itemId},Lamp,1\n`),
         },
+        "GET /imports": {},
+        "DELETE /imports/:id": { params: { id: importId } },
+        ...bookkeepingRequests({ ...bookkeepingIds, photoId }),
         "GET /goals": {},
         "PUT /goals/:month": {
             params: { month: "2027-01" },

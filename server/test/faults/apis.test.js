@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
+import { apiClient } from "../support/client.js";
 import { photoOf } from "../support/photos.js";
 import {
     CAMERA,
@@ -74,4 +75,21 @@ test("an API told to stop answers the request in hand", async t => {
     await api.logs(/"method":"GET"/);
     const exitCode = api.signal("SIGTERM");
     assert.deepEqual([(await reply).status, await exitCode], [200, 0]);
+});
+
+test("by default, callers behind a proxy on the same machine have a sign-in limit each", async t => {
+    const proxy = apiClient((await startApiProcess(t, server)).url);
+    async function triesLeftFor(address) {
+        const { headers } = await proxy.send(
+            "POST",
+            "/auth/code/verify",
+            {},
+            { "x-forwarded-for": address },
+        );
+        return headers.get("x-ratelimit-remaining");
+    }
+    assert.deepEqual(
+        [await triesLeftFor("192.0.2.1"), await triesLeftFor("192.0.2.2")],
+        ["59", "59"],
+    );
 });

@@ -10,7 +10,7 @@ export async function startApiProcess(t, server) {
 
 /** A worker on `server`'s database. With `hold`, it stays in mid-scan until `release()`. */
 export async function startWorkerProcess(t, server, { hold = false } = {}) {
-    const { child, signal, sends } = startProcess(
+    const { child, signal, sends, logs } = startProcess(
         new URL("./workerProcess.js", import.meta.url),
         { DATABASE_URL: server.settings.DATABASE_URL },
         hold ? ["--hold"] : [],
@@ -19,6 +19,7 @@ export async function startWorkerProcess(t, server, { hold = false } = {}) {
     await sends(/ready/);
     return {
         signal,
+        logs,
         startsRecognising: () => sends(/recognising/),
         release: () => child.send("go on"),
     };

@@ -19,7 +19,7 @@ const recogniser = {
 
 const { DATABASE_URL } = process.env;
 const settings = { DATABASE_URL, WORKER_CONCURRENCY: 2, COMPS_FEEDS: [] };
-const log = pino({ level: "silent" });
+const log = pino({ level: "warn" });
 const db = openDatabase(DATABASE_URL, log);
 const worker = await startWorker({
     db,

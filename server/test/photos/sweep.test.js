@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import { DAY_MS } from "../../src/core/clock.js";
+import { sweepPhotos } from "../../src/photos/sweep.js";
 import { daysAgo, scan, startScanningServer } from "../support/scans.js";
 
 const server = await startScanningServer();
@@ -80,3 +81,32 @@ test("a deleted item's photo is deleted in its turn", async () => {
     await sweepAfter(31);
     assert.equal(await find.hasPhoto(), false);
 });
+
+test("the sweep does not read the scans again for each unused photo", async () => {
+    const user = await server.signIn();
+    await server.db.transaction(async tx => {
+        await tx.run(
+            `with added as (
+                 insert into photos (user_id, id, image, thumbnail, created_at)
+                 select $1, gen_random_uuid(), '', '', now() from generate_series(1, 1000) returning id)
+             insert into scans (user_id, id, created_at, status, currency, photo_ids)
+             select $1, id, now(), 'done', 'USD', array[id] from added limit 500`,
+            [user.id],
+        );
+        // These statistics say that no photo is unused, and the first sweep outdates them.
+        await tx.run("analyze photos, scans");
+        await sweepPhotos(tx, server.clock.now());
+
+        const before = await scansReadBy(tx);
+        await sweepPhotos(tx, server.clock.now());
+        const timesRead = ((await scansReadBy(tx)) - before) / 500;
+        assert.ok(timesRead < 3, `Each scan was read ${timesRead} times`);
+    });
+});
+
+async function scansReadBy(tx) {
+    const { count } = await tx.row(
+        "select seq_tup_read + idx_tup_fetch as count from pg_stat_xact_user_tables where relname = 'scans'",
+    );
+    return count;
+}

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import pg from "pg";
 import { migrate } from "../../src/core/migrate.js";
+import { upgrade } from "../../src/upgrade.js";
 import { until } from "./until.js";
 
 const SERVER_URL =
@@ -10,7 +11,9 @@ const SERVER_URL =
 export async function createScratchDatabase(migrationCount) {
     const name = `tagworth_scratch_${randomUUID().replaceAll("-", "")}`;
     await administer(`create database ${name}`);
-    await migrate(urlOf(name), migrationCount);
+    await (migrationCount
+        ? migrate(urlOf(name), migrationCount)
+        : upgrade(urlOf(name)));
     return {
         url: urlOf(name),
         drop: () => administer(`drop database ${name} with (force)`),

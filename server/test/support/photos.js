@@ -26,7 +26,9 @@ export const captionReader = {
         });
         const seen = Object.assign({}, NOTHING_SEEN, ...captions);
         const corrected = seen.barcode && (await correctedTitle(seen.barcode));
-        return { ...seen, title: corrected ?? seen.title };
+        const title = corrected ?? seen.title;
+        const { isCertain = Boolean(title) } = captions.at(-1);
+        return { ...seen, title, isCertain };
     },
 };
 

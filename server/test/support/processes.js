@@ -50,8 +50,11 @@ export function startProcess(scriptUrl, env, args = []) {
 }
 
 /** The production API, once it listens at `url`. */
-export async function startProductionApi(DATABASE_URL) {
-    const api = startProcess(new URL("../../bin/api.js", import.meta.url), {
+export async function startProductionApi(
+    DATABASE_URL,
+    script = new URL("../../bin/api.js", import.meta.url),
+) {
+    const api = startProcess(script, {
         ...API_SETTINGS,
         DATABASE_URL,
     });

@@ -1,13 +1,14 @@
 import { randomUUID } from "node:crypto";
 import { after } from "node:test";
 import { addDays, dateIn } from "@tagworth/rules/dates";
-import { addSales } from "../../src/comps/store.js";
+import { storeSales } from "./marketData.js";
 import { captionReader, formOf, photoOf } from "./photos.js";
 import { startTestServer } from "./server.js";
 import { until } from "./until.js";
 
 export const CAMERA = "Canon AE-1 35mm Film Camera";
 export const BOWL = "Pyrex 403 Butterprint Mixing Bowl";
+export const UNSOLD = "Zenith Trans-Oceanic H500";
 
 /** A server that stops with the test file. It knows six sales of CAMERA at $30 and three of BOWL at $48. */
 export async function startServerWithSales(overrides) {
@@ -43,7 +44,7 @@ export function sell(server, title, { count, age = 5, ...fields }) {
         platform: "eBay",
         ...fields,
     };
-    return addSales(
+    return storeSales(
         server.db,
         Array.from({ length: count }, () => ({
             ...sale,
@@ -52,10 +53,11 @@ export function sell(server, title, { count, age = 5, ...fields }) {
     );
 }
 
-/** Sends a typed title, or photos: by default, one of CAMERA. Gives the reply. */
+/** Sends a typed title, a barcode or photos: by default, one of CAMERA. Gives the reply. */
 export async function sendScan(user, { photos, ...given } = {}) {
     const fields = { id: randomUUID(), ...given };
-    if ("title" in fields) return user.post("/scans", fields);
+    if ("title" in fields || "barcode" in fields)
+        return user.post("/scans", fields);
     return user.post(
         "/scans",
         formOf(photos ?? [await photoOf({ title: CAMERA })], fields),
@@ -83,3 +85,12 @@ export async function scanSeeing(user, seen, fields) {
 
 export const reread = async (user, { id }) =>
     (await user.get(`/scans/${id}`)).body;
+
+export const retitle = (user, { id }, title) =>
+    user.post(`/scans/${id}/title`, { title });
+
+export const reprice = (user, { id }, condition) =>
+    user.post(`/scans/${id}/condition`, { condition });
+
+export const markSale = (user, { id }, sale, changes) =>
+    user.patch(`/scans/${id}/comps/${sale.id}`, changes);

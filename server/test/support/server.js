@@ -26,8 +26,8 @@ const SETTINGS = {
  * Starts the real API on a free port and a database of its own. `overrides` replaces services
  * or single settings. Call `stop()` when done.
  */
-export async function startTestServer(overrides = {}) {
-    const database = await createScratchDatabase();
+export async function startTestServer({ database, ...overrides } = {}) {
+    database ??= await createScratchDatabase();
     const log = pino({ level: "error" });
     const db = openDatabase(database.url, log);
     const inbox = new Map();

@@ -1,16 +1,16 @@
-import { CODE_LENGTH, CODE_MINUTES } from "@tagworth/rules/account";
+import { CODE_MINUTES } from "@tagworth/rules/account";
 import { useEffect, useRef, useState } from "react";
 import { BackHandler, StyleSheet, View } from "react-native";
-import { OtpInput } from "react-native-otp-entry";
 import { useRequestCode, useVerifyCode } from "../../Api/auth";
 import Button from "../../Components/Button";
 import ErrorNotice from "../../Components/ErrorNotice";
 import Heading from "../../Components/Heading";
 import Notice from "../../Components/Notice";
 import Text from "../../Components/Text";
-import { colors, radius, space, textStyles } from "../../Config/theme";
+import { space } from "../../Config/theme";
+import CodeInput from "./CodeInput";
 
-const CodeStep = ({ email, onBack }) => {
+const CodeStep = ({ email, onResent, onBack }) => {
     const input = useRef(null);
     const [code, setCode] = useState("");
     const verify = useVerifyCode();
@@ -43,7 +43,7 @@ const CodeStep = ({ email, onBack }) => {
 
     const sendAnother = () => {
         startOver();
-        resend.mutate(email);
+        resend.mutate(email, { onSuccess: () => onResent(email) });
     };
 
     return (
@@ -51,22 +51,14 @@ const CodeStep = ({ email, onBack }) => {
             <View>
                 <Heading>Check your email</Heading>
                 <Text color="muted">
-                    We sent a code to {email}. It works for {CODE_MINUTES}{" "}
-                    minutes.
+                    Enter the code we sent to {email}. It works for{" "}
+                    {CODE_MINUTES} minutes.
                 </Text>
             </View>
-            <OtpInput
+            <CodeInput
                 ref={input}
-                numberOfDigits={CODE_LENGTH}
-                focusColor={colors.primary}
-                textInputProps={{ "aria-label": "Sign-in code" }}
-                textProps={{ maxFontSizeMultiplier: 1.3 }}
-                theme={{
-                    containerStyle: styles.digits,
-                    pinCodeContainerStyle: styles.digitBox,
-                    pinCodeTextStyle: styles.digit,
-                }}
-                onTextChange={setCode}
+                code={code}
+                onChange={setCode}
                 onFilled={submit}
             />
             <ErrorNotice error={error} />
@@ -94,14 +86,6 @@ const CodeStep = ({ email, onBack }) => {
 export default CodeStep;
 
 const styles = StyleSheet.create({
-    digits: { gap: 6 },
-    digitBox: {
-        flex: 1,
-        height: 52,
-        borderColor: colors.border,
-        borderRadius: radius.control,
-    },
-    digit: { ...textStyles.title, color: colors.ink },
     links: {
         flexDirection: "row",
         flexWrap: "wrap",

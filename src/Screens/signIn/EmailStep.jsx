@@ -1,9 +1,11 @@
 import { codeRequestSchema } from "@tagworth/rules/account";
+import { StyleSheet } from "react-native";
 import { useRequestCode } from "../../Api/auth";
 import Button from "../../Components/Button";
 import TextField from "../../Components/form/TextField";
 import { fieldOf, useForm } from "../../Components/form/useForm";
 import Notice from "../../Components/Notice";
+import { space } from "../../Config/theme";
 import PasskeyButton from "./PasskeyButton";
 
 const EmailStep = ({ email, onSent }) => {
@@ -13,9 +15,16 @@ const EmailStep = ({ email, onSent }) => {
         schema: codeRequestSchema,
         async onSubmit(values) {
             await requestCode.mutateAsync(values.email);
-            onSent(values.email);
+            await onSent(values.email);
         },
     });
+
+    // Asking again would replace the code that the user already has.
+    const skipSending = () => {
+        if (codeRequestSchema.isValidSync(form.values))
+            onSent(codeRequestSchema.cast(form.values).email);
+        else form.setFieldTouched("email");
+    };
 
     return (
         <>
@@ -37,9 +46,20 @@ const EmailStep = ({ email, onSent }) => {
                 busy={form.isSubmitting}
                 onPress={form.submitForm}
             />
+            <Button
+                label="I already have a code"
+                variant="link"
+                disabled={form.isSubmitting}
+                style={styles.link}
+                onPress={skipSending}
+            />
             <PasskeyButton />
         </>
     );
 };
 
 export default EmailStep;
+
+const styles = StyleSheet.create({
+    link: { marginVertical: -space.sm },
+});

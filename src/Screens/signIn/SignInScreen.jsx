@@ -21,12 +21,15 @@ import EmailStep from "./EmailStep";
 const SignInScreen = () => {
     const insets = useSafeAreaInsets();
     const expiredEmail = useSession(session => session.expiredEmail);
+    const wasDeleted = useSession(session => session.wasDeleted);
+    const codeSentTo = useSession(session => session.codeSentTo);
+    const awaitCode = useSession(session => session.awaitCode);
+    const stopAwaitingCode = useSession(session => session.stopAwaitingCode);
     const [email, setEmail] = useState(expiredEmail ?? "");
-    const [isCodeSent, setIsCodeSent] = useState(false);
 
-    const askForCode = address => {
-        setEmail(address);
-        setIsCodeSent(true);
+    const changeEmail = () => {
+        setEmail(codeSentTo);
+        stopAwaitingCode();
     };
 
     return (
@@ -58,16 +61,20 @@ const SignInScreen = () => {
                     </Text>
 
                     <Card style={styles.card}>
-                        {expiredEmail && !isCodeSent && (
+                        {expiredEmail && !codeSentTo && (
                             <Notice message="Your session has ended. Sign in again, and any waiting changes will sync." />
                         )}
-                        {isCodeSent ? (
+                        {wasDeleted && !codeSentTo && (
+                            <Notice message="Your account was deleted, so its records have been erased from this phone." />
+                        )}
+                        {codeSentTo ? (
                             <CodeStep
-                                email={email}
-                                onBack={() => setIsCodeSent(false)}
+                                email={codeSentTo}
+                                onResent={awaitCode}
+                                onBack={changeEmail}
                             />
                         ) : (
-                            <EmailStep email={email} onSent={askForCode} />
+                            <EmailStep email={email} onSent={awaitCode} />
                         )}
                     </Card>
 

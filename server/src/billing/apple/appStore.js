@@ -1,10 +1,12 @@
 import { X509Certificate } from "@peculiar/x509";
 import { findProduct, isPlan } from "@tagworth/rules/products";
-import { invalidReceipt } from "../refusals.js";
+import { InvalidReceipt } from "../refusals.js";
 import { readSignedData } from "./signedData.js";
 
 // App Review buys in the sandbox against the production server.
 const ENVIRONMENTS = ["Production", "Sandbox"];
+// Apple gives a percentage in thousandths.
+const HUNDRED_PERCENT = 100_000;
 
 const dateOrNull = time => (time ? new Date(time) : null);
 
@@ -14,11 +16,15 @@ export function appStore({ bundleId, rootCertificate }) {
 
     async function readTransaction(jws) {
         const transaction = await readSignedData(jws, root);
+        const { bundleId: app, environment, productId } = transaction;
         const isOurs =
-            transaction.bundleId === bundleId &&
-            ENVIRONMENTS.includes(transaction.environment) &&
-            findProduct(transaction.productId);
-        if (!isOurs) throw invalidReceipt();
+            app === bundleId &&
+            ENVIRONMENTS.includes(environment) &&
+            findProduct(productId);
+        if (!isOurs)
+            throw new InvalidReceipt(
+                `Apple signed it for ${productId} of ${app}, in ${environment}.`,
+            );
         return statementOf(transaction);
     }
 
@@ -57,6 +63,25 @@ function statementOf(transaction) {
         purchasedAt: new Date(transaction.purchaseDate),
         statedAt: new Date(transaction.signedDate),
         expiresAt: dateOrNull(transaction.expiresDate),
-        isRevoked: Boolean(transaction.revocationDate),
+        ...refundOf(transaction),
     };
+}
+
+/** A prorated refund leaves the rest of a pack. Of a plan, it pays back the time left, and so ends it. */
+function refundOf({
+    productId,
+    revocationDate,
+    revocationType,
+    revocationPercentage,
+}) {
+    const leavesCredits =
+        revocationType === "REFUND_PRORATED" &&
+        revocationPercentage < HUNDRED_PERCENT &&
+        !isPlan(productId);
+    return leavesCredits
+        ? {
+              isRevoked: false,
+              refundedShare: revocationPercentage / HUNDRED_PERCENT,
+          }
+        : { isRevoked: Boolean(revocationDate) };
 }

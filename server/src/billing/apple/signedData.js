@@ -1,6 +1,6 @@
 import { BasicConstraintsExtension, X509Certificate } from "@peculiar/x509";
 import { compactVerify, decodeProtectedHeader } from "jose";
-import { invalidReceipt } from "../refusals.js";
+import { InvalidReceipt } from "../refusals.js";
 
 // Apple's root also vouches for developers' certificates. Only the App Store's carry these marks.
 const STORE_SIGNER_OID = "1.2.840.113635.100.6.11.1";
@@ -9,7 +9,10 @@ const INTERMEDIATE_OID = "1.2.840.113635.100.6.2.1";
 /** The payload of a JWS that the App Store signed. The root inside the token is never trusted. */
 export async function readSignedData(jws, root) {
     const payload = await trustedPayload(jws, root).catch(() => null);
-    if (!payload) throw invalidReceipt();
+    if (!payload)
+        throw new InvalidReceipt(
+            "Its signature does not lead to APPLE_ROOT_CERT_FILE.",
+        );
     return payload;
 }
 

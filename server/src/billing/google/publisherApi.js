@@ -6,22 +6,51 @@ const SCOPE = "https://www.googleapis.com/auth/androidpublisher";
 // A sign-in and a lookup must both fit in the 15 seconds that the app waits.
 const TIMEOUT_MS = 7000;
 
-/** Gives a function that reads a path under the app's purchases in the Play Developer API. */
+/** A failed call to Google. Unlike axios's own error, it gives Google's reason and holds no credentials. */
+class PlayError extends Error {
+    constructor({ message, response }) {
+        const { error, error_description: description } = response?.data ?? {};
+        // Google's sign-in names its error in a string, and the API describes it in an object.
+        const [reason, explanation] =
+            typeof error === "string"
+                ? [error, description]
+                : [error?.errors?.[0]?.reason ?? error?.status, error?.message];
+
+        super([message, reason, explanation].filter(Boolean).join(": "));
+        this.httpStatus = response?.status;
+        this.reason = reason;
+    }
+}
+
+/** Calls paths under the app's purchases in the Play Developer API. */
 export function publisherApi({ apiUrl, packageName, serviceAccount }) {
     const purchasesUrl = `${apiUrl}/androidpublisher/v3/applications/${packageName}/purchases`;
     let access = null;
 
-    return async function read(path, now, params) {
+    async function call(path, now, request) {
         if (!access || access.renewAt <= now)
             access = await signIn(serviceAccount, now);
 
-        const { data } = await axios.get(`${purchasesUrl}/${path}`, {
-            params,
+        return askGoogle({
+            ...request,
+            url: `${purchasesUrl}/${path}`,
             headers: { Authorization: `Bearer ${access.token}` },
-            timeout: TIMEOUT_MS,
         });
-        return data;
+    }
+
+    return {
+        get: (path, now, params) => call(path, now, { method: "GET", params }),
+        post: (path, now) => call(path, now, { method: "POST", data: {} }),
     };
+}
+
+async function askGoogle(request) {
+    try {
+        const { data } = await axios({ ...request, timeout: TIMEOUT_MS });
+        return data;
+    } catch (error) {
+        throw new PlayError(error);
+    }
 }
 
 async function signIn(serviceAccount, now) {
@@ -38,8 +67,10 @@ async function signIn(serviceAccount, now) {
     });
 
     try {
-        const { data } = await axios.post(serviceAccount.token_uri, form, {
-            timeout: TIMEOUT_MS,
+        const data = await askGoogle({
+            method: "POST",
+            url: serviceAccount.token_uri,
+            data: form,
         });
         return {
             token: data.access_token,
