@@ -1,5 +1,7 @@
+const { readdirSync } = require("node:fs");
 const js = require("@eslint/js");
 const reactNative = require("@react-native/eslint-config/flat");
+const importPlugin = require("eslint-plugin-import");
 const globals = require("globals");
 
 const REACT_FILES = [
@@ -43,6 +45,33 @@ const mayNotImport = (...folders) => ({
     ],
 });
 
+/** Zones in which each of `layers` imports only those before it among the folders of `root`. */
+function layered(root, layers) {
+    const folders = readdirSync(`${__dirname}/${root}`);
+    return layers.map((layer, place) => ({
+        target: `${root}/${layer}`,
+        from: folders
+            .filter(folder => !layers.slice(0, place + 1).includes(folder))
+            .map(folder => `${root}/${folder}`),
+        message:
+            "Two folders must not import each other: see docs/architecture.md.",
+    }));
+}
+
+const LAYERS = [
+    ...layered("src", ["Config", "Api", "stores", "Components", "Screens"]),
+    ...layered("server/src", [
+        "core",
+        "account",
+        "records",
+        "auth",
+        "platforms",
+        "goals",
+        "items",
+        "photos",
+    ]),
+];
+
 module.exports = [
     { ignores: ["android/", "ios/", "**/build/", ".cache/", "vendor/"] },
     js.configs.recommended,
@@ -70,7 +99,8 @@ module.exports = [
         },
     },
     {
-        files: ["src/**/*.{js,jsx}", "rules/*.js"],
+        files: ["src/**/*.{js,jsx}", "rules/**/*.js"],
+        ignores: ["rules/test/**"],
         rules: {
             "no-restricted-globals": ["error", ...MISSING_ON_A_PHONE.globals],
             "no-restricted-properties": [
@@ -83,6 +113,23 @@ module.exports = [
                     selector: MISSING_ON_A_PHONE.iteratorHelpers,
                     message: "Hermes has no iterator helpers.",
                 },
+            ],
+        },
+    },
+    {
+        files: ["{src,server/src,rules}/**/*.{js,jsx}"],
+        plugins: { import: importPlugin },
+        settings: {
+            "import/extensions": [".js", ".jsx"],
+            "import/ignore": ["node_modules"],
+            "import/resolver": { node: { extensions: [".js", ".jsx"] } },
+        },
+        rules: {
+            "import/named": "error",
+            "import/no-cycle": ["error", { ignoreExternal: true }],
+            "import/no-restricted-paths": [
+                "error",
+                { basePath: __dirname, zones: LAYERS },
             ],
         },
     },

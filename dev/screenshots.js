@@ -17,6 +17,16 @@ const HEIGHT = PHONE.height * SCALE;
 const GAP = 24 * SCALE;
 const CORNER = 24 * SCALE;
 
+/** Leaves Home as on an ordinary day, with no passkey offer and no listings to end. */
+async function clearHome(page) {
+    await tap(page, "Dismiss");
+    const listings = page.getByRole("checkbox", { name: /End on/ });
+    await listings.first().waitFor();
+    for (const listing of await listings.all()) await listing.click();
+    await stillScreenshot(page);
+    await page.reload();
+}
+
 async function scanSample(page, sample, askingPrice) {
     await tap(page, /Scan an item|Scan another/);
     await pointCameraAt(page, sample);
@@ -93,8 +103,7 @@ try {
     await seedDemoAccount(db, clock.now());
     await db.run("update users set credits = 30");
     const page = await preview.signIn(DEMO_EMAIL, { deviceScaleFactor: SCALE });
-    // Home offers a passkey after a sign-in, but not on an ordinary day.
-    await tap(page, "Dismiss");
+    await clearHome(page);
 
     const screenshots = await takeScreenshots(page);
     const { size } = await saveSideBySide(

@@ -17,7 +17,8 @@ const api = startProcess(new URL("../dev/api/start.js", import.meta.url), {
     DATABASE_URL: database.url,
     PORT: "0",
     // A folder with no model in it, so that none is downloaded.
-    LOOK_MODEL: tmpdir(),
+    IMAGE_MODEL_SOURCE: tmpdir(),
+    MODEL_CACHE_DIR: tmpdir(),
 });
 const [, apiUrl] = await api.logs(/The API is at (\S+)\. /);
 const port = await getPort({ host: "localhost" });
@@ -51,7 +52,7 @@ test("a developer signs in with the printed code and gets a BUY", async () => {
     await page.getByLabel("Sign-in code").fill(code);
     await tap(page, /Scan an item/);
     await tap(page, "Take photo");
-    await page.getByRole("heading", { name: "Value range" }).waitFor();
+    await page.getByRole("heading", { name: "Sold comps" }).waitFor();
 
     const verdict = page
         .getByText(/^(BUY|WAIT|PASS)$/)

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { after, test } from "node:test";
 import { MINUTE_MS } from "../server/src/core/clock.js";
+import { addAuthenticator } from "./support/passkeys.js";
 import { startPreview, tap } from "./support/preview.js";
 
 const preview = await startPreview();
@@ -14,17 +15,7 @@ const ASSERT_PATH = "/auth/passkey/assert";
 async function phoneWithPasskey() {
     const email = `${randomUUID()}@example.com`;
     const page = await preview.signIn(email);
-    const devTools = await page.context().newCDPSession(page);
-    await devTools.send("WebAuthn.enable");
-    await devTools.send("WebAuthn.addVirtualAuthenticator", {
-        options: {
-            protocol: "ctap2",
-            transport: "internal",
-            hasResidentKey: true,
-            hasUserVerification: true,
-            isUserVerified: true,
-        },
-    });
+    await addAuthenticator(page);
 
     await tap(page, "Create a passkey");
     await page.getByText("Passkey created.").waitFor();
@@ -115,7 +106,8 @@ test("a passkey removed in Settings no longer signs in", async () => {
         .getByRole("button", { name: "Settings" })
         .click();
     await tap(page, /^Passkeys/);
-    await tap(page, /^Remove the passkey/);
+    await tap(page, /^Browser, Created/);
+    await tap(page, "Remove this passkey");
     await tap(page, "Remove passkey");
     await page.getByText("No passkeys yet").waitFor();
 

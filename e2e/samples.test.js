@@ -1,9 +1,8 @@
 // The sample photos, through the real recogniser and against the sample sales.
 import assert from "node:assert/strict";
-import { readFile } from "node:fs/promises";
 import { after, test } from "node:test";
 import { startBackend } from "../dev/testRig/backend.js";
-import { scan } from "../server/test/support/scans.js";
+import { scanSample } from "./support/sampleScans.js";
 
 const backend = await startBackend();
 after(backend.stop);
@@ -15,20 +14,19 @@ const SAMPLES = [
     ["cassette-barcode", "Maxell UR-90 Blank Cassette", "PASS"],
 ];
 
-async function scanSample(name) {
-    const photo = await readFile(
-        new URL(`../dev/samples/photos/${name}.jpg`, import.meta.url),
-    );
-    return scan(await backend.signIn(), { photos: [photo] });
-}
-
 for (const [name, ...expected] of SAMPLES) {
     test(`the sample ${name} is a ${expected[1]}`, async () => {
-        const { title, verdict } = await scanSample(name);
+        const { title, verdict } = await scanSample(
+            await backend.signIn(),
+            name,
+        );
         assert.deepEqual([title, verdict], expected);
     });
 }
 
 test("the sample blank-wall is not recognised", async () => {
-    assert.equal((await scanSample("blank-wall")).failure, "unrecognised");
+    assert.equal(
+        (await scanSample(await backend.signIn(), "blank-wall")).failure,
+        "unrecognised",
+    );
 });

@@ -14,9 +14,14 @@ export function createDevice() {
     const keptPhotos = new Map();
     const capture = jest.fn(async () => samplePhoto("canon-box"));
 
-    const Viewfinder = ({ ref, isActive }) => {
+    const Viewfinder = ({ ref, isActive, onBarcodes }) => {
         useImperativeHandle(ref, () => ({ capture }));
-        return <View testID={isActive ? "running camera" : "stopped camera"} />;
+        return (
+            <View
+                testID={isActive ? "running camera" : "stopped camera"}
+                onBarcodes={onBarcodes}
+            />
+        );
     };
 
     return {
@@ -28,6 +33,8 @@ export function createDevice() {
             capture,
             useAccess: jest.fn(() => ({ status: "granted", hasTorch: true })),
         },
+        clipboard: { copy: jest.fn() },
+        haptics: { buzz: jest.fn() },
         gallery: {
             pickPhoto: jest.fn(async () => null),
             takePhoto: jest.fn(async () => null),
@@ -35,6 +42,8 @@ export function createDevice() {
         files: {
             pickCsv: jest.fn(async () => null),
             shareCsv: jest.fn(async () => {}),
+            sharePdf: jest.fn(async () => {}),
+            shareDownload: jest.fn(async () => {}),
         },
         passkeys: {
             isSupported: jest.fn(async () => false),

@@ -1,5 +1,5 @@
 import pg from "pg";
-import { migrate } from "../../server/src/core/migrate.js";
+import { upgrade } from "../../server/src/upgrade.js";
 
 const NO_SUCH_DATABASE = "3D000";
 
@@ -18,7 +18,7 @@ export async function prepareDatabase(databaseUrl) {
         );
         process.exit(1);
     }
-    await migrate(databaseUrl);
+    await upgrade(databaseUrl);
 }
 
 async function createIfMissing(url) {

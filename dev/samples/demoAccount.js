@@ -1,13 +1,19 @@
 import { addMonths, dateIn, monthOf } from "@tagworth/rules/dates";
 import { PLATFORM_PRESETS } from "@tagworth/rules/platforms";
+import { kindNamed } from "@tagworth/rules/records/kinds";
 import { findOrCreateUser } from "../../server/src/account/store.js";
 import { saveGoal } from "../../server/src/goals/store.js";
-import { saveItems } from "../../server/src/items/store.js";
 import { addPlatform } from "../../server/src/platforms/store.js";
-import { rebuildSnapshots } from "../../server/src/snapshots/store.js";
-import { DEMO_PLATFORM_NAMES, demoItems } from "./demoItems.js";
+import { saveRecords } from "../../server/src/records/store.js";
+import { demoBooks } from "./demoBooks.js";
+import { DEMO_PLATFORM_NAMES } from "./demoItems.js";
 
 export const DEMO_EMAIL = "demo@example.com";
+
+export async function saveDemoBooks(tx, userId, books, now) {
+    for (const [name, records] of Object.entries(books))
+        await saveRecords(tx, kindNamed(name), userId, records, now);
+}
 
 /** Makes an account with a year of made-up business. One that exists already is left as it is. */
 export function seedDemoAccount(db, now) {
@@ -27,17 +33,21 @@ export function seedDemoAccount(db, now) {
         for (const preset of PLATFORM_PRESETS.filter(({ name }) =>
             DEMO_PLATFORM_NAMES.has(name),
         )) {
-            platforms.push(await addPlatform(tx, user.id, preset));
+            platforms.push(await addPlatform(tx, user.id, preset, now));
         }
-        await saveItems(tx, user.id, demoItems(platforms, today), now);
-        await rebuildSnapshots(tx, user, today);
+        await saveDemoBooks(tx, user.id, demoBooks(platforms, today), now);
 
         for (let monthsAgo = 0; monthsAgo < 12; monthsAgo++) {
-            await saveGoal(tx, user, {
-                month: monthOf(addMonths(today, -monthsAgo)),
-                profitTarget: 1000_00 - monthsAgo * 50_00,
-                itemsSoldTarget: 40 - monthsAgo * 2,
-            });
+            await saveGoal(
+                tx,
+                user,
+                {
+                    month: monthOf(addMonths(today, -monthsAgo)),
+                    profitTarget: 1000_00 - monthsAgo * 50_00,
+                    itemsSoldTarget: 40 - monthsAgo * 2,
+                },
+                now,
+            );
         }
     });
 }

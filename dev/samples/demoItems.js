@@ -2,11 +2,16 @@
 import { createHash, randomUUID } from "node:crypto";
 import { addDays } from "@tagworth/rules/dates";
 import { BLANK_ITEM } from "@tagworth/rules/items";
+import { listedOnOnly, listingsToEnd } from "@tagworth/rules/listings";
+import { rising } from "@tagworth/rules/lists";
 import { feesOn } from "@tagworth/rules/platforms";
+import { judge } from "@tagworth/rules/verdict";
 import { PRODUCTS_BY_CATEGORY } from "./products.js";
 
 const DAYS = 365;
 const ITEM_COUNT = 420;
+const BINS = ["A1", "A2", "A12", "B1", "B2", "C4", "Garage shelf"];
+const TARGETS = { roiTargetPct: 50, minProfit: 5_00 };
 
 // What each source asks, as a share of the price that an item sells for.
 const SOURCES = [
@@ -123,8 +128,70 @@ function itemOf(number, platforms, today) {
         : { ...listed, ...saleOf(listPrice, soldDate, platform, chance) };
 }
 
+function scanVerdictOf({ cost, listPrice, currency }, platform) {
+    const figures = {
+        compCount: 12,
+        compMedian: listPrice + 1,
+        confidence: "high",
+    };
+    const { verdict, reason, maxBuy } = judge({
+        figures,
+        askingPrice: cost,
+        platform,
+        targets: TARGETS,
+        currency,
+    });
+    return {
+        verdict,
+        reason,
+        maxBuy: maxBuy > 0 ? maxBuy : null,
+        compMedian: figures.compMedian,
+    };
+}
+
+/** A listing that lasted a month started a few dollars higher. */
+function markdownsOf({ listPrice, listedDate, soldDate }, today) {
+    const until = addDays(listedDate, 30);
+    return until < (soldDate ?? today)
+        ? [{ listPrice: listPrice + 5_00, listedDate, until }]
+        : [];
+}
+
+/** The item with a bin, a SKU and, once listed, perhaps a second platform. */
+function shelved(item, number, platforms, today) {
+    if (item.status === "sourced") return item;
+
+    const chance = chanceFor(`shelf ${number}`);
+    const platform = platforms.find(({ id }) => id === item.platformId);
+    const isCrossListed = item.status !== "unsold" && chance.next() < 0.6;
+    return {
+        ...item,
+        ...(isCrossListed &&
+            listedOnOnly(item, [platform.id, chance.oneOf(platforms).id])),
+        bin: chance.oneOf(BINS),
+        sku: `TW-${1000 + ITEM_COUNT - number}`,
+        scanVerdict: scanVerdictOf(item, platform),
+        earlierListings: markdownsOf(item, today),
+    };
+}
+
+/** Every sale but the last two has had its other listings ticked off. */
+function withListingsEnded(items) {
+    const ticked = items
+        .filter(item => listingsToEnd(item).length > 0)
+        .sort((a, b) => rising(a.soldDate, b.soldDate))
+        .slice(0, -2);
+    return items.map(item =>
+        ticked.includes(item)
+            ? { ...item, ...listedOnOnly(item, [item.platformId]) }
+            : item,
+    );
+}
+
 export function demoItems(platforms, today) {
-    return Array.from({ length: ITEM_COUNT }, (_, number) =>
-        itemOf(number, platforms, today),
+    return withListingsEnded(
+        Array.from({ length: ITEM_COUNT }, (_, number) =>
+            shelved(itemOf(number, platforms, today), number, platforms, today),
+        ),
     );
 }

@@ -1,5 +1,5 @@
 // Made-up prices for things that people commonly resell. A product is
-// [title, usual price in dollars, sales in the last 90 days, barcode].
+// [title, usual price in dollars, used sales in the last 90 days, barcode].
 export const PRODUCTS_BY_CATEGORY = {
     Cameras: [
         ["Canon AE-1 35mm Film Camera", 142, 14],
@@ -65,6 +65,7 @@ export const PRODUCTS_BY_CATEGORY = {
         ["CorningWare Blue Cornflower Casserole", 18, 15],
         ["Fire-King Jadeite Mug", 37, 10],
         ["Fiestaware Disc Pitcher", 32, 8],
+        ["Fiestaware Turquoise Teapot", 44, 7],
         ["Le Creuset Round Dutch Oven", 155, 16],
         ["Staub Cocotte Dutch Oven", 128, 7],
         ["Griswold No 8 Cast Iron Skillet", 76, 13],

@@ -1,6 +1,8 @@
 import { dateIn } from "@tagworth/rules/dates";
+import { loadOcr } from "../../server/src/recognition/models/ocr.js";
+import { createRecogniser } from "../../server/src/recognition/recogniser.js";
 import { startTestServer } from "../../server/test/support/server.js";
-import { loadDevRecogniser } from "../api/recogniser.js";
+import { devSettings } from "../api/settings.js";
 import { fakeStores } from "../billing/verifier.js";
 import { seedSampleSales } from "../samples/sales.js";
 
@@ -10,7 +12,8 @@ export async function startBackend(settings) {
     const { db, log, clock } = server;
     await seedSampleSales(db, dateIn("UTC", clock.now()));
 
-    const recogniser = await loadDevRecogniser({ db, log, look: false });
+    const ocr = await loadOcr(devSettings);
+    const recogniser = createRecogniser({ db, log, ocr, imageModel: null });
     await server.startWorker({ recogniser });
 
     return {

@@ -1,6 +1,6 @@
 // Jest cannot load the server's ES modules, so it runs the backend here and steers it over HTTP.
 import Fastify from "fastify";
-import { addSales } from "../../server/src/comps/store.js";
+import { storeSales } from "../../server/test/support/marketData.js";
 import { startBackend } from "./backend.js";
 
 const backend = await startBackend();
@@ -15,7 +15,7 @@ control.post("/code", async ({ body }) => ({
 }));
 control.post("/sql", ({ body }) => backend.db.rows(body.text, body.values));
 control.post("/sales", async ({ body }) => ({
-    added: await addSales(backend.db, body),
+    added: await storeSales(backend.db, body),
 }));
 
 process.send({

@@ -96,7 +96,7 @@ export function pointCameraAt(page, sample) {
 export async function chooseCsv(page, text) {
     const [chooser] = await Promise.all([
         page.waitForEvent("filechooser"),
-        tap(page, "Choose a CSV file"),
+        tap(page, "Choose a file"),
     ]);
     await chooser.setFiles({
         name: "flips.csv",

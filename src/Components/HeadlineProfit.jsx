@@ -6,7 +6,7 @@ import Tag from "./Tag";
 import Text from "./Text";
 
 /** The profit on a gradient card. Red is unreadable there, so a loss gets a red tag beside it. */
-const HeadlineProfit = ({ totals, currency, style }) => {
+const HeadlineProfit = ({ label = "Profit", totals, currency, style }) => {
     const amount = isProfitUnknown(totals)
         ? "Unknown"
         : moneyText(totals.profit, currency);
@@ -14,7 +14,7 @@ const HeadlineProfit = ({ totals, currency, style }) => {
         <View
             accessible
             role="group"
-            aria-label={`Profit: ${amount}`}
+            aria-label={`${label}: ${amount}`}
             style={[styles.line, style]}
         >
             <Text

@@ -5,7 +5,10 @@ import { endpoints } from "../Config/endpoints";
 import { colors, radius } from "../Config/theme";
 import Icon from "./Icon";
 
-/** A photo by id: from the phone while it waits to upload, otherwise from the server. */
+/**
+ * A photo by id: from the phone while it has the file, otherwise from the server. A thumbnail is
+ * cropped to fill its frame, and a full-size photo is shown whole.
+ */
 const Photo = ({ photoId, size = 56, isFullSize = false, style }) => {
     const { apiUrl, RemoteImage } = useServices();
     const { authHeaders, photos } = useAccountScope();
@@ -14,12 +17,13 @@ const Photo = ({ photoId, size = 56, isFullSize = false, style }) => {
         queryFn: () => photos.uriOf(photoId),
         enabled: Boolean(photoId),
         networkMode: "always",
-        // The phone's copy goes as soon as it has been uploaded.
+        // The phone's copy can go at any time after its upload.
         staleTime: 0,
         gcTime: 0,
     });
     const remoteUri =
         apiUrl + endpoints.photo(photoId) + (isFullSize ? "" : "?size=thumb");
+    const imageStyle = [StyleSheet.absoluteFill, isFullSize && styles.whole];
 
     return (
         <View
@@ -28,17 +32,14 @@ const Photo = ({ photoId, size = 56, isFullSize = false, style }) => {
         >
             <Icon name="image" color="border" />
             {localUri && (
-                <Image
-                    source={{ uri: localUri }}
-                    style={StyleSheet.absoluteFill}
-                />
+                <Image source={{ uri: localUri }} style={imageStyle} />
             )}
             {isFetched && !localUri && (
                 <RemoteImage
                     key={photoId}
                     uri={remoteUri}
                     headers={authHeaders}
-                    style={StyleSheet.absoluteFill}
+                    style={imageStyle}
                 />
             )}
         </View>
@@ -55,4 +56,5 @@ const styles = StyleSheet.create({
         borderRadius: radius.control,
         backgroundColor: colors.fill,
     },
+    whole: { resizeMode: "contain" },
 });

@@ -1,7 +1,6 @@
 import { ScrollView, StyleSheet, View } from "react-native";
-import { colors, radius, space } from "../Config/theme";
-import Text from "./Text";
-import Touchable from "./Touchable";
+import { space } from "../Config/theme";
+import Pill from "./Pill";
 
 /**
  * A scrolling line of `{ value, label }` pills. With `selected` they are a choice of one;
@@ -21,32 +20,17 @@ const Pills = ({ label, options, selected, onSelect }) => {
                 aria-label={label}
                 style={styles.line}
             >
-                {options.map(option => {
-                    const isSelected = option.value === selected;
-                    return (
-                        <Touchable
-                            key={option.value}
-                            role={isChoice ? "radio" : "button"}
-                            aria-checked={isChoice ? isSelected : undefined}
-                            style={styles.target}
-                            onPress={() => onSelect(option.value)}
-                        >
-                            <View
-                                style={[
-                                    styles.pill,
-                                    isSelected && styles.selected,
-                                ]}
-                            >
-                                <Text
-                                    variant="label"
-                                    color={isSelected ? "inverse" : "ink"}
-                                >
-                                    {option.label}
-                                </Text>
-                            </View>
-                        </Touchable>
-                    );
-                })}
+                {options.map(option => (
+                    <Pill
+                        key={option.value}
+                        label={option.label}
+                        role={isChoice ? "radio" : "button"}
+                        isChecked={
+                            isChoice ? option.value === selected : undefined
+                        }
+                        onPress={() => onSelect(option.value)}
+                    />
+                ))}
             </View>
         </ScrollView>
     );
@@ -57,12 +41,4 @@ export default Pills;
 const styles = StyleSheet.create({
     scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
     line: { flexDirection: "row", gap: space.sm, paddingHorizontal: space.lg },
-    target: { justifyContent: "center" },
-    pill: {
-        paddingHorizontal: 14,
-        paddingVertical: space.sm,
-        borderRadius: radius.pill,
-        backgroundColor: colors.fill,
-    },
-    selected: { backgroundColor: colors.primary },
 });

@@ -9,9 +9,16 @@ export const SessionContext = createContext(null);
 export const useSession = selector =>
     useStore(useContext(SessionContext), selector);
 
-/** What belongs to the signed-in account alone: `{ api, authHeaders, storage, photos }`. */
+/** What belongs to the signed-in account alone: `{ account, api, authHeaders, storage, photos }`. */
 export const AccountScopeContext = createContext(null);
 export const useAccountScope = () => useContext(AccountScopeContext);
+
+/** The account's sync engine. `stores/sync/engine.js` lists its actions. */
+export const SyncContext = createContext(null);
+export const useSync = () => useContext(SyncContext);
+
+export const ScanStoreContext = createContext(null);
+export const useScanStore = () => useContext(ScanStoreContext);
 
 /** A function that shows a short confirmation. */
 export const ToastContext = createContext(null);

@@ -15,25 +15,26 @@ export const endpoints = {
 
     account: "/account",
     usage: "/usage",
-    platforms: "/platforms",
-    platform: id => `/platforms/${id}`,
     verifyPurchase: "/billing/verify",
 
     scans: "/scans",
     scan: id => `/scans/${id}`,
     scanTitle: id => `/scans/${id}/title`,
+    scanCondition: id => `/scans/${id}/condition`,
+    scanPhotos: id => `/scans/${id}/photos`,
     scanComps: id => `/scans/${id}/comps`,
     scanComp: (id, compId) => `/scans/${id}/comps/${compId}`,
     photo: id => `/photos/${id}`,
 
-    items: "/items",
-    item: id => `/items/${id}`,
+    sync: "/sync",
     importItems: "/items/import",
+    imports: "/imports",
+    import: id => `/imports/${id}`,
     exportItems: "/items/export",
 
-    goals: "/goals",
-    goal: month => `/goals/${month}`,
-    snapshots: "/snapshots",
+    yearReportPdf: "/year-report/pdf",
+    exportLedger: "/ledger/export",
+    exportReceipts: year => `/receipts/export?year=${year}`,
     assistant: "/assistant",
     chat: "/chat",
 };

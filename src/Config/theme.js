@@ -3,6 +3,7 @@ export const colors = {
     primary: "#1565C0",
     primaryDark: "#0D47A1",
     primaryLight: "#1976D2",
+    primarySoft: "#90CAF9",
     primaryTint: "#E3F2FD",
     primaryTrack: "#BBDEFB",
     highlight: "#FFD54F",
@@ -39,6 +40,18 @@ export const tones = {
     loss: { ink: colors.loss, tint: colors.lossTint },
     header: { ink: colors.inverse, tint: colors.primaryDark },
     night: { ink: colors.inverse, tint: colors.nightRaised },
+};
+
+/** Where revenue went, in Analytics. They only decorate: each stands beside its name and amount. */
+export const swatches = {
+    cost: colors.primaryDark,
+    fees: "#2196F3",
+    shipping: colors.primarySoft,
+    refunds: "#E57373",
+    expenses: "#FFB300",
+    lost: "#8D6E63",
+    leftOut: "#BDBDBD",
+    profit: "#43A047",
 };
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };

@@ -4,6 +4,12 @@ import { SCREENS } from "./screens";
 
 const Stack = createNativeStackNavigator();
 
+const SCREEN_OPTIONS = {
+    headerShown: false,
+    // From iOS 26 a rightward drag anywhere goes back, even one along a chart. This leaves the edge swipe.
+    fullScreenGestureEnabled: false,
+};
+
 const guarded = ({ children, navigation }) => (
     <CrashGuard onLeave={navigation.canGoBack() ? navigation.goBack : null}>
         {children}
@@ -13,7 +19,7 @@ const guarded = ({ children, navigation }) => (
 const MainStack = () => (
     <Stack.Navigator
         initialRouteName="Home"
-        screenOptions={{ headerShown: false }}
+        screenOptions={SCREEN_OPTIONS}
         screenLayout={guarded}
     >
         {Object.entries(SCREENS).map(([name, component]) => (

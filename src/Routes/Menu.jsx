@@ -1,15 +1,15 @@
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useAccount } from "../Api/account";
 import { useUsage } from "../Api/usage";
 import Button from "../Components/Button";
 import Gradient from "../Components/Gradient";
 import LinkRow from "../Components/LinkRow";
 import ScansLeftTag from "../Components/ScansLeftTag";
 import Text from "../Components/Text";
-import { space } from "../Config/theme";
+import { colors, space } from "../Config/theme";
+import { useAccount } from "../stores/account";
 
-const DESTINATIONS = [
+const EVERYDAY = [
     {
         route: "Inventory",
         icon: "package",
@@ -32,13 +32,28 @@ const DESTINATIONS = [
         route: "Goals",
         icon: "target",
         title: "Goals",
-        detail: "This month's targets",
+        detail: "This month's progress",
     },
     {
         route: "Assistant",
         icon: "message-circle",
         title: "Assistant",
         detail: "Ask about your business",
+    },
+];
+
+const OCCASIONAL = [
+    {
+        route: "Expenses",
+        icon: "credit-card",
+        title: "Expenses",
+        detail: "Supplies and mileage",
+    },
+    {
+        route: "YearReport",
+        icon: "file-text",
+        title: "Year's report",
+        detail: "Ready for tax time",
     },
     {
         route: "Settings",
@@ -57,6 +72,9 @@ const Menu = ({ navigation }) => {
         navigation.navigate("Main", { screen, params });
         navigation.closeDrawer();
     };
+    const linkTo = ({ route, ...row }) => (
+        <LinkRow key={route} {...row} onPress={() => open(route)} />
+    );
 
     return (
         <View style={[styles.menu, { paddingBottom: insets.bottom }]}>
@@ -77,9 +95,9 @@ const Menu = ({ navigation }) => {
                 <ScansLeftTag tone="info" withPlan />
             </Gradient>
             <ScrollView role="navigation" contentContainerStyle={styles.links}>
-                {DESTINATIONS.map(({ route, ...row }) => (
-                    <LinkRow key={route} {...row} onPress={() => open(route)} />
-                ))}
+                {EVERYDAY.map(linkTo)}
+                <View style={styles.divider} />
+                {OCCASIONAL.map(linkTo)}
             </ScrollView>
             {usage?.plan === "free" && (
                 <Button
@@ -100,5 +118,10 @@ const styles = StyleSheet.create({
     header: { padding: space.lg, alignItems: "flex-start" },
     email: { marginBottom: space.sm, maxWidth: "100%" },
     links: { paddingHorizontal: space.lg, paddingVertical: space.xs },
+    divider: {
+        height: 1,
+        marginVertical: space.sm,
+        backgroundColor: colors.divider,
+    },
     upgrade: { margin: space.lg },
 });

@@ -4,7 +4,9 @@ import {
     NavigationContainer,
 } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
-import { useTimeZoneSync } from "../Api/account";
+import { useTimeZoneSync } from "../stores/account";
+import { useNoticeToast } from "../stores/notices";
+import { useRetryWhenPaidFor } from "../stores/scans";
 import MainStack from "./MainStack";
 import Menu from "./Menu";
 
@@ -23,6 +25,8 @@ const optionsFor = ({ route }) => ({
 
 const MenuDrawer = () => {
     useTimeZoneSync();
+    useNoticeToast();
+    useRetryWhenPaidFor();
     return (
         <NavigationContainer>
             <Drawer.Navigator drawerContent={drawerContent}>

@@ -15,6 +15,14 @@ async function choosePhoto() {
     return file && URL.createObjectURL(file);
 }
 
+function download(name, contents, type) {
+    const href = URL.createObjectURL(new Blob([contents], { type }));
+    Object.assign(document.createElement("a"), {
+        href,
+        download: name,
+    }).click();
+}
+
 export const gallery = { pickPhoto: choosePhoto, takePhoto: choosePhoto };
 
 export const files = {
@@ -23,13 +31,14 @@ export const files = {
         return file && { name: file.name, size: file.size, part: file };
     },
 
-    async shareCsv({ name, text }) {
-        const href = URL.createObjectURL(
-            new Blob([text], { type: "text/csv" }),
-        );
-        Object.assign(document.createElement("a"), {
-            href,
-            download: name,
-        }).click();
+    shareCsv: async ({ name, text }) => download(name, text, "text/csv"),
+    sharePdf: async ({ name, bytes }) =>
+        download(name, bytes, "application/pdf"),
+
+    async shareDownload({ name, type, url, headers }) {
+        const response = await fetch(url, { headers });
+        if (!response.ok)
+            throw new Error("Couldn't share the file. Try again.");
+        download(name, await response.blob(), type);
     },
 };

@@ -9,6 +9,7 @@ async function answerOf(prompt) {
 }
 
 export const passkeys = {
+    phoneName: "Browser",
     isSupported: async () =>
         Boolean(window.PublicKeyCredential?.parseCreationOptionsFromJSON),
     create: options =>

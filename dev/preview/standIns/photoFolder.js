@@ -1,4 +1,4 @@
-import { UPLOADED_PHOTO } from "../../../src/Config/photos";
+import { FULL_PHOTO } from "../../../src/Config/photos";
 
 /** Keeps photos in the browser's Cache Storage, which outlasts a reload. */
 export function photoFolder(accountId) {
@@ -7,9 +7,9 @@ export function photoFolder(accountId) {
         (await caches.match(id, { cacheName: name }))?.blob();
 
     return {
-        async keep(id, uri) {
+        async keep(id, uri, size = FULL_PHOTO) {
             const cache = await caches.open(name);
-            await cache.put(id, new Response(await shrink(uri)));
+            await cache.put(id, new Response(await shrink(uri, size)));
         },
         async uriOf(id) {
             const photo = await find(id);
@@ -21,11 +21,11 @@ export function photoFolder(accountId) {
     };
 }
 
-async function shrink(uri) {
+async function shrink(uri, { longSide, quality }) {
     const picture = await createImageBitmap(await (await fetch(uri)).blob());
     const scale = Math.min(
         1,
-        UPLOADED_PHOTO.longSide / Math.max(picture.width, picture.height),
+        longSide / Math.max(picture.width, picture.height),
     );
     const canvas = new OffscreenCanvas(
         picture.width * scale,
@@ -36,6 +36,6 @@ async function shrink(uri) {
         .drawImage(picture, 0, 0, canvas.width, canvas.height);
     return canvas.convertToBlob({
         type: "image/jpeg",
-        quality: UPLOADED_PHOTO.quality / 100,
+        quality: quality / 100,
     });
 }

@@ -83,11 +83,37 @@ const cassettePack = box(
     ${priceSticker("$1", 130, 498)}`,
 );
 
+// It has no text or barcode, so only its picture can name it.
+const teapot = `<g transform="translate(450 770)">
+    <radialGradient id="glaze" gradientUnits="userSpaceOnUse" cx="-70" cy="-70" r="330">
+        <stop stop-color="#6fd6d2"/>
+        <stop offset="0.5" stop-color="#1f9fa3"/>
+        <stop offset="1" stop-color="#0b5258"/>
+    </radialGradient>
+    <ellipse cx="30" cy="186" rx="210" ry="26" opacity="0.55" filter="url(#soft)"/>
+    <circle cx="226" cy="-10" r="84" fill="none" stroke="url(#glaze)" stroke-width="36"/>
+    <g fill="url(#glaze)">
+        <path d="M-170 96q-96-20-118-130q-10-56-62-96l50-16q52 30 70 84q14 36 54 24z"/>
+        <rect x="-118" y="140" width="236" height="52" rx="16"/>
+        <ellipse rx="212" ry="176"/>
+        <path d="M-108-150q108-96 216 0q-108 30-216 0z" stroke="#0b5258" stroke-width="4"/>
+        <circle cy="-218" r="28"/>
+    </g>
+    <path d="M-172-102q172 56 344 0M-186-82q186 60 372 0M-197-62q197 64 394 0" fill="none" stroke="#0b5258" stroke-width="4" opacity="0.5"/>
+    <ellipse cx="-104" cy="10" rx="20" ry="38" fill="#fff" opacity="0.55" filter="url(#unfocused)"/>
+</g>`;
+
 const PHOTOS = {
     "canon-box": beforeWall("#d9d2c3", onShelf(-2, cameraBox)),
     "pyrex-box": beforeWall("#b9c2bd", onShelf(1.5, bowlBox)),
     "wii-barcode": beforeWall("#b8b1a6", onShelf(2, gameCase)),
     "cassette-barcode": beforeWall("#cfd3d6", onShelf(-1.5, cassettePack)),
+    teapot: beforeWall("#d8cdbd", onShelf(-1, teapot)),
+    // The picture on the teapot's sales, taken from its other side.
+    "teapot-listing": beforeWall(
+        "#f2f2f2",
+        `<g transform="translate(900 -150) scale(-1 1)">${teapot}</g>`,
+    ),
     "blank-wall": beforeWall("#d9d2c3"),
 };
 

@@ -1,7 +1,7 @@
 import { dayText } from "@tagworth/rules/dates";
 import { useState } from "react";
-import { useToday } from "../../Api/account";
 import { useServices } from "../../Config/contexts";
+import { useToday } from "../../stores/today";
 import Labelled from "./Labelled";
 import PickerBox from "./PickerBox";
 

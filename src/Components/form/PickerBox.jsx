@@ -26,7 +26,6 @@ const PickerBox = ({
         <Text
             variant="input"
             color={text ? "ink" : "muted"}
-            numberOfLines={1}
             style={styles.text}
         >
             {text ?? placeholder}

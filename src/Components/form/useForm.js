@@ -2,7 +2,7 @@ import { useFormik } from "formik";
 
 /**
  * A formik form checked by a schema from `rules/`. `onSubmit` gets the values as the schema reads
- * them. If it throws, the message goes beside the field that the server named, or into `status`.
+ * them. If it throws, the message goes beside the field that it names, or into `status`.
  */
 export function useForm({
     initialValues,
@@ -19,7 +19,7 @@ export function useForm({
             try {
                 await onSubmit(schema.cast(values), form);
             } catch (error) {
-                const field = error.body?.field;
+                const field = error.path ?? error.body?.field;
                 if (field in values) form.setFieldError(field, error.message);
                 else form.setStatus(error.message);
             }

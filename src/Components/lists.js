@@ -1,0 +1,2 @@
+/** For `maintainVisibleContentPosition`. FlashList would hold old rows still, and hide a new one above them. */
+export const FOLLOW_THE_TOP = { disabled: true };
