@@ -49,10 +49,7 @@ export async function pullFeed(
     const sales = readSales(data, {
         layout,
         today,
-        // HTTP shows a cut only if the answer has a length or comes in chunks.
-        needsLastLineBreak: !(
-            headers["content-length"] || headers["transfer-encoding"]
-        ),
+        needsLastLineBreak: !isFramed(headers),
         onBadLine(line, reason) {
             if (++badLines <= BAD_LINES_LOGGED)
                 log.warn(`Line ${line}: ${reason}`);
@@ -63,12 +60,30 @@ export async function pullFeed(
         isFeed: true,
     });
 
+    const { etag, lastModified } = versionOfWhole(headers);
     await db.run(
         `insert into comp_feeds (url_hash, etag, last_modified) values ($1, $2, $3)
          on conflict (url_hash) do update set etag = $2, last_modified = $3`,
-        [key, headers.etag, headers["last-modified"]],
+        [key, etag, lastModified],
     );
     return { ...load, badLines };
+}
+
+/** HTTP shows a cut only if the answer has a length or comes in chunks. */
+function isFramed(headers) {
+    return (
+        Boolean(headers["content-length"]) ||
+        /chunked$/i.test(headers["transfer-encoding"])
+    );
+}
+
+/** What the next pull may be skipped by. A cut answer must never stand for the whole one. */
+function versionOfWhole(headers) {
+    if (!isFramed(headers)) return {};
+    const { etag, date, "last-modified": lastModified } = headers;
+    // A file that is still being written can grow within the same second.
+    const mayStillGrow = Date.parse(lastModified) >= Date.parse(date);
+    return mayStillGrow ? {} : { etag, lastModified };
 }
 
 async function* soldSince(date, sales) {

@@ -1,7 +1,7 @@
 // The sold listings that scans are priced from, and the loads in which they came.
 import { learnFromStore } from "../catalogue/learning/learn.js";
 import { lockCatalogue } from "../catalogue/products.js";
-import { reasonToHold } from "./loads/checks.js";
+import { reasonStillHeld, reasonToHold } from "./loads/checks.js";
 import { identifySales, receiveSales } from "./loads/incoming.js";
 import { deleteUnsoldListings, publishLoad } from "./loads/publish.js";
 import { recordLoad } from "./loads/record.js";
@@ -26,8 +26,12 @@ export function addSales(db, sales, { source, isFeed = false, isAccepted }) {
         await receiveSales(tx, sales);
         await lockCatalogue(tx);
         await identifySales(tx);
+        // Asked first, since recording a load takes its sales out of the held ones.
+        const earlierReason = await reasonStillHeld(tx);
         const load = await recordLoad(tx, { source, isFeed });
-        const holdReason = isAccepted ? null : await reasonToHold(db, tx);
+        const holdReason = isAccepted
+            ? null
+            : (earlierReason ?? (await reasonToHold(db, tx)));
         if (holdReason)
             await tx.run(
                 "update comp_loads set status = 'held', hold_reason = $2 where id = $1",

@@ -4,7 +4,7 @@ import { moneyText } from "@tagworth/rules/money";
 import { countText } from "@tagworth/rules/text";
 import { readListing } from "../../catalogue/listing.js";
 import { findComps } from "../../comps/lookup.js";
-import { twinsOf } from "./incoming.js";
+import { agree, twinsOf } from "./incoming.js";
 
 const SAMPLE_SIZE = 100;
 // One stored sale may itself be the odd one.
@@ -29,6 +29,20 @@ export async function reasonToHold(db, tx) {
         (await tinyPrices(tx)) ??
         (await farPrices(db, tx))
     );
+}
+
+/**
+ * Why earlier loads are held, if they have every change that this one would make, or null. A cut
+ * copy of a held file may have too few sales to show the fault.
+ */
+export async function reasonStillHeld(tx) {
+    const held = await tx.row(
+        `select min(hold_reason) as reason
+         from comp_loads join comp_sale_versions version on load_id = id join incoming using (fingerprint)
+         where status = 'held' and change <> 'known' and ${agree("version", "incoming")}
+         having count(*) = (select count(*) from incoming where change <> 'known')`,
+    );
+    return held?.reason ?? null;
 }
 
 const isPattern = ({ count, total }) =>

@@ -23,9 +23,11 @@ export const twinsOf = table =>
          = (${table}.title, ${table}.sold_price, ${table}.currency, ${table}.sold_date, lower(${table}.platform))
        and twin.url is not distinct from ${table}.url`;
 
+const rowOf = table => SALE_FIELDS.map(field => `${table}.${field}`);
+const hashOf = table => `md5(json_build_array(${rowOf(table)})::text)::uuid`;
+
 /** SQL for whether rows of two tables say the same of a sale. */
 export function agree(first, second) {
-    const rowOf = table => SALE_FIELDS.map(field => `${table}.${field}`);
     return `(${rowOf(first)}) is not distinct from (${rowOf(second)})`;
 }
 
@@ -60,6 +62,15 @@ async function* rowsOf(sales) {
         ];
 }
 
+const REPEATED_IDS = `
+    select id_key as fingerprint, array_agg(${hashOf("keyed")} order by line) as line_hashes
+    from keyed where id_key in (select id_key from keyed group by 1 having count(*) > 1)
+    group by 1`;
+const OWN_LINES = `coalesce(repeated.line_hashes, array[${hashOf("sale")}])`;
+// A cut copy of a file can have a sale's first lines, and lack the one that corrected them.
+const STOPS_BEFORE_A_CORRECTION = `
+    ${OWN_LINES} = stored.line_hashes[:cardinality(${OWN_LINES})] and not ${agree("sale", "stored")}`;
+
 /**
  * Fills `incoming` with each received sale's `fingerprint` and the `change` that it would make:
  * 'added', 'replaced' or 'known'. Of two lines with one id, the later stands.
@@ -70,9 +81,10 @@ export async function identifySales(tx) {
     // A file that loses its id column must not double its sales, so a line without an id is first matched to a twin.
     await tx.run(
         `create temporary table incoming on commit drop as
-         select sale.*, case when stored.fingerprint is null then 'added'
-                             when ${agree("sale", "stored")} then 'known'
-                             else 'replaced' end as change
+         select sale.*, repeated.line_hashes,
+                case when stored.fingerprint is null then 'added'
+                     when ${agree("sale", "stored")} then 'known'
+                     else 'replaced' end as change
          from (
              select distinct on (1)
                  coalesce(
@@ -86,7 +98,9 @@ export async function identifySales(tx) {
          ) sale
          left join (
              select version.* from comp_sales join comp_sale_versions version using (fingerprint, load_id)
-         ) stored using (fingerprint)`,
+         ) stored using (fingerprint)
+         left join (${REPEATED_IDS}) repeated using (fingerprint)
+         where stored.line_hashes is null or not (${STOPS_BEFORE_A_CORRECTION})`,
     );
     await tx.run("create index on incoming (fingerprint); analyze incoming");
 }

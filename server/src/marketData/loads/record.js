@@ -23,8 +23,8 @@ export async function recordLoad(tx, { source, isFeed }) {
         [source, isFeed, counts.added, counts.replaced],
     );
     await tx.run(
-        `insert into comp_sale_versions (fingerprint, load_id, ${SALE_FIELDS})
-         select fingerprint, $1, ${SALE_FIELDS} from incoming where change <> 'known' or not $2`,
+        `insert into comp_sale_versions (fingerprint, load_id, line_hashes, ${SALE_FIELDS})
+         select fingerprint, $1, line_hashes, ${SALE_FIELDS} from incoming where change <> 'known' or not $2`,
         [id, isFeed],
     );
     await tx.run("analyze comp_sale_versions (fingerprint, load_id)");
@@ -39,7 +39,7 @@ function dropWithdrawnSales(tx) {
     );
 }
 
-/** A held sale that comes again is judged with its new load, so a faulty feed leaves one load to look at. */
+/** A held sale that comes again moves to its new load, so a faulty feed leaves one load to look at. */
 async function supersedeHeldSales(tx) {
     await tx.run(
         `delete from comp_sale_versions version using comp_loads, incoming
