@@ -10,6 +10,7 @@ import viteConfig, { apiProxy } from "../../dev/preview/vite.config.js";
 import { startBackend } from "../../dev/testRig/backend.js";
 
 export const PHONE = { width: 390, height: 844 };
+export const SMALL_PHONE = { width: 320, height: 568 };
 
 // Longer than a frame on a slow machine, so that two equal pictures mean that nothing is moving.
 const STILL_MS = 250;

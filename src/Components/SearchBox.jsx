@@ -3,7 +3,7 @@ import { cardSurface } from "./Card";
 import Input from "./form/Input";
 import Icon from "./Icon";
 import IconButton from "./IconButton";
-import { radius, space } from "../Config/theme";
+import { radius, space, TOUCH_TARGET } from "../Config/theme";
 
 const SearchBox = ({ value, onChange, ...input }) => (
     <View style={styles.box}>
@@ -33,7 +33,7 @@ export default SearchBox;
 const styles = StyleSheet.create({
     box: {
         ...cardSurface,
-        minHeight: 48,
+        minHeight: TOUCH_TARGET,
         flexDirection: "row",
         alignItems: "center",
         gap: space.sm,

@@ -1,26 +1,17 @@
 import { useState } from "react";
-import { Keyboard, StyleSheet } from "react-native";
-import { cardSurface } from "../../../Components/Card";
-import IconButton from "../../../Components/IconButton";
 import Sheet from "../../../Components/Sheet";
-import { radius } from "../../../Config/theme";
 import FilterChoices from "./FilterChoices";
+import ToolButton from "./ToolButton";
 
 const FilterButton = ({ browsing: { found, filters, setFilter } }) => {
     const [isOpen, setIsOpen] = useState(false);
 
     return (
         <>
-            <IconButton
+            <ToolButton
                 icon="filter"
                 label="Filter"
-                color="primary"
-                size={20}
-                style={styles.button}
-                onPress={() => {
-                    Keyboard.dismiss();
-                    setIsOpen(true);
-                }}
+                onPress={() => setIsOpen(true)}
             />
             <Sheet
                 visible={isOpen}
@@ -41,7 +32,3 @@ const FilterButton = ({ browsing: { found, filters, setFilter } }) => {
 };
 
 export default FilterButton;
-
-const styles = StyleSheet.create({
-    button: { ...cardSurface, width: 48, borderRadius: radius.control },
-});

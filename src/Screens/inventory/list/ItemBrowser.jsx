@@ -34,6 +34,7 @@ const ItemBrowser = ({ browsing, selection }) => {
                         onChange={browsing.setTyped}
                     />
                 </View>
+                <SortButton order={order} onChange={browsing.setOrder} />
                 <FilterButton browsing={browsing} />
             </View>
             <StatusPills
@@ -48,17 +49,7 @@ const ItemBrowser = ({ browsing, selection }) => {
         <>
             {isShort && controls}
             <ActiveFilters browsing={browsing} selection={selection} />
-            {shown.length > 0 && (
-                <ListTotals
-                    items={shown}
-                    aside={
-                        <SortButton
-                            order={order}
-                            onChange={browsing.setOrder}
-                        />
-                    }
-                />
-            )}
+            {shown.length > 0 && <ListTotals items={shown} />}
         </>
     );
 
@@ -91,7 +82,7 @@ const ItemBrowser = ({ browsing, selection }) => {
 export default ItemBrowser;
 
 const styles = StyleSheet.create({
-    controls: { gap: space.sm, paddingTop: space.md, paddingBottom: space.xs },
+    controls: { gap: 6, paddingTop: space.sm, paddingBottom: space.xs },
     pinned: { paddingHorizontal: space.md },
     searchLine: { flexDirection: "row", gap: space.sm },
     search: { flex: 1 },

@@ -11,6 +11,7 @@ import Icon from "../../../Components/Icon";
 import Photo from "../../../Components/Photo";
 import Text from "../../../Components/Text";
 import Touchable from "../../../Components/Touchable";
+import { useIsShortScreen } from "../../../Components/useIsShortScreen";
 import { factsText, unbroken } from "../../../Components/wording";
 import { colors, radius, space, tones } from "../../../Config/theme";
 import { useHasWaitingEdit } from "../../../stores/records";
@@ -30,28 +31,29 @@ function ageOf(item, today) {
     return days > 0 ? countText(days, "day") : "today";
 }
 
+/** Small text, set tight so that six rows fit the smallest phone. */
+const Detail = ({ style, ...text }) => (
+    <Text
+        variant="caption"
+        color="muted"
+        style={[styles.detail, style]}
+        {...text}
+    />
+);
+
 /** "Listed 32 days · eBay +1". Only the platform's name gives way to a narrow screen. */
 const StatusLine = ({ item, facts, more }) => (
     <View style={styles.status}>
-        <Text
+        <Detail
             variant="tag"
             style={{ color: tones[STATUS_TONES[statusOf(item)]].ink }}
         >
             {statusText(item)}
-        </Text>
-        <Text
-            variant="caption"
-            color="muted"
-            numberOfLines={1}
-            style={styles.shrinks}
-        >
+        </Detail>
+        <Detail numberOfLines={1} style={styles.shrinks}>
             {facts}
-        </Text>
-        {more && (
-            <Text variant="caption" color="muted">
-                {more}
-            </Text>
-        )}
+        </Detail>
+        {more && <Detail>{more}</Detail>}
     </View>
 );
 
@@ -65,6 +67,7 @@ const ItemRow = ({
     ...presses
 }) => {
     const isWaiting = useHasWaitingEdit(item.id);
+    const isShort = useIsShortScreen();
     const { width, fontScale } = useWindowDimensions();
     const details = width / fontScale >= TWO_COLUMN_WIDTH && styles.line;
     const isCheckbox = isSelected !== undefined;
@@ -98,11 +101,15 @@ const ItemRow = ({
             role={isCheckbox ? "checkbox" : "button"}
             aria-checked={isSelected}
             aria-label={spoken.filter(Boolean).join(", ")}
-            style={[styles.row, isSelected && styles.selected]}
+            style={[
+                styles.row,
+                isShort && styles.tight,
+                isSelected && styles.selected,
+            ]}
             {...presses}
         >
             <View>
-                <Photo photoId={item.photoId} size={52} style={styles.photo} />
+                <Photo photoId={item.photoId} size={48} style={styles.photo} />
                 {isCheckbox && (
                     <CheckMark
                         isChecked={isSelected}
@@ -126,22 +133,15 @@ const ItemRow = ({
                 </View>
                 <View style={details}>
                     <StatusLine item={item} facts={facts} more={more} />
-                    <Text variant="caption" color="muted">
-                        {cost}
-                    </Text>
+                    <Detail>{cost}</Detail>
                 </View>
                 <View style={details}>
-                    <Text
-                        variant="caption"
-                        color="muted"
-                        numberOfLines={1}
-                        style={styles.shrinks}
-                    >
+                    <Detail numberOfLines={1} style={styles.shrinks}>
                         {place}
-                    </Text>
+                    </Detail>
                     {profitText && (
                         // Green is kept for money made, but an estimated loss is red.
-                        <Text
+                        <Detail
                             variant="tag"
                             color={
                                 isSold(item) || profit < 0
@@ -150,7 +150,7 @@ const ItemRow = ({
                             }
                         >
                             {profitText}
-                        </Text>
+                        </Detail>
                     )}
                 </View>
             </View>
@@ -167,13 +167,14 @@ const styles = StyleSheet.create({
         alignItems: "center",
         gap: space.sm,
         marginBottom: 6,
-        paddingVertical: 6,
+        paddingVertical: space.sm,
         paddingLeft: space.sm,
         paddingRight: 10,
         borderRadius: radius.control,
     },
+    tight: { marginBottom: space.xs, paddingVertical: 3, paddingLeft: 6 },
     selected: { backgroundColor: colors.primaryTint },
-    photo: { borderRadius: space.sm },
+    photo: { marginVertical: 3, borderRadius: space.sm },
     checkMark: { position: "absolute", top: -space.xs, left: -space.xs },
     line: {
         flexDirection: "row",
@@ -181,6 +182,7 @@ const styles = StyleSheet.create({
         justifyContent: "space-between",
         gap: 6,
     },
+    detail: { flexShrink: 0, lineHeight: 16 },
     status: { flexShrink: 1, flexDirection: "row", gap: space.xs },
     grows: { flex: 1 },
     shrinks: { flexShrink: 1 },

@@ -36,7 +36,7 @@ function totalsOf(items, returns, currency) {
 }
 
 /** What the listed items add up to, and what that leaves out. Estimates are no part of it. */
-const ListTotals = ({ items, aside }) => {
+const ListTotals = ({ items }) => {
     const { currency } = useAccount();
     const returns = useRecords(RETURNS);
     const { stock, sales, isAllStock, leftOut } = useMemo(
@@ -44,45 +44,34 @@ const ListTotals = ({ items, aside }) => {
         [items, returns, currency],
     );
 
+    const showsProfit =
+        !isAllStock && sales.itemsSold > 0 && !isProfitUnknown(sales);
+
     return (
         <View style={styles.block}>
             <View style={styles.line}>
-                <View style={styles.totals}>
-                    {stock.itemCount > 0 && (
-                        <Text variant="caption" color="muted">
-                            Portfolio value{" "}
-                            <Amount
-                                variant="strong"
-                                cents={stock.value}
-                                currency={currency}
-                            />
-                        </Text>
-                    )}
-                    {isAllStock && stock.cost > 0 && (
-                        <Text variant="caption" color="muted">
-                            Cash tied up{" "}
-                            <Amount
-                                variant="strong"
-                                cents={stock.cost}
-                                currency={currency}
-                            />
-                        </Text>
-                    )}
-                    {!isAllStock &&
-                        sales.itemsSold > 0 &&
-                        !isProfitUnknown(sales) && (
-                            <Text variant="caption" color="muted">
-                                Profit made{" "}
-                                <Amount
-                                    variant="strong"
-                                    cents={sales.profit}
-                                    currency={currency}
-                                    isProfit
-                                />
-                            </Text>
-                        )}
-                </View>
-                {aside}
+                {stock.itemCount > 0 && (
+                    <Total
+                        label="Portfolio value"
+                        cents={stock.value}
+                        currency={currency}
+                    />
+                )}
+                {isAllStock && stock.cost > 0 && (
+                    <Total
+                        label="Cash tied up"
+                        cents={stock.cost}
+                        currency={currency}
+                    />
+                )}
+                {showsProfit && (
+                    <Total
+                        label="Profit made"
+                        cents={sales.profit}
+                        currency={currency}
+                        isProfit
+                    />
+                )}
             </View>
             {leftOut.length > 0 && (
                 <Text variant="caption" color="muted">
@@ -95,8 +84,18 @@ const ListTotals = ({ items, aside }) => {
 
 export default ListTotals;
 
+const Total = ({ label, ...amount }) => (
+    <Text variant="caption" color="muted">
+        {label} <Amount variant="tag" {...amount} />
+    </Text>
+);
+
 const styles = StyleSheet.create({
-    block: { padding: space.xs, paddingTop: 0 },
-    line: { flexDirection: "row", alignItems: "center", gap: space.sm },
-    totals: { flex: 1 },
+    block: { paddingBottom: space.xs },
+    line: {
+        flexDirection: "row",
+        flexWrap: "wrap",
+        justifyContent: "space-between",
+        columnGap: space.xs,
+    },
 });

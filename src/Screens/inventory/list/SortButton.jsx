@@ -1,11 +1,7 @@
 import { ITEM_ORDERS } from "@tagworth/rules/itemList";
 import { useState } from "react";
-import { StyleSheet } from "react-native";
 import ChoiceSheet from "../../../Components/ChoiceSheet";
-import Icon from "../../../Components/Icon";
-import Text from "../../../Components/Text";
-import Touchable from "../../../Components/Touchable";
-import { space } from "../../../Config/theme";
+import ToolButton from "./ToolButton";
 
 const OPTIONS = Object.entries(ITEM_ORDERS).map(([value, { name }]) => ({
     value,
@@ -18,16 +14,12 @@ const SortButton = ({ order, onChange }) => {
 
     return (
         <>
-            <Touchable
+            <ToolButton
+                icon="arrow-down"
+                label="Sort"
                 aria-label={`Sort: ${name}`}
-                style={styles.button}
                 onPress={() => setIsOpen(true)}
-            >
-                <Text variant="tag" color="primary">
-                    {name}
-                </Text>
-                <Icon name="chevron-down" size={16} color="primary" />
-            </Touchable>
+            />
             <ChoiceSheet
                 visible={isOpen}
                 title="Sort by"
@@ -41,7 +33,3 @@ const SortButton = ({ order, onChange }) => {
 };
 
 export default SortButton;
-
-const styles = StyleSheet.create({
-    button: { flexDirection: "row", alignItems: "center", gap: space.xs },
-});
