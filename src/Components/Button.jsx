@@ -46,7 +46,7 @@ export default Button;
 
 const styles = StyleSheet.create({
     button: {
-        minHeight: 52,
+        minHeight: 48,
         flexDirection: "row",
         alignItems: "center",
         justifyContent: "center",

@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, space } from "../Config/theme";
 import IconButton from "./IconButton";
 import TopBar from "./TopBar";
+import { useIsShortScreen } from "./useIsShortScreen";
 
 /**
  * The frame of a screen: header, padded scrolling content and a fixed `footer`, all clear of the
@@ -17,6 +18,7 @@ import TopBar from "./TopBar";
 const Screen = ({ scrolls = true, footer, children, ...header }) => {
     const navigation = useNavigation();
     const { bottom } = useSafeAreaInsets();
+    const gap = useIsShortScreen() ? space.sm : space.md;
     const back = (
         <IconButton
             icon="arrow-left"
@@ -34,6 +36,7 @@ const Screen = ({ scrolls = true, footer, children, ...header }) => {
                     keyboardShouldPersistTaps="handled"
                     contentContainerStyle={[
                         styles.content,
+                        { gap, paddingTop: gap + space.xs },
                         !footer && { paddingBottom: bottom + space.lg },
                     ]}
                 >
@@ -50,7 +53,10 @@ const Screen = ({ scrolls = true, footer, children, ...header }) => {
                 <View
                     style={[
                         styles.footer,
-                        { paddingBottom: Math.max(bottom, space.md) },
+                        {
+                            paddingTop: gap,
+                            paddingBottom: Math.max(bottom, gap),
+                        },
                     ]}
                 >
                     {footer}
@@ -64,12 +70,11 @@ export default Screen;
 
 const styles = StyleSheet.create({
     screen: { flex: 1, backgroundColor: colors.page },
-    content: { flexGrow: 1, padding: space.lg, gap: space.md },
+    content: { flexGrow: 1, padding: space.lg },
     fixed: { flex: 1 },
     footer: {
         gap: space.sm,
         paddingHorizontal: space.lg,
-        paddingTop: space.md,
         borderTopWidth: 1,
         borderTopColor: colors.divider,
         backgroundColor: colors.surface,

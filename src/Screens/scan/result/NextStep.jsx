@@ -1,16 +1,13 @@
 import { canAddPhoto } from "@tagworth/rules/scans";
-import { StyleSheet } from "react-native";
 import Button from "../../../Components/Button";
-import { TOUCH_TARGET } from "../../../Config/theme";
 import AddPhotoButton from "./AddPhotoButton";
 
 /** The one thing that would firm up a result that rests on similar sales, if there is one. */
 const NextStep = ({ scan, search, onEditTitle }) => {
-    const button = { disabled: search.isRunning, style: styles.button };
     const wantsPhoto = Boolean(scan.nextPhoto) || scan.doubt === "photo";
 
     if (wantsPhoto && canAddPhoto(scan))
-        return <AddPhotoButton scan={scan} {...button} />;
+        return <AddPhotoButton scan={scan} disabled={search.isRunning} />;
     if (scan.choices.length > 0) return null;
     if (!wantsPhoto && scan.doubt !== "vague") return null;
     return (
@@ -19,13 +16,9 @@ const NextStep = ({ scan, search, onEditTitle }) => {
             icon="edit-2"
             variant="outline"
             onPress={onEditTitle}
-            {...button}
+            disabled={search.isRunning}
         />
     );
 };
 
 export default NextStep;
-
-const styles = StyleSheet.create({
-    button: { minHeight: TOUCH_TARGET },
-});

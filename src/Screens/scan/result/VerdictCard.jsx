@@ -1,8 +1,13 @@
 import { percentText } from "@tagworth/rules/money";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { profitColor } from "../../../Components/Amount";
 import { cardSurface } from "../../../Components/Card";
 import Figures from "../../../Components/Figures";
+import Icon from "../../../Components/Icon";
+import Text from "../../../Components/Text";
+import Touchable from "../../../Components/Touchable";
+import { useIsShortScreen } from "../../../Components/useIsShortScreen";
 import { amountText } from "../../../Components/wording";
 import { space } from "../../../Config/theme";
 import DealFields from "./DealFields";
@@ -30,7 +35,10 @@ function figuresOf({ suggestedList, net, estProfit, roiPct }, currency) {
     ];
 }
 
-/** `price` holds the props of the asking price's field. */
+/**
+ * `price` holds the props of the asking price's field. On a short phone the fields start folded
+ * away, to leave room for the sales.
+ */
 const VerdictCard = ({
     judgement,
     currency,
@@ -38,34 +46,81 @@ const VerdictCard = ({
     isSearching,
     onPlatform,
     children,
-}) => (
-    <View style={cardSurface}>
-        <VerdictBanner
-            judgement={judgement}
-            currency={currency}
-            isPriceUnclear={Boolean(price.error)}
-            isSearching={isSearching}
-        />
-        <View style={styles.body}>
-            <Figures figures={figuresOf(judgement, currency)} />
-            <DealFields
-                price={price}
-                platform={judgement.platform}
+}) => {
+    const canFold = useIsShortScreen();
+    const [isOpen, setIsOpen] = useState(false);
+
+    return (
+        <View style={cardSurface}>
+            <VerdictBanner
+                judgement={judgement}
                 currency={currency}
-                onPlatform={onPlatform}
+                isPriceUnclear={Boolean(price.error)}
+                isSearching={isSearching}
             />
-            {children}
+            <View style={styles.summary}>
+                <View style={styles.figures}>
+                    <Figures figures={figuresOf(judgement, currency)} />
+                </View>
+                {canFold && (
+                    <FoldButton
+                        label={
+                            judgement.estProfit === null
+                                ? "Add price"
+                                : "Adjust"
+                        }
+                        isOpen={isOpen}
+                        onPress={() => setIsOpen(!isOpen)}
+                    />
+                )}
+            </View>
+            {(isOpen || !canFold) && (
+                <View style={styles.fields}>
+                    <DealFields
+                        price={price}
+                        platform={judgement.platform}
+                        currency={currency}
+                        onPlatform={onPlatform}
+                    />
+                    {children}
+                </View>
+            )}
         </View>
-    </View>
-);
+    );
+};
 
 export default VerdictCard;
 
+const FoldButton = ({ label, isOpen, onPress }) => (
+    <Touchable aria-expanded={isOpen} style={styles.fold} onPress={onPress}>
+        <Icon
+            name={isOpen ? "chevron-up" : "sliders"}
+            size={18}
+            color="primary"
+        />
+        <Text variant="tag" color="primary">
+            {isOpen ? "Hide" : label}
+        </Text>
+    </Touchable>
+);
+
 const styles = StyleSheet.create({
-    body: {
+    summary: {
+        flexDirection: "row",
+        alignItems: "center",
+        paddingHorizontal: space.lg,
+        paddingVertical: space.xs,
+    },
+    figures: { flex: 1 },
+    fold: {
+        alignItems: "center",
+        justifyContent: "space-evenly",
+        marginLeft: space.xs,
+    },
+    fields: {
         gap: space.sm,
         paddingHorizontal: space.lg,
-        paddingTop: space.sm,
+        paddingTop: space.xs,
         paddingBottom: space.md,
     },
 });
