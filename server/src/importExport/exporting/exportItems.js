@@ -1,19 +1,14 @@
 import { itemProfit } from "@tagworth/rules/itemFigures";
-import { ITEMS } from "@tagworth/rules/items";
 import { returnsByItem, salesOfItem } from "@tagworth/rules/ledger";
 import { omit, pick, sumOf } from "@tagworth/rules/lists";
 import { decimalText } from "@tagworth/rules/money";
-import { RETURNS } from "@tagworth/rules/returns";
 import { listPlatforms } from "../../platforms/store.js";
-import { listRecords } from "../../records/store.js";
 import { guardFormula } from "../formulas.js";
 import { tagworth } from "../layouts/tagworth.js";
 import { listingsOf, platformsText } from "../platformNames.js";
 import { amount } from "../reading/columns.js";
+import { pagesOfItems } from "./pages.js";
 import { furtherRowsText, spreadsheetText } from "./spreadsheet.js";
-
-// Few enough that writing them holds up other requests for about a hundredth of a second.
-const ITEMS_PER_PAGE = 500;
 
 // New columns go at the end, so that formulas which point into an export keep working.
 const LATER_COLUMNS = [
@@ -35,22 +30,13 @@ const COLUMNS = Object.entries({
 export async function exportItems(db, userId, year) {
     const platforms = await listPlatforms(db, userId);
     const platformNames = new Map(platforms.map(({ id, name }) => [id, name]));
-    const pages = await db.rows(
-        `select string_agg(id::text, ' ') as ids
-         from (select id, (row_number() over (order by created_at, revision) - 1) / $2 as page
-               from items where user_id = $1 and deleted_at is null) numbered
-         group by page order by page`,
-        [userId, ITEMS_PER_PAGE],
-    );
+    const pages = await pagesOfItems(db, userId);
 
     async function* pagesOfText() {
         yield spreadsheetText([COLUMNS.map(([, column]) => column.names[0])]);
-        for (const page of pages) {
-            const ids = page.ids.split(" ");
-            const items = await listRecords(db, ITEMS, userId, { id: ids });
-            const returnsOf = returnsByItem(
-                await listRecords(db, RETURNS, userId, { itemId: ids }),
-            );
+        for (const readPage of pages) {
+            const { items, returns } = await readPage();
+            const returnsOf = returnsByItem(returns);
             const chosen = year
                 ? items
                       .flatMap(item => salesOfItem(item, returnsOf(item)))
@@ -68,6 +54,7 @@ function rowOf(item, itemReturns, platformNames) {
     const worked = {
         platform: platformNames.get(item.platformId),
         listings: platformsText(listingsOf(item, platformNames)),
+        updatedAt: item.updatedAt.toISOString(),
         profit: itemProfit(item),
         refunded:
             sumOf(itemReturns, ({ saleId, refund }) =>

@@ -1,5 +1,4 @@
 // What each imported row said, so that a later file changes only what is news.
-import { pick } from "@tagworth/rules/lists";
 import { tagworth } from "../layouts/tagworth.js";
 
 export const IMPORTED_ENTRIES = {
@@ -35,12 +34,10 @@ const BESIDES_THE_TITLE = ["soldDate", "soldPrice", "purchaseDate", "cost"];
 
 /** The part of an entry that is kept, as `{key, itemId, entry}`. */
 export function storedRow(entry) {
-    const stated = STORED.filter(name => entry[name] !== undefined);
-    return {
-        key: entry.key,
-        itemId: entry.itemId ?? null,
-        entry: pick(entry, stated),
-    };
+    const stored = {};
+    for (const name of STORED)
+        if (entry[name] !== undefined) stored[name] = entry[name];
+    return { key: entry.key, itemId: entry.itemId ?? null, entry: stored };
 }
 
 /** A Map from key to item id, for the entries with one of the `keys` or `orders`. */

@@ -11,7 +11,7 @@ import { addPlatform } from "../../platforms/store.js";
 import { keysOf } from "../matching/entryKeys.js";
 import { IMPORTED_ENTRIES, writeEntries } from "./entryStore.js";
 import { finishImport, logBatch, startImport } from "./importLog.js";
-import { findChanged, saveChanges } from "./saveChanges.js";
+import { saveChanges } from "./saveChanges.js";
 import { undoImport } from "./undoImport.js";
 import { writesOf } from "./writes.js";
 
@@ -97,15 +97,19 @@ async function refuseIfFull(
 
 /** The plan was made without the lock, so a phone may have changed one of its items since. */
 async function refuseIfEdited(tx, userId, changes, inventory) {
-    const items = await findChanged(
-        tx,
-        userId,
-        changes.filter(({ kind, before }) => kind === ITEMS.name && before),
+    const ids = changes
+        .filter(({ kind, before }) => kind === ITEMS.name && before)
+        .map(({ id }) => id);
+    // The subquery keeps PostgreSQL from scanning the table for each batch.
+    const items = await tx.rows(
+        `select id, edited_at, deleted_at from items
+         where user_id = $1 and id = any(array(select unnest($2::uuid[])))`,
+        [userId, ids],
     );
     const isEdited = item =>
         item.deletedAt ||
         !isDeepStrictEqual(item.editedAt, inventory.saved(item.id).editedAt);
-    if ([...items.values()].some(isEdited)) {
+    if (items.some(isEdited)) {
         throw new Refusal(
             409,
             "edited_meanwhile",
