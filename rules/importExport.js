@@ -80,6 +80,10 @@ export const ANSWERS = {
         expenses: "Expenses",
         skip: "Leave them out",
     },
+    repeatedCharges: {
+        same: "The same money: count it once",
+        separate: "Different: count both",
+    },
     unknownRows: {
         expenses: "Count them as expenses and credits",
         skip: "Leave them out",

@@ -50,3 +50,4 @@ where (items.user_id, items.id) = (imported_entries.user_id, item_id)
 
 create index on imported_entries (user_id, item_id);
 create index on imported_entries (user_id, (entry ->> 'order'));
+create index on imported_entries (user_id, (entry #>> '{adjustment,date}')) where entry ? 'adjustment';

@@ -37,3 +37,8 @@ export function payoutOf(sale) {
 export function costOf({ refund, fees, shipping, returnPostage, other }) {
     return sum([refund, fees, shipping, returnPostage, other]);
 }
+
+/** The part of an entry's adjustment that no other record counts. */
+export function uncountedOf({ adjustment, countedBy = {} }) {
+    return costOf(adjustment) - sum(Object.values(countedBy));
+}

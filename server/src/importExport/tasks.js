@@ -59,9 +59,10 @@ async function save(db, upload) {
             upload.now,
         );
         // What was odd in one report says nothing about the next report.
-        const lasting = report.columns
-            ? choices
-            : omit(choices, ["mismatch", "unknownRows"]);
+        const lasting = omit(choices, [
+            "repeatedCharges",
+            ...(report.columns ? [] : ["mismatch", "unknownRows"]),
+        ]);
         await rememberChoices(
             db,
             account.id,

@@ -72,6 +72,9 @@ export async function bookkeeper(server, settings) {
             return (await user.put(`/items/${crypto.randomUUID()}`, item)).body;
         },
 
+        addExpense: fields =>
+            user.put(`/expenses/${crypto.randomUUID()}`, fields),
+
         firstItemPath: async () =>
             `/items/${(await user.get("/items")).body.items[0].id}`,
     };

@@ -12,6 +12,7 @@ import { furtherRowsText, spreadsheetText } from "./spreadsheet.js";
 
 // New columns go at the end, so that formulas which point into an export keep working.
 const LATER_COLUMNS = [
+    "refund",
     "removedDate",
     "removalReason",
     "updatedAt",
@@ -22,7 +23,6 @@ const LATER_COLUMNS = [
 const COLUMNS = Object.entries({
     ...omit(tagworth.columns, LATER_COLUMNS),
     profit: amount("profit"),
-    refunded: amount("refunded"),
     ...pick(tagworth.columns, LATER_COLUMNS),
 });
 
@@ -56,7 +56,7 @@ function rowOf(item, itemReturns, platformNames) {
         listings: platformsText(listingsOf(item, platformNames)),
         updatedAt: item.updatedAt.toISOString(),
         profit: itemProfit(item),
-        refunded:
+        refund:
             sumOf(itemReturns, ({ saleId, refund }) =>
                 saleId === item.saleId ? refund : 0,
             ) || null,

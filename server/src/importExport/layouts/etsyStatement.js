@@ -69,6 +69,8 @@ function entryIn(row, credits) {
         /^(transaction|processing) fee/i.test(row.title)
     )
         entry.adjustment.isSellingFee = true;
+    // "Refund to buyer for Order #1" is no item's title.
+    delete entry.adjustment?.title;
     return entry;
 }
 

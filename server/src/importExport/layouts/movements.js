@@ -19,6 +19,10 @@ const EXPENSE_CATEGORIES = [
     ["fees", /fee|subscription|^order/i],
 ];
 
+/** The category of expense that a note's words suggest. */
+export const categoryIn = note =>
+    EXPENSE_CATEGORIES.find(([, words]) => words.test(note))?.[0] ?? "other";
+
 /** Whether a row's type says what became of its money. */
 export function isKnownMovement(type) {
     return [
@@ -49,8 +53,7 @@ export function movement(row, { net, feesBack, reference }) {
     }
 
     const note = [type, row.description].filter(Boolean).join(": ");
-    const [category = "other"] =
-        EXPENSE_CATEGORIES.find(([, words]) => words.test(note)) ?? [];
+    const category = categoryIn(note);
     const entryFor = amounts => ({
         line,
         reference,

@@ -37,6 +37,7 @@ export const tagworth = {
         shippingCharged: amount("shipping_charged"),
         notes: text("notes"),
         currency: currency("currency"),
+        refund: amount("refunded"),
         removedDate: date("removed_date"),
         removalReason: label("removal_reason"),
         updatedAt: label("updated_at"),

@@ -1,3 +1,4 @@
+import { isSold } from "@tagworth/rules/itemStatus";
 import { salesOfItem } from "@tagworth/rules/ledger";
 import { listedOnOnly } from "@tagworth/rules/listings";
 import { groupBy } from "@tagworth/rules/lists";
@@ -33,6 +34,15 @@ export function openInventory({ items, returns, platforms }, earlier) {
     const returnsByItem = groupBy(returns, each => each.itemId);
     const importsByItem = groupBy(earlier, entry => entry.itemId);
 
+    const endedSalesOf = item =>
+        salesOfItem(item, item.returns)
+            .filter(sale => sale !== item)
+            .map(sale => ({
+                ...sale,
+                listings: NONE,
+                platform: platformNames.get(sale.platformId) ?? null,
+            }));
+
     const saved = new Map();
     const endedSales = new Map();
     for (const item of items) {
@@ -41,21 +51,10 @@ export function openInventory({ items, returns, platforms }, earlier) {
         item.returns = returnsByItem.get(item.id) ?? NONE;
         item.imports = importsByItem.get(item.id) ?? NONE;
         saved.set(item.id, item);
-        if (item.returns === NONE) continue;
-
-        const ended = salesOfItem(item, item.returns).filter(
-            sale => sale !== item,
-        );
-        endedSales.set(
-            item.id,
-            ended.map(sale => ({
-                ...sale,
-                listings: NONE,
-                platform: platformNames.get(sale.platformId) ?? null,
-            })),
-        );
+        if (item.returns !== NONE) endedSales.set(item.id, endedSalesOf(item));
     }
     const planned = new Map();
+    const get = id => planned.get(id) ?? saved.get(id);
 
     function platformIdOf(name) {
         if (!platformIds.has(name)) {
@@ -74,7 +73,11 @@ export function openInventory({ items, returns, platforms }, earlier) {
                 sale => sale && isTheSale(sale),
             ) ?? saved.get(id),
         saved: id => saved.get(id),
-        get: id => planned.get(id) ?? saved.get(id),
+        get,
+        /** The saved and the new items, as they are now planned. */
+        allPlanned: () => [...new Map([...saved, ...planned]).values()],
+        /** Each of an item's sales, as it is now planned. */
+        salesOf: id => [...endedSalesOf(get(id)), get(id)].filter(isSold),
         /** A saved item as it is now planned. An ended sale stays as it is. */
         upToDate: item =>
             (item === saved.get(item.id) && planned.get(item.id)) || item,

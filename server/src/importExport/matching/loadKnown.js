@@ -11,6 +11,11 @@ import {
 } from "../saving/entryStore.js";
 import { plainTitle } from "../titles.js";
 import { heldItem } from "./inventory.js";
+import {
+    findNearbyCharges,
+    findOrdersNearBulkLabels,
+    findReturnedItemIds,
+} from "./loadRepeats.js";
 import { similarTitles } from "./similarTitles.js";
 
 const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
@@ -22,12 +27,14 @@ const valuesOf = (things, name) => [
 
 /**
  * The part of an account that `entries` can concern: its `items`, their `returns`, the `earlier`
- * entries and those entries' `expenses`. A short file loads little, however large the account.
+ * entries, those entries' `expenses` and the `nearbyCharges`.
+ * A short file loads little, however large the account.
  */
 export async function loadKnown(db, userId, entries, links) {
-    const [keys, orders] = [
-        valuesOf(entries, "key"),
-        valuesOf(entries, "order"),
+    const keys = valuesOf(entries, "key");
+    const orders = [
+        ...valuesOf(entries, "order"),
+        ...(await findOrdersNearBulkLabels(db, userId, entries)),
     ];
     const items = new Map();
     async function loadItems(ids) {
@@ -48,17 +55,20 @@ export async function loadKnown(db, userId, entries, links) {
         ...itemIdsByKey.values(),
         ...exportedIds,
         ...valuesOf(links, "itemId"),
+        ...(await findReturnedItemIds(db, userId, entries)),
     ]);
 
     const unknown = entries.filter(
         ({ fields, key, exportedId }) =>
             fields && !itemIdsByKey.has(key) && !items.has(exportedId),
     );
-    const refundRows = entries.filter(entry => entry.isRefundRow);
+    const refundedTitles = entries.flatMap(
+        entry => entry.adjustment?.title ?? [],
+    );
     const { ids, similar } = await findLikeTitles(db, userId, [
         ...new Set([
             ...unknown.map(entry => entry.plainTitle),
-            ...refundRows.map(row => plainTitle(row.adjustment.title)),
+            ...refundedTitles.map(plainTitle),
         ]),
     ]);
     await loadItems(ids);
@@ -77,12 +87,14 @@ export async function loadKnown(db, userId, entries, links) {
         orders,
         itemIds: itemIds.filter(id => !exported.has(id)),
         exportedIds,
-        withRefundRows: refundRows.length > 0,
+        withRefundRows: entries.some(entry => entry.isRefundRow),
+        withStrays: true,
     });
     return {
         items: [...items.values()],
         similarTitles: similar,
         earlier,
+        nearbyCharges: await findNearbyCharges(db, userId, entries),
         returns: await listRecords(db, RETURNS, userId, { itemId: itemIds }),
         expenses: await findRecords(
             db,

@@ -28,7 +28,16 @@ export function linkRefundRows(entries, known, choices) {
             sale && isPaymentFor(sale.fields, row.adjustment.refund);
         if (row.isUnexplained && !paysItBack) {
             question ??= negativeRowQuestion(row, choices);
-            if (question.answer === "expenses") continue;
+            if (question.answer === "expenses") {
+                const { date, note, category } = row.adjustment;
+                row.adjustment = {
+                    date,
+                    note,
+                    category,
+                    other: costOf(row.adjustment),
+                };
+                continue;
+            }
             if (question.answer !== "refunds") {
                 leaveOut(row, "The amount is negative.");
                 continue;

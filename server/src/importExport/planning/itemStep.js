@@ -62,9 +62,11 @@ export function itemStep(entry, pair, previous, { inventory, known, choices }) {
         after.saleId = isSold(after) ? randomUUID() : null;
 
     const isItsSale = isSold(entry.fields) && isSold(after);
+    // The account's own export only sums up the returns that it has.
+    const isOwnExport = entry.exportedId === after.id;
     const { returns, changedReturns, returnIds } = planReturns(
         after,
-        isItsSale ? entry : {},
+        isItsSale && !isOwnExport ? entry : {},
         previous,
         choices.restock,
     );

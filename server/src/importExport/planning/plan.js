@@ -1,5 +1,6 @@
 import { isInStock } from "@tagworth/rules/stock";
 import { listPlatforms } from "../../platforms/store.js";
+import { uncountedOf } from "../amounts.js";
 import { withEarlierEntries } from "../matching/earlierEntries.js";
 import { addKeys, addSheetId, byKey } from "../matching/entryKeys.js";
 import { openInventory } from "../matching/inventory.js";
@@ -17,6 +18,7 @@ import { expenseSteps } from "./expenseSteps.js";
 import { itemStep } from "./itemStep.js";
 import { missingPlatforms, respellPlatforms } from "./platforms.js";
 import { isFullyRefunded, settle } from "./settle.js";
+import { startCountingOnce } from "./strays.js";
 
 /**
  * What a file does to an account. The preview shows it, and saving carries it out.
@@ -56,38 +58,47 @@ export async function planImport(db, account, report, choices) {
         known.earlier,
     );
     addSheetId(entries);
+    const countingOnce = startCountingOnce(entries, known, choices);
+    countingOnce.matchCharges();
     const [now, before] = [settle(entries), settle(known.earlier)];
     const inventory = openInventory(known, before.items);
-    const steps = itemSteps(now.items, before.items, {
-        inventory,
-        known,
-        choices,
-    })
-        .concat(
-            report.entries
-                .filter(entry => entry.skip)
-                .map(entry => ({ entry, skip: entry.skip })),
-        )
-        .sort((a, b) => a.entry.line - b.entry.line);
-
+    const context = { inventory, known, choices };
+    const steps = itemSteps(now.items, before.items, context);
     const taken = steps.filter(step => !step.skip);
     if (report.check?.isAfterFees) withdrawFeeEstimates(taken, inventory);
     const newPlatforms = missingPlatforms(
         taken.map(step => step.changes),
         platforms,
     );
+    const estimatedFees = report.accountsForFees
+        ? 0
+        : estimateFees(taken, inventory, [...platforms, ...newPlatforms]);
+    const withoutCost = estimateCosts(taken, inventory, choices.flatCost);
+
+    const strays = countingOnce.placeStrays(taken, { now, before }, context);
+    for (const entry of strays.counted)
+        now.leftovers.set(entry.key, uncountedOf(entry));
+    const allEntries = [...new Set([...entries, ...strays.counted])];
+    const skips = report.entries
+        .filter(entry => entry.skip)
+        .map(entry => ({ entry, skip: entry.skip }));
     return {
-        questions,
-        steps,
-        expenses: expenseSteps(entries, now.leftovers, before.leftovers, known),
+        questions: [...questions, ...countingOnce.questions],
+        steps: [...steps, ...strays.steps, ...skips].sort(
+            (a, b) => a.entry.line - b.entry.line,
+        ),
+        expenses: expenseSteps(
+            allEntries,
+            now.leftovers,
+            before.leftovers,
+            known,
+        ),
         inventory,
-        entries,
+        entries: allEntries,
         earlier: known.earlier,
         newPlatforms,
-        estimatedFees: report.accountsForFees
-            ? 0
-            : estimateFees(taken, inventory, [...platforms, ...newPlatforms]),
-        withoutCost: estimateCosts(taken, inventory, choices.flatCost),
+        estimatedFees,
+        withoutCost,
     };
 }
 

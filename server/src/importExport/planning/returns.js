@@ -1,11 +1,13 @@
 import { randomUUID } from "node:crypto";
 import { leftToRefund } from "@tagworth/rules/returnRules";
 import { keptSale } from "@tagworth/rules/returns";
+import { totalOf } from "../amounts.js";
 import { isFullyRefunded } from "./settle.js";
 
 /**
  * The returns that an entry's refunds come to on `sale`. Gives all the item's `returns` as they
  * will be, those that are `changedReturns`, and the `returnIds` for the entry to remember.
+ * The entry's `takenReturnIds`, if it has any, are known to be other refunds.
  */
 export function planReturns(sale, entry, previous, mayRestock) {
     const { returns: wanted = [], returnIds: knownIds = [] } = entry;
@@ -20,6 +22,15 @@ export function planReturns(sale, entry, previous, mayRestock) {
         changedReturns.push(saleReturn);
     }
 
+    const isFree = ({ id, saleId }) =>
+        saleId === sale.saleId &&
+        !returnIds.includes(id) &&
+        !entry.takenReturnIds?.has(id);
+    const sameTotal =
+        knownIds.length === 0
+            ? withSameTotal(wanted, sale.returns.filter(isFree))
+            : null;
+
     for (const [place, values] of wanted.entries()) {
         if (returnIds[place]) {
             const saved = returns.get(returnIds[place]);
@@ -32,14 +43,18 @@ export function planReturns(sale, entry, previous, mayRestock) {
             ({ saleId }) => saleId === sale.saleId,
         );
         const left = leftToRefund(sale, onSale);
-        // The seller may have entered this return already, perhaps with another amount.
-        const entered = onSale.find(
-            ({ id, refund }) =>
-                !returnIds.includes(id) &&
-                (refund === values.refund || values.refund > left.payment),
-        );
+        const entered =
+            sameTotal?.[place] ??
+            sameReturnAs(values, left, onSale.filter(isFree));
         returnIds[place] = entered?.id ?? randomUUID();
-        if (entered) continue;
+        if (entered) {
+            const feesRefunded = Math.min(values.feesRefunded, left.fees);
+            const lacksFees =
+                entered.feesRefunded === 0 && entered.refund !== netOf(values);
+            if (feesRefunded > 0 && lacksFees)
+                put({ ...entered, feesRefunded });
+            continue;
+        }
 
         const restock =
             mayRestock &&
@@ -59,6 +74,29 @@ export function planReturns(sale, entry, previous, mayRestock) {
         });
     }
     return { returns: [...returns.values()], changedReturns, returnIds };
+}
+
+const netOf = ({ refund, feesRefunded }) => refund - feesRefunded;
+
+/**
+ * Which of a sale's `returns` the seller or another file has entered for this refund. It may be
+ * less the fees that came back or, if too little is `left` for both, of any amount.
+ */
+export function sameReturnAs(values, left, returns) {
+    return (
+        returns.find(
+            each =>
+                each.refund === values.refund || netOf(each) === netOf(values),
+        ) ?? (values.refund > left.payment ? returns[0] : undefined)
+    );
+}
+
+/** One source can give as a single refund what another gives in parts. Gives a return for each of `wanted`, or null. */
+function withSameTotal(wanted, entered) {
+    return entered.length > 0 &&
+        totalOf(entered, "refund") === totalOf(wanted, "refund")
+        ? wanted.map((values, place) => entered[place] ?? entered.at(-1))
+        : null;
 }
 
 /** The values that the file has changed and the seller has not, or null. */

@@ -9,6 +9,7 @@ import {
     payoutOf,
     splitByPrice,
     sum,
+    uncountedOf,
 } from "../amounts.js";
 import { orderKeyOf } from "../matching/entryKeys.js";
 import { lessSoldBefore } from "../matching/runningCounts.js";
@@ -31,7 +32,7 @@ export function isFullyRefunded(entry) {
 
 /**
  * Gives `items`, the entries that are items, with their final `fields` and their `returns`; and
- * `leftovers`, a Map from each adjustment's key to the cents of it that no sale took.
+ * `leftovers`, a Map from each adjustment's key to the cents of it that no sale or other record took.
  */
 export function settle(entries) {
     const items = [];
@@ -74,11 +75,16 @@ function settleOrder(entries, leftovers) {
     const adjustments = entries.filter(entry => entry.adjustment).sort(inTurn);
     for (const field of ["fees", "shipping"])
         takeOutIncluded(sales, adjustments, field);
-    for (const { key, adjustment } of adjustments) {
+    for (const entry of adjustments) {
+        const { key, adjustment, countedBy } = entry;
+        // A refund always goes to its sale, where it meets any return that counts it already.
+        const goesToSales =
+            sales.length > 0 && (adjustment.refund || !countedBy);
         leftovers.set(
             key,
-            costOf(adjustment) -
-                (sales.length > 0 ? take(sales, adjustment) : 0),
+            goesToSales
+                ? costOf(adjustment) - take(sales, adjustment)
+                : uncountedOf(entry),
         );
     }
     for (const sale of sales.filter(each => !isRefundItemised(each)))

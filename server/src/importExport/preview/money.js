@@ -20,7 +20,9 @@ export function moneyIn(report, { steps }) {
                     entry.reversed !== CANCELLED,
             )
             .map(entry =>
-                entry.soldBefore ? omit(entry, ["soldBefore"]) : entry,
+                entry.soldBefore || entry.countedBy
+                    ? omit(entry, ["soldBefore", "countedBy"])
+                    : entry,
             ),
     );
     const sales = items.map(entry => entry.fields).filter(isSold);

@@ -31,6 +31,12 @@ export function summaryOf(report, plan) {
         rows.push(rowOf(step, action));
     }
     const expenses = plan.expenses.filter(step => step.after);
+    const repeats = plan.entries
+        .filter(entry => entry.countedAs)
+        .map(repeatRowOf);
+    const deletions = plan.expenses
+        .filter(step => !step.after)
+        .map(deletedExpenseRowOf);
     const returned = plan.steps.filter(step => step.changedReturns?.length > 0);
 
     return {
@@ -40,14 +46,26 @@ export function summaryOf(report, plan) {
         money: moneyIn(report, plan),
         counts,
         expenseCount: expenses.length,
+        repeatCount: repeats.length,
+        deletedCount: deletions.length,
         returnCount: returned.length,
         fullRefundCount: returned.filter(step => isFullyRefunded(step.entry))
             .length,
-        hasNews: counts.add + counts.update + plan.expenses.length > 0,
+        hasNews:
+            counts.add +
+                counts.update +
+                expenses.length +
+                repeats.length +
+                deletions.length >
+            0,
         estimatedFees: plan.estimatedFees,
         withoutCost: plan.withoutCost,
         newPlatforms: plan.newPlatforms.map(platform => platform.name),
-        rows: rows.concat(expenses.slice(0, MOST_PLAIN_ROWS).map(expenseRowOf)),
+        rows: rows.concat(
+            expenses.slice(0, MOST_PLAIN_ROWS).map(expenseRowOf),
+            repeats.slice(0, MOST_ROWS_TO_CHECK),
+            deletions.slice(0, MOST_ROWS_TO_CHECK),
+        ),
     };
 }
 
@@ -94,5 +112,24 @@ function expenseRowOf({ entry, after }) {
         action: "expense",
         title: after.note,
         expense: pick(after, ["date", "category", "amount", "isCredit"]),
+    };
+}
+
+function repeatRowOf({ line, adjustment, countedAs }) {
+    return {
+        line,
+        action: "repeat",
+        title: adjustment.note,
+        reason: `Counted already, as ${countedAs}.`,
+    };
+}
+
+function deletedExpenseRowOf({ entry, before }) {
+    return {
+        ...expenseRowOf({ entry, after: before }),
+        action: "delete",
+        reason: entry.countedAs
+            ? "This expense was counted twice."
+            : "This expense now goes with its sale.",
     };
 }

@@ -62,6 +62,10 @@ import { platformsIn } from "../platformNames.js";
  * @property {string} [saleKey] The key of the sale that a refund row is for.
  * @property {boolean} [needsNoPlan] That sale is not in the file, and has had the refund already.
  * @property {number} [place] How many of its order's adjustments earlier imports had brought.
+ * @property {Object<string, number>} [countedBy] The cents of its adjustment that other records count
+ *     already, by each one's id or key.
+ * @property {string} [countedAs] Those records in words, if this import found them.
+ * @property {boolean} [isSeparate] The seller said that no other record counts it.
  * @property {boolean} [isClosed] Its order was refunded in an import from before there were returns.
  *
  * @typedef {object} Adjustment Money on a row of its own. A credit is negative.
@@ -84,6 +88,9 @@ const SALE_STILL_STANDS =
     /partial|request|pending|progress|denied|declined|\bnot?\b/i;
 const NO_SOLD_DATE = "The sale has no date.";
 const FUTURE_SALE = "The sale is dated in the future.";
+
+/** The `origin` of every home-made sheet. */
+export const SHEET = "Spreadsheet";
 
 export const UNPAID = "Unpaid";
 export const CANCELLED = "Cancelled";

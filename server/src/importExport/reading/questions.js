@@ -1,4 +1,5 @@
 // What only the seller can say about a file. Nothing is saved while a question is open.
+import { dayText } from "@tagworth/rules/dates";
 import { ANSWERS, SHEET_FIELDS } from "@tagworth/rules/importExport";
 import { countText } from "@tagworth/rules/text";
 
@@ -138,6 +139,15 @@ export function negativeRowQuestion({ line }, choices) {
         title: "What are the negative rows?",
         message: `Line ${line} has a negative amount and doesn't say why. Choose what such rows are.`,
         ...answeredBy("negativeRows", choices),
+    };
+}
+
+export function repeatQuestion({ note, date }, countedAs, choices) {
+    return {
+        code: "choose_repeated_charges",
+        title: "Are these in your books already?",
+        message: `“${note}” on ${dayText(date)} looks like the same money as ${countedAs}. Choose how to count such charges.`,
+        ...answeredBy("repeatedCharges", choices),
     };
 }
 

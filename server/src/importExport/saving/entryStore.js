@@ -29,8 +29,17 @@ const STORED = [
     "soldBefore",
     "leftAfter",
     "saleKey",
+    "countedBy",
+    "isSeparate",
 ];
 const BESIDES_THE_TITLE = ["soldDate", "soldPrice", "purchaseDate", "cost"];
+
+// The refunds and bulk labels that a later file's sales may account for (see planning/strays.js).
+const MAY_BE_A_STRAY = `entry ? 'adjustment' and entry ?| array['expenseId', 'countedBy']
+    and (entry -> 'adjustment' ? 'refund' or (entry -> 'adjustment' ? 'shipping' and not entry ? 'order'))`;
+
+const entryOf = ({ key, itemId, entry }) =>
+    Object.assign(entry, { key, itemId });
 
 /** The part of an entry that is kept, as `{key, itemId, entry}`. */
 export function storedRow(entry) {
@@ -86,13 +95,15 @@ export async function findEntries(
         itemIds = [],
         exportedIds = [],
         withRefundRows = false,
+        withStrays = false,
     },
 ) {
     const rows = await db.rows(
         `select key, item_id, entry from imported_entries
          where user_id = $1 and (key = any($2) or entry ->> 'order' = any($3) or item_id = any($4)
                                  or (item_id = any($5) and entry ->> 'origin' = $6)
-                                 or ($7 and entry ->> 'saleKey' is not null))`,
+                                 or ($7 and entry ->> 'saleKey' is not null)
+                                 or ($8 and ${MAY_BE_A_STRAY}))`,
         [
             userId,
             keys,
@@ -101,11 +112,28 @@ export async function findEntries(
             exportedIds,
             tagworth.name,
             withRefundRows,
+            withStrays,
         ],
     );
-    return rows.map(({ key, itemId, entry }) =>
-        Object.assign(entry, { key, itemId }),
+    return rows.map(entryOf);
+}
+
+export async function findAdjustmentsOn(db, userId, dates) {
+    const rows = await db.rows(
+        `select key, item_id, entry from imported_entries
+         where user_id = $1 and entry ? 'adjustment' and entry #>> '{adjustment,date}' = any($2)`,
+        [userId, dates],
     );
+    return rows.map(entryOf);
+}
+
+export async function findOrdersSoldOn(db, userId, origin, dates) {
+    const rows = await db.rows(
+        `select distinct entry ->> 'order' as "order" from imported_entries
+         where user_id = $1 and entry ->> 'origin' = $2 and entry #>> '{fields,soldDate}' = any($3)`,
+        [userId, origin, dates],
+    );
+    return rows.map(({ order }) => order);
 }
 
 export function writeEntries(tx, userId, storedRows) {

@@ -46,6 +46,7 @@ export function* writesOf({ steps, expenses, inventory, entries, earlier }) {
         const records = itemChanges(inventory.saved(id), inventory.get(id));
         // Our own export is known by its ids, so a row that changes nothing needs no remembering.
         const remembered = itemSteps
+            .filter(isOfItemRow)
             .filter(
                 ({ entry }) => records.length > 0 || entry.exportedId !== id,
             )
@@ -57,7 +58,9 @@ export function* writesOf({ steps, expenses, inventory, entries, earlier }) {
 
     // Adjustments go last: once one is remembered, its sale counts as having taken it.
     const expensesByKey = new Map(expenses.map(step => [step.entry.key, step]));
-    const takenKeys = new Set(taken.map(step => step.entry.key));
+    const takenKeys = new Set(
+        taken.filter(isOfItemRow).map(step => step.entry.key),
+    );
     for (const entry of entries.filter(
         ({ key, adjustment, reversed }) =>
             (adjustment || reversed) && !takenKeys.has(key),
@@ -75,6 +78,8 @@ export function* writesOf({ steps, expenses, inventory, entries, earlier }) {
         if (write.records.length + write.entries.length > 0) yield write;
     }
 }
+
+const isOfItemRow = step => !step.entry.adjustment;
 
 function entriesAfter(
     { entry, itemId, saleId, returnIds, estimates, retracts },

@@ -7,6 +7,19 @@ import { meaningOf } from "./statuses.js";
 // "Return of the Jedi" is a title, and "Return: lamp" is not.
 const SAYS_REFUND =
     /\b(partial(ly)? )?refund(ed)?( for| of)?\b|\breturned\b|^return\s*([-–:]|$)|[-–(]\s*return\)?$/i;
+const CHARGE = /\b(fees?|labels?|postage|shipping)\b/i;
+
+/** A ledger can book a refund as an expense, and say so only in its words. */
+export function withRefundRecognised(expense) {
+    const { date, note, category, other: refund } = expense.adjustment;
+    if (!SAYS_REFUND.test(note) || CHARGE.test(note)) return expense;
+    const title = note.replace(SAYS_REFUND, "");
+    return {
+        ...expense,
+        isRefundRow: true,
+        adjustment: { date, note, category, title, refund },
+    };
+}
 
 export function isRefundRow(row, { soldPrice, refund, cost }, { hasOneDate }) {
     if (![undefined, "sold"].includes(meaningOf(row.status))) return false;

@@ -6,6 +6,7 @@ import {
     skipped,
     UNPAID,
 } from "../reading/entries.js";
+import { withRefundRecognised } from "./refundEntry.js";
 import { meaningOf, NEVER_A_SALE, REMOVALS } from "./statuses.js";
 
 // Sellers often leave one of these standing when they fill in the sale.
@@ -97,9 +98,9 @@ function expenseIn(row) {
         : /^supplies/i.test(row.status)
           ? "supplies"
           : "other";
-    return {
+    return withRefundRecognised({
         line: row.line,
         reference: [date, note],
         adjustment: { date, note, category, other: amount },
-    };
+    });
 }

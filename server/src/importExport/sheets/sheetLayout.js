@@ -1,5 +1,5 @@
 import { pick } from "@tagworth/rules/lists";
-import { quantityNote } from "../reading/entries.js";
+import { quantityNote, SHEET } from "../reading/entries.js";
 import { isRefundRow, refundEntry } from "./refundEntry.js";
 import { amountsIn, isCheckable, unitsIn } from "./rowAmounts.js";
 import { isUnmarked } from "./rowKind.js";
@@ -35,7 +35,7 @@ const OF_EVERY_UNIT = [
 export function sheetLayout(reading, traits) {
     const { ownTotal } = traits;
     return {
-        name: "Spreadsheet",
+        name: SHEET,
         columns: sheetColumns(reading),
         readOrder: ([row]) =>
             entriesIn(
