@@ -48,6 +48,11 @@ from items
 where (items.user_id, items.id) = (imported_entries.user_id, item_id)
   and sale_id is not null and entry #>> '{fields,status}' = 'sold';
 
+-- Any file that was not a known report was read as a list of items, whatever its rows were.
+update imported_entries set entry = entry || '{"mayBeMisread": true}'
+where entry ->> 'origin' = 'Spreadsheet' and item_id is not null;
+
+create index on imported_entries (user_id) where entry ? 'mayBeMisread';
 create index on imported_entries (user_id, item_id);
 create index on imported_entries (user_id, (entry ->> 'order'));
 create index on imported_entries (user_id, (entry #>> '{adjustment,date}')) where entry ? 'adjustment';

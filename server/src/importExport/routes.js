@@ -62,8 +62,9 @@ export async function importExportRoutes(app, { db, clock, settings }) {
         );
         if (!found) throw notFound("import");
 
+        const { addedCount, updatedCount, expenseCount, deletedCount } = found;
         const lane =
-            found.addedCount + found.updatedCount + found.expenseCount <=
+            addedCount + updatedCount + expenseCount + deletedCount <=
             SMALL.records
                 ? queue.small
                 : queue.large;

@@ -5,6 +5,7 @@ import { workerData } from "piscina";
 import { REPORT_TASKS } from "../bookkeeping/report/tasks.js";
 import { openDatabase } from "../core/database.js";
 import { Refusal } from "../core/refusal.js";
+import { findOldReadings } from "./matching/oldReadings.js";
 import { planImport } from "./planning/plan.js";
 import { summaryOf } from "./preview/summary.js";
 import { alreadyRunning } from "./queue.js";
@@ -40,7 +41,14 @@ async function save(db, upload) {
     return withImportLock(db, account.id, async () => {
         const plan = await planImport(db, account, report, choices);
         const summary = summaryOf(report, plan);
-        const { question, layout, counts, returnCount, expenseCount } = summary;
+        const {
+            question,
+            layout,
+            counts,
+            returnCount,
+            expenseCount,
+            deletedCount,
+        } = summary;
         if (question) throw new Refusal(400, question.code, question.message);
 
         const details = {
@@ -50,6 +58,7 @@ async function save(db, upload) {
             updatedCount: counts.update,
             returnCount,
             expenseCount,
+            deletedCount,
         };
         const importId = await savePlan(
             db,
@@ -88,7 +97,10 @@ async function read(
     const { headerKey, choices } = await recallChoices(db, id, table, given);
     return {
         account,
-        report: readReport(table, account, choices),
+        report: {
+            ...readReport(table, account, choices),
+            oldReadings: await findOldReadings(db, id, table),
+        },
         choices,
         headerKey,
     };

@@ -60,6 +60,15 @@ test("a purchase that was imported as a sale becomes stock", async () => {
     ]);
 });
 
+test("that purchase brings no news a second time", async () => {
+    const seller = await sellerWith(
+        server,
+        sheet("Item,Sold for,Date sold", "Box of chisels,20,2026-03-04"),
+        shopGoodwill({}),
+    );
+    assert.equal((await seller.preview(shopGoodwill({}))).hasNews, false);
+});
+
 test("a list of stock doesn't undo a sale that was made on the day of purchase", async () => {
     const seller = await sellerWith(
         server,

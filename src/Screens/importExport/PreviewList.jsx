@@ -13,11 +13,13 @@ import PreviewRow from "./PreviewRow";
 
 const NONE = [];
 
-// Updates come first, because they are the ones to check.
+// Deletions and updates come first, because they are the ones to check.
 const ACTIONS = {
+    delete: "to delete",
     update: "to update",
     add: "to add",
     expense: "in expenses",
+    repeat: "counted before",
     skip: "to skip",
     unchanged: "already in",
 };
@@ -28,7 +30,12 @@ const PreviewList = ({ summary, choices, onChoose, children }) => {
     const { items } = useItems();
     const [linking, setLinking] = useState({ row: null, isOpen: false });
     const { rows } = summary;
-    const counts = { ...summary.counts, expense: summary.expenseCount };
+    const counts = {
+        ...summary.counts,
+        expense: summary.expenseCount,
+        repeat: summary.repeatCount,
+        delete: summary.deletedCount,
+    };
     const [chosenAction, setChosenAction] = useState(null);
     const actions = Object.keys(ACTIONS).filter(action => counts[action] > 0);
     const shownAction = actions.includes(chosenAction)
@@ -57,6 +64,8 @@ const PreviewList = ({ summary, choices, onChoose, children }) => {
 
         return [
             wasDeleted && { label: "Add it again", onPress: addAsNew },
+            action === "repeat" &&
+                line && { label: "Count it as well", onPress: addAsNew },
             looksLike && {
                 label: "Not the same item",
                 onPress: isLinked

@@ -37,14 +37,14 @@ const PreviewRow = ({ row, currency, actions, onSoldDate }) => {
                     {title || "No title"}
                 </Text>
                 <Text variant="caption" color="muted">
-                    Line {line}
+                    {line ? `Line ${line}` : "Earlier import"}
                 </Text>
             </View>
             {reason && (
                 <Text color="caution">
-                    {row.action === "skip"
-                        ? reason
-                        : `${reason}, so it goes back in stock.`}
+                    {row.action === "update"
+                        ? `${reason}, so it goes back in stock.`
+                        : reason}
                 </Text>
             )}
             {row.action === "add" && (

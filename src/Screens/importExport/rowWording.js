@@ -97,11 +97,13 @@ export function outcomesOf({
     updatedCount,
     returnCount,
     expenseCount,
+    deletedCount,
 }) {
     return [
         addedCount > 0 && `${countText(addedCount, "item")} added`,
         updatedCount > 0 && `${countText(updatedCount, "item")} updated`,
         returnCount > 0 && countText(returnCount, "refund"),
         expenseCount > 0 && countText(expenseCount, "expense"),
+        deletedCount > 0 && `${countText(deletedCount, "record")} deleted`,
     ].filter(Boolean);
 }

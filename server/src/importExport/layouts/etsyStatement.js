@@ -1,7 +1,7 @@
 import { sumOf } from "@tagworth/rules/lists";
 import { MONTH_FIRST } from "../../csv/cells.js";
 import { amount, currency, date, label, required } from "../reading/columns.js";
-import { skipped } from "../reading/entries.js";
+import { noItem } from "../reading/entries.js";
 import { NET_COLUMN } from "../reading/reconcile.js";
 import { movement } from "./movements.js";
 
@@ -50,9 +50,9 @@ export const etsyStatement = {
 };
 
 function entryIn(row, credits) {
-    if (/^sale$/i.test(row.type)) return skipped(row, NO_ITEMS);
+    if (/^sale$/i.test(row.type)) return noItem(row, NO_ITEMS);
     if (BUYERS_TAX.test(row.type) && /buyer|delivery/i.test(row.title))
-        return skipped(row, "Not a sale: the buyer's tax.");
+        return noItem(row, "Not a sale: the buyer's tax.");
 
     const entry = movement(
         { ...row, type: typeOf(row), description: row.title },

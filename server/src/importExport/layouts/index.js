@@ -22,28 +22,37 @@ import { tagworth } from "./tagworth.js";
 import { vendoo } from "./vendoo.js";
 import { whatnotEarnings, whatnotShow } from "./whatnot.js";
 
-const LAYOUTS = [
+// Before version 1.2 these files were taken for home-made sheets.
+const LATER_LAYOUTS = [
     amazonOrders,
     amazonReport,
     amazonView,
-    depop,
     ebayEarnings,
     ebayListings,
+    etsyStatement,
+    shopGoodwill,
+    whatnotEarnings,
+    whatnotShow,
+];
+const LAYOUTS = [
+    ...LATER_LAYOUTS,
+    depop,
     ebayOrders,
     ebayTransactions,
     etsy,
-    etsyStatement,
     mercari,
     poshmark,
-    shopGoodwill,
     tagworth,
     vendoo,
-    whatnotEarnings,
-    whatnotShow,
 ];
 
 export function knownLayout(names) {
     return LAYOUTS.find(({ signature }) =>
         signature.every(name => indexesOf(name, names).length > 0),
     );
+}
+
+export function wasReadAsSheet(names) {
+    const layout = knownLayout(names);
+    return !layout || LATER_LAYOUTS.includes(layout);
 }

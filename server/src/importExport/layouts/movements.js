@@ -1,6 +1,6 @@
 // The rows of a transaction report that are not sales: labels, fees, refunds and payouts.
 import { negated } from "@tagworth/rules/money";
-import { skipped } from "../reading/entries.js";
+import { noItem } from "../reading/entries.js";
 
 // These move the seller's own money between accounts. eBay's "Charge" tops up a negative balance.
 const TRANSFER =
@@ -44,7 +44,7 @@ export function movement(row, { net, feesBack, reference }) {
         !FEE.test(type);
     if (isTransfer || !net) {
         return {
-            ...skipped(
+            ...noItem(
                 { line, title: title ?? type, net },
                 `Not a sale: ${type}.`,
             ),

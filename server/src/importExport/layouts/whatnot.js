@@ -8,7 +8,7 @@ import {
     total,
     utcDate,
 } from "../reading/columns.js";
-import { CANCELLED, sale, skipped } from "../reading/entries.js";
+import { CANCELLED, noItem, sale, skipped } from "../reading/entries.js";
 import { NET_COLUMN } from "../reading/reconcile.js";
 import { isKnownMovement, movement } from "./movements.js";
 
@@ -106,7 +106,7 @@ export const whatnotShow = {
 };
 
 function showOrderIn(row) {
-    if (row.price === 0) return skipped(row, "Not a sale: Giveaway.");
+    if (row.price === 0) return noItem(row, "Not a sale: Giveaway.");
     return {
         ...sale(row, {
             soldPrice: row.price && row.price - (row.coupon ?? 0),

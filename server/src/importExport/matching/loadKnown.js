@@ -30,7 +30,7 @@ const valuesOf = (things, name) => [
  * entries, those entries' `expenses` and the `nearbyCharges`.
  * A short file loads little, however large the account.
  */
-export async function loadKnown(db, userId, entries, links) {
+export async function loadKnown(db, userId, entries, otherItemIds) {
     const keys = valuesOf(entries, "key");
     const orders = [
         ...valuesOf(entries, "order"),
@@ -54,7 +54,7 @@ export async function loadKnown(db, userId, entries, links) {
     await loadItems([
         ...itemIdsByKey.values(),
         ...exportedIds,
-        ...valuesOf(links, "itemId"),
+        ...otherItemIds,
         ...(await findReturnedItemIds(db, userId, entries)),
     ]);
 

@@ -13,6 +13,7 @@ import { lookalikesAmong } from "./lookalikes.js";
  * @property {boolean} [isGuess] Only their likeness ties them, so the seller can say no.
  * @property {object} [corrects] The earlier entry that this one is a correction of.
  * @property {object} [retracts] The earlier entry that took this row for a sale.
+ * @property {object} [oldReading] The entry that an earlier version made of this row.
  */
 
 /**
@@ -47,6 +48,7 @@ export function startPairing(entries, inventory, known, choices) {
         pair,
     };
     pairExportedRows(entries, pairing);
+    pairMisreadRows(entries, pairing);
     pairKnownRows(entries, newLines, pairing);
     pairLinkedRows(entries, choices.links, pairing);
     pairChangedRows(entries, pairing);
@@ -79,6 +81,13 @@ function pairExportedRows(entries, { inventory, isUnpaired, pair }) {
         if (itemOf(entry)?.title === entry.fields.title)
             pair(entry, itemOf(entry));
     for (const entry of exported) pair(entry, itemOf(entry), { isGuess: true });
+}
+
+function pairMisreadRows(entries, { known, itemOf, pair }) {
+    for (const entry of entries) {
+        const oldReading = known.toMend.get(entry.key);
+        if (oldReading) pair(entry, itemOf(oldReading), { oldReading });
+    }
 }
 
 function pairKnownRows(entries, newLines, pairing) {

@@ -7,6 +7,7 @@ import { isEmpty } from "@tagworth/rules/records/values";
 import { keptSale } from "@tagworth/rules/returns";
 import { CANCELLED } from "../reading/entries.js";
 import { mergeInto } from "./merge.js";
+import { readingUndone } from "./misreadItems.js";
 import { planReturns } from "./returns.js";
 
 const NEW_ITEM = {
@@ -29,6 +30,7 @@ const NEW_ITEM = {
  * @property {import("../matching/inventory.js").HeldItem} [item] As it was. A new item has none.
  * @property {boolean} [isGuess]
  * @property {object} [retracts]
+ * @property {object} [oldReading]
  * @property {string} [itemId]
  * @property {?string} [saleId]
  * @property {object} [changes]
@@ -47,8 +49,9 @@ export function itemStep(entry, pair, previous, { inventory, known, choices }) {
     if (entry.reversed === CANCELLED && !canBeCancelled(item, entry))
         return { entry, skip: CANCELLED };
 
-    const { changes, kept } = pair?.retracts
-        ? retractionBy(entry, item, known)
+    const undone = pair && undoneBy(pair, item);
+    const { changes, kept } = undone
+        ? changesAfter(undone, entry, item, known)
         : changesBy(entry, item, previous, known);
     const subject = item ?? {
         ...NEW_ITEM,
@@ -90,6 +93,7 @@ export function itemStep(entry, pair, previous, { inventory, known, choices }) {
         item,
         isGuess,
         retracts: pair?.retracts,
+        oldReading: pair?.oldReading,
         itemId: after.id,
         saleId,
         changes,
@@ -124,8 +128,13 @@ function changesBy(entry, item, previous, { platforms, today }) {
     };
 }
 
-function retractionBy(entry, item, known) {
-    const undone = saleUndone(item);
+/** The changes that take back what was wrongly made of the row before, or null. */
+function undoneBy({ retracts, oldReading }, item) {
+    if (oldReading) return readingUndone(item, oldReading);
+    return retracts ? saleUndone(item) : null;
+}
+
+function changesAfter(undone, entry, item, known) {
     const { changes, kept } = changesBy(
         entry,
         { ...item, ...undone },

@@ -16,6 +16,7 @@ import {
 } from "./estimates.js";
 import { expenseSteps } from "./expenseSteps.js";
 import { itemStep } from "./itemStep.js";
+import { sortMisreadItems, withoutDeleted } from "./misreadItems.js";
 import { missingPlatforms, respellPlatforms } from "./platforms.js";
 import { isFullyRefunded, settle } from "./settle.js";
 import { startCountingOnce } from "./strays.js";
@@ -27,6 +28,7 @@ import { startCountingOnce } from "./strays.js";
  * @property {import("../reading/questions.js").Question[]} questions The report's, and those that depend on earlier imports.
  * @property {import("./itemStep.js").ItemStep[]} steps In the file's order.
  * @property {import("./expenseSteps.js").ExpenseStep[]} expenses
+ * @property {import("./misreadItems.js").Deletion[]} deletions
  * @property {object} inventory The items before and after the steps.
  * @property {object[]} entries The file's, joined with the `earlier` ones of the same orders.
  * @property {object[]} earlier
@@ -41,11 +43,16 @@ export async function planImport(db, account, report, choices) {
     respellPlatforms(report.entries, platforms);
     const readable = report.entries.filter(entry => !entry.skip);
     addKeys(readable);
-    const known = {
+    const otherItemIds = [...choices.links, ...report.oldReadings.values()].map(
+        ({ itemId }) => itemId,
+    );
+    const stored = {
         ...account,
         platforms,
-        ...(await loadKnown(db, account.id, readable, choices.links)),
+        ...(await loadKnown(db, account.id, readable, otherItemIds)),
     };
+    const { deletions, toMend } = sortMisreadItems(report, stored);
+    const known = { ...withoutDeleted(stored, deletions), toMend };
 
     const questions = [
         ...report.questions,
@@ -93,6 +100,7 @@ export async function planImport(db, account, report, choices) {
             before.leftovers,
             known,
         ),
+        deletions,
         inventory,
         entries: allEntries,
         earlier: known.earlier,

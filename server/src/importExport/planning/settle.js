@@ -144,12 +144,19 @@ function take(sales, adjustment) {
             takeRefund(sales, adjustment) + takeReturnPostage(sales, adjustment)
         );
     if (adjustment.shipping)
-        return spread(sales, "shipping", adjustment.shipping);
+        return spread(sales, "shipping", shippingIn(adjustment, sales));
     // An ad fee alone must not pass for all the fees of a sale whose report had none.
     const hasFees = sales.every(({ fields }) => "fees" in fields);
     if (adjustment.fees && (hasFees || adjustment.isSellingFee))
         return spread(sales, "fees", adjustment.fees);
     return takeReturnPostage(sales, adjustment);
+}
+
+/** An adjustment without a date is from before 1.2, when a credit that was too large left the shipping at 0. */
+function shippingIn({ shipping, date }, sales) {
+    return date
+        ? shipping
+        : Math.max(shipping, -sum(sales.map(sale => sale.fields.shipping)));
 }
 
 function takeReturnPostage(sales, { returnPostage }) {

@@ -34,9 +34,10 @@ export function summaryOf(report, plan) {
     const repeats = plan.entries
         .filter(entry => entry.countedAs)
         .map(repeatRowOf);
-    const deletions = plan.expenses
-        .filter(step => !step.after)
-        .map(deletedExpenseRowOf);
+    const deletions = [
+        ...plan.deletions.map(deletedItemRowOf),
+        ...plan.expenses.filter(step => !step.after).map(deletedExpenseRowOf),
+    ];
     const returned = plan.steps.filter(step => step.changedReturns?.length > 0);
 
     return {
@@ -122,6 +123,10 @@ function repeatRowOf({ line, adjustment, countedAs }) {
         title: adjustment.note,
         reason: `Counted already, as ${countedAs}.`,
     };
+}
+
+function deletedItemRowOf({ line, item, reason }) {
+    return { line, action: "delete", title: item.title, reason };
 }
 
 function deletedExpenseRowOf({ entry, before }) {

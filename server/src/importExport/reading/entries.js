@@ -50,6 +50,7 @@ import { platformsIn } from "../platformNames.js";
  * Of a row that is left out:
  * @property {string} [skip]
  * @property {number} [amount] The money in it.
+ * @property {boolean} [isNoItem] It was understood, and is about no item.
  *
  * Added by matching, or recalled from an earlier import:
  * @property {string} key The same for this row in any later file.
@@ -66,6 +67,7 @@ import { platformsIn } from "../platformNames.js";
  *     already, by each one's id or key.
  * @property {string} [countedAs] Those records in words, if this import found them.
  * @property {boolean} [isSeparate] The seller said that no other record counts it.
+ * @property {boolean} [mayBeMisread] It was read as a sheet's row before version 1.2.
  * @property {boolean} [isClosed] Its order was refunded in an import from before there were returns.
  *
  * @typedef {object} Adjustment Money on a row of its own. A credit is negative.
@@ -144,6 +146,11 @@ export function skipped(row, reason) {
         amount: amount || undefined,
     };
 }
+
+export const noItem = (row, reason) => ({
+    ...skipped(row, reason),
+    isNoItem: true,
+});
 
 /** CANCELLED or REFUNDED if that is what an order's status says. */
 export function reversalIn(status) {

@@ -31,6 +31,7 @@ const STORED = [
     "saleKey",
     "countedBy",
     "isSeparate",
+    "mayBeMisread",
 ];
 const BESIDES_THE_TITLE = ["soldDate", "soldPrice", "purchaseDate", "cost"];
 
@@ -134,6 +135,23 @@ export async function findOrdersSoldOn(db, userId, origin, dates) {
         [userId, origin, dates],
     );
     return rows.map(({ order }) => order);
+}
+
+export async function hasDoubtfulEntries(db, userId) {
+    const { exists } = await db.row(
+        "select exists (select from imported_entries where user_id = $1 and entry ? 'mayBeMisread')",
+        [userId],
+    );
+    return exists;
+}
+
+export async function findDoubtfulEntries(db, userId, titles) {
+    const rows = await db.rows(
+        `select key, item_id, entry from imported_entries
+         where user_id = $1 and entry ? 'mayBeMisread' and entry #>> '{fields,title}' = any($2)`,
+        [userId, titles],
+    );
+    return rows.map(entryOf);
 }
 
 export function writeEntries(tx, userId, storedRows) {

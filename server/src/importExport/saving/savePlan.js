@@ -9,7 +9,7 @@ import { inBatches } from "../../core/inBatches.js";
 import { Refusal } from "../../core/refusal.js";
 import { addPlatform } from "../../platforms/store.js";
 import { keysOf } from "../matching/entryKeys.js";
-import { IMPORTED_ENTRIES, writeEntries } from "./entryStore.js";
+import { forgetEntries, IMPORTED_ENTRIES, writeEntries } from "./entryStore.js";
 import { finishImport, logBatch, startImport } from "./importLog.js";
 import { saveChanges } from "./saveChanges.js";
 import { undoImport } from "./undoImport.js";
@@ -26,6 +26,8 @@ const BATCHES_BEFORE_ANALYZE = 6;
 export async function savePlan(db, userId, plan, details, now) {
     await refuseIfFull(db, userId, plan, details);
     const importId = randomUUID();
+    const toDelete = new Map(plan.deletions.map(({ item }) => [item.id, item]));
+    const asRead = id => plan.inventory.saved(id) ?? toDelete.get(id);
     let position = 0;
     try {
         for await (const writes of inBatches(
@@ -39,14 +41,12 @@ export async function savePlan(db, userId, plan, details, now) {
                         await addPlatform(tx, userId, platform, now);
                 }
                 const changes = writes.flatMap(write => write.records);
-                await refuseIfEdited(tx, userId, changes, plan.inventory);
+                await refuseIfEdited(tx, userId, changes, asRead);
                 await saveChanges(tx, userId, changes, now);
-                await writeEntries(
+                await saveEntryChanges(
                     tx,
                     userId,
-                    writes.flatMap(write =>
-                        write.entries.map(({ after }) => after),
-                    ),
+                    writes.flatMap(write => write.entries),
                 );
                 await logBatch(tx, userId, { importId, position, writes });
             });
@@ -60,6 +60,16 @@ export async function savePlan(db, userId, plan, details, now) {
     if (position === 0) return null;
     await finishImport(db, userId, importId);
     return importId;
+}
+
+async function saveEntryChanges(tx, userId, changes) {
+    const keys = changes.filter(({ after }) => !after).map(({ key }) => key);
+    if (keys.length > 0) await forgetEntries(tx, userId, { keys, itemIds: [] });
+    await writeEntries(
+        tx,
+        userId,
+        changes.flatMap(({ after }) => after ?? []),
+    );
 }
 
 /** While PostgreSQL takes an account for a small one, it reads all of its rows to find a few. */
@@ -96,7 +106,7 @@ async function refuseIfFull(
 }
 
 /** The plan was made without the lock, so a phone may have changed one of its items since. */
-async function refuseIfEdited(tx, userId, changes, inventory) {
+async function refuseIfEdited(tx, userId, changes, asRead) {
     const ids = changes
         .filter(({ kind, before }) => kind === ITEMS.name && before)
         .map(({ id }) => id);
@@ -108,7 +118,7 @@ async function refuseIfEdited(tx, userId, changes, inventory) {
     );
     const isEdited = item =>
         item.deletedAt ||
-        !isDeepStrictEqual(item.editedAt, inventory.saved(item.id).editedAt);
+        !isDeepStrictEqual(item.editedAt, asRead(item.id).editedAt);
     if (items.some(isEdited)) {
         throw new Refusal(
             409,

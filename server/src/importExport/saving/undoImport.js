@@ -60,17 +60,17 @@ async function undoBatch(tx, userId, writes, now) {
     const changes = undoings.flatMap(undoing => undoing.changes);
     const entries = undoings.flatMap(undoing => undoing.entries);
     await saveChanges(tx, userId, changes, now);
-    await writeEntries(
-        tx,
-        userId,
-        entries.flatMap(({ before }) => before ?? []),
-    );
     await forgetEntries(tx, userId, {
         keys: entries.filter(({ before }) => !before).map(({ key }) => key),
         itemIds: changes
             .filter(({ kind, after }) => kind === ITEMS.name && !after)
             .map(({ id }) => id),
     });
+    await writeEntries(
+        tx,
+        userId,
+        entries.flatMap(({ before }) => before ?? []),
+    );
     return undoings.filter(undoing => undoing.isKept).length;
 }
 
@@ -148,9 +148,12 @@ function wouldBreak(item, itemReturns, changes) {
         : returns.length > 0;
 }
 
-/** A deleted record stays deleted, so an expense that a sale took over comes back under a new id. */
+/** A deleted record stays deleted, so one that the import deleted comes back under a new id. */
 function addingAgain({ kind, before }, entries) {
     const id = randomUUID();
-    for (const entry of entries) entry.before.entry.expenseId = id;
+    for (const entry of entries) {
+        if (kind === ITEMS.name) entry.before.itemId = id;
+        else entry.before.entry.expenseId = id;
+    }
     return { changes: [{ kind, id, after: before }], entries };
 }

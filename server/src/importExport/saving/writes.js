@@ -18,7 +18,7 @@ import { storedRow } from "./entryStore.js";
  * @typedef {object} Write
  * @property {string} [itemId]
  * @property {RecordChange[]} records
- * @property {{key: string, before?: object, after: object}[]} entries Stored rows.
+ * @property {{key: string, before?: object, after?: object}[]} entries Stored rows.
  *
  * @typedef {object} RecordChange
  * @property {string} kind
@@ -28,7 +28,8 @@ import { storedRow } from "./entryStore.js";
  */
 
 /** @returns {Iterable<Write>} */
-export function* writesOf({ steps, expenses, inventory, entries, earlier }) {
+export function* writesOf(plan) {
+    const { steps, expenses, deletions, inventory, entries, earlier } = plan;
     const earlierByKey = byKey(earlier);
     function entryChanges(entry) {
         const known = earlierByKey.get(entry.key);
@@ -37,6 +38,13 @@ export function* writesOf({ steps, expenses, inventory, entries, earlier }) {
             ? []
             : [{ key: entry.key, before, after }];
     }
+
+    for (const { item, oldReading } of deletions)
+        yield {
+            itemId: item.id,
+            records: recordChanges(ITEMS, item),
+            entries: [forgetting(oldReading)],
+        };
 
     const taken = steps.filter(step => !step.skip);
     const isOnlyRow = taken.every(
@@ -51,7 +59,12 @@ export function* writesOf({ steps, expenses, inventory, entries, earlier }) {
                 ({ entry }) => records.length > 0 || entry.exportedId !== id,
             )
             .flatMap(step => entriesAfter(step, isOnlyRow))
-            .flatMap(entryChanges);
+            .flatMap(entryChanges)
+            .concat(
+                itemSteps
+                    .flatMap(step => step.oldReading ?? [])
+                    .map(forgetting),
+            );
         if (records.length + remembered.length > 0)
             yield { itemId: id, records, entries: remembered };
     }
@@ -79,6 +92,8 @@ export function* writesOf({ steps, expenses, inventory, entries, earlier }) {
     }
 }
 
+const forgetting = entry => ({ key: entry.key, before: storedRow(entry) });
+
 const isOfItemRow = step => !step.entry.adjustment;
 
 function entriesAfter(
@@ -94,10 +109,14 @@ function entriesAfter(
         estimates: estimates
             ? { ...entry.estimates, ...estimates }
             : entry.estimates,
+        mayBeMisread: undefined,
         wasOnlyRow: (isOnlyRow && !entry.order) || undefined,
     };
     // If the row is marked sold again it has its old key, and that must then be news.
-    return retracts ? [after, { ...after, key: retracts.key }] : [after];
+    // With an order, the copy would be recalled as a second item of it.
+    return retracts
+        ? [after, { ...after, key: retracts.key, order: undefined }]
+        : [after];
 }
 
 function itemChanges(saved, planned) {
