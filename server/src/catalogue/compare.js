@@ -1,7 +1,13 @@
 // What makes two listings different products, however many words they share.
 import { measureOf } from "./amounts.js";
-import { CONSOLE, GAME } from "./gameSystems.js";
-import { isComponent, listedBrand, listedKind } from "./lexicon.js";
+import { CONSOLE } from "./gameSystems.js";
+import {
+    isChild,
+    isFashionBrand,
+    isWearable,
+    listedBrand,
+    listedKind,
+} from "./lexicon.js";
 import { readProduct } from "./listing.js";
 import { stemOf } from "./tokens.js";
 import { EMPTY_VOCABULARY } from "./vocabulary.js";
@@ -9,9 +15,7 @@ import { EMPTY_VOCABULARY } from "./vocabulary.js";
 // Sellers lead with what identifies a thing. Past this many terms come details, such as a laptop's memory.
 const LEADING_TERMS = 6;
 // A part that is named later than this, as a charger after a laptop's details, only comes with the thing.
-const PART_REACH = 9;
-// A component that is sold by itself is named within this many terms of what it belongs to.
-const COMPONENT_REACH = 2;
+export const PART_REACH = 9;
 // The first terms of a title say whose or what it is.
 const OPENING_TERMS = 2;
 // Sellers round: 15.6 inches are 15, and 512 GB are 500.
@@ -49,6 +53,7 @@ export function compareProducts(wanted, other, vocabulary) {
         ...essentialsOf(wanted).filter(term => lacking.includes(term)),
         ...formsOnlyIn(wanted, other),
         ...formsOnlyIn(other, wanted),
+        ...(saysAll({ lacking, implied }) ? [] : linesAmong(added)),
     ];
     const differences = [
         ...marksOf(other, added),
@@ -56,6 +61,7 @@ export function compareProducts(wanted, other, vocabulary) {
         ...unlessImplied.filter(term => !implied.has(term)),
         ...conflictsOf(wanted, other, lacking),
         ...otherSubjectOf(wanted, other, added),
+        ...mereDetailOf(wanted, other),
     ];
     return { lacking, added, implied, differences: [...new Set(differences)] };
 }
@@ -69,62 +75,7 @@ export function isSameProduct(firstTitle, secondTitle) {
     return saysAll(comparison) && comparison.differences.length === 0;
 }
 
-/** Whether a price says nothing of another: a game's of its console's, or a whole thing's of its part's or its copy's. */
-export function areUnrelated(wanted, other) {
-    return (
-        (wanted.kind === CONSOLE && other.kind === GAME) ||
-        (wanted.kind === GAME && !resemblesGame(wanted, other)) ||
-        // A wordy title often names a part only to describe the whole: "chef knife, 8 inch blade".
-        (isTerse(wanted) && arePartAndWhole(wanted, other)) ||
-        formsOnlyIn(wanted, other).some(
-            form => form === "copy" || form === "empty",
-        ) ||
-        formsOnlyIn(other, wanted).includes("empty")
-    );
-}
-
-/** A system's name is on consoles, bundles and accessories too, so sharing only that is nothing. */
-function resemblesGame(game, other) {
-    const lacking = termsOnlyIn(game, other);
-    const sharesName =
-        game.names.length === 0 ||
-        game.names.some(name => !lacking.includes(name));
-    const isBundle = isLot(other) && !isLot(game);
-    return (other.kind ?? GAME) === GAME && sharesName && !isBundle;
-}
-
-function arePartAndWhole(wanted, other) {
-    // Two devices under one name, such as a laptop and its keyboard.
-    const areDevices = [wanted, other].every(
-        ({ kind }) => listedKind(kind)?.knownBy === "model",
-    );
-    const isOtherKind = areOtherKinds(wanted, other);
-    const isBundle = isLot(other) && !isLot(wanted);
-    return (
-        isPartOf(wanted, other) ||
-        isPartOf(other, wanted) ||
-        isComponentOf(wanted, other) ||
-        (areDevices && isOtherKind) ||
-        (partsOf(wanted).length > 0 && (isOtherKind || isBundle))
-    );
-}
-
-function isPartOf(product, whole) {
-    const parts = partsOf(product);
-    const named = whole.terms.slice(0, PART_REACH);
-    return parts.length > 0 && !parts.some(part => named.includes(part));
-}
-
-/** A "T480 screen" is no "T480 i7 16GB touch screen", which names it only among its details. */
-function isComponentOf({ terms }, whole) {
-    const [owner, component] = terms.slice(-2);
-    if (!isComponent(component)) return false;
-
-    const at = whole.terms.indexOf(component);
-    return at < 0 || at - whole.terms.indexOf(owner) > COMPONENT_REACH;
-}
-
-function partsOf({ parts, terms }) {
+export function partsOf({ parts, terms }) {
     return parts.filter(part => terms.indexOf(part) < PART_REACH);
 }
 
@@ -134,7 +85,7 @@ export function saysAll({ lacking, implied }) {
 }
 
 /** "Spider-Man" and "Spiderman" say the same. */
-function termsOnlyIn({ terms }, other) {
+export function termsOnlyIn({ terms }, other) {
     const theirs = other.terms;
     const isSaid = (term, at) =>
         theirs.some(
@@ -169,8 +120,13 @@ function marksOf(product, own) {
     ].filter(isOwn);
 }
 
+/** A product line that stands in place of a wanted word: a "Nike Air Jordan Mid" is no "Nike Court Mid". */
+function linesAmong(terms) {
+    return terms.filter(term => listedBrand(term)?.maker);
+}
+
 /** Lots are compared by their quantities. */
-function formsOnlyIn({ forms }, other) {
+export function formsOnlyIn({ forms }, other) {
     return forms.filter(form => form !== "lot" && !other.forms.includes(form));
 }
 
@@ -214,6 +170,8 @@ function conflictsOf(wanted, other, lacking) {
     const conflicts = [];
     if (areOtherKinds(wanted, other)) conflicts.push(other.kind);
     if (areOtherQuantities(wanted, other)) conflicts.push("lot");
+    if (Boolean(childOf(wanted)) !== Boolean(childOf(other)))
+        conflicts.push(childOf(wanted) ?? childOf(other));
     if (
         wanted.years.length > 0 &&
         wanted.years.every(year => lacking.includes(year))
@@ -232,13 +190,19 @@ function conflictsOf(wanted, other, lacking) {
     return conflicts;
 }
 
-function areOtherKinds(wanted, other) {
+export function areOtherKinds(wanted, other) {
     // A title that may be a game's must not be priced from the consoles that came with that game.
     if (!wanted.kind) return other.kind === CONSOLE;
     if (!other.kind) return false;
     return (
         !other.kinds.includes(wanted.kind) || !wanted.kinds.includes(other.kind)
     );
+}
+
+/** The term that makes a garment or a shoe a child's, if any. */
+function childOf({ terms, brands, kind }) {
+    const isWorn = kind ? isWearable(kind) : brands.some(isFashionBrand);
+    return isWorn ? terms.find(isChild) : undefined;
 }
 
 function areOtherQuantities(wanted, other) {
@@ -267,4 +231,18 @@ function otherSubjectOf(wanted, other, added) {
     return opening.every(term => added.includes(term))
         ? opening.slice(0, 1)
         : [];
+}
+
+/** A "Ryzen 5" or a "ThinkPad stylus" is no laptop that has one in its specification. */
+function mereDetailOf(wanted, { terms, models, measures }) {
+    const isSpecification = measures.length > 1;
+    if (!isSpecification || !isTerse(wanted) || wanted.kind) return [];
+
+    const last = wanted.terms.at(-1);
+    const endsLate =
+        wanted.names.includes(last) && terms.indexOf(last) >= PART_REACH;
+    const followsModel =
+        terms.findIndex(term => wanted.terms.includes(term)) >
+        terms.indexOf(models[0]);
+    return endsLate || (models.length > 0 && followsModel) ? [last] : [];
 }

@@ -1,8 +1,7 @@
 // Words whose neighbours give them another role than the lists do.
-import { listedBrand, listedKind } from "./lexicon.js";
+import { isFashionBrand, isWearable, listedBrand } from "./lexicon.js";
 
 const NOUNS = ["brand", "name", "kind"];
-const SIZED = ["Clothing", "Shoes"];
 const BARE_NUMBER = /^ \d\d?(\.5)?( |,|$)/;
 
 /** The Tokens of a title, with those roles changed. */
@@ -46,7 +45,7 @@ function asSize(token, before, title) {
 
     const noun = before.findLast(({ role }) => NOUNS.includes(role));
     const isSize =
-        SIZED.includes(listedKind(noun?.term)?.category) ||
+        isWearable(noun?.term) ||
         /\b(wo)?men\W?s $/i.test(title.slice(0, token.start));
     return isSize ? { ...token, role: "size" } : token;
 }
@@ -66,9 +65,4 @@ function asPartOfName(token, before, next, title) {
 /** A listed brand that is not a product line. */
 export function isMaker(token) {
     return token?.role === "brand" && !listedBrand(token.term).maker;
-}
-
-function isFashionBrand(term) {
-    const brand = listedBrand(term);
-    return Boolean(brand?.isFashion || brand?.isCollaborator);
 }

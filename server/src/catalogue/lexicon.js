@@ -3,6 +3,7 @@ import { BRANDS } from "./lists/brands.js";
 import { COMPONENTS, KINDS, PARTS } from "./lists/kinds.js";
 import {
     CHATTER,
+    CHILDREN,
     CONDITIONS,
     DESCRIPTORS,
     FORMS,
@@ -20,6 +21,7 @@ export const termOf = phrase => wordsOf(phrase).join("");
 
 const brandsByTerm = new Map(BRANDS.map(brand => [termOf(brand.name), brand]));
 const kindsByTerm = new Map(KINDS.map(kind => [termOf(kind.name), kind]));
+const childTerms = new Set(CHILDREN.map(({ name }) => termOf(name)));
 
 const withRole = (role, list) =>
     list.map(entry => [entry, [{ role, term: termOf(entry.name) }]]);
@@ -30,7 +32,7 @@ const withRoleByGroup = (role, groups) =>
 
 const MEANINGS = [
     ...withRole("chatter", CHATTER),
-    ...withRole("descriptor", DESCRIPTORS),
+    ...withRole("descriptor", [...CHILDREN, ...DESCRIPTORS]),
     ...withRole("part", PARTS),
     ...withRole("generation", GENERATIONS),
     ...withRole("numeral", NUMERALS),
@@ -80,6 +82,11 @@ export const listedBrand = term => brandsByTerm.get(term);
 export const brandSpelled = term =>
     listedBrand(meaningsByPhrase.get(term)?.[0].term);
 export const listedKind = term => kindsByTerm.get(term);
+export const isWearable = term =>
+    ["Clothing", "Shoes"].includes(listedKind(term)?.category);
+export const isFashionBrand = term =>
+    Boolean(listedBrand(term)?.isFashion || listedBrand(term)?.isCollaborator);
+export const isChild = term => childTerms.has(term);
 export const isComponent = term => COMPONENTS.some(({ name }) => name === term);
 /** The listed line that a word names without its maker: "genesis" gives Sega Genesis. */
 export const lineCalled = word =>

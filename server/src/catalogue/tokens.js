@@ -45,7 +45,7 @@ function tokensAt(words, at, before) {
     const { word, start, end } = words[at];
     const phrase = phraseAt(words, at);
     if (opensCode(words, at, phrase, before)) return codeAt(words, at);
-    if (phrase) {
+    if (phrase && !repeatsBrand(phrase, before)) {
         const last = words[at + phrase.length - 1];
         return phrase.meaning.map(({ role, term }) => ({
             role,
@@ -56,6 +56,15 @@ function tokensAt(words, at, before) {
     }
     const role = /^[a-z]$/.test(word) ? "letter" : "name";
     return [{ role, term: word, start, end }];
+}
+
+/** The X of "Xbox Series X box" ends the model's name, and does not spell the brand again. */
+function repeatsBrand({ meaning: [{ role, term }] }, before) {
+    return (
+        role === "brand" &&
+        before.at(-1)?.role === "generation" &&
+        before.at(-2)?.term === term
+    );
 }
 
 function opensCode(words, at, phrase, before) {

@@ -104,18 +104,21 @@ function arePlainAndAlike(sales, wanted) {
 const areWithin = (range, sales) =>
     priceAt(1, sales) <= range * priceAt(0, sales);
 
-/** No sale says one of the title's names, which may be that of a rare model or of an accessory. */
+/** The sales lack one of the title's names, which may be that of a rare model or of an accessory. */
 function lackName(sales, wanted) {
-    const { terms, names, byline, kind } = wanted;
+    const { terms, names, models, byline, kind } = wanted;
     const reach =
         listedKind(kind)?.knownBy === "brand"
             ? NAME_TERMS.knownByBrand
             : NAME_TERMS.other;
+    // With no model number, a short title has only its names to go by, so one sale that says them is not enough.
+    const enough =
+        isTerse(wanted) && models.length === 0 ? sales.length / 3 : 1;
     const isUnsaid = name =>
-        sales.every(
+        sales.filter(
             ({ comparison: { lacking, implied } }) =>
-                lacking.includes(name) && !implied.has(name),
-        );
+                !lacking.includes(name) || implied.has(name),
+        ).length < enough;
     return names
         .filter(
             name =>

@@ -1,11 +1,9 @@
 import { daysBetween } from "@tagworth/rules/dates";
-import {
-    areUnrelated,
-    compareProducts,
-    saysAll,
-} from "../catalogue/compare.js";
+import { compareProducts, saysAll } from "../catalogue/compare.js";
 import { priceShiftOf, similarityOf } from "../catalogue/similarity.js";
+import { areUnrelated } from "../catalogue/unrelated.js";
 import { unsaidPartOf, usualKindOf } from "../catalogue/unsaid.js";
+import { withoutDevices } from "./devices.js";
 
 // Under this, a sale shares only stray words. It needs more if it has neither the title's kind nor its brand.
 const MIN_SIMILARITY = { kindred: 0.15, stranger: 0.27 };
@@ -56,10 +54,10 @@ export function rateSales(search) {
         usualKind: usualKindOf(wanted.product, products),
         unsaidPart: unsaidPartOf(wanted.product, products),
     };
-    return candidates
+    const rated = candidates
         .flatMap(candidate => rateCandidate(candidate, context))
-        .filter(({ sale }) => (sale.wear === "broken") === isBroken)
-        .sort((a, b) => b.score - a.score);
+        .filter(({ sale }) => (sale.wear === "broken") === isBroken);
+    return withoutDevices(rated, search).sort((a, b) => b.score - a.score);
 }
 
 function rateCandidate({ product, category, sales }, search) {

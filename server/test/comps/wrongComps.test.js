@@ -67,6 +67,28 @@ const OTHER_PRODUCTS = [
         "Patagonia Nano Puff Jacket",
         "Patagonia Nano Puff Vest",
     ],
+    [
+        "a child's garment",
+        "Patagonia Nano Puff Jacket",
+        "Patagonia Nano Puff Jacket Boys",
+    ],
+    [
+        "an adult's shoe",
+        "Converse Chuck Taylor toddler",
+        "Converse Chuck Taylor",
+    ],
+    ["another line of its brand", "Nike Cortez Mid", "Nike Air Jordan Mid"],
+    [
+        "a laptop that has the processor",
+        "AMD Ryzen 5 5600H",
+        "Lenovo 82JW Legion AMD Ryzen 5 5600H 16GB 512GB",
+    ],
+    [
+        "a laptop that comes with the accessory",
+        "Wacom stylus",
+        "Wacom MobileStudio Core i7 Quadro 16GB RAM 512GB SSD 15 inch UHD stylus",
+    ],
+    ["the console of a box", "Xbox Series X box", "Xbox Series X Console"],
     ["a sequel", "Shrek Widescreen DVD", "Shrek 2 Widescreen DVD"],
     [
         "another capacity",
@@ -181,4 +203,36 @@ test("a game gets no price from listings that share only its system", async () =
     await sell("PlayStation 4 Glacier Mailed Promptly", pricesFrom(180));
 
     assert.equal((await lookUp("ps4 gravity rush")).compCount, 0);
+});
+
+test("a game gets no price from another thing that it came with", async () => {
+    await sell(
+        "Sapphire Nitro Radeon RX 6800 OC Triple Gravity Rush",
+        pricesFrom(600),
+    );
+
+    assert.equal((await lookUp("ps4 gravity rush")).compCount, 0);
+});
+
+test("a garment gets no price from the device whose name is on it", async () => {
+    await sell("Sony PlayStation 4 Console", pricesFrom(180));
+
+    assert.equal((await lookUp("playstation 4 hoodie")).compCount, 0);
+});
+
+test("one sale with a short title's name does not make comps of those without it", async () => {
+    await sell("Vans Old Skool Bandana", [60]);
+    for (const colour of ["black", "navy", "red", "green", "white", "grey"])
+        await sell(`Vans Old Skool ${colour}`, [60]);
+
+    assert.equal((await lookUp("vans old skool bandana")).confidence, "low");
+});
+
+test("baby blue is a colour, and makes no garment a child's", async () => {
+    await sell("Patagonia Nano Puff Jacket baby blue", pricesFrom(80));
+
+    assert.equal(
+        (await lookUp("Patagonia Nano Puff Jacket")).confidence,
+        "high",
+    );
 });

@@ -21,10 +21,16 @@ export const CHATTER = entries(`
     colour, size, sz, in box, boxed, original box, with box, no box, without box, with tags, never, factory, standard,
     walmart, gamestop, best buy, windows 10 pro, win 10 pro, windows 11 pro, win 11 pro, plus size`);
 
+/** Descriptors that make a garment or a shoe a child's. */
+export const CHILDREN = entries(
+    "kids / child / children, boys, girls, baby / infant, toddler, youth",
+);
+
 /** Words that describe a thing without naming it. */
 export const DESCRIPTORS = entries(`
-    men / man / male, women / woman / ladies / lady, kids, boys, girls, baby, toddler, youth, adult, unisex,
-    black / blk, white, grey / gray, red, blue, green, yellow, orange, pink, purple, brown, beige, navy, tan, khaki,
+    men / man / male, women / woman / ladies / lady, adult, unisex,
+    black / blk, white, grey / gray, red, blue / baby blue, green, yellow, orange, pink / baby pink, purple, brown,
+    beige, navy, tan, khaki,
     olive, cream, ivory, charcoal, burgundy, maroon, teal, gold, silver, clear, multicolor / multi, dark, light,
     sterling, leather, suede, wool, cashmere, cotton, silk, linen, denim, fleece, flannel, nylon, polyester, canvas, mesh,
     knit, cable knit, wood / wooden, oak, metal, steel, stainless, iron, brass, copper, chrome, plastic, ceramic,

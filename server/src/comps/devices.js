@@ -1,0 +1,62 @@
+// "Xbox 500GB controller" may be a controller, or a console that comes with one. Its price tells which.
+import { isTerse } from "../catalogue/compare.js";
+import { listedBrand, listedKind } from "../catalogue/lexicon.js";
+import { areUnrelated } from "../catalogue/unrelated.js";
+import { medianOf, priceAt } from "./prices.js";
+
+// Beside the devices' middle half, a worn one sells for this much less, and one with extras for this much more.
+const MARGIN = { below: 0.8, above: 1.5 };
+// Few of a device's listings are worded so. An accessory that sells more often than this has a price of its own.
+const MAX_SHARE = 0.1;
+
+/** An accessory's RatedSales, without those that are really of the device that it belongs to. */
+export function withoutDevices(rated, { wanted, candidates }) {
+    if (!isTerse(wanted.product)) return rated;
+
+    const deviceTerms = linesAndModelsOf(wanted.product);
+    const devices = candidates
+        .filter(
+            ({ product }) =>
+                isDevice(product, deviceTerms) &&
+                areUnrelated(wanted.product, product),
+        )
+        .flatMap(({ sales }) => sales.map(sale => ({ sale })));
+    if (devices.length === 0) return rated;
+
+    const least = MARGIN.below * priceAt(0.25, devices);
+    const asDear = rated.filter(
+        ({ sale, hasBarcode }) => !hasBarcode && sale.soldPrice >= least,
+    );
+    const suspect = asDear.filter(
+        sale => sale.isOther || describesDevice(sale, deviceTerms),
+    );
+    const areDevices =
+        asDear.length <= MAX_SHARE * devices.length &&
+        suspect.length >= asDear.length / 2 &&
+        medianOf(asDear) <= MARGIN.above * priceAt(0.75, devices);
+    return areDevices ? rated.filter(sale => !asDear.includes(sale)) : rated;
+}
+
+function linesAndModelsOf({ brands, models, variants }) {
+    const lines = brands.filter(brand => listedBrand(brand).maker);
+    return [...lines, ...models, ...variants];
+}
+
+function isDevice({ terms, kind, parts, forms }, deviceTerms) {
+    return (
+        listedKind(kind)?.knownBy === "model" &&
+        parts.length + forms.length === 0 &&
+        deviceTerms.some(term => terms.includes(term))
+    );
+}
+
+/** Whether a listing goes on from the device's name with words of its own, rather than with the accessory. */
+function describesDevice({ product, comparison }, deviceTerms) {
+    const { terms } = product;
+    const nameEnd = terms.findLastIndex(term => deviceTerms.includes(term));
+    const after = terms.slice(nameEnd + 1);
+    return (
+        comparison.added.includes(after[0]) &&
+        after.some(term => !comparison.added.includes(term))
+    );
+}
