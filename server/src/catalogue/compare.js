@@ -1,5 +1,5 @@
 // What makes two listings different products, however many words they share.
-import { measureOf } from "./amounts.js";
+import { isShortFor, measureOf } from "./amounts.js";
 import { CONSOLE } from "./gameSystems.js";
 import {
     isChild,
@@ -84,13 +84,15 @@ export function saysAll({ lacking, implied }) {
     return lacking.every(term => implied.has(term));
 }
 
-/** "Spider-Man" and "Spiderman" say the same. */
+/** "Spider-Man" and "Spiderman" say the same, as do "64" and "64GB". */
 export function termsOnlyIn({ terms }, other) {
     const theirs = other.terms;
     const isSaid = (term, at) =>
         theirs.some(
             (their, place) =>
                 their === term ||
+                isShortFor(term, their) ||
+                isShortFor(their, term) ||
                 isJoinOf(their, terms[at - 1], term) ||
                 isJoinOf(their, term, terms[at + 1]) ||
                 isJoinOf(term, their, theirs[place + 1]),

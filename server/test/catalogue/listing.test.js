@@ -25,6 +25,12 @@ for (const [what, title, field, value] of [
         "variants",
         ["pixel.6", "pixel.6.pro"],
     ],
+    [
+        "a box after a model's letter",
+        "Xbox Series X box only",
+        "forms",
+        ["empty"],
+    ],
     ["a named edition", "Monopoly Alaska Edition", "editions", ["alaska"]],
     [
         "an unlisted collaborator",

@@ -18,6 +18,12 @@ const SAME_PRODUCTS = [
         "Levi's 501 Jeans 34x32",
         "Levi's 501 Jeans W31 L30",
     ],
+    [
+        "gives the unit of a bare number",
+        "MacBook Air 13 2017",
+        'MacBook Air 13.3" 2017',
+    ],
+    ["leaves out the unit", "Nikon Nikkor 50mm lens", "Nikon Nikkor 50 lens"],
     ["spells the generation otherwise", "Sony A7 Mark 2", "Sony A7II body"],
 ];
 

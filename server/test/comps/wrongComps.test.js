@@ -77,7 +77,11 @@ const OTHER_PRODUCTS = [
         "Converse Chuck Taylor toddler",
         "Converse Chuck Taylor",
     ],
-    ["another line of its brand", "Nike Cortez Mid", "Nike Air Jordan Mid"],
+    [
+        "another line of its brand",
+        "Nike white leather mid shoes",
+        "Nike Air Jordan white leather mid",
+    ],
     [
         "a laptop that has the processor",
         "AMD Ryzen 5 5600H",
@@ -88,7 +92,6 @@ const OTHER_PRODUCTS = [
         "Wacom stylus",
         "Wacom MobileStudio Core i7 Quadro 16GB RAM 512GB SSD 15 inch UHD stylus",
     ],
-    ["the console of a box", "Xbox Series X box", "Xbox Series X Console"],
     ["a sequel", "Shrek Widescreen DVD", "Shrek 2 Widescreen DVD"],
     [
         "another capacity",
