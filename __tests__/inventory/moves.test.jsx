@@ -84,6 +84,14 @@ test("a sale before the purchase is refused beside its date", async () => {
     ).toBeOnTheScreen();
 });
 
+test("a sheet says beside its button that it was not saved, since the field may be out of sight", async () => {
+    await openLamp(await sellerWith(LISTING));
+    await tap("Mark sold");
+    await pickDate("Sold date", "2026-06-30");
+    await tap("Save sale");
+    expect(await screen.findByText(/^Not saved/)).toBeVisible();
+});
+
 test("a sold item leaves the stock value", async () => {
     await openLamp(await sellerWith(LISTING, { title: "Vase", cost: 7_00 }));
     await tap("Mark sold");

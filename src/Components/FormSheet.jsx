@@ -1,5 +1,6 @@
 import { useState } from "react";
 import Button from "./Button";
+import FormProblem from "./form/FormProblem";
 import Notice from "./Notice";
 import Sheet from "./Sheet";
 
@@ -42,7 +43,7 @@ const FormSheet = ({
         </>
     ) : (
         <>
-            {form.status && <Notice tone="loss" message={form.status} />}
+            <FormProblem form={form} />
             <Button
                 label={submitLabel}
                 busy={form.isSubmitting}

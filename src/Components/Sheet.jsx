@@ -89,11 +89,14 @@ const styles = StyleSheet.create({
     content: {
         gap: space.md,
         paddingHorizontal: space.lg,
-        paddingVertical: space.sm,
+        paddingTop: space.sm,
+        paddingBottom: space.md,
     },
     footer: {
         gap: space.sm,
         paddingHorizontal: space.lg,
         paddingTop: space.sm,
+        borderTopWidth: 1,
+        borderTopColor: colors.divider,
     },
 });

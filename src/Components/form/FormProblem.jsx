@@ -2,11 +2,15 @@ import Notice from "../Notice";
 
 /** Says beside the Save button why a save failed, since the field may be scrolled out of sight. */
 const FormProblem = ({ form }) => {
-    const hasBadField = form.submitCount > 0 && !form.isValid;
-    const message = hasBadField
-        ? "Not saved. Check the fields marked in red."
-        : form.status;
-    return message ? <Notice tone="loss" message={message} /> : null;
+    // The field announces its own error, which a second alert would talk over.
+    if (form.submitCount > 0 && !form.isValid)
+        return (
+            <Notice
+                tone="caution"
+                message="Not saved. See the fields in red."
+            />
+        );
+    return form.status ? <Notice tone="loss" message={form.status} /> : null;
 };
 
 export default FormProblem;
