@@ -8,6 +8,8 @@ import { suggestedListPrice } from "./verdict.js";
 /** The title of an item whose scan has not named it yet. */
 const UNNAMED = "Scanned item";
 
+export const isUnnamed = item => item.title === UNNAMED;
+
 /** A scan's first photo. That of a barcode is held on the phone, and only the phone knows of it. */
 export const photoIdOf = scan => scan.photoIds[0] ?? scan.heldPhotoId ?? null;
 
@@ -57,7 +59,7 @@ export function pricedHaulEdits({ id, currency, date, source }, items) {
 }
 
 function awaitsResult(item, scan) {
-    if (item.title === UNNAMED) return scan.title !== UNNAMED;
+    if (isUnnamed(item)) return scan.title !== UNNAMED;
     // A typed title that was kept before its scan reached the server has a name, and lacks the rest.
     const wasNeverPriced = item.listPrice === null && !item.editedAt.listPrice;
     return (
@@ -84,7 +86,7 @@ export function editsFromScans(items, scans, judge) {
         return change(ITEMS, item.id, {
             ...found,
             ...withoutBlanks(ITEMS, item),
-            ...(item.title === UNNAMED && { title: found.title }),
+            ...(isUnnamed(item) && { title: found.title }),
         });
     });
 }

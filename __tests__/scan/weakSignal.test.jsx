@@ -104,6 +104,37 @@ test("a waiting scan can be kept, and its item is named when the signal returns"
     );
 });
 
+test("an item whose scan named nothing leads back to that scan, and takes the title typed there", async () => {
+    const user = await newUser();
+    const phone = await openApp(user);
+    phone.camera.capture.mockResolvedValue(samplePhoto("blank-wall"));
+    goOffline();
+    await scanPhoto("35");
+    await tap("Keep it");
+    await tap("View item");
+    goOnline();
+    await tap("Open its scan");
+    await tap("Type a title");
+    await searchFor(CANON);
+
+    await waitFor(async () =>
+        expect((await user.get("/items")).items).toMatchObject([
+            { title: CANON },
+        ]),
+    );
+});
+
+test("an item with no name yet offers no price check", async () => {
+    await openApp(await newUser());
+    goOffline();
+    await scanPhoto("35");
+    await tap("Keep it");
+    await tap("View item");
+
+    await screen.findByText("Its scan hasn't named it yet.");
+    expect(screen.queryByText("Check the price")).toBeNull();
+});
+
 test("a title kept with no signal gets its list price when the signal returns", async () => {
     const [user, book] = [await newUser(), await bookSoldAt(30_00)];
     await openApp(user);

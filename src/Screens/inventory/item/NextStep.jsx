@@ -1,6 +1,7 @@
 import { dayText } from "@tagworth/rules/dates";
 import { statusText } from "@tagworth/rules/itemStatus";
 import { isRemoved } from "@tagworth/rules/removals";
+import { isUnnamed } from "@tagworth/rules/scannedItems";
 import { daysListed, STALE_FILTERS } from "@tagworth/rules/staleStock";
 import { isInStock } from "@tagworth/rules/stock";
 import { useMemo } from "react";
@@ -12,8 +13,10 @@ import { space } from "../../../Config/theme";
 import { useToday } from "../../../stores/today";
 import ListingsToEnd from "../ListingsToEnd";
 import PriceCheckRow from "../priceCheck/PriceCheckRow";
+import NamingRows from "./NamingRows";
 
 function adviceFor(item, today) {
+    if (isUnnamed(item)) return "Its scan hasn't named it yet.";
     if (item.listPrice === null) return "Give it a list price, and list it.";
     if (item.status === "sourced")
         return "Put it up for sale, then mark it listed.";
@@ -47,7 +50,11 @@ const NextStep = ({ item, onEdit }) => {
             {isInStock(item) && (
                 <Card title="Next step" style={styles.card}>
                     <Text color="muted">{adviceFor(item, today)}</Text>
-                    <PriceCheckRow item={item} />
+                    {isUnnamed(item) ? (
+                        <NamingRows item={item} onEdit={onEdit} />
+                    ) : (
+                        <PriceCheckRow item={item} />
+                    )}
                 </Card>
             )}
         </>
