@@ -54,6 +54,15 @@ test("a phone that has never had a signal can scan, and shows no profit", async 
     expect(screen.queryByLabelText(/^Profit/)).toBeNull();
 });
 
+test("Home says when the signal has gone", async () => {
+    await openApp(await sellerWith(saleMaking(30_00)));
+    await figure("Profit: $30.00");
+    goOffline();
+    expect(
+        await screen.findByText(/^Offline\. You can still scan/),
+    ).toBeVisible();
+});
+
 test("the Settings row shows the buying targets", async () => {
     const user = await sellerWith();
     await user.patch("/account", { roiTargetPct: 80, minProfit: 12_50 });

@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 import Card from "../../Components/Card";
 import IconButton from "../../Components/IconButton";
 import NotLoaded from "../../Components/NotLoaded";
+import OfflineNotice from "../../Components/OfflineNotice";
 import ScansLeftTag from "../../Components/ScansLeftTag";
 import Screen from "../../Components/Screen";
 import { space } from "../../Config/theme";
@@ -51,6 +52,7 @@ const OverviewScreen = ({ navigation }) => {
             {isNew && platforms.length === 0 && <WhereYouSellCard />}
             {!isNew && month}
             <ScanButtons />
+            <OfflineNotice message="You can still scan. Results come with the signal." />
             <ListingsToEnd items={items} />
             <Tiles thisMonth={thisMonth} />
             <RecentScans />

@@ -70,6 +70,7 @@ const WhereYouSellCard = () => {
                         names.length > 1 ? "Save platforms" : "Save platform"
                     }
                     variant="outline"
+                    style={styles.save}
                     onPress={addChosen}
                 />
             )}
@@ -81,5 +82,6 @@ export default WhereYouSellCard;
 
 const styles = StyleSheet.create({
     card: { gap: space.xs, paddingBottom: space.md },
+    save: { marginVertical: space.xs },
     pills: { flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
 });
