@@ -74,6 +74,18 @@ test("each row of the drawer opens its screen", async () => {
     }
 });
 
+test("a small phone's drawer shows its last row without scrolling", async () => {
+    const page = await preview.signIn("small@example.com", {
+        viewport: SMALL_PHONE,
+    });
+    await tap(page, "Menu");
+    await stillScreenshot(page);
+    const menu = page.getByRole("navigation");
+    assert.ok(
+        await menu.evaluate(list => list.scrollHeight <= list.clientHeight),
+    );
+});
+
 test("a result shows its first two sales without scrolling", async () => {
     const page = await preview.signIn("hurried@example.com");
     await verdictOfSample(page, "Camera");

@@ -5,19 +5,29 @@ import IconTile from "./IconTile";
 import Text from "./Text";
 import Touchable from "./Touchable";
 
-/** A row of a menu or of a settings group. */
-const LinkRow = ({ icon, tone, title, detail, value, ...props }) => (
+/** A row of a menu or of a settings group. A compact one has a single line. */
+const LinkRow = ({
+    icon,
+    tone,
+    title,
+    detail,
+    value,
+    isCompact = false,
+    ...props
+}) => (
     <Touchable
         aria-label={[title, detail, value].filter(Boolean).join(", ")}
-        style={styles.row}
+        style={[styles.row, isCompact && styles.compact]}
         {...props}
     >
-        {icon && <IconTile icon={icon} tone={tone} />}
+        {icon && (
+            <IconTile icon={icon} tone={tone} size={isCompact ? 32 : 44} />
+        )}
         <View style={styles.words}>
             <Text variant="label" color={tone === "loss" ? "loss" : "ink"}>
                 {title}
             </Text>
-            {detail && (
+            {detail && !isCompact && (
                 <Text variant="caption" color="muted">
                     {detail}
                 </Text>
@@ -37,5 +47,6 @@ const styles = StyleSheet.create({
         gap: space.md,
         paddingVertical: space.sm,
     },
+    compact: { paddingVertical: 0 },
     words: { flex: 1 },
 });

@@ -6,6 +6,7 @@ import Gradient from "../Components/Gradient";
 import LinkRow from "../Components/LinkRow";
 import ScansLeftTag from "../Components/ScansLeftTag";
 import Text from "../Components/Text";
+import { useIsShortScreen } from "../Components/useIsShortScreen";
 import { colors, space } from "../Config/theme";
 import { useAccount } from "../stores/account";
 
@@ -65,6 +66,7 @@ const OCCASIONAL = [
 
 const Menu = ({ navigation }) => {
     const insets = useSafeAreaInsets();
+    const isShort = useIsShortScreen();
     const { email } = useAccount();
     const { data: usage } = useUsage();
 
@@ -73,13 +75,18 @@ const Menu = ({ navigation }) => {
         navigation.closeDrawer();
     };
     const linkTo = ({ route, ...row }) => (
-        <LinkRow key={route} {...row} onPress={() => open(route)} />
+        <LinkRow
+            key={route}
+            {...row}
+            isCompact={isShort}
+            onPress={() => open(route)}
+        />
     );
 
     return (
         <View style={[styles.menu, { paddingBottom: insets.bottom }]}>
             <Gradient
-                style={[styles.header, { paddingTop: insets.top + space.xl }]}
+                style={[styles.header, { paddingTop: insets.top + space.md }]}
             >
                 <Text variant="headline" color="inverse">
                     Tagworth
@@ -115,7 +122,11 @@ export default Menu;
 
 const styles = StyleSheet.create({
     menu: { flex: 1 },
-    header: { padding: space.lg, alignItems: "flex-start" },
+    header: {
+        paddingHorizontal: space.lg,
+        paddingBottom: space.md,
+        alignItems: "flex-start",
+    },
     email: { marginBottom: space.sm, maxWidth: "100%" },
     links: { paddingHorizontal: space.lg, paddingVertical: space.xs },
     divider: {
@@ -123,5 +134,5 @@ const styles = StyleSheet.create({
         marginVertical: space.sm,
         backgroundColor: colors.divider,
     },
-    upgrade: { margin: space.lg },
+    upgrade: { marginHorizontal: space.lg, marginVertical: space.md },
 });

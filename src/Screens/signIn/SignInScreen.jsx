@@ -13,6 +13,7 @@ import Icon from "../../Components/Icon";
 import LegalLinks from "../../Components/LegalLinks";
 import Notice from "../../Components/Notice";
 import Text from "../../Components/Text";
+import { useIsShortScreen } from "../../Components/useIsShortScreen";
 import { useSession } from "../../Config/contexts";
 import { colors, radius, space } from "../../Config/theme";
 import CodeStep from "./CodeStep";
@@ -20,6 +21,7 @@ import EmailStep from "./EmailStep";
 
 const SignInScreen = () => {
     const insets = useSafeAreaInsets();
+    const isShort = useIsShortScreen();
     const expiredEmail = useSession(session => session.expiredEmail);
     const wasDeleted = useSession(session => session.wasDeleted);
     const codeSentTo = useSession(session => session.codeSentTo);
@@ -45,9 +47,11 @@ const SignInScreen = () => {
                         { paddingBottom: insets.bottom },
                     ]}
                 >
-                    <View style={styles.logo}>
-                        <Icon name="tag" size={38} color="primary" />
-                    </View>
+                    {!isShort && (
+                        <View style={styles.logo}>
+                            <Icon name="tag" size={38} color="primary" />
+                        </View>
+                    )}
                     <Text
                         variant="display"
                         color="inverse"
