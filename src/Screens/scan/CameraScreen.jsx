@@ -1,4 +1,6 @@
 import { MAX_DEEP_PHOTOS } from "@tagworth/rules/scans";
+import { countText } from "@tagworth/rules/text";
+import Button from "../../Components/Button";
 import LeaveGuard from "../../Components/LeaveGuard";
 import ScansLeftTag from "../../Components/ScansLeftTag";
 import { useScanStore } from "../../Config/contexts";
@@ -17,6 +19,9 @@ const CameraScreen = ({ navigation, route }) => {
     const draft = useScanDraft(route.params);
     const priceError = askingPriceError(draft.askingPrice);
     const canSend = !draft.isBusy && !priceError;
+    const photoCount = draft.photoUris.length;
+    // A standard scan sends its photo by itself, so it needs the button only after that has failed.
+    const awaitsSending = photoCount > 0 && (draft.deep || !draft.isBusy);
 
     function changeMode(mode) {
         if (mode !== "shelf")
@@ -30,27 +35,34 @@ const CameraScreen = ({ navigation, route }) => {
             <CameraFrame
                 tag={<ScansLeftTag tone="night" />}
                 hint={nextShotHint(draft)}
-                tray={<PhotoTray draft={draft} canSend={canSend} />}
+                tray={<PhotoTray draft={draft} />}
                 options={
                     <>
                         <ScanOptions draft={draft} priceError={priceError} />
-                        <ModeSwitch
-                            mode={draft.isOwned ? "owned" : "single"}
-                            disabled={draft.isBusy}
-                            onChange={changeMode}
-                        />
+                        {awaitsSending ? (
+                            <Button
+                                label={`Scan ${countText(photoCount, "photo")}`}
+                                busy={draft.isBusy}
+                                disabled={!canSend}
+                                onPress={draft.sendPhotos}
+                            />
+                        ) : (
+                            <ModeSwitch
+                                mode={draft.isOwned ? "owned" : "single"}
+                                disabled={draft.isBusy}
+                                onChange={changeMode}
+                            />
+                        )}
                     </>
                 }
                 sideButton={
                     <TypeItButton
-                        photoCount={draft.photoUris.length}
+                        photoCount={photoCount}
                         disabled={!canSend}
                         onTitle={draft.sendTitle}
                     />
                 }
-                canAddPhoto={
-                    canSend && draft.photoUris.length < MAX_DEEP_PHOTOS
-                }
+                canAddPhoto={canSend && photoCount < MAX_DEEP_PHOTOS}
                 readsBarcodes={!draft.deep}
                 onPhoto={draft.addPhoto}
             />

@@ -1,7 +1,5 @@
 import { MAX_DEEP_PHOTOS } from "@tagworth/rules/scans";
-import { countText } from "@tagworth/rules/text";
 import { Image, StyleSheet, View } from "react-native";
-import Button from "../../../Components/Button";
 import Icon from "../../../Components/Icon";
 import Text from "../../../Components/Text";
 import Touchable from "../../../Components/Touchable";
@@ -20,57 +18,40 @@ export function nextShotHint({ deep, photoUris }) {
     return photoUris.length === 0 ? "Show the label, model or barcode" : null;
 }
 
-/** The photos taken so far, and the button that scans them. */
-const PhotoTray = ({ draft, canSend }) => {
+/** The photos taken so far, and the places left in a Deep Scan. */
+const PhotoTray = ({ draft }) => {
     const { deep, photoUris } = draft;
     const count = photoUris.length;
     const emptySlots = deep ? DEEP_SHOTS.slice(count, MAX_DEEP_PHOTOS) : [];
+    if (!deep && count === 0) return null;
 
     return (
-        <>
-            {(deep || count > 0) && (
-                <View style={styles.slots}>
-                    {photoUris.map((uri, index) => (
-                        <Touchable
-                            key={index}
-                            aria-label={`Remove photo ${index + 1}`}
-                            style={styles.slot}
-                            onPress={() => draft.removePhoto(index)}
-                        >
-                            <Image
-                                source={{ uri }}
-                                style={StyleSheet.absoluteFill}
-                            />
-                            <View style={styles.remove}>
-                                <Icon name="x" size={14} color="inverse" />
-                            </View>
-                        </Touchable>
-                    ))}
-                    {emptySlots.map(({ name }) => (
-                        <View
-                            key={name}
-                            style={[styles.slot, styles.emptySlot]}
-                        >
-                            <Text
-                                variant="caption"
-                                color="nightMuted"
-                                maxFontSizeMultiplier={1}
-                            >
-                                {name}
-                            </Text>
-                        </View>
-                    ))}
+        <View style={styles.slots}>
+            {photoUris.map((uri, index) => (
+                <Touchable
+                    key={index}
+                    aria-label={`Remove photo ${index + 1}`}
+                    style={styles.slot}
+                    onPress={() => draft.removePhoto(index)}
+                >
+                    <Image source={{ uri }} style={StyleSheet.absoluteFill} />
+                    <View style={styles.remove}>
+                        <Icon name="x" size={14} color="inverse" />
+                    </View>
+                </Touchable>
+            ))}
+            {emptySlots.map(({ name }) => (
+                <View key={name} style={[styles.slot, styles.emptySlot]}>
+                    <Text
+                        variant="caption"
+                        color="nightMuted"
+                        maxFontSizeMultiplier={1}
+                    >
+                        {name}
+                    </Text>
                 </View>
-            )}
-            {count > 0 && (
-                <Button
-                    label={`Scan ${countText(count, "photo")}`}
-                    busy={draft.isBusy}
-                    disabled={!canSend}
-                    onPress={draft.sendPhotos}
-                />
-            )}
-        </>
+            ))}
+        </View>
     );
 };
 
