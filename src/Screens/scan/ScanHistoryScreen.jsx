@@ -108,6 +108,7 @@ const styles = StyleSheet.create({
     filters: {
         gap: space.xs,
         paddingHorizontal: space.lg,
-        paddingTop: space.lg,
+        paddingTop: space.md,
+        paddingBottom: space.xs,
     },
 });

@@ -28,15 +28,21 @@ const ScanRow = ({ scan, style, children }) => {
         >
             <Photo photoId={photoIdOf(scan)} size={52} />
             <View style={styles.words}>
-                <Text variant="label" numberOfLines={2}>
-                    {title}
-                </Text>
+                <View style={styles.titleLine}>
+                    <Text
+                        variant="label"
+                        numberOfLines={2}
+                        style={styles.words}
+                    >
+                        {title}
+                    </Text>
+                    {tag && <Tag label={tag} tone={tone} />}
+                </View>
                 {children}
                 <Text variant="caption" color="muted" numberOfLines={2}>
                     {detail}
                 </Text>
             </View>
-            {tag && <Tag label={tag} tone={tone} />}
         </Touchable>
     );
 };
@@ -51,4 +57,9 @@ const styles = StyleSheet.create({
         paddingVertical: space.md,
     },
     words: { flex: 1 },
+    titleLine: {
+        flexDirection: "row",
+        alignItems: "flex-start",
+        gap: space.sm,
+    },
 });

@@ -51,8 +51,7 @@ export default DayHeading;
 const styles = StyleSheet.create({
     heading: {
         marginHorizontal: space.lg + space.xs,
-        marginTop: space.md,
-        marginBottom: space.sm,
+        marginVertical: space.sm,
     },
     line: {
         flexDirection: "row",

@@ -44,7 +44,8 @@ const styles = StyleSheet.create({
     row: {
         ...cardSurface,
         marginHorizontal: space.lg,
-        marginBottom: space.md,
+        marginBottom: space.sm,
+        paddingVertical: space.sm,
         paddingHorizontal: space.md,
     },
     figures: { flexDirection: "row", flexWrap: "wrap", columnGap: space.sm },
