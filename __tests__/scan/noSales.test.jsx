@@ -64,7 +64,7 @@ test("an added sale can be edited", async () => {
     await addPrices("300");
     await tap("Edit the $300.00 sale");
     await type("Sold price", "30");
-    await tap("Save sale");
+    await tap("Save price");
     expect(await screen.findByLabelText("Median: $30.00")).toBeVisible();
 });
 
@@ -72,7 +72,7 @@ test("an added sale can be removed", async () => {
     await scanUnsold();
     await addPrices("300");
     await tap("Edit the $300.00 sale");
-    await tap("Remove sale");
+    await tap("Remove price");
     expect(await screen.findByText("No charge")).toBeVisible();
 });
 

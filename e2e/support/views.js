@@ -241,7 +241,7 @@ export const VIEWS = {
                 "Add prices",
                 /^Edit the/,
             ],
-            shows: "Remove sale",
+            shows: "Remove price",
         },
         { steps: LOOK_ALIKES, shows: "Similar sales" },
         { steps: ["See all", /^978/], shows: "No sales under this barcode" },

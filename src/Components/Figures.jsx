@@ -3,24 +3,30 @@ import { space } from "../Config/theme";
 import FigureRow from "./FigureRow";
 import Text from "./Text";
 
-// A figure's characters, on average, in the heading type.
-const CHARACTER_WIDTH = 9;
-const NARROWEST_FIGURE = 64;
+// The average width of a character, in the heading and the caption type.
+const VALUE_CHARACTER = 9;
+const LABEL_CHARACTER = 6;
 // The padding of the screen and of the card, on both sides.
 const MARGINS = 4 * space.lg;
 
+const figureWidth = ({ label, value }) =>
+    Math.max(value.length * VALUE_CHARACTER, label.length * LABEL_CHARACTER);
+
 function lineWidth(figures) {
     return figures.reduce(
-        (sum, { value }) =>
-            sum + Math.max(value.length * CHARACTER_WIDTH, NARROWEST_FIGURE),
+        (sum, figure) => sum + figureWidth(figure),
         (figures.length - 1) * space.sm,
     );
 }
 
-/** A card's `{ label, value, color }` figures: side by side, or a row each when they are long. */
-const Figures = ({ figures, isInverse = false }) => {
+/**
+ * A card's `{ label, value, color }` figures: side by side, or a row each when they are long.
+ * `reservedWidth` is the room that something beside them takes.
+ */
+const Figures = ({ figures, isInverse = false, reservedWidth = 0 }) => {
     const { width, fontScale } = useWindowDimensions();
-    const fitsOnALine = lineWidth(figures) * fontScale <= width - MARGINS;
+    const fitsOnALine =
+        (lineWidth(figures) + reservedWidth) * fontScale <= width - MARGINS;
     const Figure = fitsOnALine ? FigureColumn : FigureRow;
 
     return (
@@ -60,5 +66,5 @@ const FigureColumn = ({ label, value, variant, color, labelColor }) => (
 const styles = StyleSheet.create({
     line: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
     rows: { gap: space.xs },
-    column: { flexGrow: 1, minWidth: NARROWEST_FIGURE, alignItems: "center" },
+    column: { flexGrow: 1, alignItems: "center" },
 });

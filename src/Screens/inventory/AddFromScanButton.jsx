@@ -55,6 +55,7 @@ const AddFromScanButton = ({ scan, judgement, variant, style }) => {
                 <Button
                     label="View item"
                     icon="check"
+                    variant={variant}
                     style={style}
                     onPress={() =>
                         navigation.navigate("Item", { itemId: added.id })

@@ -39,7 +39,6 @@ const styles = StyleSheet.create({
         flexDirection: "row",
         alignItems: "center",
         gap: space.sm,
-        marginVertical: -space.xs,
         marginRight: -space.md,
     },
     message: { flex: 1 },

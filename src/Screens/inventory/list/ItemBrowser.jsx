@@ -69,7 +69,7 @@ const ItemBrowser = ({ browsing, selection }) => {
                     >
                         <Button
                             label="Show all items"
-                            variant="link"
+                            variant="outline"
                             onPress={browsing.showAll}
                         />
                     </EmptyState>

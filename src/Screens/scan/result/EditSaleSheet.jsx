@@ -30,7 +30,7 @@ const EditSaleSheet = ({ scan, sale = {}, visible, onClose }) => {
         <FormSheet
             visible={visible}
             title="Edit a price you saw"
-            submitLabel="Save sale"
+            submitLabel="Save price"
             form={form}
             onClose={onClose}
         >
@@ -41,7 +41,7 @@ const EditSaleSheet = ({ scan, sale = {}, visible, onClose }) => {
             />
             <WhereAndWhen form={form} />
             <Button
-                label="Remove sale"
+                label="Remove price"
                 variant="dangerLink"
                 busy={removeSale.isPending}
                 onPress={remove}

@@ -15,7 +15,9 @@ const ProfitBreakdown = ({ judgement, askingPrice, currency }) => {
     const { suggestedList, platform, fees, postage, net, estProfit } =
         judgement;
     const feesLabel =
-        platform.id === NO_PLATFORM.id ? "Fees" : `${platform.name} fees`;
+        platform.id === NO_PLATFORM.id
+            ? `Fees at ${platform.feePct}%`
+            : `${platform.name} fees`;
     const lines = [
         plus("List price", suggestedList),
         less(feesLabel, fees),

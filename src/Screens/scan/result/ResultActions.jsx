@@ -1,6 +1,8 @@
 import { StyleSheet, View } from "react-native";
+import { isOutOfScans } from "../../../Api/failures";
 import Button from "../../../Components/Button";
 import { space } from "../../../Config/theme";
+import { useItemOfScan } from "../../../stores/inventory";
 import AddFromScanButton from "../../inventory/AddFromScanButton";
 import { useScanAnother } from "../useScanAnother";
 import ListItButton from "./ListItButton";
@@ -9,10 +11,12 @@ import ListItButton from "./ListItButton";
 const ResultActions = ({ scan, judgement }) => {
     const scanAnother = useScanAnother();
     const canList = scan.isOwned && judgement?.figures.compCount > 0;
-    const advisesKeeping = canList || judgement?.verdict === "BUY";
-    // "No sales found" has a main action of its own.
-    const advisesMovingOn =
-        !advisesKeeping && judgement?.figures.compCount !== 0;
+    const isKept = useItemOfScan(scan) !== undefined;
+    const advisesKeeping = !isKept && (canList || judgement?.verdict === "BUY");
+    // "No sales found" and "Get more scans" each have a main action of their own.
+    const hasOwnAction =
+        judgement?.figures.compCount === 0 || isOutOfScans(scan.refusal);
+    const advisesMovingOn = !advisesKeeping && !hasOwnAction;
     const KeepButton = canList ? ListItButton : AddFromScanButton;
 
     return (

@@ -31,7 +31,8 @@ const SalesCard = ({
     const detail = restsOnMarks
         ? `${figures.compCount} marked same`
         : paceText(figures);
-    const isShort = useIsShortScreen();
+    // The range gives way where it would push the first sale out of sight.
+    const isRangeLast = useIsShortScreen() || scan.choices.length > 0;
     const range = figures.compCount > 0 && (
         <ValueRange
             figures={figures}
@@ -57,7 +58,7 @@ const SalesCard = ({
                 </View>
                 <ConditionSwitch scan={scan} search={search} />
             </View>
-            {!isShort && range}
+            {!isRangeLast && range}
             {figures.variesWidely && (
                 <Text variant="tag" color="caution">
                     Prices vary widely. Check which match yours.
@@ -83,7 +84,7 @@ const SalesCard = ({
             )}
             <SaleList scan={scan} sales={similar} name="similar sales" />
 
-            {isShort && range}
+            {isRangeLast && range}
             {scan.comps && (
                 <Text variant="caption" color="muted">
                     {hasComps

@@ -9,7 +9,7 @@ import Text from "../../../Components/Text";
 import Touchable from "../../../Components/Touchable";
 import { useIsShortScreen } from "../../../Components/useIsShortScreen";
 import { amountText } from "../../../Components/wording";
-import { space } from "../../../Config/theme";
+import { space, TOUCH_TARGET } from "../../../Config/theme";
 import DealFields from "./DealFields";
 import VerdictBanner from "./VerdictBanner";
 
@@ -60,7 +60,10 @@ const VerdictCard = ({
             />
             <View style={styles.summary}>
                 <View style={styles.figures}>
-                    <Figures figures={figuresOf(judgement, currency)} />
+                    <Figures
+                        figures={figuresOf(judgement, currency)}
+                        reservedWidth={canFold ? TOUCH_TARGET : 0}
+                    />
                 </View>
                 {canFold && (
                     <FoldButton
@@ -116,6 +119,7 @@ const styles = StyleSheet.create({
         alignItems: "center",
         justifyContent: "space-evenly",
         marginLeft: space.xs,
+        marginRight: -space.xs,
     },
     fields: {
         gap: space.sm,
