@@ -82,3 +82,17 @@ test("an Etsy refund leaves out the tax, and has the fees that came back", async
         ["2026-03-09", 30_00, 1_95],
     ]);
 });
+
+test("an older statement's processing fee is in the payment's own row", async () => {
+    const seller = await sellerWith(
+        server,
+        etsy({}),
+        etsyStatement({
+            Type: "Sale",
+            Title: "Payment for Order #901",
+            "Fees & Taxes": "-$1.15",
+            Net: "$28.85",
+        }),
+    );
+    assert.deepEqual(await seller.itemRows("fees"), [["1.15"]]);
+});

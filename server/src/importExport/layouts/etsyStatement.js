@@ -8,7 +8,8 @@ import { movement } from "./movements.js";
 const ORDER_NUMBER = /\border(?: #|: )(\d+)/i;
 // The buyer pays these, and Etsy passes them on.
 const BUYERS_TAX = /^(tax|buyer fee)$/i;
-const FEE = /^(fee|marketing|vat)$/i;
+const SALE = /^sale$/i;
+const FEE = /^(fee|marketing|vat|transaction|listing)$/i;
 const NO_ITEMS =
     "This doesn't say what was sold. Import Etsy's sold order items for the sale.";
 
@@ -23,6 +24,8 @@ export const etsyStatement = {
         title: required(label("title", "description")),
         info: label("info"),
         currency: currency("currency"),
+        fees: amount("fees_taxes"),
+        gross: amount("amount"),
         net: amount("net"),
     },
     ownTotal: NET_COLUMN,
@@ -45,12 +48,22 @@ export const etsyStatement = {
                     row,
                     credits.filter(credit => refundOf(credit) === row),
                 ),
-            );
+            )
+            .concat(rows.filter(hasOwnFee).map(ownFeeIn));
     },
 };
 
+// Older statements put the processing fee in the payment's row, and its credit in the refund's.
+const hasOwnFee = ({ type, fees }) => SALE.test(type) && fees < 0;
+const ownFeeIn = row =>
+    entryIn(
+        { ...row, type: "Fee", title: "Processing fee", net: row.fees },
+        [],
+    );
+const ownCreditIn = ({ gross, fees }) => (gross && fees > 0 ? fees : 0);
+
 function entryIn(row, credits) {
-    if (/^sale$/i.test(row.type)) return noItem(row, NO_ITEMS);
+    if (SALE.test(row.type)) return noItem(row, NO_ITEMS);
     if (BUYERS_TAX.test(row.type) && /buyer|delivery/i.test(row.title))
         return noItem(row, "Not a sale: the buyer's tax.");
 
@@ -58,9 +71,9 @@ function entryIn(row, credits) {
         { ...row, type: typeOf(row), description: row.title },
         {
             net: sumOf([row, ...credits], ({ net }) => net),
-            feesBack: sumOf(credits, ({ type, net }) =>
-                FEE.test(type) ? net : 0,
-            ),
+            feesBack:
+                ownCreditIn(row) +
+                sumOf(credits, ({ type, net }) => (FEE.test(type) ? net : 0)),
             reference: [row.soldDate, row.net, row.title, row.info],
         },
     );

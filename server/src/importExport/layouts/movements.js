@@ -14,6 +14,8 @@ const FEE = /fee|^order/i;
 
 const EXPENSE_CATEGORIES = [
     ["advertising", /promot|advert|\bads?\b|boost|giveaway/i],
+    ["supplies", /supplies|packaging/i],
+    ["equipment", /equipment/i],
     ["storage", /storage/i],
     ["postage", POSTAGE],
     ["fees", /fee|subscription|^order/i],

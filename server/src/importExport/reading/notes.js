@@ -1,11 +1,15 @@
 // Rows that belong to a report's furniture rather than to its items.
 const MONTH =
     "(jan(uary)?|feb(ruary)?|mar(ch)?|apr(il)?|may|june?|july?|aug(ust)?|sep(t|tember)?|oct(ober)?|nov(ember)?|dec(ember)?)";
+const TOTAL_OF = `\\d{4}|${MONTH}|for|sales|profit|costs?|spent|so far|to date`;
 const TOTAL = new RegExp(
-    `^((grand|sub|year|ytd|\\d{4}|q\\d|${MONTH})\\W*)?(totals?|sum)(\\W+(\\d{4}|sales|profit))?\\W*$`,
+    `^((grand|sub|year|ytd|\\d{4}|q\\d|${MONTH})\\W*)?(totals?|sum|averages?)(\\W+(${TOTAL_OF}))*\\W*$`,
     "i",
 );
-const DIVIDER = new RegExp(`^(${MONTH}(\\W+\\d+)?|[-=*_~\`]+)$`, "i");
+const DIVIDER = new RegExp(
+    `^(${MONTH}(\\W+\\d+)?|(week ?|q)\\d+|[-=*_~\`]+)$`,
+    "i",
+);
 // "6, record(s) downloaded" fills two cells.
 const MOST_CELLS_IN_A_NOTE = 2;
 
@@ -29,6 +33,7 @@ function isNote({ title, status, soldDate, purchaseDate }, filled) {
     if (filled.length === 1 && DIVIDER.test(title)) return true;
     // A record can be called "Total", but nothing is called "March total".
     const mayBeATitle =
-        /^(total|sum)$/i.test(title) && (status || soldDate || purchaseDate);
+        /^(total|sum|average)$/i.test(title) &&
+        (status || soldDate || purchaseDate);
     return TOTAL.test(title) && !mayBeATitle;
 }

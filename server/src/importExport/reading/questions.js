@@ -72,7 +72,7 @@ export function columnQuestion(
                     field: fields[column],
                 })),
             ],
-            label: SHEET_FIELDS[fields[index]],
+            label: SHEET_FIELDS[fields[index]] ?? "Counted in another column",
         })),
         answer: null,
     };

@@ -18,7 +18,7 @@ function mayCountTwice(columns, reading, trials) {
     for (const [index, { words, alternatives }] of columns.entries()) {
         const isRisky = field =>
             TOTAL_FIELDS.includes(field) ||
-            field === "quantityLeft" ||
+            ["quantityLeft", "discount"].includes(field) ||
             (field === "shippingCharged" &&
                 BARE_SHIPPING.test(words) &&
                 postageColumns.length > 1);

@@ -12,7 +12,7 @@ import {
     SPECIAL_HEADINGS,
 } from "./headings.js";
 import { PRICE_FIELDS } from "./rowAmounts.js";
-import { isStatusWord } from "./statuses.js";
+import { isSaleType, isStatusWord } from "./statuses.js";
 
 const CELLS_TO_SAMPLE = 200;
 const LONGEST_VALUE = 50;
@@ -25,6 +25,7 @@ const READ_WHATEVER_THEIR_CELLS = /^(cost|fees)$|^quantity|Price$|Date$/;
 const NUMBER_OF_UNITS =
     /^(number|num|no)(( of)? (items|units|pieces)\b|(?= sold$))/;
 const isMoneyText = cell => /\p{Sc}|[.,]\d\d$/u.test(cell);
+const isTick = cell => /^(true|false|yes|no|[ynx✓✔])$/i.test(cell);
 const ALL_GUESSES = [
     ...GUESSES,
     ...SPECIAL_HEADINGS.flatMap(special => special.guesses),
@@ -153,7 +154,11 @@ function fittingCells(guesses, kind, cells) {
             return cells.some(cell => /\p{L}/u.test(cell));
         // "BIN" is also short for Buy It Now.
         if (guess.kind === "code") return !areMostly(cells, isMoneyText);
-        return kind !== "date" && READ_WHATEVER_THEIR_CELLS.test(guess.field);
+        return (
+            kind !== "date" &&
+            !areMostly(cells, isTick) &&
+            READ_WHATEVER_THEIR_CELLS.test(guess.field)
+        );
     });
 }
 
@@ -191,7 +196,7 @@ function placeStatusByCells(columns) {
         ({ field, words, cells }) =>
             [null, "category"].includes(field) &&
             !/condition/.test(words) &&
-            areMostly(cells, isStatusWord),
+            (areMostly(cells, isStatusWord) || cells.some(isSaleType)),
     );
     if (column) column.field = "status";
 }

@@ -79,6 +79,7 @@ export const GUESSES = [
         "title",
         /^(name|what|article|artikel|listing( name)?$)\b|\bdesc(ription)?\b|^items? (sold|bought|purchased)$/,
     ),
+    text("title", /^(details|expense( name)?)$/),
     text("category", /\bcategory\b|^(item )?type$/),
     text("status", /\bstatus\b/),
     code(
@@ -177,7 +178,7 @@ export const GUESSES = [
     ),
     amount(
         "soldPrice",
-        /^(gross |total |item |product )?(sold( at)?|sales?|revenue|gross|income)( amount| total| value| revenue)?$/,
+        /^(gross |total |item |product )?(sold( at)?|sales?|revenue|gross|income|money in)( amount| total| value| revenue)?$/,
     ),
     amount(
         "cost",
@@ -190,12 +191,15 @@ export const GUESSES = [
     amount("cost", /^(supplier|wholesale|acquisition|source|thrift) price$/),
     amount("cost", /^(?!.*\btotal\b).*\b(cost|cogs?)\b/),
     amount("cost", /\b(costs?|cogs?|paid|spent|invested|investment)\b/),
-    amount("fees", /^(total )?expenses?$/, { unless: ["fees"], or: [null] }),
+    amount("fees", /^(total )?expenses?$|^money out$/, {
+        unless: ["fees"],
+        or: [null],
+    }),
     // Beside a column for the cost, this is what the buyer paid.
     amount("soldPrice", /^purchase price$/, { needs: ["soldDate"] }),
     amount(
         "soldPrice",
-        /^(item |unit )?(price|amount|subtotal)( each| per \w+)?$/,
+        /^(item |unit |product )?(price|amount|subtotal)( each| per \w+)?$/,
     ),
     amount("soldPrice", /^(order |grand |item |line )?total( price| amount)?$/),
     amount(

@@ -22,7 +22,7 @@ import { trialsOn } from "./trials.js";
 
 /** The sheet's `layout` and each column's field, with the `questions` that they depend on. */
 export function interpretSheet(table, choices) {
-    const { columns, questions } = columnsOf(table, choices);
+    const { columns, rowKind, questions } = columnsOf(table, choices);
     const fields = columns.map(column => column.field);
     const headingOf = field => columns[fields.indexOf(field)]?.words ?? "";
     const first = firstReading(fields, headingOf);
@@ -56,8 +56,9 @@ export function interpretSheet(table, choices) {
             chargeSigns: trials.chargeSignsUnder(reading),
             hasSoldCounts: reading.fields.includes("quantitySold"),
             hasSoldTicks: /\bsold\b/.test(headingOf("status")),
-            areUnmarkedInStock: choices.unmarkedRows === "stock",
-            hasExpenses: /^expenses?$/.test(headingOf("fees")),
+            unmarkedRows: choices.unmarkedRows,
+            areAllExpenses: rowKind === "expenses",
+            hasExpenses: /^(expenses?|money out)$/.test(headingOf("fees")),
             hasOneDate: /^(transaction )?date( time)?$/.test(
                 headingOf("soldDate"),
             ),
@@ -102,28 +103,24 @@ function askAbout(doubts, start, trials, choices) {
 function columnsOf({ names, rows }, choices) {
     const guessed = guessColumns(names, rows);
     const shownKind = rowKindShownBy(guessed);
+    const rowKind = choices.rowKind ?? shownKind;
     const columns = choices.columns
         ? guessed.map((column, index) => ({
               ...column,
               field: choices.columns[index] ?? null,
               alternatives: [],
           }))
-        : withAnswers(
-              columnsFor(choices.rowKind ?? shownKind ?? "sales", guessed),
-              choices,
-          );
+        : withAnswers(columnsFor(rowKind ?? "sales", guessed), choices);
     const has = field => columns.some(column => column.field === field);
 
     if (!has("title"))
         return { columns, questions: [missingColumnQuestion("titles")] };
     const questions =
         shownKind || choices.columns ? [] : [rowKindQuestion(choices)];
-    const areSales = choices.columns
-        ? has("soldDate")
-        : (choices.rowKind ?? shownKind) === "sales";
+    const areSales = choices.columns ? has("soldDate") : rowKind === "sales";
     if (areSales && !PRICE_FIELDS.some(has))
         questions.push(missingColumnQuestion("sold prices"));
-    return { columns, questions };
+    return { columns, rowKind, questions };
 }
 
 function withAnswers(columns, { columnAnswers = [] }) {

@@ -2,9 +2,9 @@
 import { SUMMED_FIELDS } from "@tagworth/rules/importExport";
 import { reversalIn } from "../reading/entries.js";
 import { PRICE_FIELDS } from "./rowAmounts.js";
-import { meaningOf } from "./statuses.js";
+import { isSaleType, meaningOf } from "./statuses.js";
 
-const SAYS_SOLD = /\b(sold|sales?|sell|out|revenue|income)\b/;
+const SAYS_SOLD = /\b(sold|sales?|sell|out|revenue|income|money in)\b/;
 // A shop's stock list has one of these too.
 const PRICE_TAG = /\b((re)?sales?|sell(ing)?) price\b/;
 const SELLING_FEE =
@@ -20,6 +20,17 @@ const NOT_SOLD = {
     payout: null,
     profit: null,
 };
+const BOUGHT = {
+    ...NOT_SOLD,
+    soldPrice: "cost",
+    soldTotal: "cost",
+    paidTotal: "cost",
+    fees: "extraCost",
+    shipping: "extraCost",
+    shippingCharged: "extraCost",
+    tax: "extraCost",
+    platform: "source",
+};
 const FIELD_CHANGES = {
     sales: {},
     stock: {
@@ -29,20 +40,11 @@ const FIELD_CHANGES = {
         paidTotal: "listPrice",
         tax: "extraCost",
     },
-    purchases: {
-        ...NOT_SOLD,
-        soldPrice: "cost",
-        soldTotal: "cost",
-        paidTotal: "cost",
-        fees: "extraCost",
-        shipping: "extraCost",
-        shippingCharged: "extraCost",
-        tax: "extraCost",
-        platform: "source",
-    },
+    purchases: BOUGHT,
+    expenses: BOUGHT,
 };
 
-/** "sales" for a sheet that has any, "stock" for one that can have none, or null if it doesn't show. */
+/** "sales" for a sheet that has any, "stock" or "expenses" for one that can have none, or null if it doesn't show. */
 export function rowKindShownBy(columns) {
     const columnOf = field => columns.find(column => column.field === field);
     const price = PRICE_FIELDS.map(columnOf).find(Boolean);
@@ -51,6 +53,7 @@ export function rowKindShownBy(columns) {
 
     const showsSales =
         statuses.some(status => /^\P{L}*(sold|sale|sell)\b/iu.test(status)) ||
+        statuses.some(isSaleType) ||
         [date, columnOf("status")].some(column =>
             SAYS_SOLD.test(column?.words),
         ) ||
@@ -69,6 +72,7 @@ export function rowKindShownBy(columns) {
     const isForSale = status =>
         ["listed", "inStock", "unsold"].includes(meaningOf(status));
     if (statuses.length > 0 && statuses.every(isForSale)) return "stock";
+    if (/\bexpenses?\b/.test(columnOf("title")?.words)) return "expenses";
     if (date || suggestsSales) return null;
     // Beside a cost, a price without a date is the asking price.
     if (columnOf("cost")) return "stock";
@@ -89,7 +93,9 @@ export function firstUnmarkedRow(columns, rows) {
     );
     const onlyStatusTells =
         ![status, price, date].includes(-1) &&
-        columns[status].cells.some(cell => /\bsold\b/i.test(cell)) &&
+        columns[status].cells.some(
+            cell => /\bsold\b/i.test(cell) || isSaleType(cell),
+        ) &&
         !/\b(sold|sale|order)\b/.test(
             `${columns[date].words} ${columns[status].words}`,
         ) &&

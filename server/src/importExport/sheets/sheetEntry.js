@@ -1,6 +1,8 @@
 import { unguardFormula } from "../formulas.js";
+import { categoryIn } from "../layouts/movements.js";
 import {
     item,
+    noItem,
     platformFields,
     reversalIn,
     skipped,
@@ -16,6 +18,11 @@ const BEFORE_A_SALE = ["purchase", "sourced", "listed"];
 export function sheetEntry(row) {
     const meaning = meaningOf(row.status);
     if (meaning === "unpaid") return skipped(row, UNPAID);
+    if (meaning === "transfer")
+        return {
+            ...noItem(row, `Not a sale: ${row.status}.`),
+            isTransfer: true,
+        };
     if (meaning === "expense") return expenseIn(row);
 
     const outcome = isSale(row, meaning)
@@ -50,9 +57,13 @@ export function sheetEntry(row) {
         };
     if (row.refund) entry.refund = row.refund;
     if (row.costLeft) entry.costLeft = row.costLeft;
-    if (meaning === "purchase" && row.hasOneDate) entry.isPurchase = true;
+    if (isPurchase(row, meaning) && row.hasOneDate) entry.isPurchase = true;
     return entry;
 }
+
+/** In a ledger, money out for "Inventory" is what it cost. */
+const isPurchase = ({ soldPrice }, meaning) =>
+    meaning === "purchase" || (meaning === "inStock" && soldPrice < 0);
 
 function isSale({ soldPrice, soldDate, cost, hasOneDate }, meaning) {
     if (NEVER_A_SALE.includes(meaning)) return false;
@@ -65,7 +76,7 @@ function isSale({ soldPrice, soldDate, cost, hasOneDate }, meaning) {
 
 function stockFields(row, meaning) {
     const price = Math.abs(row.soldPrice) || null;
-    const isCost = meaning === "purchase" && row.cost === null;
+    const isCost = isPurchase(row, meaning) && row.cost === null;
     // A sheet with one price column keeps the asking price there until the item sells.
     const listPrice = row.listPrice ?? (isCost ? null : price);
     const fields = { status: stockStatus(meaning, listPrice), listPrice };
@@ -93,14 +104,16 @@ function expenseIn(row) {
 
     const date = row.soldDate ?? row.purchaseDate;
     const note = row.title ?? "";
-    const category = /^fee/i.test(row.status)
-        ? "fees"
-        : /^supplies/i.test(row.status)
-          ? "supplies"
-          : "other";
-    return withRefundRecognised({
+    const category = categoryIn(`${row.status} ${row.category ?? note}`);
+    const expense = {
         line: row.line,
         reference: [date, note],
-        adjustment: { date, note, category, other: amount },
-    });
+        adjustment: {
+            date,
+            note,
+            category,
+            other: row.isCredit ? -amount : amount,
+        },
+    };
+    return row.isCredit ? expense : withRefundRecognised(expense);
 }

@@ -7,6 +7,7 @@ import { sheetColumns } from "./sheetColumns.js";
 import { sheetEntry } from "./sheetEntry.js";
 import { meaningOf, NEVER_A_SALE } from "./statuses.js";
 
+const STATUS_BY_ANSWER = { stock: "In stock", expenses: "Expense" };
 const OF_EVERY_UNIT = [
     "line",
     "title",
@@ -23,12 +24,13 @@ const OF_EVERY_UNIT = [
 /**
  * @typedef {object} Traits What a sheet as a whole says about each of its rows.
  * @property {{field: string, formula: Function}} [ownTotal] The total to check it by.
- * @property {{fees: number, shipping: number}} chargeSigns 1 or -1, as its sales write them. 0 if they don't show it.
+ * @property {{fees: number, shipping: number, cost: number}} chargeSigns 1 or -1, as its rows write them. 0 if they don't show it.
  * @property {boolean} hasOneDate Its sold date column also dates the rows not sold.
  * @property {boolean} hasSoldCounts It has a quantity sold.
  * @property {boolean} hasSoldTicks Its status is headed "Sold?".
  * @property {boolean} hasExpenses Its fees are headed "Expenses".
- * @property {boolean} areUnmarkedInStock The seller said so.
+ * @property {boolean} areAllExpenses
+ * @property {string} [unmarkedRows] What the seller said that rows without a familiar status are.
  */
 
 /** The layout of a home-made sheet, in the shape that layouts/index.js describes. */
@@ -65,8 +67,15 @@ function entriesIn(row, amounts, traits) {
     if (isRefundRow(row, amounts, traits))
         return [refundEntry(row, amounts, traits)];
 
-    const { hasOneDate } = traits;
-    const whole = { ...row, ...amounts, quantity: unitsIn(row), hasOneDate };
+    const { hasOneDate, chargeSigns } = traits;
+    const isCredit = row.cost * chargeSigns.cost < 0;
+    const whole = {
+        ...row,
+        ...amounts,
+        quantity: unitsIn(row),
+        hasOneDate,
+        isCredit,
+    };
     return row.quantitySold ? countedEntries(whole) : [sheetEntry(whole)];
 }
 
@@ -109,15 +118,21 @@ function statusOf(
         hasSoldTicks,
         hasSoldCounts,
         hasExpenses,
-        areUnmarkedInStock,
+        areAllExpenses,
+        unmarkedRows,
     },
 ) {
+    if (areAllExpenses && meaningOf(row.status) !== "expense") return "Expense";
     if (row.isReturned) return "Returned";
     if (row.isDonated) return "Donated";
 
     const status = row.status ?? row.statusElsewhere;
-    if (areUnmarkedInStock && !row.quantitySold && isUnmarked(status))
-        return "In stock";
+    if (
+        unmarkedRows in STATUS_BY_ANSWER &&
+        !row.quantitySold &&
+        isUnmarked(status)
+    )
+        return STATUS_BY_ANSWER[unmarkedRows];
     if (status) return status;
     if (row.quantitySold === 0) return "In stock";
     if (hasSoldCounts && !row.quantitySold && !row.soldDate) return "In stock";

@@ -80,16 +80,19 @@ export function trialsOn(rows, guessed, { conventions, doubts }) {
     return {
         ownTotalUnder: reading => totalsUnder(reading)[0],
 
-        /** Whether sales write their fees and shipping as positive (1) or negative (-1) amounts. */
+        /** Whether sales write their fees and shipping, and most rows their cost, as positive (1) or negative (-1) amounts. */
         chargeSignsUnder(reading) {
-            const sales = readSample(reading).filter(
-                ({ amounts }) => amounts.soldPrice > 0,
-            );
+            const read = readSample(reading);
+            const sales = read.filter(({ amounts }) => amounts.soldPrice > 0);
             const signOf = field =>
                 reading.unsigned.includes(field)
                     ? 0
                     : Math.sign(sumOf(sales, ({ row }) => row[field]));
-            return { fees: signOf("fees"), shipping: signOf("shipping") };
+            return {
+                fees: signOf("fees"),
+                shipping: signOf("shipping"),
+                cost: Math.sign(sumOf(read, ({ row }) => Math.sign(row.cost))),
+            };
         },
 
         /** The reading that misses the fewest rows, by the fewest of `changes` to `start`. */
