@@ -4,17 +4,17 @@ import { closestFit, fitsWhole } from "./matching/fit.js";
 import { questionsMeantBy } from "./matching/followUp.js";
 import { stepsOf } from "./matching/steps.js";
 import { nearestQuestions } from "./matching/suggestions.js";
-import { linked, paired } from "./reading/links.js";
+import { has, implied, only } from "./patterns.js";
+import { linked } from "./reading/links.js";
 import { partsReader } from "./reading/parts.js";
 import { withSearches } from "./reading/search.js";
 import { partsFor, select } from "./selecting/select.js";
-import { has, implied, only } from "./vocabulary/tags.js";
 import { TOPICS } from "./vocabulary/topics.js";
 import { answerNothing } from "./wording/items.js";
 import { CannotAnswer, listText, sentences } from "./wording/text.js";
 
 // A stored context of another format is ignored, which costs one follow-up.
-const CONTEXT_FORMAT = 4;
+const CONTEXT_FORMAT = 5;
 const MOST_WORDS_QUOTED = 4;
 
 function quoted(parts) {
@@ -56,11 +56,11 @@ function selectionFor({ shape, measure }, parts, summary) {
 
 function answerStep(typed, summary, previous) {
     const meant = questionsMeantBy(typed, previous);
-    const parts = meant.find(each => fitsWhole(paired(each)));
-    if (!parts) throw new CannotAnswer(refusalOf(paired(meant[0])));
+    const parts = meant.find(fitsWhole);
+    if (!parts) throw new CannotAnswer(refusalOf(meant[0]));
 
-    const { shape, measure } = closestFit(paired(parts));
-    const selection = selectionFor({ shape, measure }, paired(parts), summary);
+    const { shape, measure } = closestFit(parts);
+    const selection = selectionFor({ shape, measure }, parts, summary);
     const needsRows = measure && !shape.takesNoRows && !measure.takesNoRows;
     const { focus, ...answer } =
         needsRows && selection.rows.length === 0

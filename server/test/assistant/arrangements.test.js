@@ -71,6 +71,21 @@ const NOT_UNDERSTOOD = {
     "selling out": "what sold out",
     "the cost of shipping that is yet to come": "how much to ship everything",
     "a price that no sale had": "lowest price I never sold at",
+    "a measure on each side": "January spending vs March fees",
+    "purchases on one side and sales on the other":
+        "February purchases vs March sales",
+    "another kind of name on each side": "shoes in February vs eBay in March",
+    "a ratio the other way up": "revenue as a percent of fees",
+    "a rate the other way up": "days per sale",
+    "a measure said twice": "fees on my fees",
+    "two names that are no list": "profit on eBay on Poshmark",
+    "a name beside one that is left out": "profit on eBay not Poshmark",
+    "a preposition that attaches nothing": "sales with shipping",
+    "a preposition that turns the meaning": "what is out of stock",
+    "a negation of something other than goods": "how long did I not sell",
+    "what did not sell in a period": "what did I not sell in February",
+    "a store that does the buying": "how much did Goodwill spend",
+    "a rank used as a verb": "how many sales did I record",
 };
 
 for (const [arrangement, question] of Object.entries(NOT_UNDERSTOOD)) {
@@ -78,6 +93,25 @@ for (const [arrangement, question] of Object.entries(NOT_UNDERSTOOD)) {
         assert.deepEqual(figuresOf(question), []);
     });
 }
+
+test("a measure may be said again on the other side", () => {
+    assert.equal(
+        textOf("February sales vs November sales"),
+        textOf("February vs November sales"),
+    );
+});
+
+test("the top of a cost is the highest, not the best", () => {
+    assert.equal(leadOf("top platform by fees"), "Poshmark $30.00");
+});
+
+test("“where” fees are paid is a platform, not a store", () => {
+    assert.equal(leadOf("where do I pay the most fees"), "Poshmark $30.00");
+});
+
+test("“did I list” is no request for a list", () => {
+    assert.match(textOf("did I list anything in March"), /^You listed 2 items/);
+});
 
 test("“that made money” leaves losses out of a ranking", () => {
     assert.match(

@@ -4,13 +4,17 @@ import { FILTERS } from "../../src/assistant/selecting/filters.js";
 import { SHAPES } from "../../src/assistant/shapes/index.js";
 import { PHRASES } from "../../src/assistant/vocabulary/phrases.js";
 import { SENSES } from "../../src/assistant/vocabulary/senses.js";
-import { is } from "../../src/assistant/vocabulary/tags.js";
+import { is } from "../../src/assistant/patterns.js";
 
 const FROM_READERS =
-    "period otherPeriod moment earlier amount duration bounds dayBounds percentBounds pair edge";
+    "period moment earlier amount duration bounds dayBounds percentBounds edge";
 
 const senses = Object.values(SENSES).map(sense => sense.split("=>"));
-const tagsIn = texts => texts.join(" ").replace(/:\w+/g, "").match(/\w+/g);
+const tagsIn = texts =>
+    texts
+        .join(" ")
+        .replace(/:[\w|]+/g, "")
+        .match(/\w+/g);
 
 test("every tag in a pattern is one that a question can have", () => {
     const possible = tagsIn([
@@ -19,8 +23,8 @@ test("every tag in a pattern is one that a question can have", () => {
         FROM_READERS,
     ]);
     const patterns = SHAPES.flatMap(shape => [shape, ...(shape.measures ?? [])])
-        .flatMap(({ needs, allows, kind }) => [
-            needs,
+        .flatMap(({ forms, allows, kind }) => [
+            forms,
             allows,
             kind?.allows,
             kind?.lacks,

@@ -1,13 +1,13 @@
 // `previous` is `{parts, rows, focus}`: the last question's parts, those that pick its rows, and the one
 // that picks what its answer singled out, if anything.
-import { find, has, implied, is, only, without } from "../vocabulary/tags.js";
+import { find, has, implied, is, only, without } from "../patterns.js";
 import { CannotAnswer } from "../wording/text.js";
 
 const NOTHING_BEFORE =
     "I'm not sure what that refers to, so ask the question in full.";
 
 const POINTERS = "it|those|there";
-const RANKING = "rank|place|number|group|by|perUnit";
+const RANKING = "rank|number|group|by|perUnit";
 // These change a question without being one.
 const CHANGES = `filter|moment|earlier|vs|percent|average|amount|held|list|${RANKING}`;
 // A new part takes the place of the old ones of its kind.
@@ -16,8 +16,8 @@ const ALIKE =
 // Too little to be a question: "and Depop?", "by ROI", "the oldest?", "per day?", "how many on eBay?".
 const FRAGMENTS =
     `edge+and, edge+by:by, instead, amount|breakEven !name|costAmount,
-    edge+rank|percent|average|howMany|afterFees|netProfit|show+edge, edge+vs:vs, edge+vs:compared,
-    edge+which+item|group+edge, edge+what+figure:the+edge, edge+what|which|place+rank+edge,
+    edge+rank|percent|average|howMany|afterFees|netProfit|show+edge, edge+vs:vs, edge+[vs]+name|period+edge,
+    edge+which+item|group+edge, edge+what+figure:the+edge, edge+what|which+rank+edge,
     edge+rank+howLong|speed|price|number+edge, edge+perUnit+unit+edge,
     edge+howMany|howMuch+platformName|sourceName|period+edge`.split(/,\s+/);
 
@@ -73,7 +73,7 @@ function withNewMeasure(said, { parts, rows: last }) {
         ? last
         : [...without(last, "filter"), ...filters];
     const asked = is(said[0], "by") ? said.slice(1) : said;
-    return [rows, filters].map(kept => varied([...kept, ...ranking], asked));
+    return [rows, filters].map(kept => varied([...ranking, ...kept], asked));
 }
 
 /** The questions that some parts may stand for, the likeliest first: themselves, unless they lean on the last one. */
@@ -106,5 +106,7 @@ export function questionsMeantBy(parts, previous) {
     const filled = referents(pointer || implied("it"), previous).map(meant =>
         without(own.toSpliced(at, 1, ...meant), POINTERS),
     );
-    return pointer && has(said, "held|list") ? filled : [...changed, ...filled];
+    const isNew =
+        pointer && (is(pointer, "it:implied") || has(said, "held|list"));
+    return isNew ? filled : [...changed, ...filled];
 }

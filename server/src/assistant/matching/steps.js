@@ -1,5 +1,5 @@
 // Some questions are two. Each step is answered in turn, and a later one may follow up an earlier one.
-import { has, implied, is, runsOf, without } from "../vocabulary/tags.js";
+import { has, implied, is, runsOf, without } from "../patterns.js";
 import { CannotAnswer } from "../wording/text.js";
 
 const NO_QUESTION = "goods|what|which|when|show|howMuch|filter|and|instead";
@@ -41,7 +41,7 @@ function alternatives(parts) {
 
 /** "The fees on my biggest sale" finds that sale first, and then asks about "it". */
 function aboutWinner(parts) {
-    const start = parts.findIndex(part => is(part, "rank|end|place"));
+    const start = parts.findIndex(part => is(part, "rank|end"));
     const after = (index, test) =>
         parts.findIndex((part, at) => at > index && test(part));
     const noun = after(start, part => is(part, WINNERS) || part.lead);
@@ -56,7 +56,7 @@ function aboutWinner(parts) {
     if (!has(asked, "any !by|rank|earlier")) return null;
     if (is(parts[noun], "any:singular"))
         return [{ parts: winner, isHidden: true }, { parts: rest }];
-    if (!has(asked, "figure !group")) return null;
+    if (!has(asked, "figure !group") || has(winner, "vs")) return null;
     throw new CannotAnswer("I can only do that for one at a time.");
 }
 

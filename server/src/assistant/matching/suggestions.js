@@ -1,10 +1,10 @@
 import { sumOf } from "@tagworth/rules/lists";
-import { linked, paired } from "../reading/links.js";
+import { find, has, only, without } from "../patterns.js";
+import { linked } from "../reading/links.js";
 import { partsReader } from "../reading/parts.js";
 import { withSearches } from "../reading/search.js";
 import { FIELDS } from "../selecting/fields.js";
 import { SHAPES } from "../shapes/index.js";
-import { find, has, only, without } from "../vocabulary/tags.js";
 import { sentences } from "../wording/text.js";
 import { fitsWhole } from "./fit.js";
 
@@ -51,8 +51,7 @@ export function nearestQuestions(parts, read) {
     const withScope = ({ text }) =>
         [[name, period], [period], [name]]
             .map(scope => `${sentences(text.slice(0, -1), scope)}?`)
-            .find(scoped => fitsWhole(paired(linked(read(scoped).parts)))) ??
-        text;
+            .find(scoped => fitsWhole(linked(read(scoped).parts))) ?? text;
 
     return EXAMPLES.toSorted((a, b) => likeness(b) - likeness(a))
         .slice(0, MOST_SUGGESTIONS)

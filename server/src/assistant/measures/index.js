@@ -1,5 +1,5 @@
 // A measure is one figure of some rows. It has:
-// - `needs` and `allows`, as a shape has (see shapes/index.js);
+// - `forms` and `allows`, as a shape has (see shapes/index.js);
 // - the `kind` of rows, and `of(selection)`, which gives the figure in its `unit`, or null if it is unknown;
 // - its wording: a `label`, a sentence that `says` it, perhaps another that it `saysOfOne` item, and perhaps a
 //   `phrase` for use in other sentences. Each is a template for `say` in wording/figures.js;
@@ -9,28 +9,16 @@
 // - perhaps a `link` to its screen, `takesNoRows` as a shape may, and its own words for its `extremes`.
 // Of two measures that fit a question, the earlier one answers.
 
-import { expenseTotals } from "@tagworth/rules/expenses";
-import { EXPENSES, SALES } from "../selecting/kinds.js";
+import { SALES } from "../selecting/kinds.js";
 import { countOf } from "../selecting/select.js";
+import { BUSINESS_MEASURES } from "./business.js";
 import { SALES_MEASURES } from "./sales.js";
 import { STOCK_MEASURES } from "./stock.js";
 
 export const MEASURES = {
+    ...BUSINESS_MEASURES,
     ...SALES_MEASURES,
     ...STOCK_MEASURES,
-    expenses: {
-        kind: EXPENSES,
-        unit: "money",
-        isSum: true,
-        isCost: true,
-        needs: "expense|expenseName|note",
-        allows: "pay cost",
-        label: "Expenses",
-        of: ({ rows, summary }) => expenseTotals(rows, summary).total,
-        phrase: "{value} spent",
-        says: "You spent {value} on {rows}.",
-        link: { label: "Open Expenses", screen: "Expenses" },
-    },
 };
 
 /** Rounds down, as Analytics does, so that the smallest loss stays a loss. */
@@ -39,7 +27,8 @@ export function averageOf(measure) {
     return {
         ...measure,
         isSum: false,
-        needs: measure.needs.replace(/^|(?<=, )/g, "average "),
+        forms: measure.forms.replace(/,|$/g, " &average$&"),
+        allows: `${measure.allows ?? ""} average average+sale`,
         label: `${measure.label} ${each}`,
         of(selection) {
             const isKnown = row => row[measure.needsField] !== null;
@@ -59,11 +48,11 @@ const { profit, revenue, fees, shipping, cogs, spend, stockCost, listPrice } =
     MEASURES;
 
 export const EVERY_MEASURE = [
-    ...Object.values(MEASURES).filter(measure => measure.needs),
+    ...Object.values(MEASURES).filter(measure => measure.forms),
     ...[profit, revenue, fees, shipping, cogs, spend, stockCost, listPrice].map(
         averageOf,
     ),
 ];
 
 /** For a question that names no measure. */
-export const usualProfit = (needs, allows) => ({ ...profit, needs, allows });
+export const usualProfit = forms => ({ ...profit, forms });

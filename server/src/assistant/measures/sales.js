@@ -1,13 +1,9 @@
-import {
-    isProfitUnknown,
-    salesTotals,
-    sellingSpeed,
-} from "@tagworth/rules/analytics";
-import { netTotals } from "@tagworth/rules/analyticsReport";
+import { salesTotals, sellingSpeed } from "@tagworth/rules/analytics";
+import { lineProfit } from "@tagworth/rules/ledger";
 import { sumOf } from "@tagworth/rules/lists";
-import { RETURNS, SALES, STOCK, WHOLE_BUSINESS } from "../selecting/kinds.js";
+import { implied } from "../patterns.js";
+import { RETURNS, SALES, STOCK } from "../selecting/kinds.js";
 import { countOf, select } from "../selecting/select.js";
-import { implied } from "../vocabulary/tags.js";
 
 const total =
     pick =>
@@ -15,26 +11,35 @@ const total =
         pick(salesTotals(rows));
 export const percentOf = (part, whole) =>
     part !== null && whole > 0 ? (part * 100) / whole : null;
-const knownProfit = total(totals =>
-    isProfitUnknown(totals) ? null : totals.profit,
-);
 
-const netOf = ({ rows, period, summary }) =>
-    netTotals(summary, period, salesTotals(rows).profit);
+/** Null if there are rows and none has the amount, since 0 would say too much. */
+export const sumOfKnown =
+    amountOf =>
+    ({ rows, summary }) => {
+        const known = rows
+            .map(row => amountOf(row, summary))
+            .filter(amount => amount !== null);
+        return rows.length > 0 && known.length === 0
+            ? null
+            : sumOf(known, Number);
+    };
+const knownProfit = sumOfKnown(lineProfit);
 
 const SUM = { kind: SALES, unit: "money", isSum: true };
-const OF_BUSINESS = { ...SUM, kind: WHOLE_BUSINESS, takesNoRows: true };
 export const WAIT = {
     unit: "days",
     isCost: true,
     extremes: ["longest", "shortest"],
 };
 const RATE = { kind: SALES, unit: "percent" };
-const onlyShown = (label, of) => ({ ...SUM, label, of });
+
+// "Make in profit", "profit did my sales make", "sales profit".
+const MADE =
+    "sale|flip? make profit?, profit sale|flip:subject? make?, sale|flip+profit:bare";
 
 const PROFIT = {
     ...SUM,
-    needs: "profit|make",
+    forms: MADE,
     allows: "afterFees afterCosts",
     label: "Profit",
     of: knownProfit,
@@ -47,8 +52,11 @@ const PROFIT = {
 const sellingCost = (tag, label, amountOf, shows = `${tag}Rate revenue`) => ({
     [`${tag}Rate`]: {
         ...RATE,
-        needs: `${tag} percent, howMuch+revenue|sale+${tag}, highest|lowest ${tag} platform|pair`,
-        allows: `pay revenue average ${tag}+cost`,
+        forms: `pay? ${tag} pay|cost? percent,
+            percent revenue|sale? pay? ${tag} pay|cost? !pay:of,
+            howMuch+revenue|sale pay? ${tag},
+            &highest|lowest &platform|vs !dates+vs !vs+dates cost? ${tag} cost?`,
+        allows: "average percent+[revenue:of]",
         besideGroups: [tag],
         isCost: true,
         label: `${label}, share of sales`,
@@ -59,8 +67,8 @@ const sellingCost = (tag, label, amountOf, shows = `${tag}Rate revenue`) => ({
     },
     [tag]: {
         ...SUM,
-        needs: tag,
-        allows: "pay cost",
+        forms: `pay|cost? ${tag} pay|cost?,
+            sale+cost ${tag}:in`,
         besideGroups: [`${tag}Rate`],
         isCost: true,
         label,
@@ -75,55 +83,26 @@ export const SALES_MEASURES = {
     salesCount: {
         ...SUM,
         unit: "count",
-        needs: "howMany sell|sale|flip|loss|profitable, most|fewest sell|sale|flip|loss, item+sell",
-        allows: "make",
+        forms: `&howMany|most|fewest make? sell|sale|flip make|sell?,
+            howMany profitable|loss, most|fewest+loss:plural,
+            item+sell`,
         label: "Items sold",
         of: countOf,
         says: "You made {rows}.",
         shows: "revenue profit",
     },
-    netProfit: {
-        ...OF_BUSINESS,
-        needs: "net|netProfit",
-        allows: "make profit",
-        label: "Net profit",
-        of: selection => netOf(selection).netProfit,
-        says: "Your net profit is {value}{scope}. That's {profit} profit, less expenses and any lost stock.",
-        needsField: "cost",
-        shows: "profit overheads lostStock?",
-    },
-    allCosts: {
-        ...OF_BUSINESS,
-        needs: "cost:costs !item|sell|sale",
-        isCost: true,
-        label: "All costs",
-        of: selection =>
-            sumOf(["cogs", "fees", "shipping"], name =>
-                SALES_MEASURES[name].of(selection),
-            ) + netOf(selection).expenses.total,
-        says: "Your costs come to {value}{scope}. That's the goods that sold, fees, shipping and expenses.",
-        shows: "cogs fees shipping overheads",
-    },
-    overheads: onlyShown("Expenses", sales => netOf(sales).expenses.total),
-    lostStock: onlyShown("Lost stock", sales => netOf(sales).removed.lost),
     profitBeforeFees: {
         ...SUM,
-        needs: "profit|make beforeFees",
+        forms: "make? profit make? beforeFees, make beforeFees",
         label: "Profit before fees",
-        of(selection) {
-            const { profit, fees } = salesTotals(
-                selection.rows.filter(line => line.cost !== null),
-            );
-            return knownProfit(selection) === null ? null : profit + fees;
-        },
+        of: sumOfKnown(line => lineProfit({ ...line, fees: 0 })),
         says: "You made {value} profit before fees on {rows}.",
         needsField: "cost",
         shows: "fees profit revenue",
     },
     losses: {
         ...SUM,
-        needs: "loss",
-        allows: "make take",
+        forms: "make|take? loss make|take?",
         isLoss: true,
         extremes: ["biggest", "smallest"],
         label: "Lost",
@@ -136,14 +115,18 @@ export const SALES_MEASURES = {
     profit: PROFIT,
     netOfPart: {
         ...PROFIT,
-        needs: "net",
-        allows: "make profit afterFees afterCosts",
+        forms: "make? net make?",
+        allows: "afterFees afterCosts",
         says: `${PROFIT.says} Expenses aren't taken off, since they belong to the whole business.`,
     },
     revenue: {
         ...SUM,
-        needs: "revenue|sale, howMuch|money|total sell, total soldPrice, worth+what|item+sell",
-        allows: "make beforeFees",
+        forms: `make? revenue|sale make?,
+            sale|sell revenue,
+            &howMuch|money|total sell,
+            total soldPrice,
+            worth+what|item+sell, worth+sale:of`,
+        allows: "beforeFees",
         label: "Revenue",
         of: total(totals => totals.revenue),
         phrase: "{value} in revenue",
@@ -153,8 +136,11 @@ export const SALES_MEASURES = {
     soldPrice: {
         kind: SALES,
         unit: "money",
-        needs: "soldPrice, rank+listPrice+sale, price sell|sale|category|platform|brand !buy|held|list, average price !buy, highest|lowest+sale, average+sale, sell+highest|lowest",
-        allows: "average price",
+        forms: `price? soldPrice,
+            price sell|sale, sell rank+price, rank+listPrice+sale,
+            price &average|category|platform|brand !buy, price:price|prices &vs,
+            highest|lowest|average+sale, sell+highest|lowest`,
+        allows: "average",
         label: "Average sold price",
         of: total(totals => totals.averageSoldPrice),
         phrase: "an average price of {value}",
@@ -164,8 +150,8 @@ export const SALES_MEASURES = {
     },
     roi: {
         ...RATE,
-        needs: "roi",
-        allows: "make average percent",
+        forms: "make? roi make?",
+        allows: "average percent",
         label: "ROI",
         of: total(totals => totals.roiPct),
         phrase: "{value} ROI",
@@ -175,8 +161,10 @@ export const SALES_MEASURES = {
     },
     margin: {
         ...RATE,
-        needs: "margin, profit percent",
-        allows: "make average percent revenue",
+        forms: `make? percent? margin make?,
+            profit percent revenue:of?,
+            percent revenue|sale profit, percent+profit:bare make?`,
+        allows: "average",
         label: "Margin",
         of: total(totals => totals.marginPct),
         says: "Your margin is {value} on {rows}. Margin is profit as a share of revenue.",
@@ -185,8 +173,7 @@ export const SALES_MEASURES = {
     },
     payout: {
         ...SUM,
-        needs: "payout, revenue|sale afterFees, howMuch|what+afterFees",
-        allows: "afterFees",
+        forms: "payout afterFees?, revenue|sale afterFees, howMuch|what+afterFees",
         label: "Paid to you",
         of: total(totals => totals.revenue - totals.refunds - totals.fees),
         says: "You were paid {value} on {rows}. That's revenue less refunds and fees, before shipping.",
@@ -202,7 +189,7 @@ export const SALES_MEASURES = {
     ),
     shippingCharged: {
         ...SUM,
-        needs: "shippingCharged",
+        forms: "shippingCharged",
         label: "Shipping charged",
         of: ({ rows }) => sumOf(rows, line => line.shippingCharged),
         says: "Buyers paid you {value} for shipping on {rows}.",
@@ -210,7 +197,9 @@ export const SALES_MEASURES = {
     },
     cogs: {
         ...SUM,
-        needs: "cogs, cost sell|sale, pay+sell, pay+goods|what+sell",
+        forms: `cogs,
+            &sell:describing cost|pay,
+            cost &sale:of, cost &average+sale, sale+cost:bare`,
         isCost: true,
         label: "Cost of items sold",
         of: total(totals => totals.cost),
@@ -223,8 +212,9 @@ export const SALES_MEASURES = {
     daysToSell: {
         ...WAIT,
         kind: SALES,
-        needs: "speed, howLong sell, howManyDays take sell",
-        allows: "howLong howManyDays take average median",
+        forms: `howLong|howManyDays? sell|take? speed sell|sale?,
+            howLong|howManyDays take sell, howLong sell:describing`,
+        allows: "average median",
         label: "Days to sell",
         needsField: "listedDate",
         of: ({ rows }) => sellingSpeed(rows).medianDays,
@@ -235,8 +225,7 @@ export const SALES_MEASURES = {
     sellingDays: {
         ...SUM,
         unit: "days",
-        needs: "howManyDays sell|sale period",
-        allows: "make",
+        forms: "howManyDays make? sell|sale &period",
         label: "Days with a sale",
         of: ({ rows }) =>
             new Set(rows.filter(line => !line.returnId).map(SALES.dateOf)).size,
@@ -246,8 +235,8 @@ export const SALES_MEASURES = {
     },
     sellThrough: {
         ...RATE,
-        needs: "sellThrough",
-        allows: "average percent",
+        forms: "sellThrough percent?",
+        allows: "average",
         label: "Sell-through",
         of(selection) {
             const { filters, part = [], summary } = selection;
@@ -261,7 +250,7 @@ export const SALES_MEASURES = {
     },
     returnRate: {
         ...RATE,
-        needs: "return|refund percent",
+        forms: "return|refund percent, percent sale|sell? return|refund",
         isCost: true,
         label: "Return rate",
         of: total(totals => percentOf(totals.returnCount, totals.itemsSold)),
@@ -271,20 +260,21 @@ export const SALES_MEASURES = {
     refunds: {
         ...SUM,
         kind: RETURNS,
-        needs: "refund, howMuch|money|highest|lowest return, pay|cost+return, return+pay|cost",
+        forms: `pay? refund pay|cost?,
+            &howMuch|money|highest|lowest return,
+            pay|cost return:plural, return pay|cost`,
         isCost: true,
-        allows: "pay+refund",
         label: "Refunded",
         of: total(totals => totals.refunds),
         says: "You refunded {value} on {rows}. With shipping, fees back and restocked items, that's {returnsCost} on your profit.",
         shows: "returnsCost",
     },
-    returnsCost: onlyShown("Effect on profit", knownProfit),
+    returnsCost: { ...SUM, label: "Effect on profit", of: knownProfit },
     returnCount: {
         ...SUM,
         kind: RETURNS,
         unit: "count",
-        needs: "return, howMany refund",
+        forms: "sale? return, &howMany sale? refund",
         isCost: true,
         label: "Returns",
         of: total(totals => totals.returnCount),

@@ -1,27 +1,16 @@
 import { percentile } from "@tagworth/rules/compFigures";
 import { estimatedProfit } from "@tagworth/rules/itemFigures";
 import { isSold } from "@tagworth/rules/itemStatus";
-import { sumOf } from "@tagworth/rules/lists";
 import { platformFor } from "@tagworth/rules/platforms";
 import { portfolioOf } from "@tagworth/rules/portfolio";
 import { daysListed } from "@tagworth/rules/staleStock";
+import { has } from "../patterns.js";
 import { daysHeld } from "../selecting/filters.js";
 import { LISTINGS, PURCHASES, REMOVALS, STOCK } from "../selecting/kinds.js";
 import { countOf } from "../selecting/select.js";
-import { has } from "../vocabulary/tags.js";
-import { percentOf, WAIT } from "./sales.js";
+import { percentOf, sumOfKnown, WAIT } from "./sales.js";
 
-/** Null if there are items and none has the amount, since 0 would say too much. */
-const sumOfKnown =
-    amountOf =>
-    ({ rows, summary }) => {
-        const known = rows
-            .map(item => amountOf(item, summary))
-            .filter(amount => amount !== null);
-        return rows.length > 0 && known.length === 0
-            ? null
-            : sumOf(known, Number);
-    };
+const IF_SOLD = "if sell|soldPrice listPrice? &goods|items|held|list";
 
 const COUNT = { unit: "count", isSum: true, of: countOf };
 const MONEY = { unit: "money", isSum: true };
@@ -38,7 +27,7 @@ export const STOCK_MEASURES = {
     boughtCount: {
         ...COUNT,
         kind: PURCHASES,
-        needs: "howMany|most|fewest buy, item+buy, howMany noCost",
+        forms: "&howMany|most|fewest buy, howMany+buy:plural make, item+buy, howMany noCost",
         label: "Items bought",
         says: "You bought {rows}.",
         shows: "spend",
@@ -46,7 +35,7 @@ export const STOCK_MEASURES = {
     listedCount: {
         ...COUNT,
         kind: LISTINGS,
-        needs: "list listedIn|period|unit|weekday",
+        forms: "list &listedIn|period|unit|weekday, howMany list:verb",
         allows: "howMuch",
         label: "Items listed",
         says: "You listed {rows}.",
@@ -54,7 +43,9 @@ export const STOCK_MEASURES = {
     spend: {
         ...COST,
         kind: PURCHASES,
-        needs: "pay|cost !period:afterVerb+pay|cost, howMuch|money|price|total buy, highest|lowest+buy, highest|lowest+price !group",
+        forms: `pay|cost buy? !period:afterVerb+cost,
+            buy cost, price buy !group, &howMuch|money|total buy,
+            highest|lowest+buy, highest|lowest+price !group`,
         phrase: "{value} spent",
         says: "You spent {value} on {rows}.",
         shows: "boughtCount",
@@ -62,7 +53,7 @@ export const STOCK_MEASURES = {
     soldShare: {
         kind: PURCHASES,
         unit: "percent",
-        needs: "percent+goods|buy|stock+sell+edge",
+        forms: "percent+goods|buy|stock+sell+edge",
         label: "Share sold",
         of: ({ rows }) => percentOf(rows.filter(isSold).length, rows.length),
         says: "You have sold {value} of the {rows}.",
@@ -71,7 +62,7 @@ export const STOCK_MEASURES = {
     removedCount: {
         ...COUNT,
         kind: REMOVALS,
-        needs: "gone",
+        forms: "gone",
         label: "Items",
         says: "You have {rows}.",
         shows: "removedCost",
@@ -79,14 +70,13 @@ export const STOCK_MEASURES = {
     removedCost: {
         ...COST,
         kind: REMOVALS,
-        needs: "gone",
-        allows: "pay cost worth",
+        forms: "pay|cost|worth? gone pay|cost|worth?",
         says: "You paid {value} for {rows}.",
     },
     stockCount: {
         ...COUNT,
         kind: STOCK,
-        needs: "howMany held|list, howMany goods:final !platformName|sourceName, most|fewest held|list, total+list",
+        forms: "&howMany|most|fewest held|list, total+list",
         label: "Items",
         says: "You have {rows}.",
         shows: "stockValue stockCost",
@@ -94,8 +84,11 @@ export const STOCK_MEASURES = {
     potential: {
         ...MONEY,
         kind: STOCK,
-        needs: "potential, if+goods|held|list sell|soldPrice, if+sell|soldPrice+goods|held|list, will make|profit held|list|listPrice|named",
-        allows: "will make profit listPrice afterFees sell soldPrice",
+        forms: `potential make?,
+            profit? will? make|profit ${IF_SOLD},
+            ${IF_SOLD} will? make|profit? will+make?,
+            &held|list|listPrice|named profit? will make|profit listPrice?`,
+        allows: "afterFees",
         label: "Estimated profit",
         of: sumOfKnown((item, { platforms, defaultPlatformId }) =>
             estimatedProfit(
@@ -110,8 +103,7 @@ export const STOCK_MEASURES = {
     stockCost: {
         ...COST,
         kind: STOCK,
-        needs: "pay|cost held|list|worth, money+held !left",
-        allows: "worth",
+        forms: "&held|list pay|cost, worth cost, cost+worth, money+held !left",
         phrase: "{value} tied up",
         says: "You have {value} tied up in {rows}.",
         shows: "stockValue",
@@ -119,7 +111,7 @@ export const STOCK_MEASURES = {
     listPrice: {
         ...MONEY,
         kind: STOCK,
-        needs: "listPrice, price held|list, howMuch named list, howMuch+list+goods",
+        forms: "listPrice, &held|list price, howMuch named list, howMuch+list+goods",
         label: "List price",
         needsField: "listPrice",
         of: sumOfKnown(item => item.listPrice),
@@ -130,7 +122,7 @@ export const STOCK_MEASURES = {
     age: {
         ...WAIT,
         kind: STOCK,
-        needs: "howLong held|list|goods, howManyDays+goods|items, highest+howLong !group",
+        forms: "howLong &held|list|goods !list:verb, howManyDays+goods|items, highest+howLong !group",
         allows: "average median",
         label: "Typical wait",
         of({ rows, filters, summary }) {
@@ -145,8 +137,7 @@ export const STOCK_MEASURES = {
     stockValue: {
         ...MONEY,
         kind: STOCK,
-        needs: "held !money+left, worth|list !listedIn",
-        allows: "listPrice",
+        forms: "held !money+left, worth listPrice? !worth:i, list !listedIn",
         label: "Value",
         of: ({ rows }) => portfolioOf(rows).value,
         phrase: "{value} of stock",

@@ -1,8 +1,7 @@
 // Joins the parts that belong together. What finds nothing to join stays as it is, and so is left over.
 import { addDays } from "@tagworth/rules/dates";
-import { groupBy } from "@tagworth/rules/lists";
+import { has, is, only, runsIn, runsOf } from "../patterns.js";
 import { SENSES } from "../vocabulary/senses.js";
-import { has, implied, is, only, runsIn, runsOf } from "../vocabulary/tags.js";
 import { keysOf } from "./words.js";
 
 const textOf = run => [...new Set(run.map(({ text }) => text))].join(" ");
@@ -11,25 +10,42 @@ const replaced = (parts, run, others) =>
         part === run[0] ? others : run.includes(part) ? [] : part,
     );
 
+/** The run's words become the start of the next part's `lead`. */
+function asLead(parts, run) {
+    const next = parts[parts.indexOf(run.at(-1)) + 1];
+    if (!next) return replaced(parts, run, []);
+    const lead = `${run[0].lead} ${textOf(run)} ${next.lead}`.trim();
+    return replaced(parts, [...run, next], { ...next, lead });
+}
+
+function retagged(parts, run, tags) {
+    const { value } = run.find(part => part.value) ?? {};
+    const part = (tag, at) => ({
+        tag,
+        value,
+        text: textOf(run),
+        lead: at === 0 ? run[0].lead : "",
+    });
+    return replaced(parts, run, tags.map(part));
+}
+
 function withSense(typed, sense) {
     const [pattern, tags] = sense.split(" =>");
     const [run, ...conditions] = pattern.split(" ");
     if (!has(typed, conditions.join(" "))) return typed;
-
-    return runsOf(typed, run).reduce((parts, meant) => {
-        const { value } = meant.find(part => part.value) ?? {};
-        const part = (tag, at) => ({
-            tag,
-            value,
-            text: textOf(meant),
-            lead: at ? "" : meant[0].lead,
-            trail: meant.at(-1).trail,
-        });
-        return replaced(parts, meant, runsIn(tags).map(part));
-    }, typed);
+    return runsOf(typed, run).reduceRight(
+        (parts, meant) =>
+            tags ? retagged(parts, meant, runsIn(tags)) : asLead(parts, meant),
+        typed,
+    );
 }
 
-const excluded = name => ({ ...name, isExcluded: true });
+/** A list is of names of one kind, or else of names that are all left out. */
+function listed(first, second) {
+    const { tag, isExcluded } = first;
+    const isList = isExcluded || (tag === second.tag && !second.isExcluded);
+    return isList && [first, { ...second, isExcluded, isInList: true }];
+}
 
 /** For each run of neighbours whose values combine: what they become, or nothing if they stay as they are. */
 const JOINS = {
@@ -41,11 +57,16 @@ const JOINS = {
             value: { label: `“${text}”`, keys: keysOf(text) },
         };
     },
-    "not+name": ([, name]) => excluded(name),
-    "name+and|vs+name"([first, and, second]) {
-        if (first.isExcluded) return [first, excluded(second)];
-        return is(and, "and") && first.tag === second.tag && [first, second];
-    },
+    "second|third+rank": ([{ tag, lead }, rank]) => ({
+        ...rank,
+        lead,
+        place: tag,
+    }),
+    "not+name": ([, name]) => ({ ...name, isExcluded: true }),
+    "name|expenseName+and|vs+name|expenseName": ([first, and, second]) =>
+        (first.isExcluded || is(and, "and")) && listed(first, second),
+    "name+name:bare": ([first, second]) =>
+        !second.isInList && first.tag === second.tag && listed(first, second),
     // "November and December" is one period, unless its `ends` are being compared.
     "dates+and+period"(run) {
         const [{ value: first }, , { value: second }] = run;
@@ -63,6 +84,14 @@ function withJoin(parts, [pattern, join]) {
         : parts;
 }
 
+/** The second "sales" of "May sales vs June sales" says nothing new. */
+function withoutEcho(parts) {
+    const vs = parts.findLastIndex(part => is(part, "vs"));
+    const said = only(parts.slice(0, vs + 1), "figure|sell|buy|list");
+    const isEcho = (part, at) => at > vs && has(said, part.tag);
+    return parts.filter((part, at) => !isEcho(part, at));
+}
+
 /** A question's parts, each in its sense and joined to those that it belongs with. */
 export function linked(typed, senses = SENSES) {
     // A name that is both a platform and a source is the source when the question is about buying.
@@ -72,27 +101,6 @@ export function linked(typed, senses = SENSES) {
     );
     return Object.entries(JOINS).reduce(
         withJoin,
-        Object.values(senses).reduce(withSense, named),
+        Object.values(senses).reduce(withSense, withoutEcho(named)),
     );
-}
-
-/** Marks a second period as "otherPeriod", and adds a "pair" for names that are alternatives to each other. */
-export function paired(parts) {
-    const names = only(parts, "name").filter(name => !name.isExcluded);
-    const isVersus = names.length === 2 && has(parts, "name+vs+name");
-    const pairs = [
-        ...groupBy(names, name => isVersus || name.tag).values(),
-    ].filter(alike => alike.length > 1);
-    const [first, second] = only(parts, "dates");
-    const other =
-        second && (second.tag === first.tag || has(parts, "vs")) && second;
-    return [
-        ...parts.map(part =>
-            part === other ? { ...part, tag: "otherPeriod" } : part,
-        ),
-        ...pairs.map(alike => ({
-            ...implied("pair", alike),
-            text: alike[1].text,
-        })),
-    ];
 }

@@ -5,9 +5,9 @@ import { groupBy } from "@tagworth/rules/lists";
 import { PLATFORM_PRESETS } from "@tagworth/rules/platforms";
 import { brandSpelled, listedKind, termOf } from "../../catalogue/lexicon.js";
 import { WEEKDAYS } from "../calendar.js";
-import { meaningOf, QUESTION_WORDS } from "../vocabulary/meanings.js";
+import { has, is } from "../patterns.js";
 import { OTHER_MARKETPLACES } from "../vocabulary/synonyms.js";
-import { has } from "../vocabulary/tags.js";
+import { meaningOf, QUESTION_WORDS } from "./phrases.js";
 import { keysOf } from "./words.js";
 
 const entry = (tag, label, values = [label]) => ({
@@ -48,7 +48,8 @@ function nameAmong(entries) {
 }
 
 const unspaced = key => key.replaceAll(" ", "");
-const isFiller = word => meaningOf(word.plain)?.length === 0;
+const isFiller = word =>
+    meaningOf(word.plain)?.every(part => is(part, "preposition"));
 const isCommon = word =>
     meaningOf(word.plain)?.every(({ tag }) => tag !== "topic");
 const couldBeName = ({ words }) =>

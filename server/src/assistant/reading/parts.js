@@ -1,6 +1,5 @@
 // Cuts a question into parts. The longest phrase that means something takes its words.
-import { meaningOf } from "../vocabulary/meanings.js";
-import { has, only } from "../vocabulary/tags.js";
+import { has, only } from "../patterns.js";
 import { readAmount } from "./amounts.js";
 import {
     MARKETPLACES,
@@ -11,6 +10,7 @@ import {
     readWholeName,
 } from "./names.js";
 import { readPeriod } from "./periods.js";
+import { meaningOf } from "./phrases.js";
 import { meantBy } from "./spelling.js";
 import { keysOf, readWords } from "./words.js";
 
@@ -66,12 +66,11 @@ function partsOf(words, readers) {
             .slice(start, end)
             .map(word => word.plain)
             .join(" ");
-    return said.flatMap(({ meaning, text, start, end }, place) =>
+    return said.flatMap(({ meaning, text, start }, place) =>
         meaning.map((each, at) => ({
             ...each,
             text,
             lead: at === 0 ? filler(said[place - 1]?.end, start) : "",
-            trail: filler(end, said[place + 1]?.start),
         })),
     );
 }

@@ -1,8 +1,8 @@
 import { listedBrand, listedKind, phraseAt } from "../../catalogue/lexicon.js";
 import { typosOf } from "../../catalogue/spelling.js";
 import { splitWords } from "../../catalogue/words.js";
-import { meaningOf, QUESTION_WORDS } from "../vocabulary/meanings.js";
-import { is } from "../vocabulary/tags.js";
+import { is } from "../patterns.js";
+import { meaningOf, QUESTION_WORDS } from "./phrases.js";
 
 // A shorter word is too often another real one, as "save" is beside Savers.
 const SHORTEST_MISSPELT_NAME = 5;

@@ -3,6 +3,7 @@ import { codeKey } from "@tagworth/rules/bins";
 import { daysBetween } from "@tagworth/rules/dates";
 import { isWithin } from "@tagworth/rules/periods";
 import { daysListed, isNeverListed } from "@tagworth/rules/staleStock";
+import { memoize } from "../../core/memoize.js";
 import { valueText, whenText } from "../wording/text.js";
 import { FIELDS } from "./fields.js";
 import { boughtOn } from "./kinds.js";
@@ -53,8 +54,8 @@ function matching({ label, keys }, search) {
 
 const named = field => (name, selection) => {
     const keys = name.values.map(codeKey);
-    const keeps = ([row]) =>
-        field.of(row, selection).some(text => keys.includes(codeKey(text)));
+    const isNamed = memoize(text => keys.includes(codeKey(text)));
+    const keeps = ([row]) => field.of(row, selection).some(isNamed);
     return [`${field.after} ${name.label}`, keeps];
 };
 const where = (field, value, words) => () => [
@@ -104,7 +105,6 @@ export const FILTERS = {
     loss: () => ["at a loss", rows => profitOf(rows) < 0],
     profitable: () => ["at a profit", rows => profitOf(rows) > 0],
     noCost: where("cost", null, "without a cost"),
-    free: where("cost", 0, "that cost nothing"),
     boughtIn: period => [
         `bought ${whenText(period)}`,
         ([item]) => isWithin(boughtOn(item), period),

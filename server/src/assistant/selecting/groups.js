@@ -4,9 +4,9 @@ import { firstBusinessDay } from "@tagworth/rules/analyticsReport";
 import { codeKey } from "@tagworth/rules/bins";
 import { addDays } from "@tagworth/rules/dates";
 import { groupBy } from "@tagworth/rules/lists";
-import { cutTo, datesText, unitAround } from "../calendar.js";
 import { memoize } from "../../core/memoize.js";
-import { implied } from "../vocabulary/tags.js";
+import { cutTo, datesText, unitAround } from "../calendar.js";
+import { implied } from "../patterns.js";
 import { FIELDS } from "./fields.js";
 import { EXPENSES } from "./kinds.js";
 
@@ -16,7 +16,8 @@ function byField(field, selection) {
         const [first = "", ...others] = FIELDS[field].of(row, selection);
         return [first, ...others].map(name => ({ name, row }));
     });
-    return [...groupBy(uses, use => codeKey(use.name)).values()].map(alike => {
+    const keyOf = memoize(codeKey);
+    return [...groupBy(uses, use => keyOf(use.name)).values()].map(alike => {
         const spellings = [...groupBy(alike, use => use.name).values()];
         const [[{ name }]] = spellings.sort((a, b) => b.length - a.length);
         const value = { label: name, values: [name] };

@@ -9,7 +9,7 @@ import { isInStock } from "@tagworth/rules/stock";
  * @property {string} noun
  * @property {string} tag The word that names these rows in a follow-up.
  * @property {string} allows The words that say no more than "these rows".
- * @property {string} lacks The filters and groups that these rows have no field for.
+ * @property {string} lacks The words that these rows have no field for.
  * @property {(summary) => object[]} all
  * @property {(row) => string} dateOf The date that a period applies to.
  * @property {string} [datedBy] The tag of a period that is said to apply to that date.
@@ -18,17 +18,21 @@ import { isInStock } from "@tagworth/rules/stock";
 
 export const boughtOn = item => item.purchaseDate ?? item.presumedPurchaseDate;
 
+// "On sales", "from my eBay sales", "for my May eBay sales".
+const ON_SALES =
+    "sale|flip:attached filter:attached+[sale|flip] filter:attached+filter+[sale|flip]";
+
 export const SALES = {
     noun: "sale",
     tag: "sell",
-    allows: "sell sale flip",
+    allows: `${ON_SALES} sell:implied sell:selling goods|filter|what|show+[sell:describing] [sell]+limit|loss|profitable`,
     lacks: "held|expenseName|note",
     all: ({ lines }) => lines,
     dateOf: line => line.soldDate,
 };
 
 const ITEM_FIELDS =
-    "name|items|binName|boughtIn|listedIn|limit|loss|profitable|noCost|free|weekdayName|platform|source|brand|weekday";
+    "name|items|binName|boughtIn|listedIn|limit|loss|profitable|noCost|weekdayName|platform|source|brand|weekday";
 
 /** Expenses belong to no one item, so what is left after them cannot be split. */
 export const WHOLE_BUSINESS = {
@@ -40,7 +44,7 @@ export const RETURNS = {
     ...SALES,
     noun: "return",
     tag: "return",
-    allows: "return refund sale",
+    allows: `${ON_SALES} return:implied return:attached:plural`,
     lacks: `${SALES.lacks}|limit|profitable`,
     all: ({ lines }) => lines.filter(isReturn),
 };
@@ -50,8 +54,8 @@ export const PURCHASES = {
     tag: "buy",
     verb: "bought",
     datedBy: "boughtIn",
-    allows: "buy",
-    lacks: "platformName|platform|expenseName|note|loss|profitable",
+    allows: "buy:implied",
+    lacks: "platformName|platform|expenseName|note|sale|flip|loss|profitable",
     all: ({ items }) => items,
     dateOf: boughtOn,
 };
@@ -62,7 +66,7 @@ export const LISTINGS = {
     verb: "listed",
     datedBy: "listedIn",
     allows: "list",
-    lacks: "expenseName|note|loss|profitable",
+    lacks: "expenseName|note|sale|flip|loss|profitable",
     all: ({ items }) => items.filter(item => item.listedDate !== null),
     dateOf: item => item.listedDate,
 };
@@ -71,7 +75,7 @@ export const STOCK = {
     noun: "item",
     tag: "stock",
     allows: "held list",
-    lacks: `${LISTINGS.lacks}|period|otherPeriod|weekdayName|weekday|unit|trend|earlier`,
+    lacks: `${LISTINGS.lacks}|period|weekdayName|weekday|unit|trend|earlier`,
     all: ({ items }) => items.filter(isInStock),
     dateOf: boughtOn,
 };
@@ -88,7 +92,7 @@ export const REMOVALS = {
 export const EXPENSES = {
     noun: "expense",
     tag: "expense",
-    allows: "expense",
+    allows: "expense:implied",
     lacks: ITEM_FIELDS,
     all: ({ expenses }) => expenses,
     dateOf: expense => expense.date,

@@ -1,4 +1,4 @@
-import { find, is } from "../vocabulary/tags.js";
+import { find, is } from "../patterns.js";
 import { say } from "../wording/figures.js";
 import { CannotAnswer } from "../wording/text.js";
 
@@ -17,8 +17,9 @@ export function ranked(selections, rank) {
 /** The places that a question asks for: "second best" passes over one, and "top 3" keeps three. */
 export function winnersOf(selections, question, usualLength) {
     const { parts } = question;
-    const skipped = ["second", "third"].indexOf(find(parts, "place")?.tag) + 1;
-    const winners = ranked(selections, find(parts, "rank")).slice(skipped);
+    const rank = find(parts, "rank");
+    const skipped = ["second", "third"].indexOf(rank?.place) + 1;
+    const winners = ranked(selections, rank).slice(skipped);
     if (winners.length === 0)
         throw new CannotAnswer(
             say("There is too little to rank among {rows}.{notes}", question),

@@ -1,7 +1,7 @@
 import { isReturn } from "@tagworth/rules/ledger";
 import { groupBy } from "@tagworth/rules/lists";
 import { ALL_TIME, isWithin } from "@tagworth/rules/periods";
-import { find, has, implied, only, without } from "../vocabulary/tags.js";
+import { find, has, implied, is, only, runsOf, without } from "../patterns.js";
 import { FILTERS } from "./filters.js";
 import { RETURNS, STOCK } from "./kinds.js";
 
@@ -17,9 +17,16 @@ import { RETURNS, STOCK } from "./kinds.js";
  */
 
 /** An entry is a list of one row or, for a sale, of its line and then those of its returns. */
-const entriesOf = rows => [
-    ...groupBy(rows, row => row.id + row.saleId).values(),
-];
+function entriesOf(rows) {
+    const entries = [];
+    for (const row of rows) {
+        const last = entries.at(-1);
+        if (last?.[0].id === row.id && last[0].saleId === row.saleId)
+            last.push(row);
+        else entries.push([row]);
+    }
+    return entries;
+}
 
 /** Of the stock, "list" means listed now, and "in stock" is said only if nothing narrower is. */
 function stateOf(kind, parts) {
@@ -30,11 +37,18 @@ function stateOf(kind, parts) {
         : [implied("stock")];
 }
 
+/** The names that a question sets against each other, as in "eBay vs Depop". */
+export function rivalsIn(parts) {
+    const [[second] = []] = runsOf(parts, "vs+[name]");
+    const alike = is(second, "goods") ? "categoryName|title" : second?.tag;
+    return only(parts, alike);
+}
+
 /** @returns {Selection} The rows of a measure's kind that the question's parts, or other `parts`, pick out. */
 export function select(question, parts = question.parts) {
     const { measure, summary } = question;
     const { kind } = measure;
-    const dating = find(parts, `period|${kind.datedBy}`);
+    const dating = find(parts, "period") ?? find(parts, kind.datedBy);
     const period = dating?.value ?? ALL_TIME;
     const others = without(parts, "listed|stock")
         .filter(part => part !== dating && part.value?.kind !== "all")
@@ -47,9 +61,12 @@ export function select(question, parts = question.parts) {
             ? [`not ${words}`, rows => !keeps(rows)]
             : [words, keeps];
     }
-    // A row must pass every filter, but only one name of a pair.
-    const pair = find(parts, "pair")?.value;
-    const choices = groupBy(filters, part => pair?.includes(part) || part);
+    // A row must pass every filter, but only one of some rivals or of a list of names.
+    const rivals = rivalsIn(parts);
+    const choices = groupBy(
+        filters,
+        part => rivals.includes(part) || (part.isExcluded ? part : part.tag),
+    );
     const tests = [...choices.values()].map(anyOf => anyOf.map(testOf));
     const isKept = entry =>
         tests.every(anyOf => anyOf.some(([, keeps]) => keeps(entry)));

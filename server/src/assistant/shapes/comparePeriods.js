@@ -9,13 +9,12 @@ import {
     unitAround,
 } from "../calendar.js";
 import { EVERY_MEASURE, usualProfit } from "../measures/index.js";
+import { find, has, implied, only, without } from "../patterns.js";
 import { select } from "../selecting/select.js";
-import { find, has, implied, only, without } from "../vocabulary/tags.js";
 import { groupFigure, say } from "../wording/figures.js";
 import { CannotAnswer, sentences, valueText } from "../wording/text.js";
 
-const PERIODS = "dates|otherPeriod";
-const BASELINES = ["vs+dates", "dates:afterFrom", "dates:afterOn"];
+const MORE = "rank:comparative?";
 
 function periodBefore(period) {
     if (period.kind ?? period.unit)
@@ -25,7 +24,7 @@ function periodBefore(period) {
 
 /** The two periods that a question sets side by side, in any order. */
 function periodsOf(parts, today) {
-    const [first, second] = only(parts, PERIODS);
+    const [first, second] = only(parts, "dates");
     const earlier = find(parts, "earlier")?.value;
     const period = first?.value ?? unitAround(earlier ?? "month", today);
     if (!period.from || second?.value.from === null)
@@ -42,7 +41,7 @@ function periodsOf(parts, today) {
     // "Up from May" and "better than May" measure the present against May, unlike "up in May".
     const past = period.since ?? period;
     const isBaseline =
-        period.since || BASELINES.some(pattern => has(parts, pattern));
+        period.since || has(parts, "vs+dates") || has(parts, "dates:from|on");
     if (!isBaseline || past.to >= today) return [period, periodBefore(period)];
     return [
         past,
@@ -81,7 +80,7 @@ function answer(selection) {
     const cut = cutToMatch(earlier, later, today);
     const tag = find(parts, "dates")?.tag ?? "period";
     const sides = [...new Set([later, cut, earlier])].map(dates => ({
-        ...select(selection, [...without(parts, PERIODS), implied(tag, dates)]),
+        ...select(selection, [...without(parts, "dates"), implied(tag, dates)]),
         label: datesText(dates),
     }));
     const figures = sides.map(groupFigure);
@@ -95,8 +94,14 @@ function answer(selection) {
 }
 
 export const comparePeriods = {
-    needs: `vs ${PERIODS}, trend !what+trend:bare, earlier !earlier+period:bare !earlier+any:clause`,
-    allows: "what which show how vs otherPeriod and+otherPeriod which+unit rank:comparative which|unit+[rank]",
+    forms: `vs? ... ${MORE} ... dates? ... ${MORE} vs+dates|earlier,
+        vs? ${MORE} dates ${MORE} vs+dates|earlier ... ${MORE} ...,
+        which unit? ... rank ... dates+vs+dates,
+        edge|what+[vs] ... dates,
+        ... ${MORE} ... trend ... vs? !what+trend:bare !what+trend:up|down,
+        ... earlier !earlier+any,
+        edge|asking+[earlier] ... trend? !earlier+period:bare !earlier+any:i`,
+    allows: "which how",
     measures: [
         ...EVERY_MEASURE.filter(({ kind }) => kind.tag !== "stock"),
         usualProfit(""),

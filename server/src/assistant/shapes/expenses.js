@@ -24,7 +24,8 @@ function answer(selection) {
 }
 
 export const expenses = {
-    allows: "what show how howMany by+category by+expense expense+by",
+    forms: "how|by? ... by|how? category?",
+    allows: "howMany",
     measures: [MEASURES.expenses],
     examples: ["What were my expenses?", "How many miles did I drive?"],
     answer,

@@ -3,10 +3,11 @@ import { monthText } from "@tagworth/rules/dates";
 import { GOAL_TEXTS } from "@tagworth/rules/goalText";
 import { ALL_TIME, MONTHS_IN, periodOf } from "@tagworth/rules/periods";
 import { countText } from "@tagworth/rules/text";
-import { find, has } from "../vocabulary/tags.js";
+import { find, has } from "../patterns.js";
 import { CannotAnswer, figure, sentences, whenText } from "../wording/text.js";
 
 const link = { label: "Open Goals", screen: "Goals" };
+const TARGET = "profit|sale|sell";
 const PROFIT = { key: "profit", noun: "profit", unit: "money" };
 const SALES = { key: "itemsSold", noun: "sales", unit: "count" };
 const STANDINGS = {
@@ -80,8 +81,13 @@ function answer({ parts, summary }) {
 }
 
 export const goal = {
-    needs: "goal, need howMuch|howMany",
-    allows: "what when+will show how percent howMuch howMany howManyDays+left need have will most left money make profit sell sale item period vs perUnit+day howMany|which+month",
+    forms: `how|howMuch|howMany|percent|will? make? ${TARGET}? vs? goal ${TARGET}? goal|how? !howMany+goal,
+        howMuch|howMany|what? most? ${TARGET}? need|left make|sell? ${TARGET}? perUnit+day? make? ${TARGET}? goal,
+        howMuch|howMany most? ${TARGET}? need make|sell? perUnit+day? &most|sale|make|sell,
+        when+will goal,
+        howManyDays+left goal,
+        howMany|which+month goal`,
+    allows: "period money",
     examples: ["Am I on track?"],
     answer,
 };

@@ -1,6 +1,6 @@
 // A shape is one kind of question. It has:
-// - `needs`: patterns (see vocabulary/tags.js), separated by commas, of which a question must fit one;
-// - `allows`: the other parts that its answer has a use for, or that cannot change it;
+// - `forms`: the orders in which it can be asked (see matching/fit.js), separated by commas;
+// - perhaps `allows`: the parts that may stand anywhere, since their place cannot change the answer;
 // - perhaps `measures`: the figures that it can be about. One must fit too, and brings the filters with it;
 // - `answer(selection)`, or without measures `answer({parts, summary})`: `{text, figures}`, with perhaps a
 //   `link` to a screen and the `focus` that "it" will mean in a follow-up;

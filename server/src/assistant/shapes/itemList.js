@@ -1,8 +1,8 @@
 import { rising } from "@tagworth/rules/lists";
 import { MEASURES } from "../measures/index.js";
+import { find, has } from "../patterns.js";
 import { LISTINGS, STOCK } from "../selecting/kinds.js";
 import { eachOf } from "../selecting/select.js";
-import { find, has } from "../vocabulary/tags.js";
 import { say } from "../wording/figures.js";
 import {
     answerNothing,
@@ -63,42 +63,46 @@ const TO_DO = {
 };
 
 /** Each row shows the measure and its date, and the list opens with `says`. */
-const listOf = (measure, needs, says) => ({
+const listOf = (measure, forms, says) => ({
     ...measure,
-    needs,
+    forms,
     says,
     allows: "when",
 });
 
 export const itemList = {
-    needs: "!howMuch|total",
-    allows: "what which show pair end end+number number+end",
+    forms: "!howMuch|total end? ..., !howMuch|total ... end",
+    allows: "which end+[number] [number]+end",
     measures: [
-        listOf(profit, "loss", "You made {rows}. The losses come to {value}."),
         listOf(
             profit,
-            "sell|flip|profitable, sale show|which|end|limit|noCost",
+            "&loss sell|sale|flip? make|take|sell?",
+            "You made {rows}. The losses come to {value}.",
+        ),
+        listOf(
+            profit,
+            "sell|flip|profitable, &show|which|end|limit|noCost|profitable make? sale|flip make|sell?",
             "You made {rows}. That's {revenue} in revenue and {phrase}.",
         ),
         listOf(
             refunds,
-            "return, refund show|which|end",
+            "sale? return, &show|which|end sale? refund",
             "You had {rows}. You refunded {value}.",
         ),
-        listOf(spend, "noCost", "You have {rows}."),
+        listOf(spend, "&noCost buy?", "You have {rows}."),
         listOf(spend, "buy", "You bought {rows}. You paid {value}."),
         listOf(
             { ...listPrice, kind: LISTINGS },
-            "list listedIn|end",
+            "list &listedIn|end",
             "You listed {rows}.",
         ),
         listOf(removedCost, "gone", "You have {rows}. The cost was {value}."),
         {
             ...WAITING,
-            needs: "held|list, which|show+goods, goods limit, end+item",
+            forms: "held|list, which|show+goods, goods limit, end+item",
         },
-        { ...TO_DO, needs: "reprice !reprice:byMe", allows: "howMany" },
-        { ...TO_DO, needs: "listNext what|which !list|listed" },
+        { ...TO_DO, forms: "reprice !reprice:i", allows: "howMany" },
+        { ...TO_DO, forms: "listNext &what|which !list|listed" },
     ],
     examples: [
         "What did I sell?",

@@ -6,14 +6,14 @@ import { answerStory, answerWithItems } from "../wording/items.js";
 import { sentences } from "../wording/text.js";
 
 const BIN = {
+    forms: "",
     kind: STOCK,
     unit: "text",
     of: ({ rows: [{ bin }] }) => (bin ? binText(bin) : "No bin"),
 };
 
 export const whereabouts = {
-    needs: "where|bin named|categoryName|held !buy|list !any:beforeFrom",
-    allows: "what",
+    forms: "where|bin bin? &named|categoryName|held !buy|list",
     measures: [BIN],
     answer(selection) {
         const [{ title, bin, sku }, ...others] = selection.rows;
@@ -29,7 +29,7 @@ export const whereabouts = {
 };
 
 export const itemStory = {
-    needs: "named",
-    allows: "what which when where show howMuch price item day buy sell list listed platform source",
+    forms: "&named howMuch|price|day|platform|source? buy|sell|list|listed? price?",
+    allows: "named which when where",
     answer: answerStory,
 };

@@ -1,9 +1,9 @@
 import { addDays } from "@tagworth/rules/dates";
 import moment from "moment";
 import { EVERY_MEASURE, usualProfit } from "../measures/index.js";
+import { find, has } from "../patterns.js";
 import { daysSoFar, groupsOf } from "../selecting/groups.js";
 import { ranked } from "../selecting/ranks.js";
-import { find, has } from "../vocabulary/tags.js";
 import { figureOf, groupFigure, say } from "../wording/figures.js";
 import { sentences } from "../wording/text.js";
 import { total } from "./total.js";
@@ -51,8 +51,9 @@ function answer(selection) {
 }
 
 export const overTime = {
-    needs: "by|perUnit+unit !unit+any:clause, average unit !price !unit+any:clause",
-    allows: "what show how by average",
+    forms: `how|by? ... by|perUnit+unit by? ... by|how? !unit+any:i:describing,
+        ... average+unit ... !price !unit+any:i:describing`,
+    allows: "average",
     measures: [...EVERY_MEASURE, usualProfit("")],
     examples: ["What's my profit by month?", "How many sales do I make a day?"],
     answer,

@@ -3,13 +3,16 @@ import { portfolioHistory } from "@tagworth/rules/portfolio";
 import { costOf, stockOn } from "@tagworth/rules/stock";
 import { countText } from "@tagworth/rules/text";
 import { MEASURES } from "../measures/index.js";
+import { find, has, only } from "../patterns.js";
 import { select } from "../selecting/select.js";
-import { find, has, only } from "../vocabulary/tags.js";
 import { CannotAnswer, figure } from "../wording/text.js";
 
+const STOCK = "worth? cost? opening? left|stock? stock left? worth? cost?";
+
 export const pastStock = {
-    needs: "stock period|moment",
-    allows: "opening what show howMany howMuch money total item left worth cost categoryName sourceName title",
+    forms: `period|moment ${STOCK},
+        ${STOCK} period|moment worth? cost?`,
+    allows: "howMany howMuch money total categoryName sourceName title",
     examples: ["What was my inventory worth at the end of last year?"],
     answer({ parts, summary }) {
         const { today, returns } = summary;

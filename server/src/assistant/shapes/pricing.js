@@ -4,12 +4,16 @@ import {
 } from "@tagworth/rules/itemFigures";
 import { platformFor } from "@tagworth/rules/platforms";
 import { MEASURES } from "../measures/index.js";
+import { find, only } from "../patterns.js";
 import { inUnit } from "../selecting/filters.js";
 import { select } from "../selecting/select.js";
-import { find, only } from "../vocabulary/tags.js";
 import { say } from "../wording/figures.js";
 import { answerNothing } from "../wording/items.js";
 import { CannotAnswer, figure, sentences } from "../wording/text.js";
+
+const SELLING = "sell|list|soldPrice|take|price";
+// "If I buy it for 5 and sell it for 30".
+const OFFER = `if|should|will? buy|pay|cost? costAmount? and? ${SELLING}? amount`;
 
 /** The lowest price that leaves `needed` after the platform's fees. */
 function priceThatLeaves(needed, { name, feePct, feeFixed, feeMinimum }) {
@@ -74,8 +78,10 @@ function answer({ parts, summary }) {
 }
 
 export const pricing = {
-    needs: "named breakEven|wantedProfit, named|costAmount amount if|will|should|take",
-    allows: `what howMuch money item if will should need take make profit loss sell list soldPrice price and breakEven afterFees
-        platformName buy|pay|cost+costAmount buy+item+costAmount`,
+    forms: `&named price? need|should? ${SELLING}? breakEven and+breakEven?,
+        &named breakEven? price? need|should|will? ${SELLING}? and? make|profit? wantedProfit profit?,
+        &named|costAmount &if|will|should|take ${OFFER} will? make|profit|loss? will+make?,
+        &named|costAmount &if|will profit? will? make|profit|loss ${OFFER}`,
+    allows: "named platformName howMuch money afterFees",
     answer,
 };

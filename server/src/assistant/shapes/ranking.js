@@ -1,29 +1,29 @@
 import { isWithin } from "@tagworth/rules/periods";
 import { EVERY_MEASURE, MEASURES, usualProfit } from "../measures/index.js";
+import { find, has, is } from "../patterns.js";
 import { groupsOf } from "../selecting/groups.js";
 import { ranked, winnersOf } from "../selecting/ranks.js";
-import { select } from "../selecting/select.js";
-import { find, has } from "../vocabulary/tags.js";
+import { rivalsIn, select } from "../selecting/select.js";
 import { groupFigure, say } from "../wording/figures.js";
 import { sentences } from "../wording/text.js";
 
 const MOST_GROUPS = 12;
-const VERDICTS = { best: " is best", worst: " is worst", none: " leads" };
-const FIELD = "platform|category|source|brand|weekday";
+
+/** The measure stands before the second name or after both, so that each side can't have its own. */
+const duel = name => `how? vs? ... rank? ... ${name} ... rank? ... vs+${name},
+    how? vs? field? rank? ${name} rank? vs+${name} ... rank? ...`;
 
 /** The `groups` to rank, the `whole` that they divide, and the question's `own` names or period among them. */
 function contestOf(selection) {
     const { parts } = selection;
     const tag = find(parts, "group")?.tag ?? "product";
-    const pair = find(parts, "pair")?.value;
-    const isDuel =
-        pair &&
-        (tag === "product" || tag === "brand" || pair[0].tag.startsWith(tag));
+    const rivals = rivalsIn(parts);
+    const isDuel = rivals.length > 0;
     // "Is eBay my best platform?" ranks every platform.
     const isContender = part =>
         (part.tag === `${tag}Name` && !part.isExcluded) ||
         part.value?.kind === tag;
-    const own = isDuel ? pair : parts.filter(isContender);
+    const own = isDuel ? rivals : parts.filter(isContender);
 
     const rest = parts.filter(part => !own.includes(part));
     const whole = select(selection, rest);
@@ -32,8 +32,13 @@ function contestOf(selection) {
         part,
         label: part.value.label,
     });
-    const groups = isDuel ? pair.map(side) : groupsOf(whole, tag);
+    const groups = isDuel ? rivals.map(side) : groupsOf(whole, tag);
     return { whole, own, groups };
+}
+
+function verdictOf(rank) {
+    if (!rank) return " leads";
+    return is(rank, "best|worst") ? sentences(" is", rank.place, rank.tag) : "";
 }
 
 function answer(selection) {
@@ -50,7 +55,7 @@ function answer(selection) {
             ({ value }) => value.label === label || value.from === period.from,
         );
     const rival = named.find(isRival);
-    const verdict = VERDICTS[find(parts, "place|rank")?.tag ?? "none"] ?? "";
+    const verdict = verdictOf(find(parts, "rank"));
     const size = measure.unit === "count" ? "" : " on {count}";
     const isRunning =
         has(parts, "unit") && isWithin(summary.today, winner.period);
@@ -70,18 +75,28 @@ function answer(selection) {
 }
 
 export const ranking = {
-    needs: `rank group, pair vs|rank|how, most|fewest sell !rank:comparative, by|how|vs+${FIELD} !rank, ${FIELD}+by|how !rank,
-        [which+${FIELD}]+sell|make|profit|buy !limit`,
-    allows: "what which show when how losing number place pair [vs]+name source+[buy] [by]+figure|howMany|average|held",
+    forms: `... rank ... group ...,
+        group ... rank ...,
+        which? most|fewest sell !rank:comparative,
+        which? sell most|fewest !rank:comparative,
+        how|by? ... by+field ... how?,
+        how|vs+field ...,
+        field ... by|how|vs,
+        field+by ...,
+        which+field ... &field+sell|make|profit|buy !limit|named,
+        ${duel("platformName")},
+        ${duel("sourceName")},
+        ${duel("categoryName|title")}`,
+    allows: "[which]+group|rank|figure|sell|name|number when losing number source+[buy] [by]+figure|howMany|average|held",
     measures: [
         usualProfit(
-            "best|worst !loss|sale, should rank, highest|lowest+unit !sale",
-            "should buy",
+            "best|worst flip|buy:plural? !loss|sale, highest|lowest+unit !sale",
         ),
+        usualProfit("should buy|sell?"),
         ...EVERY_MEASURE,
-        { ...MEASURES.salesCount, needs: "sell !pair" },
-        { ...MEASURES.boughtCount, needs: "buy !pair" },
-        usualProfit("pair, !rank", "should+buy|sell"),
+        { ...MEASURES.salesCount, forms: "sell !vs" },
+        { ...MEASURES.boughtCount, forms: "buy !vs" },
+        usualProfit("&vs buy|sell?, !rank"),
     ],
     examples: [
         "Which platform makes the most profit?",

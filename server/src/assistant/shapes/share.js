@@ -1,7 +1,7 @@
 import { EVERY_MEASURE, MEASURES } from "../measures/index.js";
 import { percentOf } from "../measures/sales.js";
+import { find, only } from "../patterns.js";
 import { select } from "../selecting/select.js";
-import { find, only } from "../vocabulary/tags.js";
 import { figureOf, say } from "../wording/figures.js";
 import { CannotAnswer, figure } from "../wording/text.js";
 
@@ -31,13 +31,12 @@ function answer(selection) {
 
 export const share = {
     // "What percent of eBay sales goes to fees?" asks for a rate, not for eBay's share.
-    needs: `[percent]+any:afterOf ${SHARES} !${RATES} !profit:afterVerb !sell+edge,
-        [percent]+${RATES}:afterOf name:afterVerb`,
-    allows: "what",
+    forms: `[percent]+any:of ... &${SHARES} !${RATES} !figure:afterVerb !sell+edge,
+        [percent]+any:of ... &${RATES}+name:afterVerb !name:subject`,
     measures: [
-        { ...MEASURES.salesCount, needs: "sell|sale|flip|loss|profitable" },
-        { ...MEASURES.boughtCount, needs: "buy" },
-        { ...MEASURES.stockCount, needs: "held|list" },
+        { ...MEASURES.salesCount, forms: "sell|sale|flip|loss|profitable" },
+        { ...MEASURES.boughtCount, forms: "buy" },
+        { ...MEASURES.stockCount, forms: "held|list" },
         ...EVERY_MEASURE.filter(({ isSum }) => isSum),
     ],
     answer,

@@ -1,5 +1,5 @@
 import { MEASURES } from "../measures/index.js";
-import { has } from "../vocabulary/tags.js";
+import { has } from "../patterns.js";
 import { figureOf, say } from "../wording/figures.js";
 import { figure } from "../wording/text.js";
 
@@ -19,9 +19,8 @@ function answer(sales) {
 }
 
 export const targets = {
-    needs: "roi goal !item|sale|flip|sell, minProfit !filter|item|sale|flip|sell",
-    allows: "what how vs",
-    measures: [{ ...MEASURES.roi, needs: "", allows: "" }],
+    forms: "how? roi vs? goal !item, goal+roi !item, goal roi+goal, minProfit !filter|item",
+    measures: [{ ...MEASURES.roi, forms: "", allows: "" }],
     isMonthly: true,
     takesNoRows: true,
     examples: ["Am I hitting my ROI target?"],

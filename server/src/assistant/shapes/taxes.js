@@ -8,7 +8,7 @@ import {
     yearToReport,
 } from "@tagworth/rules/taxYear";
 import { yearReport } from "@tagworth/rules/yearReport";
-import { find } from "../vocabulary/tags.js";
+import { find } from "../patterns.js";
 import { CannotAnswer, figure, listText, sentences } from "../wording/text.js";
 
 function yearIn(parts, { today, taxYearStart }) {
@@ -27,8 +27,10 @@ function yearIn(parts, { today, taxYearStart }) {
 }
 
 export const taxes = {
-    needs: "tax",
-    allows: "what show how should need howMuch+make|profit|revenue|sell total item profit net revenue expense sale cogs period",
+    forms: `tax,
+        howMuch make|profit|revenue|sell tax:for,
+        profit|net|revenue|expense|sale|cogs tax:for`,
+    allows: "how should need total period",
     examples: ["What do I need for my taxes?"],
     answer({ parts, summary }) {
         const year = yearIn(parts, summary);

@@ -1,7 +1,7 @@
 import { MEASURES, usualProfit } from "../measures/index.js";
+import { find, is } from "../patterns.js";
 import { winnersOf } from "../selecting/ranks.js";
 import { eachOf } from "../selecting/select.js";
-import { find, is } from "../vocabulary/tags.js";
 import { say } from "../wording/figures.js";
 import { answerWithItems } from "../wording/items.js";
 import { sentences } from "../wording/text.js";
@@ -9,7 +9,7 @@ import { sentenceOf } from "./total.js";
 
 const USUAL_LENGTH = 5;
 const ITEM_MEASURES =
-    "losses profit netOfPart soldPrice roi margin fees shipping daysToSell refunds spend cogs potential stockCost listPrice age";
+    "losses profit netOfPart soldPrice roi margin fees shipping daysToSell refunds cogs spend potential stockCost listPrice age";
 
 function superlativeOf(rank, { extremes = ["highest", "lowest"] }) {
     if (is(rank, "best|worst")) return rank.tag;
@@ -18,24 +18,26 @@ function superlativeOf(rank, { extremes = ["highest", "lowest"] }) {
 
 function answer(selection) {
     const { parts, measure } = selection;
+    const rank = find(parts, "rank");
     const winners = winnersOf(eachOf(selection), selection, USUAL_LENGTH);
     const text = sentences(
         `${sentenceOf(winners[0], true)} That's the`,
-        find(parts, "place")?.tag,
-        superlativeOf(find(parts, "rank"), measure),
+        rank.place,
+        superlativeOf(rank, measure),
         say("of {rows}.", selection),
     );
     return answerWithItems(text, winners);
 }
 
 export const topItems = {
-    needs: "rank !rank:comparative",
-    allows: "what which show when number place oneSale [by]+figure",
+    forms: `sale|flip|buy? ... rank ... average:on|for? sale|flip|buy? !rank:comparative,
+        rank sale|flip|buy? by ...`,
+    allows: "which when number",
     measures: [
-        usualProfit("best|worst, highest+flip", "buy"),
+        usualProfit("best|worst, highest+flip"),
         ...ITEM_MEASURES.split(" ").map(name => MEASURES[name]),
-        { ...MEASURES.revenue, needs: "revenue" },
-        { ...MEASURES.stockValue, needs: "worth" },
+        { ...MEASURES.revenue, forms: "make? revenue" },
+        { ...MEASURES.stockValue, forms: "worth" },
     ],
     examples: [
         "What was my best flip?",

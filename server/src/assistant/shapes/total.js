@@ -1,7 +1,7 @@
 import { averageOf, EVERY_MEASURE, usualProfit } from "../measures/index.js";
+import { find, has } from "../patterns.js";
 import { isWithinBounds } from "../selecting/filters.js";
 import { countOf, eachOf } from "../selecting/select.js";
-import { find, has } from "../vocabulary/tags.js";
 import { figureOf, figuresBeside, say } from "../wording/figures.js";
 import { answerWithItems } from "../wording/items.js";
 import { sentences } from "../wording/text.js";
@@ -35,8 +35,8 @@ function answer(selection) {
 }
 
 export const total = {
-    allows: "what show how pair threshold",
-    measures: [...EVERY_MEASURE, averageOf(usualProfit("average+average"))],
+    forms: "how? ... threshold?",
+    measures: [...EVERY_MEASURE, averageOf(usualProfit("&average+average"))],
     examples: [
         "How much profit did I make?",
         "How many items did I sell?",

@@ -1,6 +1,6 @@
 import { averageOf, usualProfit } from "../measures/index.js";
+import { find } from "../patterns.js";
 import { select } from "../selecting/select.js";
-import { find } from "../vocabulary/tags.js";
 import { groupFigure, say } from "../wording/figures.js";
 
 function answer(own) {
@@ -20,8 +20,10 @@ function answer(own) {
 }
 
 export const worthIt = {
-    needs: "worthIt name, others name, should worst name, rank:comparative name !vs",
-    allows: "vs how best worst",
-    measures: [usualProfit("", "buy profit make")],
+    forms: `&name buy|sell|flip? worthIt,
+        &name how? ... rank:comparative? ... vs others,
+        &name should worst buy|sell?,
+        &name ... rank:comparative ... !howMuch`,
+    measures: [usualProfit("make? profit?")],
     answer,
 };

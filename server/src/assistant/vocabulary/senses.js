@@ -1,18 +1,51 @@
-// Words that mean different things in different company. Each entry is a question that needs it, and a
-// pattern (see tags.js) with the tags that its part in brackets then stands for. They apply in this order.
-// A word that could mean two things becomes "unclear", which no shape has a use for.
+// Words that mean different things in different company. Each entry is a question that needs it, then a
+// run (see patterns.js), any conditions, and the tags that the part in brackets stands for there. With no
+// tags, it only introduces the next part. They apply in this order, and a word that none takes is left over.
 const YES_OR_NO = "edge+any:afterVerb !asking";
 const ONE_ITEM = "item|sale|flip|buy:singular";
 const RANKS_GROUPS = `rank !group !rank+${ONE_ITEM} !rank+any+${ONE_ITEM}`;
+const COSTS = "cost|pay|cogs|fees|shipping|expense|return|refund|loss";
+const GOODS = "edge|goods|name|dates|held|list|buy|what|howMany|show";
 
-const SMALL_WORDS = {
-    "List my sales": "edge+[list:list]+any => show",
-    "Pull my numbers": "edge+[make:pull] => show",
+export const SENSES = {
+    // What each preposition can attach, and to what
+    "Where is the lamp from?": "[where] from+edge !rank => which source",
+    "What did I sell the lamp for?":
+        "[sell]+goods+for|at+edge !price => soldPrice",
+    "What do I get for shoes?": "[have+for]+goods => soldPrice",
+    "Which platform is the lamp on?":
+        "[on|for|from|at]+edge asking|bin !period+on+edge =>",
+    "What are my margins like?": "[like]+edge|on|for|period what =>",
+    "Profit on shoes": "[on]+any =>",
+    "Profit for March": "[for]+any !buy|goods+for+sourceName =>",
+    "Profit from shoes": "[from]+any !from+fees|shipping|expense =>",
+    "Spending at Goodwill":
+        "[at]+any !sell|donated|return+at+sourceName !sell+any+at+sourceName =>",
+    "What did I make off shoes?": "make|profit|money+[off]+name|goods|sale =>",
+    "The sale with the best ROI": "[with]+not|rank|bounds|percentBounds =>",
+    "What did I make with shoes?": "make|profit|how|roi+[with]+name|goal =>",
+    "Fees as a percent": "[as]+percent =>",
+    "Compare eBay with Poshmark":
+        "[and|to|with]+name|period vs !name|period+vs+name|period => vs",
+    "What did I have to pay?": "[have:did+to]+pay =>",
+    "What do I have to sell?": "[have+to] => need",
+    "What do I need to make?": "need+[to] =>",
+    "How close am I to my goal?": "[to] goal|breakEven =>",
+    "What price to make $10?": "[to]+make|profit|net+amount =>",
+    "The best platform to sell shoes": "group|item+[to]+sell|buy rank|end =>",
+    "How long for shoes to sell?": "[to+sell] howLong|howManyDays => speed",
+    "Which store should I stop going to?": "worst+[go+to] =>",
+    "What went to fees?": "[go|lose|loss+to]+figure|feesAndShipping => pay",
+    "Fees paid to eBay": "pay|fees+[to]+platformName =>",
+
+    // Small words
+    "List my sales": "edge+[list|make:list|pull]+any !edge+any:i => show",
     "Only on eBay": "edge+[only]+filter => and",
-    "This year only": "[only]+edge|filter =>",
+    "This year only": "filter+[only]+edge =>",
     "What did I just sell?": "[only:just] =>",
     "Items that sold":
-        "goods|filter|sale|flip|held|have|list|show|group+[it:that]+any =>",
+        "goods|filter|sale|flip|held|have|list|show+[it:that]+any =>",
+    "The category that sells most": "group+[it:that]+any !rank+group =>",
     "How long does it usually take to sell?":
         "[it] speed|take !named average|item =>",
     "How's it going?": "how+[it]+go =>",
@@ -23,35 +56,24 @@ const SMALL_WORDS = {
     "eBay sales in 2026 for my 1099":
         "filter+[tax]+edge platformName period revenue|sale|fees =>",
     "Number sold": "[how:number]+sell|list|buy|return => howMany",
-    "My last return": "howMany|show|end+[roi:return] !roi:definite => return",
-    "My net loss": "[net+loss] => net",
+    "My last return": "howMany|show|end+[roi:return:bare] => return",
+    "My best performing brand": "rank+[how] =>",
     "My Goodwill haul": "filter+[haul] => buy",
-    "What sold with shoes?": "sell+[name:afterLike] => unclear",
-    "Items like my best sale":
-        "item+[rank:afterLike]+sale|flip|item => unclear",
-    "What sold out?": "[sell:beforeOut] => unclear",
+    "What do I make on a sale?": "[sale:a:on|from|is] => average sale",
     "Cost of goods": "[cost+item:goods] => cogs",
-};
 
-const RANKS_AND_NUMBERS = {
+    // Ranks and numbers
     "My oldest sale":
         "[highest:oldest+howLong]+item|sale sell|sale !not => first",
     "Top 5 oldest": "[best:top]+amount+rank|end => show",
+    "My top expenses": `[best:top|rank] ${COSTS} => most`,
+    "The bottom month for fees": `[worst:bottom] ${COSTS} => fewest`,
     "My slowest month": "[highest:slowest+speed] unit|weekday => fewest sell",
     "Best-selling brand": "[best]+sell:bare => most",
     "Worst-selling brand": "[worst]+sell:selling !should => fewest",
-    "The most I made on an item":
-        "rank+figure|lose+[average:afterOn] !group => item",
-    "The most I ever paid for an item":
-        "pay+[average:afterFor] most|fewest:the !group => item",
-    "Did I make more than I made in May?": "make+rank+vs+[make]+period =>",
-    "Did I sell more than I sold in May?": "sell+rank+vs+[sell]+period =>",
     "Did I buy more than I sold?": "[buy+most]+vs+sell => howMany buy",
     "Did I sell more than I bought?": "[sell+most]+vs+buy => howMany sell",
-    "Did I spend more than I made?":
-        "figure|buy|sell+[most|highest]+vs+figure|buy|sell =>",
-    "May sales vs June fees":
-        "[sale:bare] vs fees|shipping|profit|refund !figure+vs|and+figure => unclear",
+    "Did I spend more than I made?": `figure+[most|highest]+vs+figure ${YES_OR_NO} =>`,
     "If I pay 5": "buy|pay|cost+[amount] => costAmount",
     "If I buy it for 5": "buy+goods+[amount] => costAmount",
     "And still make 10": "make|profit|net+[amount:bare] => wantedProfit",
@@ -59,84 +81,59 @@ const RANKS_AND_NUMBERS = {
     "Top 5": "rank|end+[amount:whole] => number",
     "My 5 best": "[amount:whole]+rank|end => number",
     "Which 5 items?": "what|show+[amount:whole]+goods|group => number",
-};
 
-const LOOSE_VERBS = {
-    "How much profit did I list?":
-        "profit|revenue|roi|fees+[buy|list:byMe] => unclear",
+    // Loose verbs
+    "How many sales did I record?":
+        "[best|worst|highest|group|where|percent:verb] => unclear",
     "How much did I get from eBay?":
         "howMuch|money+[get]+platformName => payout",
     "What did I get at Goodwill?":
         "goods|what|where|when|source|howMany+[get]+period|sourceName|goods|rank|end !sale|price|roi|margin => buy",
-    "What ROI did I get?": "[get] =>",
-    "When did I last go to Goodwill?": "latest+[go]+sourceName => buy",
-    "Did May go well?": "[go] !held+go =>",
-    "How's my stock going?": "[go] how =>",
-    "What do I get for shoes?": "[have]+goods:afterFor => soldPrice",
-    "What do I list shoes at?":
-        "[what]+sell|buy|list+categoryName:beforeAt+edge => average price",
+    "What ROI did I get?": "[get] !cost|pay|fees|shipping|expense =>",
+    "How did May go?": "[go] how|vs|trend|goal =>",
     "How many shoes do I have?":
         "edge|goods|what|howMany|category|brand+[have]+edge|show|goods|filter|moment|most|fewest|worth|by !sale|sell|return|expense|goal|loss|noCost !not+cost => stock",
-    "How much do I have in shoes?": "howMuch|money+[have]+name !sale => stock",
-    "How many sales did I have?": "[have] !have+sell:afterTo =>",
-    "How many items did I ship?": "howMany+goods|sale+[shipping:byMe] => sell",
+    "How much do I have in shoes?": "howMuch|money+[have]+goods !sale => stock",
+    "How many sales did I have?": "[have] =>",
+    "How many items did I ship?": "[ship] howMany => sell",
     "How many listings sold?": "howMany+[list]+sell => item",
     "What sold for a profit?": "[soldPrice+profit] !rank => sell profitable",
-    "What sold for the least profit?": "[soldPrice]+rank+profit|loss => sell",
     "What sold for a loss?": "[soldPrice]+loss => sell",
     "Did anyone return anything?": "[roi:return]+show|goods:bare => return",
-    "How many orders came in?": "[takeIn] howMany|figure =>",
+    "How many orders came in?": "[takeIn] howMany|figure => make",
     "What did I bring in?": "[takeIn] => revenue",
-    "The location of the lamp": "[source:location] title => bin",
-    "Where do I keep the lamp?": "where+[keep] goods =>",
-    "Which items did I keep?": "what|item+[keep]+edge => kept",
-    "How much did I keep?": "howMuch|money|what+[keep:byMe] => profit",
+    "How much did I keep?": "howMuch|money|what+[keep:i] => profit",
     "What did I spend on stock?": "[onStock] pay => buy",
     "Expected profit on stock": "[onStock] => stock",
-    "How much did I sell my stock for?":
-        "sell|buy+[stock:definite] !if|not|rank|howLong => item",
-};
 
-const WHO_PAID_WHOM = {
-    "What was I paid by eBay?": "[pay+by]+platformName => payout",
-    "What was eBay paid?": "platformName:afterIs+[pay:paid] => fees",
-    "How much to eBay did I pay?": "platformName+[pay:byMe] => fees",
+    // Who paid whom
+    "What was I paid by eBay?": "[pay:paid+by]+platformName => payout",
     "What did eBay pay?":
-        "platformName|platform+[pay] !fees|shipping => payout",
+        "platformName|platform+[pay:bare] !pay:spend|spent !platformName:is !fees|shipping => payout",
     "What did I pay eBay?":
         "[pay]+platformName !fees|shipping|held|list => fees",
-    "What did Goodwill charge me?": "sourceName|source+[charge] => pay",
-    "What was I charged for shipping?": "[charge]+shipping|fees => pay",
-    "What does it cost to sell?": "[cost|pay+sell:purpose] => fees",
-    "How many items to buy?":
-        "[sell|list|buy:afterTo] howMuch|howMany !need|goal|named => unclear",
-    "How much to ship it all?": "howMuch+[shipping:afterTo] => unclear",
-    "What does it cost to list?": "cost|pay+[list:purpose] => unclear",
+    "What cut does eBay take?": "[take|charge|keep] fees => cost",
+    "What did eBay take?":
+        "platformName|platform+[take|charge|keep|cost] !fees|shipping => fees",
+    "The cost of selling": "[cost|pay|price+sell:selling] => fees",
     "The cheapest platform":
         "[price] rank platform !average !sell|sale|item|held|list => fees",
-    "The cheapest store":
-        "[price] rank source|vs source|sourceName !sell|sale|held|list => average cost",
-    "What did eBay take?":
-        "platformName|platform|fees+[take|charge|keep|cost] => fees",
+    // The records say what the owner did, not what a platform, a store or an item did.
+    "What did Goodwill buy?":
+        "name|period|held:subject+[buy|pay|list|refund:bare:singular] => unclear",
+    "What did Goodwill sell?":
+        "sourceName:subject+[sell|fees|payout] => unclear",
     "How much did eBay make?":
         "platformName:afterVerb+[make] !make:toMe !vs|rank|revenue|profit => unclear",
-    "How much did eBay refund me?": "platformName+[refund:toMe] => unclear",
-    "What did I move to eBay?": "[sell]+platformName:afterTo !vs => unclear",
-    "What did I sell off eBay?": "sell+[platformName:afterOff] => unclear",
-    // A source is only ever where an item was bought.
-    "What did I pay Goodwill in fees?":
-        "pay+[sourceName]+fees|shipping => unclear",
-    "What did Goodwill pay me?": "[sourceName]+fees|payout:toMe => unclear",
-    "What did I sell Goodwill?": "sell+[sourceName:bare]+edge => unclear",
-    "What did I sell at the estate sale?":
-        "sell|donated|return+[sourceName:afterAt] => unclear",
-};
+    "What did I sell Goodwill?":
+        "sell|soldPrice|pay+[sourceName:bare] sell|soldPrice|fees|shipping !sourceName+goods|buy => unclear",
 
-const GAINS_AND_LOSSES = {
-    "What did I lose to fees?":
+    // Gains and losses
+    "What did I lose on returns?":
         "[lose|loss]+fees|shipping|return|refund => pay",
     "How much did I lose?":
         "[lose] howMuch|rank|money|sell|flip|bounds !stock => loss",
+    "What did I lose on bad flips?": "[lose|loss]+loss =>",
     "Which items did I lose?": "[lose] => lost",
     "How much stock did I lose?":
         "asking+[stock:bare]+buy|sell|list|gone => item",
@@ -148,34 +145,29 @@ const GAINS_AND_LOSSES = {
         "[profitable] !howMany|percent|rank|item|sale|flip => profit",
     "Which items made money?":
         "item|sale|flip|howMany|those+[make+money|profit] !bounds => profitable",
-    "The worst month that made money":
-        "rank+group+[make|profitable]+money|profit|edge => unclear",
-    "Am I up this month?":
-        "[upOrDown:byMe] !vs|earlier !dates:afterFrom !dates:afterOn => profit",
+    "Am I up this month?": "[upOrDown:i] !vs|earlier !dates:from|on => profit",
     "How many items are up?":
         "goods|howMany+[upOrDown:up] !categoryName+upOrDown => listed",
-    "Are sales up?": "[upOrDown] !upOrDown+any:afterTo => trend",
+    "Are sales up?": "[upOrDown] => trend",
     "Did I sell more in May?":
         "[rank:comparative]+period !vs|group|name|goal|need => trend",
-    "Is this month better than last?": "period+rank+vs+[latest]+edge =>",
+    "Is this month better than last?": "[vs+latest]+edge period => trend",
     "Do I sell more on weekends?": "rank:comparative+[weekdayName] => weekday",
-};
 
-const NEGATIONS = {
+    // "Not" turns only goods, a name (see reading/links.js) or a cost. Anywhere else it is left over.
     "What's not listed on eBay?": "[not+list|listed]+platformName => stock not",
-    "What's not listed?": "[not+list|listed] => unlisted",
+    "What's not listed?": `${GOODS}+[not+list|listed] => unlisted`,
     "Listed but not sold": "[and]+not+sell =>",
-    "A price that I never sold at": "[not+sell:beforeAt]+edge => unclear",
-    "What hasn't sold?": "[not+sell] => stock",
-    "What percent is listed?": "[list:listed] percent => listed",
-    "Items with no cost": "[not+cost|cogs] => noCost",
-};
+    "What hasn't sold?": `${GOODS}+[not+sell] => left`,
+    "Items with no cost": `${GOODS}|sale+[not+cost|cogs] => noCost`,
 
-const WHAT_IS_ASKED_FOR = {
+    // What is asked for
+    "What percent is listed?": "[list:listed] percent => listed",
+    "Average days listed": "average|most|fewest+[unit:plural] => howLong",
     "What day do I sell most?":
         "[day] sell|make|buy:habit what|rank !by|perUnit|average => weekday",
-    "Where do I spend the most?": `[where] ${RANKS_GROUPS} buy|pay|cost|sourceName => which source`,
-    "Where are my best flips from?": `[where] ${RANKS_GROUPS} item|flip !sell|sale|make|speed|list => which source`,
+    "Where do I spend the most?": `[where] ${RANKS_GROUPS} buy|pay|cost|sourceName !fees|shipping => which source`,
+    "Where do I get my best flips?": `[where] ${RANKS_GROUPS} item|flip !sell|sale|make|speed|list => which source`,
     "Where do I make the most?": `[where] ${RANKS_GROUPS} => which platform`,
     "Where do I sell shoes?": "[where]+sell:habit => which platform",
     "When did I make the most?": `[when] ${RANKS_GROUPS} => which month`,
@@ -184,7 +176,7 @@ const WHAT_IS_ASKED_FOR = {
     "What's selling?": "[what]+sell:selling => which category",
     "My biggest expense": "rank+[expense] !group => expense category",
     "What's the last month I lost money?":
-        "what+[period:afterIs]+any:clause => unclear",
+        "what|when+[period:is]+any:i => unclear",
     "Which is best?": "[what:which] => which",
     "What items made a profit?":
         "[what]+goods|group|sale|flip|make|sell|list|loss|number:bare => which",
@@ -192,9 +184,8 @@ const WHAT_IS_ASKED_FOR = {
     "Did I sell on every platform?": `[any:every] ${YES_OR_NO} => unclear`,
     "How long to sell it all?":
         "sell|speed+[goods:every] howLong|speed => unclear",
-};
 
-const WHAT_A_PERIOD_DATES = {
+    // What a period dates
     "Bought in May and sold in June":
         "filter|stale+[and]+sell|list|held|reprice =>",
     "Which old listings need a price drop?": "[stale] reprice =>",
@@ -203,14 +194,11 @@ const WHAT_A_PERIOD_DATES = {
     "Bought shoes at Goodwill in May":
         "buy+name|item|show+name+[period] => boughtIn",
     "My May haul": "[period]+buy:bare => boughtIn",
-    "What's left from last year?":
-        "[period:afterFrom] held !trend|vs => boughtIn",
-    "Sales from May on": "[dates:openEnded]+edge => unclear",
+    "What's left from last year?": "[period:from] held !trend|vs => boughtIn",
     "Listed in May": "list+[period] => listedIn",
     "Listed on eBay in May": "list+name|item|show+[period] => listedIn",
-};
 
-const WHAT_AN_AMOUNT_LIMITS = {
+    // What an amount limits
     "Sitting for 90 days": "held|list+[duration] => dayBounds",
     "What took over 30 days to sell?":
         "[take+dayBounds] !list => sell speedLimit",
@@ -236,16 +224,4 @@ const WHAT_AN_AMOUNT_LIMITS = {
     "What's worth over $50?": "[worth+bounds] => stock priceLimit",
     "Sales over $50":
         "goods|name|period|sale|held|asking+[bounds] => priceLimit",
-};
-
-export const SENSES = {
-    ...SMALL_WORDS,
-    ...RANKS_AND_NUMBERS,
-    ...LOOSE_VERBS,
-    ...WHO_PAID_WHOM,
-    ...GAINS_AND_LOSSES,
-    ...NEGATIONS,
-    ...WHAT_IS_ASKED_FOR,
-    ...WHAT_A_PERIOD_DATES,
-    ...WHAT_AN_AMOUNT_LIMITS,
 };

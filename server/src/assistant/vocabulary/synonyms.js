@@ -26,7 +26,7 @@ export const SYNONYMS = lookupOf(`
     pay paid payed paying spend spent spending blow blew, perform performing performed performer performance,
     profit profited profiting pocketed, clear cleared clearing, net netted netting, pull pulled pulling, rake raked raking,
     refund refunded, returns returned, revenue rev grossed grossing, sell sold selling sellin,
-    shipping ship shipped postage label, sit sitting sittin sat, take took taken taking eat eating ate,
+    ship shipped, shipping postage label, sit sitting sittin sat, take took taken taking eat eating ate,
     business biz, category niche department, cogs, dollar buck usd pound quid euro, inventory inv stock portfolio merchandise,
     item thing stuff product piece pair unit goods, money dough cash, sale order transaction solds, tops, records,
     month mo mos mth, quarter qtr, week wk wks, weekend wknd, year yr yrs, today tonight 2day tdy, yesterday yday yest,

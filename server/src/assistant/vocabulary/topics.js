@@ -65,7 +65,7 @@ export const TOPICS = {
     },
     howTo: {
         phrases:
-            "why, how (do|can|should) i (get|make|sell|increase|improve|grow|start|boost|find|shipping|price|list), how to, tip, advice, strategy",
+            "why, how (do|can|should) i (get|make|sell|increase|improve|grow|start|boost|find|ship|price|list), how to, tip, advice, strategy",
         reply: `Your records show what happened, but not why or what to do about it. ${OWN_RECORDS}`,
     },
     changes: {
@@ -95,7 +95,7 @@ export const TOPICS = {
     ),
     parcels: notRecorded(
         "parcels, carriers or disputes",
-        "tracking, delivered, package, parcel, usps, ups, fedex, carrier, weigh, weight, (need|have) to shipping, cancell?ed, cancellation, chargeback, dispute",
+        "tracking, delivered, package, parcel, usps, ups, fedex, carrier, weigh, weight, (need|have) to ship, cancell?ed, cancellation, chargeback, dispute",
     ),
     balances: notRecorded(
         "bank or platform balances",

@@ -2,9 +2,9 @@
 import { isReturn } from "@tagworth/rules/ledger";
 import { countText } from "@tagworth/rules/text";
 import { MEASURES } from "../measures/index.js";
+import { has } from "../patterns.js";
 import { SALES, STOCK } from "../selecting/kinds.js";
 import { countOf } from "../selecting/select.js";
-import { has } from "../vocabulary/tags.js";
 import { figure, whenText } from "./text.js";
 
 const FIELD_NAMES = { listPrice: "list price", listedDate: "listed date" };

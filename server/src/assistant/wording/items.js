@@ -6,10 +6,10 @@ import { moneyText } from "@tagworth/rules/money";
 import { isRemoved } from "@tagworth/rules/removals";
 import { isInStock } from "@tagworth/rules/stock";
 import { MEASURES } from "../measures/index.js";
+import { has, implied, only } from "../patterns.js";
 import { platformNamesOf } from "../selecting/fields.js";
 import { PURCHASES, SALES } from "../selecting/kinds.js";
 import { eachOf, select } from "../selecting/select.js";
-import { has, implied, only } from "../vocabulary/tags.js";
 import { figureOf, say } from "./figures.js";
 import { capitalised, figure, listText, sentences } from "./text.js";
 

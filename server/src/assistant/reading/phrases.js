@@ -1,9 +1,9 @@
 import { EXPENSE_CATEGORIES } from "@tagworth/rules/expenses";
-import { BOUND_WORDS } from "../reading/amounts.js";
-import { PERIOD_WORDS } from "../reading/periods.js";
-import { EXPENSE_PHRASES, FILLER, PHRASES } from "./phrases.js";
-import { EVERYDAY_WORDS, SYNONYMS } from "./synonyms.js";
-import { TOPICS } from "./topics.js";
+import { EXPENSE_PHRASES, FILLER, PHRASES } from "../vocabulary/phrases.js";
+import { EVERYDAY_WORDS, SYNONYMS } from "../vocabulary/synonyms.js";
+import { TOPICS } from "../vocabulary/topics.js";
+import { BOUND_WORDS } from "./amounts.js";
+import { PERIOD_WORDS } from "./periods.js";
 
 const entry = (phrases, meaning) => ({
     pattern: new RegExp(`^(${phrases.split(/,\s+/).join("|")})$`),
