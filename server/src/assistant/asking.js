@@ -12,48 +12,51 @@ const MOST_RECORDS_IN_PLACE = 3000;
 // With two, the largest account's question leaves a thread for another's.
 const THREADS = 2;
 
-async function answerFrom(db, { answererUrl, user, today, question, context }) {
+async function answerFrom(summary, { answererUrl, question, context }) {
     const { answer } = await import(answererUrl);
-    return answer({
-        question,
-        context,
-        summary: await readSummary(db, user, today),
-    });
+    return answer({ question, context, summary });
 }
 
-export async function answerOnThread({ databaseUrl, ...asked }) {
-    const db = openDatabase(databaseUrl);
-    try {
-        return await answerFrom(db, asked);
-    } finally {
-        await db.close();
+// Reading is most of the work, so each thread keeps its last summary for the next question.
+let kept = null;
+
+export async function answerOnThread({ databaseUrl, user, today, ...asked }) {
+    // Every change to an account's records or settings raises its revision.
+    const key = `${user.id} ${user.lastRevision} ${today}`;
+    if (kept?.key !== key) {
+        // Two large summaries need not be in memory at once.
+        kept = null;
+        const db = openDatabase(databaseUrl);
+        const summary = await readSummary(db, user, today).finally(db.close);
+        kept = { key, summary };
     }
+    return answerFrom(kept.summary, asked);
 }
 
 /** `ask({user, today, question, context})` promises what the answerer gives. */
 export function startAsking({ db, settings, answererUrl = RULE_ANSWERER }) {
+    const databaseUrl = settings.DATABASE_URL;
     const threads = new Piscina({
         filename: import.meta.url,
         name: answerOnThread.name,
         minThreads: 0,
         maxThreads: THREADS,
         idleTimeout: 5 * MINUTE_MS,
+        // With less, reading a summary spends a quarter of its time collecting garbage.
+        resourceLimits: { maxYoungGenerationSizeMb: 192 },
     });
 
     return {
-        async ask(asked) {
-            const count = table => countRows(db, asked.user.id, table);
+        async ask({ user, today, question, context }) {
+            const asked = { answererUrl, question, context };
+            const count = table => countRows(db, user.id, table);
             const records =
                 (await count("items")) +
                 (await count("expenses")) +
                 (await count("returns"));
             return records <= MOST_RECORDS_IN_PLACE
-                ? answerFrom(db, { ...asked, answererUrl })
-                : threads.run({
-                      ...asked,
-                      answererUrl,
-                      databaseUrl: settings.DATABASE_URL,
-                  });
+                ? answerFrom(await readSummary(db, user, today), asked)
+                : threads.run({ ...asked, user, today, databaseUrl });
         },
         close: () => threads.close(),
     };

@@ -14,6 +14,7 @@ const UNSEEN_FIELDS = [
     "photoId",
     "scanId",
     "scanVerdict",
+    "haulId",
     "orderId",
     "endedSales",
     "stockStatus",
