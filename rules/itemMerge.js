@@ -146,8 +146,8 @@ function undoSale(kind, item, { base, fields, updatedAt }, notices) {
         return { record: item, settled };
     }
 
-    const isCorrectedSince = timeOfSale(item) > updatedAt;
-    const losses = isCorrectedSince ? [lostSale("saleUndone", item)] : [];
+    const hasSeenAll = isEmpty(changedValues(kind, base, saleOf(item)));
+    const losses = hasSeenAll ? [] : [lostSale("saleUndone", item)];
     // A sale that this one replaced comes back, unless the phone had already heard of that.
     const displaced = notices
         .filter(notice => notice.reason === "soldTwice")

@@ -191,7 +191,7 @@ export const ITEMS = recordKind({
             isMap: true,
             isDerived: true,
         },
-        // A new id whenever a return is entered or corrected, so that a delete can tell that it missed one.
+        // The version of each of its returns, so that a delete can tell that it missed one.
         returnVersions: {
             schema: mapOf(id(), id().required()),
             blank: {},

@@ -1,5 +1,5 @@
 import isEqual from "fast-deep-equal";
-import { v4 as newId } from "uuid";
+import { v5 as idFromText } from "uuid";
 import * as yup from "yup";
 import { dayText } from "./dates.js";
 import { calendarDate, cents, centsOrZero, flag, id } from "./fields.js";
@@ -50,6 +50,20 @@ const KEPT_SALE_RULES = [
     },
 ];
 
+const VERSION_NAMESPACE = "0b6f1f0e-5c1d-4a57-9d43-7f3a2c8e6b19";
+
+/** An id that changes with any of a return's figures. Every writer works out the same one. */
+function versionOf({ date, refund, feesRefunded, returnPostage, sale }) {
+    const figures = { date, refund, feesRefunded, returnPostage, ...sale };
+    const text = JSON.stringify(figures, Object.keys(figures).sort());
+    return idFromText(text, VERSION_NAMESPACE);
+}
+
+/** What an item notes of a return, so that a delete of the item can tell that it missed something. */
+const markOnItem = saleReturn => ({
+    returnVersions: { [saleReturn.id]: versionOf(saleReturn) },
+});
+
 /** A refund on one sale of an item, in full or in part. A sale can have several. */
 export const RETURNS = recordKind({
     name: "returns",
@@ -80,6 +94,12 @@ export const RETURNS = recordKind({
     },
     related: ({ itemId }) => ({ items: { id: itemId }, returns: { itemId } }),
     rules: [...KEPT_SALE_RULES, ...RETURN_RULES],
+    partOf: { link: "itemId", markOf: markOnItem },
+    // Undoing a restock puts back the sale as the phone saw it, which would replace the correction.
+    whyNotDeleted: ({ sale }, base) =>
+        isEqual(sale, base.sale)
+            ? null
+            : "Its sale had been corrected meanwhile. Undo the return again.",
 });
 
 /** A return of an item's present sale. Restocking clears that sale, so the return then keeps it. */
@@ -114,17 +134,14 @@ export function returnFormSchema(saleReturn, item, otherReturns) {
     );
 }
 
-/** Entering or correcting a return also edits its item, so that another phone's delete gives a notice. */
-const itemEditFor = (itemId, returnId, fields) => ({
-    ...change(ITEMS, itemId, {
-        ...fields,
-        returnVersions: { [returnId]: newId() },
-    }),
+/** If the item has been deleted meanwhile, this edit's base is what its notice can put back. */
+const itemEditFor = ({ itemId }, fields) => ({
+    ...change(ITEMS, itemId, fields),
     isSideEffect: true,
 });
 
 /** The edits that record a return, to be saved together. Throws a ValidationError unless the item is sold. */
-export function returnEdits(item, { id: returnId, ...values }) {
+export function returnEdits(item, values) {
     if (!item || !isSold(item))
         throw new yup.ValidationError(
             "Only a sold item can be returned",
@@ -132,16 +149,20 @@ export function returnEdits(item, { id: returnId, ...values }) {
             "itemId",
         );
 
+    const saleReturn = returnOf(item, values);
     return [
-        addition(RETURNS, returnId, returnOf(item, values)),
-        itemEditFor(item.id, returnId, values.restock && saleUndone(item)),
+        addition(RETURNS, saleReturn.id, saleReturn),
+        itemEditFor(saleReturn, {
+            ...(values.restock && saleUndone(item)),
+            ...markOnItem(saleReturn),
+        }),
     ];
 }
 
 /** The edits that correct a return, to be saved together. `saleReturn` is as its form opened. */
 export const returnCorrectionEdits = (saleReturn, values) => [
     { ...change(RETURNS, saleReturn.id, values), seen: saleReturn },
-    itemEditFor(saleReturn.itemId, saleReturn.id),
+    itemEditFor(saleReturn, markOnItem({ ...saleReturn, ...values })),
 ];
 
 /** Why a return can't be undone, or null if it can. `itemReturns` are oldest first. */
@@ -155,15 +176,9 @@ export function whyNotUndone(saleReturn, item, itemReturns) {
 }
 
 /** The edits that delete a return and put back the sale that it ended, to be saved together. */
-export function returnUndoneEdits({
-    id: returnId,
-    itemId,
-    restock,
-    sale,
-    saleId,
-}) {
-    const deleted = deletion(RETURNS, returnId);
-    return restock
-        ? [deleted, change(ITEMS, itemId, { ...sale, saleId, status: "sold" })]
-        : [deleted];
+export function returnUndoneEdits(saleReturn) {
+    const { restock, sale, saleId } = saleReturn;
+    const deleted = deletion(RETURNS, saleReturn.id);
+    const soldAgain = { ...sale, saleId, status: "sold" };
+    return restock ? [deleted, itemEditFor(saleReturn, soldAgain)] : [deleted];
 }

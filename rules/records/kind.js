@@ -33,6 +33,8 @@ import { id } from "../fields.js";
  * @property {boolean} [isSingleton] Every account has exactly one.
  * @property {boolean} [loadsFirst] A verdict needs it, so it does not wait behind a large inventory.
  * @property {(record: object, changes: object) => ?{field: string, message: string}} [problemWithChange] Forbids a move from one valid state to another.
+ * @property {(record: object, base: object) => ?string} [whyNotDeleted] Refuses a delete whose sender saw only `base`.
+ * @property {{link: string, markOf: (record: object) => object}} [partOf] It counts only while the record at `link` exists. Every write puts `markOf`'s values in that one.
  * @property {(before: ?object, after: object, day: string) => object} [derive] Gives the derived fields after an edit made on `day`.
  * @property {(record: object, edit: object) => object} [presumedBase] What the sender of an edit without a base must have seen.
  * @property {Function} [mergeChange] Replaces last write wins. See merge.js.
@@ -58,6 +60,7 @@ export function recordKind(declaration) {
         related: () => ({}),
         presumedBase: record => record,
         problemWithChange: () => null,
+        whyNotDeleted: () => null,
         ...declaration,
         blank: mapOf(
             where(field => "blank" in field),

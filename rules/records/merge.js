@@ -133,24 +133,29 @@ function mergeChange(kind, record, edit, notices) {
 }
 
 function mergeDelete(kind, record, edit, notices) {
-    const settled = noticesBehind(kind, edit, notices);
+    const { base, updatedAt } = edit;
+    const settled = noticesBehind(kind, edit, notices).filter(
+        ({ reason, snapshot }) =>
+            reason !== "deleted" || isEmpty(unseenValues(kind, base, snapshot)),
+    );
     if (record.deletedAt) return { record, settled };
 
-    const unseen = changedValues(kind, edit.base, record);
-    const hasUnseenEdits = !isEmpty(
-        filterValues(
-            kind,
-            unseen,
-            (path, value, { isDerived, countsAsTyped }) =>
-                (!isDerived || countsAsTyped) && path in record.editedAt,
-        ),
-    );
+    const edited = filterValues(kind, record, path => path in record.editedAt);
+    const hasSeenAll = isEmpty(unseenValues(kind, base, edited));
     return {
-        record: tombstoneOf(kind, record, edit.updatedAt),
-        losses: hasUnseenEdits ? [lostToDelete(kind, record)] : [],
+        record: tombstoneOf(kind, record, updatedAt),
+        losses: hasSeenAll ? [] : [lostToDelete(kind, record)],
         settled,
     };
 }
+
+/** Those of `values` that someone entered, and that `base` lacks. */
+const unseenValues = (kind, base, values) =>
+    filterValues(
+        kind,
+        changedValues(kind, base, values),
+        (path, value, field) => !field.isDerived || field.countsAsTyped,
+    );
 
 function mergeCopy(kind, record, copy) {
     if (!record) return { record: copy };

@@ -9,6 +9,7 @@ const NOTICE_REASONS = [
     "soldTwice", // A later sale of the item stands.
     "saleUndone", // The sale was corrected on one phone and undone on another.
     "alreadySold", // A listing was changed after the item had sold.
+    "takenOver", // An import made an edited expense part of its sale.
 ];
 
 /**

@@ -11,9 +11,14 @@ import { refusingInvalid } from "../core/input.js";
 import { notFound, Refusal } from "../core/refusal.js";
 import { findRecords, listRecords } from "../records/store.js";
 
-async function editsToAdd(tx, userId, { recordId, fields }) {
-    const [item] = await listRecords(tx, ITEMS, userId, { id: fields.itemId });
+async function requireItemOf(tx, userId, { itemId }) {
+    const [item] = await listRecords(tx, ITEMS, userId, { id: itemId });
     if (!item) throw notFound("item", { field: "itemId" });
+    return item;
+}
+
+async function editsToAdd(tx, userId, { recordId, fields }) {
+    const item = await requireItemOf(tx, userId, fields);
     return refusingInvalid(() =>
         returnEdits(item, { ...fields, id: recordId }),
     );
@@ -33,8 +38,12 @@ async function editsToUndo(tx, userId, saleReturn) {
 async function editsFor(tx, userId, edit) {
     const [saved] = await findRecords(tx, RETURNS, userId, [edit.recordId]);
     if (edit.action === "add" && !saved) return editsToAdd(tx, userId, edit);
-    if (edit.action === "delete" && saved && !saved.deletedAt)
+    if (!saved || saved.deletedAt) return [edit];
+
+    if (edit.action === "delete")
         return (await editsToUndo(tx, userId, saved)) ?? [edit];
+    // A deleted item's return counts nowhere, so its correction would be lost.
+    if (edit.action === "change") await requireItemOf(tx, userId, saved);
     return [edit];
 }
 

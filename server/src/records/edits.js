@@ -3,16 +3,13 @@ import { randomUUID } from "node:crypto";
 import { dateIn } from "@tagworth/rules/dates";
 import { groupBy } from "@tagworth/rules/lists";
 import { mendRules } from "@tagworth/rules/records/mend";
-import {
-    mergeEdit,
-    newRecord,
-    tombstoneOf,
-} from "@tagworth/rules/records/merge";
-import { noticeOf, NOTICES } from "@tagworth/rules/records/notices";
+import { mergeEdit, tombstoneOf } from "@tagworth/rules/records/merge";
+import { NOTICES } from "@tagworth/rules/records/notices";
 import { accountFull, countRows } from "../account/rowLimits.js";
 import { notFound, Refusal } from "../core/refusal.js";
 import { openDraft } from "./draft.js";
 import { loadRelated, missingLinkRules, preloadRelated } from "./links.js";
+import { newNotice } from "./notices.js";
 import { withoutRepeats } from "./repeats.js";
 import { timeZoneOf } from "./store.js";
 
@@ -80,6 +77,7 @@ async function applyEdit(batch, sent) {
         day: dateIn(timeZone, new Date(updatedAt)),
     };
     const edit = isStrict ? checkedAgainst(before, timed) : timed;
+    if (action === "delete") checkDelete(before, edit);
     const notices = draft.matching(NOTICES, {
         recordKind: kind.name,
         recordId,
@@ -90,14 +88,8 @@ async function applyEdit(batch, sent) {
     if (mended.record !== before) await put(batch, kind, mended.record);
     for (const notice of merged.settled ?? [])
         draft.put(NOTICES, tombstoneOf(NOTICES, notice, now.toISOString()));
-    for (const loss of [...(merged.losses ?? []), ...mended.losses]) {
-        const fields = { id: randomUUID(), ...noticeOf(kind, recordId, loss) };
-        await put(
-            batch,
-            NOTICES,
-            newRecord(NOTICES, fields, now.toISOString()),
-        );
-    }
+    for (const loss of [...(merged.losses ?? []), ...mended.losses])
+        await put(batch, NOTICES, newNotice(kind, recordId, loss, now));
 }
 
 /**
@@ -125,6 +117,13 @@ function checkedAgainst(record, edit) {
     const problem = kind.problemWithChange(base, fields);
     if (problem) throw refusalOf(problem);
     return { ...edit, base };
+}
+
+function checkDelete(record, { kind, base }) {
+    const message =
+        !record.deletedAt &&
+        kind.whyNotDeleted(record, { ...kind.blank, ...base });
+    if (message) throw refusalOf({ code: "edited_meanwhile", message });
 }
 
 async function mendedRecord(batch, edit, before, record) {

@@ -1,11 +1,15 @@
 import { dateIn } from "@tagworth/rules/dates";
+import { groupBy } from "@tagworth/rules/lists";
+import { kindNamed } from "@tagworth/rules/records/kinds";
 import {
     newRecord,
     tombstoneOf,
     withDerived,
 } from "@tagworth/rules/records/merge";
 import {
+    changedValues,
     filterValues,
+    isEmpty,
     laterOf,
     withValues,
 } from "@tagworth/rules/records/values";
@@ -62,7 +66,34 @@ export async function writeRecords(tx, kind, userId, records, now) {
             userId,
             JSON.stringify(batch.map(rowOf)),
         ]);
+    if (kind.partOf) await markOwners(tx, kind, userId, records, now);
 }
+
+/** Notes each of `parts` in the record that it is part of, unless its writer has done so already. */
+async function markOwners(tx, kind, userId, parts, now) {
+    const { link, markOf } = kind.partOf;
+    const ownerKind = kindNamed(kind.links[link]);
+    const partsOf = groupBy(
+        parts.filter(part => !part.deletedAt),
+        part => part[link],
+    );
+    const owners = await listRecords(tx, ownerKind, userId, {
+        id: [...partsOf.keys()],
+    });
+
+    function withMark(owner, part) {
+        const mark = changedValues(ownerKind, owner, markOf(part));
+        if (isEmpty(mark)) return owner;
+        return withValues(ownerKind, owner, mark, timeOfWrite(owner, now));
+    }
+    const marked = owners
+        .map(owner => partsOf.get(owner.id).reduce(withMark, owner))
+        .filter((owner, place) => owner !== owners[place]);
+    await writeRecords(tx, ownerKind, userId, marked, now);
+}
+
+const timeOfWrite = (record, now) =>
+    laterOf(now.toISOString(), record?.updatedAt ?? "");
 
 /**
  * Adds or changes many records, each given once as `{id, ...changedFields}` and already valid.
@@ -99,7 +130,7 @@ async function findLocked(tx, kind, userId, ids) {
 }
 
 function withSaved(kind, record, values, { now, day }) {
-    const instant = laterOf(now.toISOString(), record?.updatedAt ?? "");
+    const instant = timeOfWrite(record, now);
     const saved = record
         ? withValues(
               kind,

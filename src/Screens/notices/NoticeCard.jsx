@@ -21,7 +21,11 @@ const HEADINGS = {
     deleted: "Deleted",
     brokenRule: "One field to check",
     refused: "Not saved",
+    takenOver: "Now part of a sale",
 };
+
+// Putting back a listing's platform would credit the sale to it, and an expense would count twice.
+const ONLY_DISMISSED = ["alreadySold", "takenOver"];
 
 const NoticeCard = ({ notice }) => {
     const navigation = useNavigation();
@@ -31,9 +35,8 @@ const NoticeCard = ({ notice }) => {
     const subject = useNotice(notice);
     const [error, setError] = useState(null);
 
-    // Putting back a listing's platform would credit the sale to it.
     const canPutBack =
-        notice.reason !== "alreadySold" &&
+        !ONLY_DISMISSED.includes(notice.reason) &&
         !isEmpty(notice.setAside) &&
         !isLostPhoto(notice, subject.kind);
     const putBack = () =>

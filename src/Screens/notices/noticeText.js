@@ -25,7 +25,8 @@ function labelOf(name) {
 
 const sentence = text => (text.endsWith(".") ? text : `${text}.`);
 
-export function isLostPhoto({ setAside }, kind) {
+export function isLostPhoto({ reason, setAside }, kind) {
+    if (reason === "takenOver") return false;
     const names = Object.keys(setAside);
     return names.length === 1 && kind.photoFields.includes(names[0]);
 }
@@ -45,7 +46,7 @@ export function noticeText(
         setAside.soldDate &&
         `${moneyText(snapshot.soldPrice, snapshot.currency)} on ${dayText(snapshot.soldDate, today)}`;
 
-    if (isLostPhoto({ setAside }, kind))
+    if (isLostPhoto({ reason, setAside }, kind))
         return `The photo of ${name} wasn't saved. ${sentence(message)}`;
     switch (reason) {
         case "soldTwice":
@@ -54,6 +55,8 @@ export function noticeText(
             return `The sale of ${name} for ${sale} was corrected on one phone, but undone or replaced on another.`;
         case "alreadySold":
             return `${name} had already sold when its listing was changed, so it stays sold. End any listing that is still up.`;
+        case "takenOver":
+            return `An import found the sale that ${name} belongs to, so it now counts there and not as an expense. What you had added to it wasn't carried over.`;
         case "deleted":
             return sale
                 ? `${name} was deleted on a phone that wasn't up to date. It had sold for ${sale}.`

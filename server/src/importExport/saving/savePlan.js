@@ -12,6 +12,7 @@ import { keysOf } from "../matching/entryKeys.js";
 import { forgetEntries, IMPORTED_ENTRIES, writeEntries } from "./entryStore.js";
 import { finishImport, logBatch, startImport } from "./importLog.js";
 import { saveChanges } from "./saveChanges.js";
+import { reportTakenOver } from "./takenOver.js";
 import { undoImport } from "./undoImport.js";
 import { writesOf } from "./writes.js";
 
@@ -42,6 +43,7 @@ export async function savePlan(db, userId, plan, details, now) {
                 }
                 const changes = writes.flatMap(write => write.records);
                 await refuseIfEdited(tx, userId, changes, asRead);
+                await reportTakenOver(tx, userId, changes, now);
                 await saveChanges(tx, userId, changes, now);
                 await saveEntryChanges(
                     tx,
