@@ -7,6 +7,9 @@ export const MAX_DEEP_PHOTOS = 4;
 export const FREE_CORRECTIONS = 2;
 export const MAX_ADDED_SALES = 20;
 
+/** The most that one request gives back to a restored server. */
+export const MAX_RESTORED_SCANS = 25;
+
 /** What a scan can be priced as. */
 export const CONDITIONS = ["used", "new", "any"];
 

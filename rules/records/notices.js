@@ -10,6 +10,7 @@ const NOTICE_REASONS = [
     "saleUndone", // The sale was corrected on one phone and undone on another.
     "alreadySold", // A listing was changed after the item had sold.
     "takenOver", // An import made an edited expense part of its sale.
+    "notRestored", // A scan or its photo could not be given back to a restored server.
 ];
 
 /**

@@ -10,6 +10,9 @@ update scans set leased_until = now() where status = 'pending';
 create index accounts_last_turn on scans (user_id, started_at) where started_at is not null;
 create index scans_lately_started on scans (started_at) where started_at is not null;
 
+-- When the user last changed each part of a scan: see server/src/scans/restore.js.
+alter table scans add column edited_at jsonb not null default '{}';
+
 create table workers (
     id uuid primary key,
     seen_at timestamptz not null,

@@ -44,6 +44,10 @@ export function changeScan({ api }, { scanId, compId, changes }) {
 
 export const discardScan = ({ api }, id) => api.delete(endpoints.scan(id));
 
+/** Gives `{ results }`, one for each `{ id, signedCopy, isDiscarded }`. */
+export const restoreScans = ({ api }, scans) =>
+    api.post(endpoints.scanRestore, { scans });
+
 /** Searches again under `{ title }`, in `{ condition }`, or with `{ forgetsTitle }` by the barcode. */
 export function searchAgain({ api }, id, { title, condition, forgetsTitle }) {
     if (forgetsTitle) return api.delete(endpoints.scanTitle(id));

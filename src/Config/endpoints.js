@@ -18,6 +18,7 @@ export const endpoints = {
     verifyPurchase: "/billing/verify",
 
     scans: "/scans",
+    scanRestore: "/scans/restore",
     scan: id => `/scans/${id}`,
     scanTitle: id => `/scans/${id}/title`,
     scanCondition: id => `/scans/${id}/condition`,

@@ -13,6 +13,7 @@ import {
     useToast,
 } from "../Config/contexts";
 import { openScans } from "./scans/openScans";
+import { restoreSenders } from "./scans/restoreSenders";
 import { scanSenders } from "./scans/senders";
 import { createSyncEngine } from "./sync/engine";
 
@@ -23,15 +24,22 @@ function createStores(scope, toast) {
     const queryClient = createQueryClient();
     // A scan takes its charge as it arrives, and gives it back if it fails.
     const onCharge = () => refreshUsage(queryClient);
-    const scans = openScans({ ...scope, onEnded: onCharge });
+    const scans = openScans({
+        ...scope,
+        onEnded: onCharge,
+        // Only a cursor from after the change can show that a restore has undone it.
+        onBackedUp: () => engine.sync(),
+    });
     const isOnline = () => onlineManager.isOnline();
-    const senders = scanSenders({
+    const sending = {
         scope,
         scans,
         onCharge,
         toast,
         sendNow: entry => engine.retry(entry),
-    });
+        save: requests => engine.save(requests),
+    };
+    const senders = { ...scanSenders(sending), ...restoreSenders(sending) };
     const engine = createSyncEngine(scope, { senders, isOnline, newId });
     return {
         queryClient,

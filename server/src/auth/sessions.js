@@ -41,12 +41,16 @@ export function requireSession({ db, clock }) {
         request.user = await sessionUser(db, tokenHash, clock.now());
         if (request.user) return;
 
-        const wasDeleted = await db.row(
-            "select from deleted_accounts where id_hash = $1",
-            [hashOf(request.headers[ACCOUNT_HEADER] ?? "")],
-        );
+        const accountId = request.headers[ACCOUNT_HEADER] ?? "";
+        const wasDeleted = await isAccountDeleted(db, accountId);
         throw wasDeleted ? accountDeleted() : signedOut();
     };
+}
+
+export function isAccountDeleted(db, accountId) {
+    return db.row("select from deleted_accounts where id_hash = $1", [
+        hashOf(accountId),
+    ]);
 }
 
 async function sessionUser(db, tokenHash, now) {

@@ -46,6 +46,14 @@ export function storedPhotos(db, userId, ids) {
     );
 }
 
+export async function missingPhotoIds(db, userId, ids) {
+    const stored = await db.rows(
+        "select id from photos where user_id = $1 and id = any($2)",
+        [userId, ids],
+    );
+    return ids.filter(id => !stored.some(photo => photo.id === id));
+}
+
 /** Replaces uploads that recognition is done with by their clean images. */
 export async function cleanPhotos(db, userId, ids) {
     const photos = await storedPhotos(db, userId, ids);

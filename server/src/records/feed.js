@@ -22,8 +22,17 @@ export async function positionOf(db, userId, cursor) {
     );
 }
 
-/** The next page of the account's changed records, of every kind. */
-export async function readFeed(db, userId, position, now) {
+/** Gives phones a new cursor though no record has changed, so that they would notice this write's loss. */
+export function advanceFeed(db, userId) {
+    return db.run(
+        "update users set last_revision = last_revision + 1 where id = $1",
+        [userId],
+    );
+}
+
+/** The next page of the account's changed records, of every kind. Read `user` first, so that the page holds all up to its last revision. */
+export async function readFeed(db, user, position, now) {
+    const { id: userId, lastRevision } = user;
     const page = await db.rows(FEED_SQL, [
         userId,
         position.revision,
@@ -32,16 +41,19 @@ export async function readFeed(db, userId, position, now) {
     const changes = position.cursor
         ? page
         : await withFirstKinds(db, userId, page);
+    const more = page.length === PAGE_SIZE;
+    const pageEnd = page.at(-1)?.revision ?? 0;
+    const revision = more ? pageEnd : Math.max(pageEnd, lastRevision);
     return {
         changes: changes.map(({ kind, record }) => ({
             kind,
             record: compact(kindNamed(kind), record),
         })),
         cursor:
-            page.length > 0
-                ? await issueCursor(db, userId, page.at(-1).revision, now)
+            revision > position.revision
+                ? await issueCursor(db, userId, revision, now)
                 : position.cursor,
-        more: page.length === PAGE_SIZE,
+        more,
     };
 }
 

@@ -35,7 +35,7 @@ export async function syncRoutes(app, { db, clock }) {
                 applyEdits(tx, user.id, edits, clock.now()),
             );
 
-        const page = await readFeed(db, user.id, position, clock.now());
+        const page = await readFeed(db, user, position, clock.now());
         return { ...page, now: clock.now() };
     });
 }

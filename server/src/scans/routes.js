@@ -4,6 +4,7 @@ import { flag, id, text } from "@tagworth/rules/fields";
 import {
     compChangesSchema,
     conditionSchema,
+    MAX_RESTORED_SCANS,
     MAX_TITLE_LENGTH,
     POLL_EVERY_MS,
     scanChangesSchema,
@@ -23,8 +24,10 @@ import {
     withoutAddedSale,
 } from "./addedSales.js";
 import { withSaleMarked } from "./markedSales.js";
+import { restoreScan } from "./restore.js";
 import { forgetTitle, repriceScan, retitleScan } from "./searchAgain.js";
 import { watchSettledScans } from "./settledScans.js";
+import { signedCopyOf } from "./signedCopy.js";
 import { discardScan, editScan, listScans, requireScan } from "./store.js";
 import { scanSummary, scanView } from "./view.js";
 
@@ -37,7 +40,25 @@ const listQuery = yup.object({
 });
 const readQuery = yup.object({ wait: flag() });
 
-export async function scanRoutes(app, { db, clock, log }) {
+// The largest signed copy, of a Deep Scan with every sale that it can hold, is well under this.
+const COPY_LENGTH = 100_000;
+const RESTORE_BYTES = MAX_RESTORED_SCANS * COPY_LENGTH;
+
+const restoreSchema = yup.object({
+    scans: yup
+        .array()
+        .strict()
+        .typeError("Send the scans as a list")
+        .required()
+        .max(MAX_RESTORED_SCANS),
+});
+const heldScanSchema = yup.object({
+    id: id().required(),
+    signedCopy: text(COPY_LENGTH),
+    isDiscarded: flag(),
+});
+
+export async function scanRoutes(app, { db, clock, log, settings }) {
     // These answers are awaited on a shop's weak signal, and shrink to about a fifth.
     await app.register(compress, {
         encodings: ["gzip"],
@@ -51,7 +72,13 @@ export async function scanRoutes(app, { db, clock, log }) {
         requireScan(db, request.user.id, idParam(request));
 
     async function show({ user }, scan) {
-        return scanView(scan, user, await listPlatforms(db, user.id));
+        const view = scanView(scan, user, await listPlatforms(db, user.id));
+        if (scan.status === "pending") return view;
+        return {
+            ...view,
+            lastEditedAt: Object.values(scan.editedAt).sort().at(-1) ?? null,
+            signedCopy: signedCopyOf(scan, user, settings.CODE_SECRET),
+        };
     }
 
     async function edit(request, changesTo) {
@@ -66,6 +93,27 @@ export async function scanRoutes(app, { db, clock, log }) {
         const scan = await startScan({ db, clock }, request.user, fields);
         return reply.code(202).send(await show(request, scan));
     });
+
+    app.post(
+        "/scans/restore",
+        { config: SEARCH_LIMIT, bodyLimit: RESTORE_BYTES },
+        async request => {
+            const { user, body } = request;
+            const results = [];
+            for (const sent of checked(restoreSchema, body).scans) {
+                const { scan, ...result } = await restoreScan(
+                    { db, clock, settings },
+                    user.id,
+                    checked(heldScanSchema, sent),
+                );
+                results.push({
+                    ...result,
+                    ...(scan && { scan: await show(request, scan) }),
+                });
+            }
+            return { results };
+        },
+    );
 
     app.get("/scans", async ({ user, query }) => {
         const { before, q } = checked(listQuery, query);

@@ -1,10 +1,12 @@
+import { isDeepStrictEqual } from "node:util";
 import { withUserLocked } from "../account/lock.js";
 import { DAY_MS, shifted } from "../core/clock.js";
 import { notFound } from "../core/refusal.js";
+import { advanceFeed } from "../records/feed.js";
 
 const PAGE_SIZE = 30;
 // Longer than a phone would go on repeating an upload.
-const KEEP_DISCARDED_MS = 30 * DAY_MS;
+export const KEEP_DISCARDED_MS = 30 * DAY_MS;
 
 /** What an appraisal finds. */
 export const RESULT_FIELDS = [
@@ -14,17 +16,23 @@ export const RESULT_FIELDS = [
     "appraisedOn",
 ];
 
-const SAVED_FIELDS = [
+const USERS_TERMS = ["askingPrice", "platformId", "postage", "isOwned"];
+
+export const SAVED_FIELDS = [
     ...["status", "failure", "charge", "corrections", "isRepeat", "deep"],
-    ...["askingPrice", "platformId", "postage", "isOwned", "condition"],
-    ...["photoIds", "photoAddedAt"],
+    ...["condition", "photoIds", "photoAddedAt", "editedAt"],
+    ...USERS_TERMS,
     ...RESULT_FIELDS,
 ];
+
+/** A field's key in `editedAt`. Each of the user's terms changes alone, and all else as one result. */
+export const partOf = field => (USERS_TERMS.includes(field) ? field : "result");
 
 const containing = word => `%${word.replace(/[\\%_]/g, "\\$&")}%`;
 const columnOf = field => field.replace(/[A-Z]/g, "_$&").toLowerCase();
 
-export function addScan(tx, scan) {
+export async function addScan(tx, scan) {
+    await advanceFeed(tx, scan.userId);
     return tx.row(
         `insert into scans (user_id, id, created_at, currency, deep, title, title_source, sent_barcode,
                             photo_ids, asking_price, is_owned, condition, charge)
@@ -85,10 +93,16 @@ export async function listScans(db, userId, { beforeId, words }) {
 export function editScan(db, userId, id, changesTo) {
     return withUserLocked(db, userId, async (tx, user) => {
         const scan = await requireScan(tx, userId, id);
-        return saveScan(tx, {
-            ...scan,
-            ...(await changesTo(scan, { tx, user })),
-        });
+        const changes = await changesTo(scan, { tx, user });
+        // The database's clock, which every API shares.
+        const { now } = await tx.row("select clock_timestamp() as now");
+        const editedAt = { ...scan.editedAt };
+        for (const field of Object.keys(changes)) {
+            if (!isDeepStrictEqual(changes[field], scan[field]))
+                editedAt[partOf(field)] = now.toISOString();
+        }
+        await advanceFeed(tx, userId);
+        return saveScan(tx, { ...scan, ...changes, editedAt });
     });
 }
 
@@ -118,6 +132,7 @@ export async function discardScan(db, userId, id, now) {
         [userId, id, now],
     );
     if (count === 0) throw notFound("scan");
+    await advanceFeed(db, userId);
 }
 
 export function deleteDiscardedScans(db, now) {

@@ -19,14 +19,18 @@ const REFUSAL_TEXTS = {
 
 const currentMonth = (user, now) => monthOf(dateIn(user.timeZone, now));
 
+async function usedIn(db, userId, month) {
+    const used = await db.row(
+        "select free_used, included_used from scan_usage where user_id = $1 and month = $2",
+        [userId, month],
+    );
+    return used ?? { freeUsed: 0, includedUsed: 0 };
+}
+
 export async function usageOf(db, user, now) {
     const month = currentMonth(user, now);
     const plan = planOf(user, now);
-    const used = await db.row(
-        "select free_used, included_used from scan_usage where user_id = $1 and month = $2",
-        [user.id, month],
-    );
-    const { freeUsed = 0, includedUsed = 0 } = used ?? {};
+    const { freeUsed, includedUsed } = await usedIn(db, user.id, month);
 
     return {
         plan,
@@ -58,6 +62,21 @@ export async function takeCharge(tx, user, deep, now) {
 /** Gives a charge back to the credits or the month that it came from. Lock the user first. */
 export function releaseCharge(tx, userId, charge) {
     return countCharge(tx, userId, charge, -1);
+}
+
+/**
+ * Counts again a charge that a restored backup has undone, and gives whether it could. It makes no
+ * debt, since the backup may also lack the purchase that paid for it. Lock the user first.
+ */
+export async function retakeCharge(tx, user, charge) {
+    const { freeUsed, includedUsed } = await usedIn(tx, user.id, charge.month);
+    const isCovered = {
+        free: freeUsed < FREE_SCANS,
+        subscription: includedUsed < FAIR_USE_SCANS,
+        credit: user.credits >= charge.credits,
+    }[charge.from];
+    if (isCovered) await countCharge(tx, user.id, charge, 1);
+    return isCovered;
 }
 
 function countCharge(tx, userId, { from, credits, month }, scans) {

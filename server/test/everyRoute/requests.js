@@ -199,6 +199,11 @@ export function requestsAbout({
                 condition: "new",
             },
         },
+        "POST /scans/restore": {
+            body: {
+                scans: [{ ...ofScan, signedCopy: "x", isDiscarded: true }],
+            },
+        },
         "GET /scans/:id": { params: ofScan, query: { wait: true } },
         "PATCH /scans/:id": {
             params: ofScan,

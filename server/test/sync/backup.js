@@ -6,6 +6,9 @@ import { writeSql } from "../../src/records/sql.js";
 const TABLES = [
     "photos",
     ...KINDS.filter(kind => kind !== SETTINGS).map(kind => kind.name),
+    "scans",
+    "scan_usage",
+    "barcode_corrections",
     "applied_edits",
     "feed_cursors",
 ];
@@ -13,7 +16,7 @@ const TABLES = [
 /** Copies one account's synced rows, as a backup of the database would. Gives the function that restores them. */
 export async function backUp({ db }, user) {
     const copies = {};
-    await withUserLocked(db, user.id, async tx => {
+    const credits = await withUserLocked(db, user.id, async (tx, locked) => {
         for (const table of [...TABLES, SETTINGS.name]) {
             const { json } = await tx.row(
                 `select coalesce(json_agg(${table}), '[]')::text as json from ${table} where user_id = $1`,
@@ -21,13 +24,14 @@ export async function backUp({ db }, user) {
             );
             copies[table] = json;
         }
+        return locked.credits;
     });
 
     return () =>
         withUserLocked(db, user.id, async tx => {
             await tx.run(
-                "update users set default_platform_id = null where id = $1",
-                [user.id],
+                "update users set default_platform_id = null, credits = $2 where id = $1",
+                [user.id, credits],
             );
             for (const table of TABLES.toReversed())
                 await tx.run(`delete from ${table} where user_id = $1`, [

@@ -22,6 +22,7 @@ const HEADINGS = {
     brokenRule: "One field to check",
     refused: "Not saved",
     takenOver: "Now part of a sale",
+    notRestored: "Couldn't be recovered",
 };
 
 // Putting back a listing's platform would credit the sale to it, and an expense would count twice.

@@ -57,6 +57,8 @@ export function noticeText(
             return `${name} had already sold when its listing was changed, so it stays sold. End any listing that is still up.`;
         case "takenOver":
             return `An import found the sale that ${name} belongs to, so it now counts there and not as an expense. What you had added to it wasn't carried over.`;
+        case "notRestored":
+            return message;
         case "deleted":
             return sale
                 ? `${name} was deleted on a phone that wasn't up to date. It had sold for ${sale}.`

@@ -1,15 +1,20 @@
 import { createHeldPhotos } from "./heldPhotos.js";
+import { createScanBackups } from "./scanBackups.js";
 import { createScanStore } from "./scanStore.js";
 import { createShelf } from "./shelfStore.js";
 
-/** An account's scan store, with its `heldPhotos` and its `shelf`. */
-export function openScans({ storage, photos, onEnded }) {
-    const scans = createScanStore({ storage, onEnded });
+/** An account's scan store, with its `backups`, its `heldPhotos` and its `shelf`. */
+export function openScans({ storage, photos, onEnded, onBackedUp = () => {} }) {
+    const backups = createScanBackups(storage, onBackedUp);
+    // The server has the scan, so a failed write is no reason not to show it.
+    const onAnswer = scan => backups.keep(scan).catch(() => {});
+    const scans = createScanStore({ storage, onEnded, onAnswer });
     const heldPhotos = createHeldPhotos({ storage, photos });
     const shelf = createShelf(storage);
 
     return {
         ...scans,
+        backups,
         heldPhotos,
         shelf,
 
@@ -23,6 +28,7 @@ export function openScans({ storage, photos, onEnded }) {
             ]);
             await Promise.all([
                 scans.load(keptIds),
+                backups.removeOld(),
                 heldPhotos.load([...keptIds, ...waitingIds]),
             ]);
         },

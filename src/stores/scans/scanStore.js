@@ -20,9 +20,9 @@ export const listOf = byId =>
 
 /**
  * The phone's one copy of each scan that the server has accepted. Lists and results both read it.
- * `onEnded` hears when a pending scan has ended.
+ * `onEnded` hears when a pending scan has ended, and `onAnswer` gets each scan that comes whole.
  */
-export function createScanStore({ storage, onEnded }) {
+export function createScanStore({ storage, onEnded, onAnswer = () => {} }) {
     const store = createStore(() => ({ byId: {}, hasList: false }));
     // Counts answers, so that a read which set out before a change cannot bring the old value back.
     let clock = 0;
@@ -47,7 +47,8 @@ export function createScanStore({ storage, onEnded }) {
 
     function put(scan) {
         changedAt.set(scan.id, ++clock);
-        update([scan]);
+        onAnswer(scan);
+        update([omit(scan, ["signedCopy"])]);
     }
 
     function withHeldComps(listed) {

@@ -21,9 +21,8 @@ export function scanSenders({ scope, scans, onCharge, toast, sendNow }) {
             const scan = await uploadScan(scope, entry).finally(onCharge);
             scans.put(scan);
 
-            // The first photo becomes the item's if it is bought.
-            const [fileId] = entry.photoIds;
-            if (fileId) await outbox.sentPhotos.add(fileId, scan.photoIds[0]);
+            for (const [place, fileId] of entry.photoIds.entries())
+                await outbox.sentPhotos.add(fileId, scan.photoIds[place]);
         },
         onRefused: (entry, error, outbox) =>
             error.code === "discarded"
@@ -36,8 +35,11 @@ export function scanSenders({ scope, scans, onCharge, toast, sendNow }) {
             await discardScan(scope, scanId);
             scans.markDiscarded(scanId);
         },
-        // The server never had the scan.
-        onRefused: (entry, error, outbox) => outbox.remove([entry]),
+        // The server never had the scan, or a restored backup lacks it.
+        onRefused(entry, error, outbox) {
+            scans.markDiscarded(entry.scanId);
+            return outbox.remove([entry]);
+        },
     };
 
     function lookUp(entry, outbox) {

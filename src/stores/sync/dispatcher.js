@@ -6,6 +6,7 @@ import { createLane } from "./lane.js";
  * @typedef {object} Sender How one type of outbox entry reaches the server.
  * @property {"edits"|"lookups"|"scans"|"photos"} lane
  * @property {(entry: object, outbox: object) => Promise} send
+ * @property {boolean} [followsRestore] An entry of its type is queued when the server may have been restored from a backup.
  * @property {(entry: object, outbox: object) => Promise} [onSent] By default the entry is removed.
  * @property {(entry: object, error: Error, outbox: object) => Promise} [onRefused] By default the entry stays, with its `refusal`.
  */
@@ -60,11 +61,13 @@ export function createDispatcher({
         while (isRunning()) {
             const entries = waitingIn("edits");
             if (entries.length === 0 && hasReadFeed) break;
-            if (entries.length > 0 && entries[0].type !== "edit")
+            // Only the feed tells of a restore, and a change to a scan must not overtake the scan's return.
+            if (hasReadFeed && entries[0].type !== "edit")
                 await send(entries[0]);
             else hasReadFeed = await exchange(nextBatch(entries));
         }
-        // The feed may have told of photos that the server has lost.
+        // The server may have turned out to lack some scans and photos.
+        lanes.scans.run();
         lanes.photos.run();
     }
 

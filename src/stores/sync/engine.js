@@ -34,7 +34,7 @@ const UNOPENED = {
  */
 export function createSyncEngine(
     scope,
-    { senders, newId, isOnline = () => true, now = Date.now },
+    { senders = {}, newId, isOnline = () => true, now = Date.now },
 ) {
     const { account, storage, photos } = scope;
     const store = createStore(() => UNOPENED);
@@ -54,6 +54,9 @@ export function createSyncEngine(
         newId,
         now,
         onChange: store.setState,
+        typesAfterRestore: Object.keys(senders).filter(
+            type => senders[type].followsRestore,
+        ),
     });
 
     const whenOpen = once(async () => {

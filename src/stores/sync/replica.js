@@ -26,7 +26,14 @@ const UNREAD_FEED = {
  * order that a crash can cut anywhere: at worst an edit is sent again or a page is read again, and
  * both are harmless. A "change" is the feed's `{kind, record}`.
  */
-export function createReplica({ storage, outbox, newId, now, onChange }) {
+export function createReplica({
+    storage,
+    outbox,
+    newId,
+    now,
+    onChange,
+    typesAfterRestore,
+}) {
     const collections = Object.fromEntries(
         KINDS.map(kind => [kind.name, createCollection(kind)]),
     );
@@ -175,7 +182,10 @@ export function createReplica({ storage, outbox, newId, now, onChange }) {
                 wholeFeed.changes,
             );
             // A change can rest on a missing record, as a second sale does on its return.
-            await outbox.addFirst([...missing, ...outdated].map(restoreEntry));
+            await outbox.addFirst([
+                ...[...missing, ...outdated].map(restoreEntry),
+                ...typesAfterRestore.map(type => ({ type, id: newId() })),
+            ]);
             await removeRows(
                 storage,
                 missing.map(

@@ -7,9 +7,9 @@ export const recordPrefix = kindName => `records/v2/${kindName}/`;
 // SQLite on older Android phones takes at most 999 values in a query.
 const KEYS_PER_QUERY = 900;
 
-export function* inChunks(list) {
-    for (let start = 0; start < list.length; start += KEYS_PER_QUERY)
-        yield list.slice(start, start + KEYS_PER_QUERY);
+export function* inChunks(list, size = KEYS_PER_QUERY) {
+    for (let start = 0; start < list.length; start += size)
+        yield list.slice(start, start + size);
 }
 
 /** The parsed rows for those of `allKeys` that start with `prefix`. */
