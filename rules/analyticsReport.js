@@ -25,6 +25,7 @@ import { acquiredOn, costByReason, isInStock, removedIn } from "./stock.js";
  * @property {object[]} hauls
  * @property {object[]} expenses
  * @property {object[]} distanceRates
+ * @property {object[]} recordedValues
  * @property {object[]} platforms
  * @property {object[]} goals
  * @property {string} currency

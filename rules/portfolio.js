@@ -4,6 +4,7 @@
 import { addDays } from "./dates.js";
 import { returnsByItem } from "./ledger.js";
 import { sumOf } from "./lists.js";
+import { repricingByDay } from "./recordedValues.js";
 import { costOf, isInStock, staysInStock } from "./stock.js";
 
 // Ten years, so that one mistyped purchase date can't make a history of 28,000 days.
@@ -75,8 +76,9 @@ function changesByDay({ items, returns }, today) {
     return changes;
 }
 
-/** `{date, portfolioValue}` for each day from the first purchase to today. */
-export function portfolioHistory(records, today) {
+/** `{date, portfolioValue}` for each day from the first purchase to today. `recordedValues` go with the whole stock. */
+export function portfolioHistory({ recordedValues = [], ...records }, today) {
+    const repricing = repricingByDay(recordedValues, records.items);
     const changes = changesByDay(records, today);
     const days = [...changes.keys()].sort();
     if (days.length === 0) return [];
@@ -85,12 +87,16 @@ export function portfolioHistory(records, today) {
     const from = days[0] > earliest ? days[0] : earliest;
 
     const history = [];
-    let portfolioValue = sumOf(
+    let ofItems = sumOf(
         days.filter(day => day < from),
         day => changes.get(day),
     );
     for (let date = from; date <= today; date = addDays(date, 1)) {
-        portfolioValue += changes.get(date) ?? 0;
+        ofItems += changes.get(date) ?? 0;
+        const portfolioValue = Math.max(
+            ofItems + (repricing.get(date) ?? 0),
+            0,
+        );
         history.push({ date, portfolioValue });
     }
     return history;

@@ -5,6 +5,7 @@ import { GOALS } from "../goals.js";
 import { HAULS } from "../hauls.js";
 import { ITEMS } from "../items.js";
 import { PLATFORMS } from "../platforms.js";
+import { RECORDED_VALUES } from "../recordedValues.js";
 import { RETURNS } from "../returns.js";
 import { NOTICES } from "./notices.js";
 
@@ -18,6 +19,7 @@ export const KINDS = [
     RETURNS,
     EXPENSES,
     DISTANCE_RATES,
+    RECORDED_VALUES,
     NOTICES,
 ];
 

@@ -4,6 +4,7 @@ import { GOALS, goalsOf } from "@tagworth/rules/goals";
 import { HAULS } from "@tagworth/rules/hauls";
 import { ITEMS } from "@tagworth/rules/items";
 import { PLATFORMS } from "@tagworth/rules/platforms";
+import { RECORDED_VALUES } from "@tagworth/rules/recordedValues";
 import { RETURNS } from "@tagworth/rules/returns";
 import { useMemo } from "react";
 import { useAccount } from "./account";
@@ -17,6 +18,7 @@ export function useBooks() {
     const hauls = useRecords(HAULS);
     const expenses = useRecords(EXPENSES);
     const distanceRates = useRecords(DISTANCE_RATES);
+    const recordedValues = useRecords(RECORDED_VALUES);
     const platforms = useRecords(PLATFORMS);
     const goals = useRecords(GOALS);
 
@@ -27,6 +29,7 @@ export function useBooks() {
             hauls,
             expenses,
             distanceRates,
+            recordedValues,
             platforms,
             goals: goalsOf(goals),
             currency,
@@ -38,6 +41,7 @@ export function useBooks() {
             hauls,
             expenses,
             distanceRates,
+            recordedValues,
             platforms,
             goals,
             currency,

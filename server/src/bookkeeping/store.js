@@ -3,6 +3,7 @@ import { EXPENSES } from "@tagworth/rules/expenses";
 import { HAULS } from "@tagworth/rules/hauls";
 import { ITEMS } from "@tagworth/rules/items";
 import { PLATFORMS } from "@tagworth/rules/platforms";
+import { RECORDED_VALUES } from "@tagworth/rules/recordedValues";
 import { RETURNS } from "@tagworth/rules/returns";
 import { listRecords } from "../records/store.js";
 
@@ -24,6 +25,7 @@ export function readBooks(
             hauls: await list(HAULS),
             expenses: await list(EXPENSES),
             distanceRates: await list(DISTANCE_RATES),
+            recordedValues: await list(RECORDED_VALUES),
             platforms: await list(PLATFORMS),
         };
     });

@@ -1,6 +1,7 @@
 // A snapshot is one day of the portfolio's history. The history follows every correction, so an
 // account's snapshots are all worked out again whenever its records have changed.
 import { portfolioHistory } from "@tagworth/rules/portfolio";
+import { RECORDED_VALUES } from "@tagworth/rules/recordedValues";
 import { RETURNS } from "@tagworth/rules/returns";
 import { listRecords } from "../records/store.js";
 
@@ -29,7 +30,8 @@ async function historyOf(tx, { id, currency }, today) {
         [id, currency],
     );
     const returns = await listRecords(tx, RETURNS, id);
-    return portfolioHistory({ items, returns }, today);
+    const recordedValues = await listRecords(tx, RECORDED_VALUES, id);
+    return portfolioHistory({ items, returns, recordedValues }, today);
 }
 
 /** Brings the account's snapshots up to `today`. Call it with the user locked. */

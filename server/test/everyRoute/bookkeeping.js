@@ -4,6 +4,7 @@ import { DISTANCE_RATES } from "@tagworth/rules/distances";
 import { EXPENSES } from "@tagworth/rules/expenses";
 import { HAULS } from "@tagworth/rules/hauls";
 import { ITEMS } from "@tagworth/rules/items";
+import { RECORDED_VALUES } from "@tagworth/rules/recordedValues";
 import { RETURNS } from "@tagworth/rules/returns";
 import { saveRecords } from "../../src/records/store.js";
 import { LAMP, SALE } from "../support/seller.js";
@@ -47,6 +48,12 @@ export async function addBookkeeping({ db, clock }, userId, mark) {
         saleId,
     });
     await add(DISTANCE_RATES, { ...RATE, id: "2026" });
+    await add(RECORDED_VALUES, {
+        id: `USD ${DATE}`,
+        date: DATE,
+        value: 1,
+        difference: 1,
+    });
     return {
         soldItemId,
         returnId: await add(RETURNS, { ...RETURN, itemId: soldItemId, saleId }),

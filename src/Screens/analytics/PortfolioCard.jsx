@@ -28,7 +28,7 @@ function stockText(
 }
 
 const PortfolioCard = ({
-    books: { items, returns, currency },
+    books: { items, returns, recordedValues, currency },
     period,
     today,
 }) => {
@@ -39,10 +39,10 @@ const PortfolioCard = ({
     const history = useMemo(
         () =>
             portfolioHistory(
-                { items: inCurrency(items, currency), returns },
+                { items: inCurrency(items, currency), returns, recordedValues },
                 today,
             ),
-        [items, returns, currency, today],
+        [items, returns, recordedValues, currency, today],
     );
     const line = useMemo(
         () => history.filter(point => isWithin(point.date, period)),
