@@ -1,18 +1,25 @@
-// Random stories of what two phones do. `n` is the step's number, so that each types values of its own.
+// Random stories of what two phones, imports and REST calls do. `n` is the step's number, so that each types values of its own.
 import { randomUUID } from "node:crypto";
 import { settingsEdit } from "@tagworth/rules/account";
 import { addDays } from "@tagworth/rules/dates";
+import { EXPENSES } from "@tagworth/rules/expenses";
 import { ITEMS } from "@tagworth/rules/items";
 import { isSold, saleUndone } from "@tagworth/rules/itemStatus";
 import { newPlatformId, platformEdits } from "@tagworth/rules/platforms";
+import * as edits from "@tagworth/rules/records/edits";
+import {
+    returnCorrectionEdits,
+    returnEdits,
+    returnUndoneEdits,
+} from "@tagworth/rules/returns";
 import fc from "fast-check";
 import { LAMP, LISTING } from "../support/seller.js";
 
 const PLATFORM_NAMES = ["eBay", "Poshmark", "Depop"];
+// Enough for a sale to take several refunds.
+const PRICE = 10_00;
 
-const change = (item, fields) => [
-    { kind: ITEMS, action: "change", recordId: item.id, fields },
-];
+const change = (item, fields) => [edits.change(ITEMS, item.id, fields)];
 
 const platformNumber = (phone, n) =>
     phone
@@ -20,12 +27,7 @@ const platformNumber = (phone, n) =>
         .platforms.find(({ name }) => name === PLATFORM_NAMES[n % 3]);
 
 const add = (phone, item, n) => [
-    {
-        kind: ITEMS,
-        action: "add",
-        recordId: randomUUID(),
-        fields: { ...LAMP, currency: "USD", cost: n },
-    },
+    edits.addition(ITEMS, randomUUID(), { ...LAMP, currency: "USD", cost: n }),
 ];
 
 /** The day from which the item can be listed or sold. */
@@ -38,7 +40,7 @@ const latestDateOf = ({ purchaseDate, listedDate, soldDate }) =>
 const sell = (phone, item, n) =>
     change(item, {
         status: "sold",
-        soldPrice: n,
+        soldPrice: PRICE + n,
         soldDate: addDays(latestDateOf(item), n % 9),
         fees: n,
         platformId: platformNumber(phone, n)?.id,
@@ -47,12 +49,49 @@ const sell = (phone, item, n) =>
 const ifSold = (action, otherwise) => (phone, item, n) =>
     (isSold(item) ? action : otherwise)(phone, item, n);
 
-/** Each gives the requests that its screen would make. All are valid on the phone that makes them. */
+const takeBack = restock =>
+    ifSold(
+        (phone, item, n) =>
+            returnEdits(item, {
+                id: randomUUID(),
+                date: item.soldDate,
+                refund: n,
+                restock,
+            }),
+        sell,
+    );
+
+const ifReturned = action => (phone, item, n) => {
+    const saleReturn = phone
+        .records()
+        .returns.findLast(({ itemId }) => itemId === item.id);
+    return saleReturn
+        ? action(saleReturn, item, n)
+        : takeBack(false)(phone, item, n);
+};
+
+function saveExpense(phone, item, n) {
+    const [expense] = phone.records().expenses;
+    const tape = { currency: "USD", date: "2026-07-01", category: "supplies" };
+    if (!expense)
+        return [edits.addition(EXPENSES, randomUUID(), { ...tape, amount: n })];
+    if (n % 3 === 0) return [edits.deletion(EXPENSES, expense.id)];
+    return [edits.change(EXPENSES, expense.id, { amount: n })];
+}
+
+/** Each gives the requests that its screen would make. */
 const ACTIONS = {
     add,
-    delete: (phone, item) => [
-        { kind: ITEMS, action: "delete", recordId: item.id },
-    ],
+    delete: (phone, item) => [edits.deletion(ITEMS, item.id)],
+    refund: takeBack(false),
+    restock: takeBack(true),
+    correctReturn: ifReturned((saleReturn, item, n) =>
+        returnCorrectionEdits(saleReturn, { refund: n }),
+    ),
+    undoReturn: ifReturned((saleReturn, item) =>
+        saleReturn.restock && isSold(item) ? [] : returnUndoneEdits(saleReturn),
+    ),
+    saveExpense,
     rename: (phone, item, n) =>
         change(item, { title: `Title ${n}`, notes: `Note ${n}` }),
     reprice: (phone, item, n) => change(item, { listPrice: n }),
@@ -65,7 +104,7 @@ const ACTIONS = {
     movePlatform: (phone, item, n) =>
         change(item, { platformId: platformNumber(phone, n)?.id }),
     sellOrCorrectPrice: ifSold(
-        (phone, item, n) => change(item, { soldPrice: n, fees: n }),
+        (phone, item, n) => change(item, { soldPrice: PRICE + n, fees: n }),
         sell,
     ),
     sellOrCorrectDate: ifSold(
@@ -128,11 +167,16 @@ const weighted = weights =>
     );
 
 export const anyStep = fc.record({
-    phoneNumber: fc.nat(1),
+    writer: weighted({ phone: 3, otherPhone: 3, rest: 1, import: 1 }),
     itemNumber: fc.constantFrom(0, 0, 0, 1),
     action: weighted({
         add: 1,
-        delete: 1,
+        delete: 2,
+        refund: 1,
+        restock: 1,
+        correctReturn: 1,
+        undoReturn: 2,
+        saveExpense: 2,
         rename: 2,
         reprice: 2,
         redate: 3,

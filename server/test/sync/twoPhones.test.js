@@ -1,58 +1,45 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
-import { isDeepStrictEqual } from "node:util";
-import { ITEMS } from "@tagworth/rules/items";
 import { KINDS } from "@tagworth/rules/records/kinds";
-import {
-    changedValues,
-    compact,
-    filterValues,
-    valueAt,
-} from "@tagworth/rules/records/values";
+import { compact } from "@tagworth/rules/records/values";
 import fc from "fast-check";
+import { ValidationError } from "yup";
 import { listRecords } from "../../src/records/store.js";
-import { sellerWithItem } from "../support/seller.js";
+import { sellerWith } from "../importExport/support.js";
+import { LAMP } from "../support/seller.js";
 import { startTestServer } from "../support/server.js";
 import { backUp } from "./backup.js";
+import {
+    IMPORTED_SALE,
+    importMovement,
+    writeOverRest,
+} from "./otherWriters.js";
 import { NETWORKS, reconnectAll, startPhone } from "./phone.js";
 import { anyStep, requestsOf } from "./stories.js";
+import { everyRecordIn, lostValues, typedBy } from "./typedValues.js";
 
 const server = await startTestServer();
 after(server.stop);
 
 const HOUR_MS = 60 * 60 * 1000;
-const SALE_FIGURES = ["soldPrice", "soldDate", "fees"];
 
-const recordOn = (phone, { kind, recordId }) =>
-    phone.records()[kind.name].find(({ id }) => id === recordId);
-
-/** One `{kind, recordId, path, value, saleId, step}` for each value that a request changed. */
-function typedBy({ kind, action, recordId, fields }, before, after, step) {
-    const saleId = after?.saleId ?? before?.saleId;
-    const typed = [];
-    const note = (path, value, isRemoval = false) =>
-        typed.push({ kind, recordId, path, value, saleId, step, isRemoval });
-
-    if (action === "delete") {
-        filterValues(kind, before, (path, value) => note(path, value, true));
-        return typed;
+/** Gives the requests that were saved: none if a form would show an error, as for undoing a refunded sale. */
+async function saveOn(phone, requests) {
+    const isReturn = requests.some(({ kind }) => kind.name === "returns");
+    try {
+        await (isReturn ? phone.saveTogether : phone.save)(requests);
+        return requests;
+    } catch (error) {
+        if (ValidationError.isError(error)) return [];
+        throw error;
     }
-    const changed = changedValues(kind, before ?? kind.blank, fields);
-    filterValues(kind, changed, (path, value) => note(path, value));
-    // A sale's platform is part of it, changed or not, and an undo takes it back with the rest.
-    if (before && before.saleId !== after.saleId)
-        note("platformId", after.platformId, !after.saleId);
-    return typed;
 }
 
-async function takeStep(phone, step, n) {
-    server.clock.advance(HOUR_MS);
-    phone.network = NETWORKS.offline;
-    const requests = requestsOf(phone, step, n);
-    const shownBefore = requests.map(request => recordOn(phone, request));
-    await phone.save(requests);
-    const typed = requests.flatMap((request, place) =>
-        typedBy(request, shownBefore[place], recordOn(phone, request), n),
+async function stepOnPhone(phone, step, n) {
+    const before = phone.records();
+    const saved = await saveOn(phone, requestsOf(phone, step, n));
+    const typed = saved.flatMap(request =>
+        typedBy(request, before, phone.records()),
     );
     await phone.sync();
 
@@ -64,35 +51,16 @@ async function takeStep(phone, step, n) {
     return typed;
 }
 
-function stands({ kind, recordId, path, value }, records) {
-    const record = records[kind.name].find(({ id }) => id === recordId);
-    return Boolean(record) && isDeepStrictEqual(valueAt(record, path), value);
-}
-
-/** A sale's figures are replaced only by an edit of that same sale, and anything by a removal that saw it. */
-function wasReplaced(earlier, allTyped) {
-    return allTyped.some(
-        later =>
-            later.step > earlier.step &&
-            later.recordId === earlier.recordId &&
-            later.path === earlier.path &&
-            (!later.isRemoval || later.value === earlier.value) &&
-            (!SALE_FIGURES.includes(earlier.path) ||
-                later.saleId === earlier.saleId),
+async function stepOnServer(user, step, n) {
+    const before = await recordsOnServer(user);
+    const saved = await (step.writer === "rest"
+        ? writeOverRest(user, before, step, n)
+        : importMovement(user, n));
+    const records = await recordsOnServer(user);
+    return (saved ?? everyRecordIn(records)).flatMap(request =>
+        typedBy(request, before, records),
     );
 }
-
-const wasReported = ({ recordId, path, value }, { notices }) =>
-    notices.some(
-        notice =>
-            notice.recordId === recordId && notice.setAside[path] === value,
-    );
-
-/** A status is a button, not a value, and an undo types nothing. The sale's own figures cover both. */
-const isTypedValue = ({ kind, path, value, isRemoval }) =>
-    !isRemoval &&
-    path !== "status" &&
-    !(kind === ITEMS && value === ITEMS.blank[path]);
 
 async function recordsOnServer(user) {
     const records = {};
@@ -108,41 +76,59 @@ const comparable = records =>
             .sort((a, b) => a.id.localeCompare(b.id)),
     );
 
-async function checkStory(steps, clockErrors) {
-    const { user } = await sellerWithItem(server);
+/** Gives every `typed` value, and those that a restore `erased` before any phone had heard of them. */
+async function tellStory(user, phones, steps) {
+    const typed = [];
+    const erased = [];
+    let unheard = [];
+    let restore = await backUp(server, user);
+
+    for (const [place, step] of steps.entries()) {
+        server.clock.advance(HOUR_MS);
+        const n = place + 1;
+        const phone = phones[step.writer];
+        const entered = await (phone
+            ? stepOnPhone(phone, step, n)
+            : stepOnServer(user, step, n));
+        const values = entered.map(value => ({ ...value, step: n }));
+        typed.push(...values);
+
+        if (!phone) unheard.push(...values);
+        else if (step.network === "good" && step.crashAfter === null)
+            unheard = [];
+
+        if (step.operator === "backsUp") restore = await backUp(server, user);
+        if (step.operator === "restores") {
+            await restore();
+            erased.push(...unheard);
+        }
+    }
+    await reconnectAll(...Object.values(phones));
+    return { typed, erased };
+}
+
+async function checkStory(steps, clockErrors, startsImported) {
+    const user = await sellerWith(server);
+    await (startsImported ? user.import(IMPORTED_SALE) : user.addItem(LAMP));
     const phones = await Promise.all(
         clockErrors.map(clockError => startPhone(server, user, { clockError })),
     );
-    const typed = [];
-    let restore = await backUp(server, user);
-    try {
-        for (const [place, step] of steps.entries()) {
-            typed.push(
-                ...(await takeStep(phones[step.phoneNumber], step, place + 1)),
-            );
-            if (step.operator === "backsUp")
-                restore = await backUp(server, user);
-            if (step.operator === "restores") await restore();
-        }
-        await reconnectAll(...phones);
-    } finally {
-        phones.forEach(phone => phone.stop());
-    }
+    for (const each of phones) each.network = NETWORKS.offline;
+
+    const [phone, otherPhone] = phones;
+    const { typed, erased } = await tellStory(
+        user,
+        { phone, otherPhone },
+        steps,
+    ).finally(() => phones.forEach(each => each.stop()));
 
     const records = await recordsOnServer(user);
-    for (const phone of phones)
-        assert.deepEqual(comparable(phone.records()), comparable(records));
-
-    const lost = typed
-        .filter(isTypedValue)
-        .filter(
-            value =>
-                !stands(value, records) &&
-                !wasReplaced(value, typed) &&
-                !wasReported(value, records),
-        );
+    for (const each of phones)
+        assert.deepEqual(comparable(each.records()), comparable(records));
     assert.deepEqual(
-        lost.map(({ step, path, value }) => ({ step, path, value })),
+        lostValues(typed, records)
+            .filter(value => !erased.includes(value))
+            .map(({ step, path, value }) => ({ step, path, value })),
         [],
     );
 }
@@ -154,6 +140,7 @@ test("two phones end equal, and every typed value stands, was replaced by a late
         fc.asyncProperty(
             fc.array(anyStep, { maxLength: 30, size: "max" }),
             fc.tuple(anyClockError, anyClockError),
+            fc.boolean(),
             checkStory,
         ),
         { seed: 2027, numRuns: 40 },
