@@ -4,7 +4,6 @@ import { currencyCode, text } from "./fields.js";
 import { groupBy, sumOf } from "./lists.js";
 import { CURRENCIES } from "./money.js";
 import { recordKind } from "./records/kind.js";
-import { yearField } from "./taxYear.js";
 
 const UNITS = {
     mi: { name: "mile", kilometres: 1.609344 },
@@ -34,12 +33,15 @@ export const distanceField = () =>
 export const distanceUnitField = () =>
     text(2).oneOf(Object.keys(UNITS), "The unit must be mi or km");
 
-/** What the user counts for each mile or kilometre. The id is the tax year. */
+/** What the user counts for each mile or kilometre. The id is the tax year, and for a second rate in it also the currency. */
 export const DISTANCE_RATES = recordKind({
     name: "distance_rates",
     noun: "mileage rate",
     limit: 150,
-    id: yearField(),
+    id: text(8).matches(
+        /^(19[5-9]|20\d)\d(-[A-Z]{3})?$/,
+        "Give a year like 2026",
+    ),
     hasNaturalId: true,
     isPermanent: true,
     titleOf: rate => `${rate.id} mileage rate`,
@@ -62,9 +64,16 @@ export const DISTANCE_RATES = recordKind({
 export function rateFor(year, { distanceRates, currency }) {
     return (
         distanceRates.find(
-            rate => rate.id === String(year) && rate.currency === currency,
+            rate => rate.id.startsWith(year) && rate.currency === currency,
         ) ?? null
     );
+}
+
+/** The id to save a tax year's rate under, so that it replaces none in another currency. */
+export function rateIdFor(year, books) {
+    const isTaken = books.distanceRates.some(({ id }) => id === String(year));
+    const newId = isTaken ? `${year}-${books.currency}` : String(year);
+    return rateFor(year, books)?.id ?? newId;
 }
 
 // Distances and rates have two decimals. In hundredths they are whole, so sums and products are exact.

@@ -1,12 +1,21 @@
-// Nobody reprices by this factor at once. It is a slip of the decimal point being put right.
-const TYPO_FACTOR = 9;
+import { daysBetween } from "./dates.js";
 
-// A weekly markdown for a year. Past that the oldest prices go, so that an item stays small.
-export const MOST_EARLIER_LISTINGS = 52;
+// A daily markdown for a year. Past that the oldest prices go, so that an item stays small.
+export const MOST_EARLIER_LISTINGS = 366;
 
-function isTypoFix(price, newPrice) {
-    if (!price || !newPrice) return false;
-    return Math.max(price, newPrice) >= TYPO_FACTOR * Math.min(price, newPrice);
+// Nobody reprices by this factor at once.
+const IMPOSSIBLE_FACTOR = 50;
+// A clearance can take a price to a tenth, but not this soon after it was set.
+const DAYS_TO_NOTICE_A_SLIP = 14;
+
+/** Whether a new list price puts right a slip of the decimal point. */
+function isTypoFix({ listPrice, editedAt, createdAt }, newPrice, today) {
+    if (!listPrice || !newPrice) return false;
+    const factor = Math.max(listPrice / newPrice, newPrice / listPrice);
+    if (Math.round(factor) !== 10) return factor >= IMPOSSIBLE_FACTOR;
+
+    const pricedOn = (editedAt.listPrice ?? createdAt).slice(0, 10);
+    return daysBetween(pricedOn, today) <= DAYS_TO_NOTICE_A_SLIP;
 }
 
 /**
@@ -17,7 +26,10 @@ export function earlierListingsAfter(before, after, today) {
     const { listPrice, listedDate, earlierListings } = before;
     const isRelisted = after.status === "listed" && before.status !== "listed";
     const isRepriced = after.listPrice !== listPrice;
-    if (!(isRelisted || isRepriced) || isTypoFix(listPrice, after.listPrice)) {
+    if (
+        !(isRelisted || isRepriced) ||
+        isTypoFix(before, after.listPrice, today)
+    ) {
         return earlierListings;
     }
 

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { parseRate, rateDigits } from "../distances.js";
+import { parseRate, rateDigits, rateIdFor } from "../distances.js";
 import { expenseCost, expensesByMonth, expenseTotals } from "../expenses.js";
 import { booksOf, spent, trip } from "./support/business.js";
 
@@ -90,4 +90,14 @@ test("a rate is shown with at least two decimals", () => {
         "0.70",
         "2.00",
     ]);
+});
+
+test("a rate in a second currency does not replace the year's first", () => {
+    const books = booksOf({ distanceRates: [rate()], currency: "EUR" });
+    assert.notEqual(rateIdFor(2027, books), rate().id);
+});
+
+test("a trip counts at its year's rate in its own currency", () => {
+    const rates = [rate(), rate({ id: "2027-EUR", currency: "EUR", rate: 30 })];
+    assert.equal(costAt(rates, trip({ distance: 10, currency: "EUR" })), 3_00);
 });

@@ -135,3 +135,29 @@ test("a restocked item is out of the line from its sale until its return", () =>
     ];
     assert.deepEqual(valuesOf([stocked()], returns), [1000, 0, 0, 1000, 1000]);
 });
+
+const SINCE_AUTUMN = {
+    ...LISTED,
+    purchaseDate: "2026-10-01",
+    listedDate: "2026-10-01",
+    editedAt: { listPrice: "2026-10-01T12:00:00.000Z" },
+};
+
+test("a clearance at a tenth of a months-old price leaves the days before it", () => {
+    const cleared = edited(SINCE_AUTUMN, { listPrice: 500 }, TODAY);
+    assert.deepEqual(valuesOf([cleared]).slice(-2), [5000, 500]);
+});
+
+test("a price that is put to a tenth within days was a slip", () => {
+    const corrected = edited(SINCE_AUTUMN, { listPrice: 500 }, "2026-10-03");
+    assert.equal(valuesOf([corrected])[0], 500);
+});
+
+test("a season of daily markdowns leaves the first price in the line", () => {
+    let item = SINCE_AUTUMN;
+    for (let days = 1; days <= 90; days++) {
+        const day = addDays(item.listedDate, days);
+        item = edited(item, { listPrice: 5000 - days }, day);
+    }
+    assert.equal(valuesOf([item])[0], 5000);
+});

@@ -4,6 +4,7 @@ import {
     parseRate,
     rateDigits,
     rateFor,
+    rateIdFor,
     rateText,
     tripCost,
     usualDistanceUnit,
@@ -56,7 +57,7 @@ const RateSheet = ({ year, visible, onClose }) => {
             // Adding a year that has a rate already replaces it, whole.
             await sync.add(DISTANCE_RATES, {
                 ...values,
-                id: String(year),
+                id: rateIdFor(year, books),
                 currency,
             });
             onClose();
