@@ -130,7 +130,7 @@ export function salesByField(lines, field) {
     );
     return [...groupBy(spellings, ([line]) => foldText(line[field]))]
         .map(([key, alike]) => {
-            const group = alike.flat();
+            const group = alike.length === 1 ? alike[0] : alike.flat();
             return groupOf(
                 key || null,
                 group[0][field] || `No ${field}`,

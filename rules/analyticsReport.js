@@ -77,8 +77,11 @@ export function stockTotals({ items, currency }) {
 
 /** `{month, ...goalProgress}` for each month of the period that has begun and has a target. */
 export function goalResults(books, period, today) {
-    const { goals, currency } = books;
-    const months = salesByMonth(inCurrency(ledgerLines(books), currency));
+    const months = salesByMonth(inCurrency(ledgerLines(books), books.currency));
+    return goalResultsOf(months, books, period, today);
+}
+
+function goalResultsOf(months, { goals, currency }, period, today) {
     return goals
         .filter(
             ({ month }) =>
@@ -104,8 +107,7 @@ export function firstBusinessDay({ items, returns, expenses }, today) {
 }
 
 /** `{month, ...salesTotals}` for the twelve months that end with the period, or with today. */
-function chartMonths(lines, period, today) {
-    const months = salesByMonth(lines);
+function chartMonths(months, period, today) {
     const lastDay = period.to !== null && period.to < today ? period.to : today;
     return Array.from({ length: CHART_MONTHS }, (_, place) => {
         const month = monthOf(addMonths(lastDay, place + 1 - CHART_MONTHS));
@@ -120,6 +122,7 @@ export function analyticsReport(books, period, today) {
     const inPeriod = linesIn(everyLine, period);
     const lines = inCurrency(inPeriod, currency);
     const totals = totalsIn(currency, inPeriod);
+    const months = salesByMonth(inCurrency(everyLine, currency));
     const before =
         period.kind === "all" ? null : periodToCompare(period, today);
 
@@ -131,7 +134,7 @@ export function analyticsReport(books, period, today) {
         platforms: salesByPlatform(lines, books.platforms),
         categories: salesByField(lines, "category"),
         sources: salesByField(lines, "source"),
-        months: chartMonths(inCurrency(everyLine, currency), period, today),
-        goals: goalResults(books, period, today),
+        months: chartMonths(months, period, today),
+        goals: goalResultsOf(months, books, period, today),
     };
 }

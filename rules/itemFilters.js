@@ -1,6 +1,6 @@
 import { binsOf, codeKey } from "./bins.js";
 import { isSold, STATUS_NAMES, statusOf } from "./itemStatus.js";
-import { listedPlatformIds } from "./listings.js";
+import { isListedOn, listedPlatformIds } from "./listings.js";
 import { groupBy } from "./lists.js";
 import { STALE_FILTERS } from "./staleStock.js";
 
@@ -25,9 +25,15 @@ export function itemsByStatus(items) {
 export const platformIdsOf = item =>
     isSold(item) ? [item.platformId].filter(Boolean) : listedPlatformIds(item);
 
+const isOnPlatform = (item, id) =>
+    isSold(item) ? item.platformId === id : isListedOn(item, id);
+
 const NEEDS = {
     ...STALE_FILTERS,
-    unknownCost: { name: "Cost unknown", matches: item => item.cost === null },
+    unknownCost: {
+        name: "Cost unknown",
+        testOn: () => item => item.cost === null,
+    },
 };
 
 /**
@@ -42,11 +48,12 @@ export const needName = need => NEEDS[need].name;
 
 /** @param {Filters} filters */
 export function filterItems(items, { need, platformId, bin }, today) {
+    const hasNeed = need && NEEDS[need].testOn(today);
     const binKey = bin && codeKey(bin);
     return items.filter(
         item =>
-            (!need || NEEDS[need].matches(item, today)) &&
-            (!platformId || platformIdsOf(item).includes(platformId)) &&
+            (!need || hasNeed(item)) &&
+            (!platformId || isOnPlatform(item, platformId)) &&
             (!bin || codeKey(item.bin) === binKey),
     );
 }
@@ -56,27 +63,23 @@ const hasItems = choice => choice.items.length > 0;
 const CHOICES_OF = {
     need: (items, { today }) =>
         Object.entries(NEEDS)
-            .map(([value, { name, matches }]) => ({
+            .map(([value, { name, testOn }]) => ({
                 value,
                 name,
-                items: items.filter(item => matches(item, today)),
+                items: items.filter(testOn(today)),
             }))
             .filter(
                 choice => choice.value in STALE_FILTERS || hasItems(choice),
             ),
 
-    platformId(items, { platforms }) {
-        const idsOfEach = items.map(platformIdsOf);
-        return platforms
+    platformId: (items, { platforms }) =>
+        platforms
             .map(({ id, name }) => ({
                 value: id,
                 name,
-                items: items.filter((item, place) =>
-                    idsOfEach[place].includes(id),
-                ),
+                items: items.filter(item => isOnPlatform(item, id)),
             }))
-            .filter(hasItems);
-    },
+            .filter(hasItems),
 
     bin: items => binsOf(items).map(bin => ({ ...bin, value: bin.name })),
 };

@@ -19,7 +19,8 @@ export const isReturn = line => line.returnId !== undefined;
 
 /** A function from an item to its returns, oldest first. */
 export function returnsByItem(returns) {
-    const groups = groupBy(oldestFirst(returns), each => each.itemId);
+    const groups = groupBy(returns, each => each.itemId);
+    for (const group of groups.values()) group.sort(oldestFirst);
     return item => groups.get(item.id) ?? NO_RETURNS;
 }
 
@@ -28,11 +29,8 @@ const NO_RETURNS = [];
 // Of two restocks on one day, the first is the one whose sale was made first.
 const orderOf = ({ date, sale }) => `${date} ${sale?.soldDate ?? ""}`;
 
-const oldestFirst = returns =>
-    [...returns].sort(
-        (a, b) =>
-            rising(orderOf(a), orderOf(b)) || rising(a.createdAt, b.createdAt),
-    );
+const oldestFirst = (a, b) =>
+    rising(orderOf(a), orderOf(b)) || rising(a.createdAt, b.createdAt);
 
 /**
  * Each time that an item has sold. The item holds only its present sale: a return that restocks it
@@ -54,11 +52,12 @@ export function returnLine(sale, saleReturn) {
     const { id, date, refund, feesRefunded, returnPostage, restock } =
         saleReturn;
     const costBack = restock ? sale.cost : 0;
+    // Adding fields after a leading spread gives each line a shape of its own, which slows every sum.
     return {
-        ...sale,
         returnId: id,
         restock,
         refund,
+        ...sale,
         soldDate: date,
         soldPrice: 0,
         shippingCharged: 0,
@@ -70,6 +69,7 @@ export function returnLine(sale, saleReturn) {
 
 /** @returns {LedgerLine[]} One item's sales, each followed by its returns. */
 export function linesOfItem(item, itemReturns) {
+    if (itemReturns.length === 0) return item.status === "sold" ? [item] : [];
     return salesOfItem(item, itemReturns).flatMap(sale => [
         sale,
         ...itemReturns
@@ -84,10 +84,7 @@ export function ledgerLines({ items, returns }) {
     // A phone runs this over every item after each edit, and flatMap takes several times as long.
     const lines = [];
     for (const item of items) {
-        const itemReturns = returnsOf(item);
-        if (itemReturns.length > 0)
-            lines.push(...linesOfItem(item, itemReturns));
-        else if (item.status === "sold") lines.push(item);
+        for (const line of linesOfItem(item, returnsOf(item))) lines.push(line);
     }
     return lines;
 }

@@ -23,6 +23,13 @@ export function listedPlatformIds(item) {
     return platformId && isOnItsOwn ? [platformId, ...others] : others;
 }
 
+/** Most items can answer without making their list of platforms. */
+export function isListedOn(item, id) {
+    if (item.status !== "listed") return false;
+    if (item.listedOn[id]) return true;
+    return item.platformId === id && listedPlatformIds(item).includes(id);
+}
+
 /** The changes that leave an item on exactly these platforms. */
 export function listedOnOnly(item, platformIds) {
     return {

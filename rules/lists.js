@@ -7,8 +7,9 @@ export function groupBy(things, keyOf) {
     const groups = new Map();
     for (const thing of things) {
         const key = keyOf(thing);
-        if (!groups.has(key)) groups.set(key, []);
-        groups.get(key).push(thing);
+        const group = groups.get(key);
+        if (group) group.push(thing);
+        else groups.set(key, [thing]);
     }
     return groups;
 }

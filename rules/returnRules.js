@@ -159,3 +159,8 @@ export const RETURNED_ITEM_RULES = RULES.filter(rule => rule.onItem).map(
         isBroken: (item, related) => breaks(rule, item, related?.returns ?? []),
     }),
 );
+
+/** Whether an item breaks any of RETURNED_ITEM_RULES. `itemReturns` are oldest first. */
+export const isAtOddsWithReturns = (item, itemReturns) =>
+    itemReturns.length > 0 &&
+    RULES.some(rule => rule.onItem && rule.isBroken(item, itemReturns));

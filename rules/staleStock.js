@@ -1,14 +1,15 @@
-import { daysBetween } from "./dates.js";
+import { addDays, daysBetween } from "./dates.js";
 import { costOf, isInStock } from "./stock.js";
 
-/**
- * How long an item in stock has been listed, or null if it is not. One that was imported without a
- * listed date counts from the day that it was entered.
- */
+const isOnOffer = item => item.status === "listed" && isInStock(item);
+
+/** An item that was imported without a listed date counts from the day that it was entered. */
+const listedSince = item => item.listedDate ?? item.createdAt.slice(0, 10);
+
+/** How long an item in stock has been listed, or null if it is not. */
 export function daysListed(item, today) {
-    if (item.status !== "listed" || !isInStock(item)) return null;
-    const since = item.listedDate ?? item.createdAt.slice(0, 10);
-    return Math.max(daysBetween(since, today), 0);
+    if (!isOnOffer(item)) return null;
+    return Math.max(daysBetween(listedSince(item), today), 0);
 }
 
 export const isNeverListed = item =>
@@ -16,12 +17,15 @@ export const isNeverListed = item =>
 
 const listedOver = days => ({
     name: `Listed over ${days} days`,
-    matches: (item, today) => daysListed(item, today) > days,
+    testOn(today) {
+        const cutoff = addDays(today, -days);
+        return item => isOnOffer(item) && listedSince(item) < cutoff;
+    },
 });
 
-/** Each longer age is part of the shorter ones. */
+/** `testOn(today)` gives the test of an item. Each longer age is part of the shorter ones. */
 export const STALE_FILTERS = {
-    neverListed: { name: "Never listed", matches: isNeverListed },
+    neverListed: { name: "Never listed", testOn: () => isNeverListed },
     over30: listedOver(30),
     over60: listedOver(60),
     over90: listedOver(90),

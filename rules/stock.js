@@ -37,14 +37,17 @@ export function staysInStock(item, itemReturns) {
     return stays;
 }
 
+/** Whether an item with these stays was in stock at the end of a day. */
+export const isHeldOn = (date, stays) =>
+    stays.some(
+        ({ from, until }) => from <= date && (until === null || until > date),
+    );
+
 /** The items in stock at the end of a day. */
 export function stockOn(date, { items, returns }) {
     const returnsOf = returnsByItem(returns);
     return items.filter(item =>
-        staysInStock(item, returnsOf(item)).some(
-            ({ from, until }) =>
-                from <= date && (until === null || until > date),
-        ),
+        isHeldOn(date, staysInStock(item, returnsOf(item))),
     );
 }
 
@@ -55,10 +58,11 @@ export function purchasedIn(period, { items, returns }) {
     );
 }
 
+export const isRemovedIn = (period, item) =>
+    isRemoved(item) && isWithin(item.removedDate, period);
+
 export function removedIn(period, items) {
-    return items.filter(
-        item => isRemoved(item) && isWithin(item.removedDate, period),
-    );
+    return items.filter(item => isRemovedIn(period, item));
 }
 
 /** The cost of some removed items, as `{donated, lost, kept}`. */

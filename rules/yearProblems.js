@@ -4,7 +4,7 @@ import { expenseCost, expensesIn } from "./expenses.js";
 import { ledgerLines, returnsByItem } from "./ledger.js";
 import { groupBy } from "./lists.js";
 import { isWithin } from "./periods.js";
-import { RETURNED_ITEM_RULES } from "./returnRules.js";
+import { isAtOddsWithReturns } from "./returnRules.js";
 import { costOf, purchasedIn, removedIn, stockOn } from "./stock.js";
 import { countText } from "./text.js";
 
@@ -63,12 +63,8 @@ const CHECKS = [
         effect: "A date or an amount of one or the other is wrong.",
         find({ returns }, period, records) {
             const returnsOf = returnsByItem(returns);
-            return heldInYear(records).filter(
-                item =>
-                    returnsOf(item).length > 0 &&
-                    RETURNED_ITEM_RULES.some(rule =>
-                        rule.isBroken(item, { returns: returnsOf(item) }),
-                    ),
+            return heldInYear(records).filter(item =>
+                isAtOddsWithReturns(item, returnsOf(item)),
             );
         },
     },

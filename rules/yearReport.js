@@ -9,26 +9,38 @@ import { netTotals } from "./analyticsReport.js";
 import { addDays } from "./dates.js";
 import { rateFor } from "./distances.js";
 import { expensesIn } from "./expenses.js";
-import { ledgerLines } from "./ledger.js";
-import { costOf, purchasedIn, removedIn, stockOn } from "./stock.js";
+import { linesOfItem, returnsByItem } from "./ledger.js";
+import { isWithin } from "./periods.js";
+import { costOf, isHeldOn, isRemovedIn, staysInStock } from "./stock.js";
 import { taxYearPeriod, taxYearText } from "./taxYear.js";
 import { yearProblems } from "./yearProblems.js";
 
 /** The records behind each of a period's figures, in the account's currency. */
 export function recordsBehind(books, period) {
-    const items = inCurrency(books.items, books.currency);
-    const stock = { items, returns: books.returns };
-    return {
-        lines: linesIn(ledgerLines(stock), period),
-        openingStock: stockOn(addDays(period.from, -1), stock),
-        purchases: purchasedIn(period, stock),
-        removals: removedIn(period, items),
-        closingStock: stockOn(period.to, stock),
-        expenses: inCurrency(
-            expensesIn(period, books.expenses),
-            books.currency,
-        ),
+    const { items, returns, expenses, currency } = books;
+    const returnsOf = returnsByItem(returns);
+    const dayBefore = addDays(period.from, -1);
+    const records = {
+        lines: [],
+        openingStock: [],
+        purchases: [],
+        removals: [],
+        closingStock: [],
+        expenses: inCurrency(expensesIn(period, expenses), currency),
     };
+
+    // One pass, because a large inventory costs more to fetch from memory than to look at.
+    for (const item of items) {
+        if (item.currency !== currency) continue;
+        const itemReturns = returnsOf(item);
+        const stays = staysInStock(item, itemReturns);
+        records.lines.push(...linesIn(linesOfItem(item, itemReturns), period));
+        if (isHeldOn(dayBefore, stays)) records.openingStock.push(item);
+        if (isWithin(stays[0].from, period)) records.purchases.push(item);
+        if (isRemovedIn(period, item)) records.removals.push(item);
+        if (isHeldOn(period.to, stays)) records.closingStock.push(item);
+    }
+    return records;
 }
 
 /** A period's figures. Fees are less those given back, and postage includes that of returns. */
@@ -39,7 +51,7 @@ export function periodReport(
 ) {
     const sales = salesTotals(records.lines);
     const { expenses, removed, netProfit } = netTotals(
-        books,
+        { ...books, items: records.removals, expenses: records.expenses },
         period,
         sales.profit,
     );

@@ -22,7 +22,7 @@ function adviceFor(item, today) {
         return "Put it up for sale, then mark it listed.";
     if (item.status === "unsold")
         return "Its listing has ended. List it again, or remove it from stock.";
-    return STALE_FILTERS.over30.matches(item, today)
+    return STALE_FILTERS.over30.testOn(today)(item)
         ? `No buyer in ${daysListed(item, today)} days. Try a lower price or another platform.`
         : "Mark it sold when it finds a buyer.";
 }
