@@ -138,11 +138,10 @@ function correctSale(kind, item, edit, notices) {
     };
 }
 
-function undoSale(kind, item, { base, fields, updatedAt }, notices) {
+function undoSale(kind, item, edit, notices) {
+    const { base, fields, updatedAt } = edit;
     if (!isSold(item) || item.saleId !== base.saleId) {
-        const settled = noticesOfSale(notices, base).filter(
-            notice => notice.typedAt <= updatedAt,
-        );
+        const settled = noticesBehind(kind, edit, noticesOfSale(notices, base));
         return { record: item, settled };
     }
 

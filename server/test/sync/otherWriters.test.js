@@ -122,6 +122,17 @@ test("a second phone's delete, which also missed the refund, leaves the notice",
     assert.deepEqual(subjectsOf(phone.notices()), ["items"]);
 });
 
+test("a second phone's undo, which also missed the label, leaves the notice", async t => {
+    const seller = await sellerWith(server, SALE);
+    const phone = await offlinePhone(t, server, seller);
+    const other = await offlinePhone(t, server, seller);
+    await seller.import(LABEL);
+    await undoSale(phone, phone.records());
+    await undoSale(other, other.records());
+    await reconnectAll(phone, other);
+    assert.equal(phone.notices()[0]?.setAside.shipping, 8_25);
+});
+
 test("correcting the refund of a deleted item over REST is refused", async () => {
     const seller = await sellerWith(server, SALE, PART_REFUND);
     const [[id]] = await seller.returns("id");
