@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
+import { MINUTE_MS } from "../../src/core/clock.js";
 import { scan, startScanningServer } from "../support/scans.js";
 import {
     busyAccount,
@@ -61,6 +62,8 @@ for (const route of privateRoutes) {
     });
 
     test(`${route} lets a stranger change nothing of the owner's`, async () => {
+        // Past every rate limit, so that a 429 cannot hide a change.
+        server.clock.advance(MINUTE_MS);
         const before = await everythingOfTheOwner();
         await send(await server.signIn(), route, requests[route]);
         assert.deepEqual(await everythingOfTheOwner(), before);

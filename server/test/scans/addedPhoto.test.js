@@ -8,6 +8,7 @@ import { formOf, photoOf } from "../support/photos.js";
 import {
     BOWL,
     CAMERA,
+    contentOf,
     reread,
     retitle,
     scan,
@@ -75,7 +76,11 @@ test("a second photo that is sent again counts once", async () => {
 test("a second photo that shows nothing leaves the result, its charge and its corrections", async () => {
     const { first, second } = await scanTwoPhotos(UNSURE, { title: null });
     const { photoIds, photoUrls } = second;
-    assert.deepEqual(second, { ...first, photoIds, photoUrls });
+    assert.deepEqual(contentOf(second), {
+        ...contentOf(first),
+        photoIds,
+        photoUrls,
+    });
 });
 
 test("a name without sales that the second photo reads is suggested beside the first result", async () => {

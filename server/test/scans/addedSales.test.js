@@ -5,6 +5,7 @@ import { MAX_ADDED_SALES } from "@tagworth/rules/scans";
 import {
     BOWL,
     CAMERA,
+    contentOf,
     daysAgo,
     reread,
     retitle,
@@ -72,7 +73,7 @@ test("removing an added sale restores the result, also when repeated", async () 
     const sale = seenSale();
     await add(sale);
     await remove(sale);
-    assert.deepEqual((await remove(sale)).body, result);
+    assert.deepEqual(contentOf((await remove(sale)).body), contentOf(result));
 });
 
 test("a market sale can be neither replaced nor removed", async () => {

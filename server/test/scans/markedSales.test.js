@@ -3,6 +3,7 @@ import { test } from "node:test";
 import {
     BOWL,
     CAMERA,
+    contentOf,
     markSale,
     reprice,
     reread,
@@ -40,7 +41,7 @@ test("leaving comps out changes the saved verdict, also when the taps arrive tog
 test("putting a comp back restores the result", async () => {
     const { user, result, sale } = await scanWithOneLeftOut(CAMERA);
     const { body } = await markSale(user, result, sale, { leftOut: false });
-    assert.deepEqual(body, result);
+    assert.deepEqual(contentOf(body), contentOf(result));
 });
 
 test("leaving every sale out is not called finding none", async () => {
@@ -95,5 +96,6 @@ test("a sale stays marked as the same when the search is repeated", async () => 
     const { body: marked } = await markSale(user, vague, vague.comps[0], {
         markedSame: true,
     });
-    assert.deepEqual((await retitle(user, vague, "Canon")).body, marked);
+    const { body: again } = await retitle(user, vague, "Canon");
+    assert.deepEqual(contentOf(again), contentOf(marked));
 });

@@ -3,6 +3,7 @@ import { test } from "node:test";
 import {
     BOWL,
     CAMERA,
+    contentOf,
     retitle,
     scan,
     scanSeeing,
@@ -173,8 +174,8 @@ test("a scan of a barcode that the store lacks keeps its result when the title i
     const { user, result } = await scanOfCorrectedBarcode({
         barcode: "2000000000091",
     });
-    assert.deepEqual((await forgetTitle(user, result)).body, {
-        ...result,
+    assert.deepEqual(contentOf((await forgetTitle(user, result)).body), {
+        ...contentOf(result),
         titleSource: "typed",
     });
 });

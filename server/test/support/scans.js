@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { after } from "node:test";
 import { addDays, dateIn } from "@tagworth/rules/dates";
+import { omit } from "@tagworth/rules/lists";
 import { storeSales } from "./marketData.js";
 import { captionReader, formOf, photoOf } from "./photos.js";
 import { startTestServer } from "./server.js";
@@ -82,6 +83,9 @@ export async function scan(user, fields) {
 export async function scanSeeing(user, seen, fields) {
     return scan(user, { photos: [await photoOf(seen)], ...fields });
 }
+
+/** What a scan says, without what changes at every edit. */
+export const contentOf = view => omit(view, ["signedCopy", "lastEditedAt"]);
 
 export const reread = async (user, { id }) =>
     (await user.get(`/scans/${id}`)).body;

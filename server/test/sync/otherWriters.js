@@ -1,5 +1,6 @@
 // What writes to an account besides its phones. Each acts on the `records` as the server has them.
 import assert from "node:assert/strict";
+import { changedValues } from "@tagworth/rules/records/values";
 import { ebayMovement, ebayTransactions } from "../importExport/reports.js";
 import { requestsOf } from "./stories.js";
 
@@ -20,8 +21,11 @@ export async function writeOverRest(seller, records, step, n) {
     for (const { kind, action, recordId, fields, isSideEffect } of requests) {
         if (!REST_KINDS.includes(kind.name)) return [];
         if (isSideEffect) continue;
+        const record = records[kind.name].find(({ id }) => id === recordId);
+        const body =
+            action === "change" ? changedValues(kind, record, fields) : fields;
         const send = seller[METHODS[action]];
-        const { status } = await send(`/${kind.name}/${recordId}`, fields);
+        const { status } = await send(`/${kind.name}/${recordId}`, body);
         assert.ok(status < 500);
         if (status >= 400) return [];
     }
