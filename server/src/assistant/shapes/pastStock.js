@@ -27,8 +27,9 @@ export const pastStock = {
         const bought = { measure: MEASURES.spend, summary };
         const { rows, words } = select(bought, only(parts, "name"));
         const items = stockOn(date, { items: rows, returns });
+        const recordedValues = words ? [] : summary.recordedValues;
         const value =
-            portfolioHistory({ items, returns }, today).find(
+            portfolioHistory({ items, returns, recordedValues }, today).find(
                 day => day.date === date,
             )?.portfolioValue ?? 0;
         const count = figure("Items", items.length, "count", summary);
