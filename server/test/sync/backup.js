@@ -9,6 +9,7 @@ const TABLES = [
     "scans",
     "scan_usage",
     "barcode_corrections",
+    "imported_entries",
     "applied_edits",
     "feed_cursors",
 ];

@@ -3,6 +3,8 @@ import { after, test } from "node:test";
 import { HAULS } from "@tagworth/rules/hauls";
 import { saleUndone } from "@tagworth/rules/itemStatus";
 import { DAY_MS } from "../../src/core/clock.js";
+import { ebayMovement, ebayTransactions } from "../importExport/reports.js";
+import { sellerWith } from "../importExport/support.js";
 import { LAMP, SALE, sellerWithItem } from "../support/seller.js";
 import { startTestServer } from "../support/server.js";
 import { backUp } from "./backup.js";
@@ -152,6 +154,29 @@ test("an item added and deleted since the backup takes its refund along", async 
     });
     await phone.reconnect();
     assert.deepEqual(phone.notices(), []);
+});
+
+test("a file imported since the backup adds nothing when it is imported again", async t => {
+    const report = ebayTransactions(
+        {},
+        ebayMovement("Refund", "-5"),
+        ebayMovement("Other fee", "-9", { "Order number": "--" }),
+    );
+    const seller = await sellerWith(server);
+    const restore = await backUp(server, seller);
+    await seller.import(report);
+    const phone = await offlinePhone(t, server, seller);
+    await restore();
+    await phone.reconnect();
+
+    const again = await seller.import(report, { repeatedCharges: "same" });
+    assert.equal(again.status, 200);
+    await phone.sync();
+    const { items, returns, expenses } = phone.records();
+    assert.deepEqual(
+        [items.length, returns.length, expenses.length],
+        [1, 1, 1],
+    );
 });
 
 test("a phone whose cursor has merely expired changes nothing", async t => {
