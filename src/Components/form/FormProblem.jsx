@@ -2,8 +2,9 @@ import Notice from "../Notice";
 
 /** Says beside the Save button why a save failed, since the field may be scrolled out of sight. */
 const FormProblem = ({ form }) => {
+    const hasSeveralFields = Object.keys(form.values).length > 1;
     // The field announces its own error, which a second alert would talk over.
-    if (form.submitCount > 0 && !form.isValid)
+    if (hasSeveralFields && form.submitCount > 0 && !form.isValid)
         return (
             <Notice
                 tone="caution"
