@@ -98,6 +98,15 @@ test("a stale filter says how much cash it ties up, and shows only its items", a
     await expectTitles(["Brass lamp"]);
 });
 
+test("a bin's filter says how many of its items are still in stock", async () => {
+    await openInventory(
+        await sellerWith({ bin: "A1" }, { ...SALE, bin: "A1" }),
+    );
+    await tap("Filter");
+    await tap("Bin", "radio");
+    expect(await screen.findByText("2 items, 1 in stock")).toBeVisible();
+});
+
 test("a bin's filter comes off with a tap", async () => {
     await openInventory(
         await sellerWith({ bin: "A1" }, { title: "Vase", bin: "A12" }),

@@ -1,6 +1,7 @@
 import { filterChoices } from "@tagworth/rules/itemFilters";
 import { moneyText } from "@tagworth/rules/money";
 import { cashTiedUp } from "@tagworth/rules/staleStock";
+import { isInStock } from "@tagworth/rules/stock";
 import { countText } from "@tagworth/rules/text";
 import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -26,9 +27,18 @@ const WITHOUT_CHOICES = {
     bin: "None of these items has a bin. Select some, and move them to one.",
 };
 
+/** "54 items, 2 in stock": sold items keep their bin and platform, but tie up no cash. */
+function itemCountText(items) {
+    const all = countText(items.length, "item");
+    const inStock = items.filter(isInStock).length;
+    return inStock === items.length
+        ? all
+        : `${all}, ${inStock.toLocaleString("en-US")} in stock`;
+}
+
 const ChoiceRow = ({ choice: { name, items }, isChosen, onPress }) => {
     const { currency } = useAccount();
-    const count = countText(items.length, "item");
+    const count = itemCountText(items);
     const cash = moneyText(cashTiedUp(items, currency), currency);
 
     return (
