@@ -1,3 +1,4 @@
+import { memoize } from "../core/memoize.js";
 import { storedPhotos } from "../photos/store.js";
 import { appraise } from "./appraise.js";
 import { findCorrectedTitle } from "./corrections.js";
@@ -7,7 +8,9 @@ import { settleScan } from "./settle.js";
 
 /** Identifies and prices a pending scan, and ends it. Only one with photos needs the `recogniser`. */
 export async function runScan({ db, clock, recogniser }, scan) {
-    const photos = await storedPhotos(db, scan.userId, scan.photoIds);
+    const { userId, photoIds } = scan;
+    const photos =
+        photoIds.length > 0 ? await storedPhotos(db, userId, photoIds) : [];
     const scope = scopeOf({ db, clock }, scan);
     const found = await appraise(
         { db, recogniser },
@@ -16,8 +19,9 @@ export async function runScan({ db, clock, recogniser }, scan) {
             title: photos.length > 0 ? null : scan.title,
             barcode: scan.sentBarcode,
             photos: photos.map(photo => photo.image),
-            correctedTitle: barcode =>
-                findCorrectedTitle(db, scan.userId, barcode),
+            correctedTitle: memoize(barcode =>
+                findCorrectedTitle(db, userId, barcode),
+            ),
         },
     );
     await settleScan(db, scan, {
