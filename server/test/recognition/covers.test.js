@@ -13,7 +13,7 @@ import {
 import { page, plain, printed } from "./drawings.js";
 import { startRecogniser } from "./helpers.js";
 
-const { recognise, titleOf, sell, sellPictured } = await startRecogniser({
+const { ocr, recognise, titleOf, sell, sellPictured } = await startRecogniser({
     imageModel: colourModel,
 });
 
@@ -66,6 +66,12 @@ test("the text on a cover that the store lacks is suggested as the title", async
         await printed("ROBOT\nHOLIDAY", DVD),
     );
     assert.equal(suggestedTitle, "ROBOT HOLIDAY");
+});
+
+test("a cover whose name reads the same twice is read no further", async t => {
+    const { mock } = t.mock.method(ocr, "read");
+    await recognise(await printed("ROBOT\nHOLIDAY", DVD));
+    assert.equal(mock.callCount(), 3);
 });
 
 test("the console's logo on a game's case does not make it a console", async () => {

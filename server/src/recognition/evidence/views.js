@@ -1,8 +1,9 @@
+import { sumOf } from "@tagworth/rules/lists";
 import { classifyImage, fits, subjectOf } from "./labels.js";
-import { hasWords, textLinesOf } from "./ocrText.js";
+import { textLinesOf } from "./ocrText.js";
 
 // A brand, and perhaps where the garment was made.
-const MAX_LABEL_WORDS = 6;
+const MAX_LABEL_LETTERS = 30;
 // A photo that no label fits, such as a juice carton's, is of an item if a sale's picture is this like it.
 const SAME_THING = 0.85;
 
@@ -43,8 +44,7 @@ export const linesOf = views => views.flatMap(view => view.lines);
 /** The views of the item itself, and not of its label or barcode. */
 export const itemViews = views => views.filter(view => view.subject === "item");
 
-/** A care label has many more words. */
+/** A care label has much more text. */
 export const isBrandLabel = ({ subject, lines }) =>
     subject === "tag" &&
-    lines.filter(hasWords).flatMap(line => line.words).length <=
-        MAX_LABEL_WORDS;
+    sumOf(lines, line => line.letters.length) <= MAX_LABEL_LETTERS;
