@@ -25,58 +25,57 @@ const SHORTLIST = 3;
  *
  * @param {ScoredCandidate[]} products
  */
-export async function decideByText(products, { views, appearance, embedText }) {
+export async function decideByText(products, evidence) {
+    const { appearance, embedText } = evidence;
     const likely = shortlistOf(withoutMerchandise(products, appearance));
     const [best] = likely;
-    const plainlyRead =
-        clearWinnerOf(likely) && isOpeningRead(best) ? best : null;
-    if (!best || !embedText) return { certain: plainlyRead, likely };
-    // A care label has a lot of text, and none that names a product.
-    if (!appearance.kind)
-        return { certain: null, likely: likely.filter(isStrong) };
+    const isPlainlyRead = clearWinnerOf(likely) && isOpeningRead(best);
+    if (!best || !embedText)
+        return { certain: isPlainlyRead ? best : null, likely };
 
-    async function nameSimilarityOf({ name }) {
-        const embedding = await embedText(name);
-        return Math.max(
-            ...views
-                .filter(view => view.embedding)
-                .map(view => similarity(view.embedding, embedding)),
-        );
-    }
-
-    const fitsPhoto = async product =>
-        (product.kind && appearance.mayBe(product.kind)) ||
-        (await nameSimilarityOf(product)) >= NAME_SIMILARITY.unrelated;
-
-    if (
-        !appearance.isCover ||
-        (best.kind && !isCoverKind(listedKind(best.kind)))
-    ) {
-        const isCertain =
-            plainlyRead &&
-            best.read >= MIN_READ_OFF_COVER &&
-            (await fitsPhoto(best));
-        return {
-            certain: isCertain ? best : null,
-            likely: likely.filter(isStrong),
-        };
-    }
-    if (plainlyRead && best.score >= CERTAIN_UNAIDED && (await fitsPhoto(best)))
+    const isCover =
+        appearance.isCover &&
+        (!best.kind || isCoverKind(listedKind(best.kind)));
+    const isEnough = isCover
+        ? best.score >= CERTAIN_UNAIDED
+        : best.read >= MIN_READ_OFF_COVER;
+    if (isPlainlyRead && isEnough && (await fitsPhoto(best, evidence)))
         return { certain: best, likely };
+    if (!isCover) return { certain: null, likely: likely.filter(isStrong) };
 
-    // The image model knows many covers, and reads lettering that OCR can't.
-    const rescored = await Promise.all(
-        likely.map(async product => ({
-            ...product,
-            score:
-                product.score +
-                NAME_SIMILARITY.weight *
-                    ((await nameSimilarityOf(product)) -
-                        NAME_SIMILARITY.neutral),
-        })),
-    );
-    const ranked = shortlistOf(rescored.sort((a, b) => b.score - a.score));
+    const ranked = shortlistOf(await rescoredByImage(likely, evidence));
     return { certain: clearWinnerOf(ranked), likely: ranked };
+}
+
+async function fitsPhoto(product, evidence) {
+    const { kind, mayBe } = evidence.appearance;
+    // A care label has a lot of text, and none that names a product.
+    if (!kind) return false;
+    if (product.kind && mayBe(product.kind)) return true;
+    const toPhoto = await nameSimilarityOf(product, evidence);
+    return toPhoto >= NAME_SIMILARITY.unrelated;
+}
+
+/** The image model knows many covers, and reads lettering that OCR can't. */
+async function rescoredByImage(products, evidence) {
+    const { weight, neutral } = NAME_SIMILARITY;
+    const rescored = await Promise.all(
+        products.map(async product => {
+            const toPhoto = await nameSimilarityOf(product, evidence);
+            const score = product.score + weight * (toPhoto - neutral);
+            return { ...product, score };
+        }),
+    );
+    return rescored.sort((a, b) => b.score - a.score);
+}
+
+async function nameSimilarityOf({ name }, { views, embedText }) {
+    const embedding = await embedText(name);
+    return Math.max(
+        ...views
+            .filter(view => view.embedding)
+            .map(view => similarity(view.embedding, embedding)),
+    );
 }
 
 export const isStrong = product => product.score >= CERTAIN.score;
@@ -114,7 +113,7 @@ function clearWinnerOf([best, rival]) {
     return isClear ? best : null;
 }
 
-/** A fuller name for the same thing is no rival, and nor is one seller's odd wording. */
+/** A fuller name for the same thing is no rival. */
 function areRivals(better, other) {
     const onlyIn = (product, { tokens }) =>
         product.tokens.filter(
@@ -133,12 +132,6 @@ function areRivals(better, other) {
         )
     )
         return true;
-    if (
-        other.weight === 1 &&
-        better.weight > 1 &&
-        added.every(token => token.read === 0)
-    )
-        return false;
 
     const areOtherKinds =
         better.kind && other.kind && better.kind !== other.kind;
