@@ -26,20 +26,10 @@ export function createHammingIndex() {
         ids.push(id);
     }
 
-    /** Moves the last entry into the place of `id`. */
-    function remove(id) {
-        const place = ids.indexOf(id);
-        if (place < 0) return;
-        const last = ids.length - 1;
-        words.copyWithin(place * WORDS, last * WORDS, (last + 1) * WORDS);
-        ids[place] = ids[last];
-        ids.pop();
-    }
-
     const nearest = (bits, count) =>
         nearestIds(ids, words, wordsOf(bits), count);
 
-    return { add, remove, nearest };
+    return { add, nearest };
 }
 
 function wordsOf(bits) {

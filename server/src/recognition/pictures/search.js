@@ -11,8 +11,6 @@ const RESULTS = 30;
 // Hamming distance only approximates similarity, so more than that are compared exactly.
 const SHORTLIST = 100;
 const PICTURES_PER_PAGE = 5000;
-// A search drops the pruned pictures that it meets and starts again. After this many tries, a new index is quicker.
-const MAX_TRIES = 10;
 
 const emptyIndex = () => ({ ...createHammingIndex(), lastSerial: 0 });
 
@@ -33,17 +31,16 @@ export function createPictureSearch(db) {
     }
 
     /** @returns {Promise<NearPicture[]>} The most similar first. */
-    async function nearest(embedding, tries = 0) {
-        if (tries === MAX_TRIES) current = emptyIndex();
+    async function nearest(embedding) {
         const index = current;
         await catchUp(index);
         const ids = index.nearest(bitsOf(embedding), SHORTLIST);
         const pictures = await findPictures(db, ids);
 
-        const pruned = ids.filter(id => !pictures.some(each => each.id === id));
-        if (pruned.length > 0) {
-            pruned.forEach(index.remove);
-            return nearest(embedding, tries + 1);
+        // Pruned pictures stay in the index until they crowd a shortlist.
+        if (pictures.length < ids.length / 2) {
+            if (index === current) current = emptyIndex();
+            return nearest(embedding);
         }
         return pictures
             .map(picture => ({
