@@ -37,14 +37,23 @@ export async function recognise(tools, { photos, correctedTitle }) {
     // Before the retries, whose crops of a cover look like any other cover.
     const lookAlikes = lookAlikesOf(views, appearance, tools.imageModel);
 
-    let decision = await decide(tools, evidence);
-    for (const retry of retriesOf(tools, evidence)) {
-        if (decision.certain || (decision.maker && !appearance.isCover)) break;
-        views.push(await retry());
-        decision = await decide(tools, evidence);
-    }
-
+    const decision = await decideWithRetries(tools, evidence);
     return answerOf({ ...evidence, ...decision, lookAlikes });
+}
+
+async function decideWithRetries(tools, evidence) {
+    const { views, appearance } = evidence;
+    const isSettled = ({ certain, maker }) =>
+        certain || (maker && !appearance.isCover);
+
+    let decision = await decide(tools, evidence);
+    if (isSettled(decision)) return decision;
+    for await (const view of retriesOf(tools, evidence)) {
+        views.push(view);
+        decision = await decide(tools, evidence);
+        if (isSettled(decision)) break;
+    }
+    return decision;
 }
 
 async function decide({ db }, evidence) {

@@ -138,15 +138,9 @@ function clearTextOf(view, views) {
         others.some(other => other.letters === letters);
     return mainLines(view.lines)
         .filter(isClear)
-        .sort((a, b) => depthOf(a) - depthOf(b))
+        .sort((a, b) => a.down - b.down)
         .map(line => line.text.trim())
         .join(" ");
-}
-
-/** How far down the item a line is, whichever way the item is turned. */
-function depthOf({ x, y, degrees }) {
-    const radians = (degrees * Math.PI) / 180;
-    return y * Math.cos(radians) - x * Math.sin(radians);
 }
 
 function nextPhotoOf({ barcode, sharing, appearance: { kind } }) {

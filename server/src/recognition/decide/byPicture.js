@@ -1,4 +1,5 @@
 // Names an item after what the listings that look like it agree on.
+import { groupBy, rising } from "@tagworth/rules/lists";
 import { isNaming } from "../candidates/listings.js";
 import {
     agreedProduct,
@@ -90,23 +91,16 @@ function voteOf(similarity, nearest) {
 
 /** Splits a product's listings by the further terms that several of them share, such as "disc" and "digital". */
 function narrowerProducts(product, listings) {
-    let rest = listingsWith(product.terms, listings);
-    const versions = [...new Set(rest.flatMap(versionsOf))]
-        .filter(term => !product.terms.includes(term))
-        .sort(
-            (a, b) =>
-                weightOf(listingsWith([b], rest)) -
-                weightOf(listingsWith([a], rest)),
-        );
+    const own = listingsWith(product.terms, listings);
+    const supportOf = term => weightOf(listingsWith([term], own));
+    const mainVersionOf = listing =>
+        versionsOf(listing)
+            .filter(term => !product.terms.includes(term))
+            .sort((a, b) => supportOf(b) - supportOf(a) || rising(a, b))[0];
 
-    const products = [];
-    for (const term of versions) {
-        const group = listingsWith([term], rest);
-        if (group.length < 2) continue;
-        products.push(
+    return [...groupBy(own, mainVersionOf)]
+        .filter(([version, group]) => version && group.length > 1)
+        .map(([, group]) =>
             agreedProduct(group.map(listing => ({ ...listing, weight: 1 }))),
         );
-        rest = rest.filter(listing => !group.includes(listing));
-    }
-    return products;
 }

@@ -9,6 +9,8 @@ import { wordsOf } from "../../catalogue/words.js";
  * @property {string[]} words
  * @property {string} letters The words run together, since OCR drops spaces.
  * @property {Token[]} tokens
+ * @property {number} across How far right of the picture's middle it is, once it is turned upright.
+ * @property {number} down How far below the middle, likewise.
  * @property {number} weight How large and central it is. A picture's most prominent line weighs 1.
  */
 
@@ -30,9 +32,17 @@ export function textLinesOf(picture, ocrLines) {
     const greatest = Math.max(...legible.map(prominence));
     return legible.map(line => ({
         ...line,
+        ...uprightPositionOf(line, picture),
         tokens: tokensOf(line.text),
         weight: prominence(line) / greatest,
     }));
+}
+
+function uprightPositionOf(line, { width, height }) {
+    const [x, y] = [line.x - width / 2, line.y - height / 2];
+    const radians = (line.degrees * Math.PI) / 180;
+    const [cos, sin] = [Math.cos(radians), Math.sin(radians)];
+    return { across: x * cos + y * sin, down: y * cos - x * sin };
 }
 
 /** Whether a line is more than a price or a smudge. */

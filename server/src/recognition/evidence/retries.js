@@ -1,7 +1,7 @@
 // Further attempts on a photo whose text was not enough as taken.
 import { isShopBarcode } from "../../catalogue/barcodes.js";
 import { edit, pixelsOf, regionIn } from "../pixels.js";
-import { hasWords, mainLines } from "./ocrText.js";
+import { hasWords } from "./ocrText.js";
 import { isBrandLabel, viewOf } from "./views.js";
 
 // A name spans most of the width of a cover, which is taller than it is wide.
@@ -12,27 +12,28 @@ const MIN_WIDTH = 0.55;
 const MIN_HEIGHT = 0.85;
 
 /**
- * Yields functions that each make another View, for as long as one could help. The caller adds
- * each to `views`. A retry costs as much as the photo did, so only text that names things gets any.
+ * Yields another View for as long as one could help. Each costs as much as the photo did, so only
+ * text that names things gets any.
  */
-export function* retriesOf(tools, { views, appearance, scanned }) {
+export async function* retriesOf(tools, { views, appearance, scanned }) {
     const { ocr, imageModel } = tools;
     const { isCover } = appearance;
     // A page is read whole for its ISBN, which would only repeat a maker's barcode.
     const page = views.find(({ subject }) => subject === "page");
     if (page && scanned.every(isShopBarcode))
-        yield () => viewOf({ ocr: { read: ocr.readPage } }, page.picture);
+        yield viewOf({ ocr: { read: ocr.readPage } }, page.picture);
 
     // People photograph an item's front first.
     const front = isCover || !imageModel ? views[0] : views.find(isBrandLabel);
     if (!front) return;
-    yield async () => viewOf(isCover ? tools : { ocr }, await closeUp(front));
-    yield async () => viewOf({ ocr }, await quarterTurned(front.picture));
+    const close = await viewOf(isCover ? tools : { ocr }, await closeUp(front));
+    yield close;
+    const turned = await viewOf({ ocr }, await quarterTurned(front.picture));
+    yield turned;
 
-    const [close, turned] = views.slice(-2);
     // A name that reads the same twice was read right, and is just not in the store.
     if (nameOf(close)?.letters === nameOf(turned)?.letters) return;
-    yield async () => viewOf({ ocr }, await widened(close.picture));
+    yield viewOf({ ocr }, await widened(close.picture));
 }
 
 /** The line that is likeliest to be the item's name. */
@@ -52,15 +53,14 @@ function nameOf({ lines }) {
 async function closeUp(view) {
     const { picture } = view;
     const side = Math.min(picture.width, picture.height);
-    const name = nameOf(view);
-    const { length = 0, degrees = 0 } = name ?? {};
+    const { length = 0, degrees = 0, across = 0 } = nameOf(view) ?? {};
 
     const upright = await pixelsOf(
         edit(picture).rotate(-degrees, { background: "white" }),
     );
     const width = Math.max(length * WIDTH_PER_NAME, side * MIN_WIDTH);
     const region = regionIn(upright, {
-        x: upright.width / 2 + (name ? offsetAlong(name, picture) : 0),
+        x: upright.width / 2 + across,
         width,
         height: Math.max(width * HEIGHT_PER_WIDTH, side * MIN_HEIGHT),
     });
@@ -74,13 +74,4 @@ const quarterTurned = picture => pixelsOf(edit(picture).rotate(-90));
 function widened(picture) {
     const { width, height } = picture;
     return pixelsOf(edit(picture).resize(2 * width, height, { fit: "fill" }));
-}
-
-/** How far a line lies to the right of the picture's middle, once it is upright. */
-function offsetAlong({ x, y, degrees }, { width, height }) {
-    const radians = (degrees * Math.PI) / 180;
-    return (
-        (x - width / 2) * Math.cos(radians) +
-        (y - height / 2) * Math.sin(radians)
-    );
 }
