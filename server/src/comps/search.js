@@ -1,10 +1,10 @@
 // Fetches the products that the matcher then judges, at a cost that hardly grows with the store.
 
 // Each probe of the index gives up to this many products, and the best of them all are kept.
-const PRODUCTS_PER_PROBE = 150;
-export const PRODUCTS_KEPT = 120;
+const PRODUCTS_PER_PROBE = 100;
+export const PRODUCTS_KEPT = 100;
 // How many of a title's terms are probed: its first together, its rarest together, one by one, and in pairs.
-const PROBED = { first: [2, 4], rarest: 8, alone: 5, inPairs: 4 };
+const PROBED = { first: [2, 4], rarest: 8, alone: 4, inPairs: 3 };
 // A term in more products than this is costly to read from the index, and says little by itself.
 const COMMON = 8000;
 // Of two products with the same wanted terms, the one with fewer others is closer.
