@@ -66,6 +66,19 @@ test("words in place of a barcode mean that there is none", async () => {
     );
 });
 
+for (const date of ["Sold  31 Mar 2026", "1774958400", "1774958400000"]) {
+    test(`a sold date can be written as ${date}`, async () => {
+        assert.deepEqual(await readOne({ sold_date: date }), await readOne());
+    });
+}
+
+test("a barcode can be written as a decimal", async () => {
+    assert.deepEqual(
+        await readOne({ barcode: "673419267656.0" }),
+        await readOne({ barcode: "673419267656" }),
+    );
+});
+
 for (const [what, cells, reason] of [
     ["no title", { title: "" }, /title is missing/],
     ["an endless title", { title: "x".repeat(301) }, /over 300 characters/],

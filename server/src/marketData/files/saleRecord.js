@@ -75,13 +75,21 @@ function readPrice(text, currency) {
 }
 
 function readSoldDate(text, { dateOrder, dateLanguage, latestDate }) {
-    const date = readDate(text, dateOrder, dateLanguage);
+    const date = readDate(plainDate(text), dateOrder, dateLanguage);
     // Some exporters write an unknown date as the year 0 or 1.
     if (date === null || date.startsWith("0"))
         throw new CellError("The sold_date is missing.");
     if (date > latestDate)
         throw new CellError(`The sold_date ${date} is in the future.`);
     return date;
+}
+
+/** eBay's pages say "Sold Mar 31, 2026", and many APIs count seconds or milliseconds since 1970. */
+function plainDate(text) {
+    const seconds = /^(1\d{9})(\d{3})?$/.exec(text)?.[1];
+    return seconds
+        ? new Date(seconds * 1000).toISOString()
+        : text.replace(/^(sold|ended)( on)?:?\s+/i, "");
 }
 
 function readId(text) {
@@ -97,7 +105,8 @@ function readBarcode(text) {
     // Sellers fill this column with words such as "Does not apply".
     if (!/\d/.test(text)) return null;
 
-    const barcode = parseBarcode(text);
+    // A data frame writes a column of numbers that has blanks as decimals.
+    const barcode = parseBarcode(text.replace(/\.0$/, ""));
     if (!barcode) {
         throw new CellError(
             "The barcode must be a UPC, an EAN or an ISBN. In a spreadsheet, format its column as text.",
