@@ -199,3 +199,18 @@ test("a recent import can be undone", async () => {
     await screen.findByText("Import undone.");
     expect((await user.get("/items")).items).toEqual([]);
 });
+
+test("an expense that was typed already is asked about, and counted once", async () => {
+    const user = await newUser();
+    await user.put(`/expenses/${randomUUID()}`, {
+        date: "2026-03-04",
+        category: "supplies",
+        amount: 6_00,
+    });
+    await pickFile("Date,Expense,Amount\n2026-03-05,Tape,6", { user });
+    await tap("The same money: count it once", "radio");
+    await screen.findByText(/^Counted already, as “Supplies”/);
+    await tap("Import");
+    await screen.findByText("Your file is in");
+    expect((await user.get("/expenses")).expenses).toHaveLength(1);
+});

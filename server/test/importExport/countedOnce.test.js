@@ -120,3 +120,15 @@ test("an old export does not bring back a return that was deleted", async () => 
     await importing(file)(seller);
     assert.deepEqual(await seller.returns("refund"), []);
 });
+
+test("the preview shows an earlier refund in the row of its sale", async () => {
+    const seller = await sellerAfter(fromSheet(refundRow(10)));
+    const { rows } = await seller.preview(ebayTransactions({}));
+    assert.deepEqual(
+        rows.map(row => [row.action, row.returns?.length]),
+        [
+            ["add", 1],
+            ["delete", undefined],
+        ],
+    );
+});

@@ -1,5 +1,5 @@
 // Charges that the account seems to count already, from another source.
-import { daysBetween, dayText } from "@tagworth/rules/dates";
+import { addDays, dayText } from "@tagworth/rules/dates";
 import { EXPENSES } from "@tagworth/rules/expenses";
 import { groupBy, rising } from "@tagworth/rules/lists";
 import { countText } from "@tagworth/rules/text";
@@ -108,14 +108,15 @@ export function labelsInShipping(labels, sales, earlier) {
         rising(a.adjustment.date, b.adjustment.date),
     );
     return earliestFirst.flatMap(entry => {
+        const { date } = entry.adjustment;
+        const earliest = addDays(date, -DAYS_TO_RECORD_A_SALE);
         const countedBy = {};
         let left = uncountedOf(entry);
         for (const { saleId, soldDate, shipping } of byPlatform.get(
             platformKey(entry.origin),
         ) ?? []) {
+            if (soldDate < earliest || soldDate > date) continue;
             if (left <= 0 || taken.has(saleId)) continue;
-            const days = daysBetween(soldDate, entry.adjustment.date);
-            if (days < 0 || days > DAYS_TO_RECORD_A_SALE) continue;
             countedBy[saleId] = Math.min(left, shipping);
             left -= countedBy[saleId];
             taken.add(saleId);

@@ -3,6 +3,7 @@ import { daysBetween } from "@tagworth/rules/dates";
 import { groupBy, pick, rising } from "@tagworth/rules/lists";
 import { leftToRefund } from "@tagworth/rules/returnRules";
 import { costOf, isPaymentFor } from "../amounts.js";
+import { daysAround } from "../matching/loadRepeats.js";
 import { DAYS_TO_RECORD_A_SALE } from "../matching/sameItem.js";
 import { similarTitles } from "../matching/similarTitles.js";
 import { platformKey } from "../platformNames.js";
@@ -13,6 +14,10 @@ import { sameReturnAs } from "./returns.js";
 
 // As long as a buyer has for a chargeback.
 const MOST_DAYS_TO_A_REFUND = 180;
+// Bounds the work for a refund, however many sales share its title.
+const MOST_SALES_TO_COMPARE = 100;
+
+const byLatestSale = (a, b) => rising(b.soldDate, a.soldDate);
 
 const titleOf = ({ adjustment }) => plainTitle(adjustment.title ?? "").trim();
 
@@ -29,13 +34,13 @@ const valuesOf = ({ date, refund, fees = 0, returnPostage = 0 }) => ({
  * Makes each of the `refunds` a return, or finds the return that it is already, and says so in its
  * `countedBy`. One from an earlier import has no `line`, and goes only to this file's `steps`.
  *
- * @returns {import("./itemStep.js").ItemStep[]} Those that add or change a return.
+ * @returns {import("./itemStep.js").ItemStep[]} Those of this file's refunds that add or change a return.
  */
 export function placeRefunds(refunds, steps, context) {
     if (refunds.length === 0) return [];
     const findSale = saleFinder(refunds, steps, context);
     const takenBy = takenReturns(context.known.earlier);
-    const lines = new Map(steps.map(step => [step.itemId, step.entry.line]));
+    const stepsByItem = new Map(steps.map(step => [step.itemId, step]));
 
     const earliestFirst = refunds.toSorted((a, b) =>
         rising(a.adjustment.date, b.adjustment.date),
@@ -43,40 +48,52 @@ export function placeRefunds(refunds, steps, context) {
     return earliestFirst.flatMap(entry => {
         const takenReturnIds = takenBy(entry.origin);
         const sale = findSale(entry, takenReturnIds);
-        const line = sale && (entry.line ?? lines.get(sale.id));
-        if (!line) return [];
+        const saleStep = stepsByItem.get(sale?.id);
+        if (!sale || !(entry.line || saleStep)) return [];
 
-        const onSale = {
-            ...entry,
-            line,
-            fields: pick(sale, [
-                "status",
-                "title",
-                "soldPrice",
-                "shippingCharged",
-            ]),
-            returns: [valuesOf(entry.adjustment)],
-            takenReturnIds,
-        };
-        const step = itemStep(
-            onSale,
-            { item: sale, isGuess: Boolean(entry.line) },
-            undefined,
-            context,
-        );
+        const step = refundStep({ ...entry, takenReturnIds }, sale, context);
         if (step.skip) return [];
 
         const [id] = step.returnIds;
         const isNew = !sale.returns.some(each => each.id === id);
         takenReturnIds.add(id);
-        entry.line = line;
         entry.countedBy = {
             [id]: isNew
                 ? lossBy(step.changedReturns[0])
                 : costOf(entry.adjustment),
         };
-        return step.changedReturns.length > 0 ? step : [];
+        if (entry.line) return step.changedReturns.length > 0 ? step : [];
+
+        if (isNew) addReturnsTo(saleStep, step);
+        return [];
     });
+}
+
+function refundStep(entry, sale, context) {
+    const fields = pick(sale, [
+        "status",
+        "title",
+        "soldPrice",
+        "shippingCharged",
+    ]);
+    const refundedSale = {
+        ...entry,
+        fields,
+        returns: [valuesOf(entry.adjustment)],
+    };
+    return itemStep(
+        refundedSale,
+        { item: sale, isGuess: true },
+        undefined,
+        context,
+    );
+}
+
+/** The preview then shows an earlier import's refund in the row of its sale. */
+function addReturnsTo(saleStep, { entry, changedReturns }) {
+    const returns = [...(saleStep.entry.returns ?? []), ...entry.returns];
+    saleStep.entry = { ...saleStep.entry, returns };
+    saleStep.changedReturns.push(...changedReturns);
 }
 
 const lossBy = ({ refund, feesRefunded, returnPostage }) =>
@@ -107,11 +124,14 @@ function saleFinder(refunds, steps, { inventory, known }) {
     const items = inventory
         .allPlanned()
         .filter(item => !item.deletedAt && item.currency === known.currency);
-    const byTitle = groupBy(items, item => plainTitle(item.title));
+    const latestFirst = items
+        .flatMap(item => inventory.salesOf(item.id))
+        .sort(byLatestSale);
+    const byTitle = groupBy(latestFirst, sale => plainTitle(sale.title));
     const similar = similarTitles(refunds.map(titleOf), [...byTitle.keys()]);
-    const returnsByAmount = groupBy(
+    const returnsByDayAndAmount = groupBy(
         items.flatMap(item => item.returns),
-        each => each.refund,
+        each => `${each.date} ${each.refund}`,
     );
     const reported = new Set(
         [
@@ -129,7 +149,7 @@ function saleFinder(refunds, steps, { inventory, known }) {
             ids
                 .flatMap(inventory.salesOf)
                 .filter(sale => couldBeFor(entry, sale, reported))
-                .sort((a, b) => rising(b.soldDate, a.soldDate));
+                .sort(byLatestSale);
         const leftOf = sale => leftToRefund(sale, sale.returns);
         const enteredOn = sale =>
             sameReturnAs(
@@ -148,11 +168,17 @@ function saleFinder(refunds, steps, { inventory, known }) {
         const title = titleOf(entry);
         const named = latestSalesOf(
             [title, ...(similar.get(title) ?? [])]
-                .flatMap(each => byTitle.get(each) ?? [])
+                .flatMap(each => latestUpTo(values.date, byTitle.get(each)))
                 .map(item => item.id),
         ).filter(sale => enteredOn(sale) || leftOf(sale).payment > 0);
         const refundedAlike = latestSalesOf(
-            (returnsByAmount.get(values.refund) ?? []).map(each => each.itemId),
+            daysAround(values.date, DAYS_TO_RECORD_A_SALE)
+                .flatMap(
+                    day =>
+                        returnsByDayAndAmount.get(`${day} ${values.refund}`) ??
+                        [],
+                )
+                .map(each => each.itemId),
         ).filter(sale => !title || sharesAWord(title, sale));
 
         return (
@@ -163,6 +189,13 @@ function saleFinder(refunds, steps, { inventory, known }) {
             named[0]
         );
     };
+}
+
+function latestUpTo(date, latestFirst = []) {
+    const start = latestFirst.findIndex(sale => sale.soldDate <= date);
+    return start === -1
+        ? []
+        : latestFirst.slice(start, start + MOST_SALES_TO_COMPARE);
 }
 
 function couldBeFor({ origin, adjustment }, sale, reported) {
