@@ -20,13 +20,12 @@ export async function pagesOfItems(db, userId) {
 
 async function readPage(db, userId, page) {
     const ids = page.ids.split(" ");
-    // The subquery hides how many ids there are. If PostgreSQL sees 500, it scans the table for each page.
     const items = await db.rows(
         `select id, title, category, status, cost, purchase_date, source, platform_id, listed_on,
                 list_price, listed_date, sale_id, sold_price, sold_date, fees, shipping, shipping_charged,
                 notes, currency, removed_date, removal_reason, bin, sku, updated_at
          from items
-         where user_id = $1 and id = any(array(select unnest($2::uuid[]))) and deleted_at is null
+         where user_id = $1 and id = any($2) and deleted_at is null
          order by created_at, revision`,
         [userId, ids],
     );

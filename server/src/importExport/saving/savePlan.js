@@ -60,6 +60,7 @@ export async function savePlan(db, userId, plan, details, now) {
         throw error;
     }
     if (position === 0) return null;
+    if (position > BATCHES_BEFORE_ANALYZE) await updateStatistics(db);
     await finishImport(db, userId, importId);
     return importId;
 }
@@ -74,10 +75,11 @@ async function saveEntryChanges(tx, userId, changes) {
     );
 }
 
-/** While PostgreSQL takes an account for a small one, it reads all of its rows to find a few. */
+/** Until PostgreSQL knows that an account is large and that its ids differ, it reads all its rows to find a few. */
 function updateStatistics(db) {
     return db.run(
-        `analyze (skip_locked) ${ITEMS.name} (user_id), ${IMPORTED_ENTRIES.name} (user_id)`,
+        `analyze (skip_locked) ${ITEMS.name} (user_id, id), ${RETURNS.name} (user_id, item_id),
+                               ${IMPORTED_ENTRIES.name} (user_id, key, item_id)`,
     );
 }
 
@@ -112,10 +114,10 @@ async function refuseIfEdited(tx, userId, changes, asRead) {
     const ids = changes
         .filter(({ kind, before }) => kind === ITEMS.name && before)
         .map(({ id }) => id);
-    // The subquery keeps PostgreSQL from scanning the table for each batch.
+    if (ids.length === 0) return;
+
     const items = await tx.rows(
-        `select id, edited_at, deleted_at from items
-         where user_id = $1 and id = any(array(select unnest($2::uuid[])))`,
+        "select id, edited_at, deleted_at from items where user_id = $1 and id = any($2)",
         [userId, ids],
     );
     const isEdited = item =>
