@@ -63,7 +63,7 @@ function rowOf(item, itemReturns, platformNames) {
     };
     return COLUMNS.map(([field, { kind }]) => {
         const value = worked[field] ?? item[field] ?? null;
-        if (value === null) return "";
+        if (value === null || value === "") return null;
         return kind === "amount" ? decimalText(value) : guardFormula(value);
     });
 }
