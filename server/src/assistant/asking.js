@@ -42,7 +42,7 @@ export function startAsking({ db, settings, answererUrl = RULE_ANSWERER }) {
         minThreads: 0,
         maxThreads: THREADS,
         idleTimeout: 5 * MINUTE_MS,
-        // With less, reading a summary spends a quarter of its time collecting garbage.
+        // Reading a summary makes many objects at once. More room for them means fewer collections.
         resourceLimits: { maxYoungGenerationSizeMb: 192 },
     });
 

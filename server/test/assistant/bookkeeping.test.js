@@ -90,6 +90,13 @@ test("the return rate is not ROI", () => {
     assert.equal(leadOf(BOOTS_BACK, "my return rate"), "Return rate 25%");
 });
 
+test("platforms can be ranked by return rate", () => {
+    assert.equal(
+        leadOf(BOOTS_BACK, "what platform has the highest return rate"),
+        "Poshmark 50%",
+    );
+});
+
 test("donated items are listed at what they cost", () => {
     assert.equal(
         leadOf(COAT_DONATED, "what did I donate"),

@@ -3,7 +3,7 @@ import { has, implied, is, runsOf, without } from "../patterns.js";
 import { CannotAnswer } from "../wording/text.js";
 
 const NO_QUESTION = "goods|what|which|when|show|howMuch|filter|and|instead";
-const WINNERS = "goods|sale|flip|buy|loss|group|list|return";
+const WINNERS = "goods|sale|flip|buy|loss|group|list";
 
 /** "What did I make in May, and what was my best sale?" */
 function clauses(parts) {

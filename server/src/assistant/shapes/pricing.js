@@ -78,7 +78,7 @@ function answer({ parts, summary }) {
 }
 
 export const pricing = {
-    forms: `&named price? need|should? ${SELLING}? breakEven and+breakEven?,
+    forms: `&named price? need|should? ${SELLING}? breakEven and? breakEven?,
         &named breakEven? price? need|should|will? ${SELLING}? and? make|profit? wantedProfit profit?,
         &named|costAmount &if|will|should|take ${OFFER} will? make|profit|loss? will+make?,
         &named|costAmount &if|will profit? will? make|profit|loss ${OFFER}`,

@@ -79,7 +79,7 @@ export const ranking = {
         group ... rank ...,
         which? most|fewest sell !rank:comparative,
         which? sell most|fewest !rank:comparative,
-        how|by? ... by+field ... how?,
+        how|by? ... by+field ...,
         how|vs+field ...,
         field ... by|how|vs,
         field+by ...,
@@ -90,7 +90,7 @@ export const ranking = {
     allows: "[which]+group|rank|figure|sell|name|number when losing number source+[buy] [by]+figure|howMany|average|held",
     measures: [
         usualProfit(
-            "best|worst flip|buy:plural? !loss|sale, highest|lowest+unit !sale",
+            "best|worst flip|buy:plural? sell|buy:to? !loss|sale, highest|lowest+unit !sale",
         ),
         usualProfit("should buy|sell?"),
         ...EVERY_MEASURE,

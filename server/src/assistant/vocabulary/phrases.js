@@ -16,7 +16,7 @@ export const PHRASES = {
     how: `how( bad| good| well| am i tracking)?, perform, summary, summari[sz]e, overview, recap, stat, number,
         figure, report, rundown, snapshot, tell me about, how (is )?my month, status, detail, result, info,
         information, update, good, bad`,
-    show: "show, see, any, sort, look up, pull up, list of, display, view my, list (out|me)",
+    show: "show, find me, see, any, sort, look up, pull up, list of, display, view my, list (out|me)",
     total: "total, sum, combined, together, altogether, add(ed)? up( to)?",
     money: "money, dollar, capital",
     item: "(new )?item, something, everything, it all, all of it",
@@ -34,6 +34,7 @@ export const PHRASES = {
     not: `not( counting| including| entered)?, no, miss, unknown, blank, except, excluding, exclude, without,
         beside, other than, (apart|aside) from, outside( of)?, (everything|everywhere|all) but`,
     only: "only, just",
+    me: "me",
 
     // Prepositions
     on: "on, in, of, about, during, via, through, (back|over) (in|on)",
@@ -83,7 +84,7 @@ export const PHRASES = {
     delisted: "marked (as )?unsold, delisted",
     stale: `stale, dead ?(inventory|stock|weight), old, aging, slow (mover|move), (collecting|gathering) dust,
         too long, forever, (for )?a (while|long time), slow( seller| sell| to sell)?`,
-    loss: "lose money, loss, l, unprofitable, negative( profit)?, bad (buy|flip), (below|under|less than) (cost|(what )?i pay), in the red",
+    loss: "lose (me )?money, loss, l, unprofitable, negative( profit)?, bad (buy|flip), (below|under|less than) (cost|(what )?i pay), in the red",
     profitable: "profitable",
     noCost: "(need|forget to (add|enter)) (a |the )?cost",
     unclear: "(for )?more than (i pay|it cost|they cost|cost), my cut",
@@ -99,7 +100,7 @@ export const PHRASES = {
     beforeFees: "(before|without|not counting|excluding) (any |my |the )?fee",
     revenue:
         "revenue, gross( sale| revenue| income)?, in dollar, turnover, sale volume, in sale",
-    payout: "payout, pay me, get pay( out)?, been pay, net (sale|revenue)",
+    payout: "payout, pay me, (get|been) pay( out)?( by)?, net (sale|revenue)",
     roi: "roi( percent)?, (rate of )?(return|roi), returns? on (my )?(investment|money), bang for (my|the) dollar",
     margin: "(gross )?(profit )?margin( percent)?",
     fees: `(sell |seller |final value |platform |marketplace |take in )?fee, commission, cut, (do it )?cost (me )?to sell,
@@ -218,8 +219,8 @@ export const PHRASES = {
         should i (work on|prioriti[sz]e)( listing)?( first| next| today)?`,
     bin: `what (bin|shelf|tote|box|sku), (bin|sku) number, sku, stored, located, where (can|do) i find the,
         where did i (put|store|leave), (storage|bin) location, what (bin|shelf) (did|do) i (put|keep|store)`,
-    tax: `tax( time| season| purpose| return| prep| year| item)?, (file|filing|ready for) (my )?tax, schedule c, self assessment,
-        (send (to )?my )?(accountant|cpa|bookkeeper), for (my )?1099,
+    tax: `tax( time| season| purpose| return| prep| year| item)?, schedule c, self assessment,
+        ((what do i need to )?file|filing|ready for) (my )?tax, (send (to )?my )?(accountant|cpa|bookkeeper), for (my )?1099,
         (year end|end of year|annual|yearly|year) (summary|number|report|total)`,
 };
 
@@ -238,14 +239,14 @@ export const EXPENSE_PHRASES = {
 };
 
 /** A word belongs here only if it can never change an answer. */
-export const FILLER = `i, me, my, a, the, is, are, am, be, been, being, do, did, have, that (i|is|are|have|did), (is|are) there,
-    do it take, (of )?mine, for me, ((at|in) )?all, all of, some, one, single, whole, entire, full, grand, (kind|sort) of,
+export const FILLER = `i, my, a, the, is, are, am, be, been, being, do, did, have, that (i|is|are|have|did), (is|are) there,
+    do it take( me)?, (of )?mine, for me, ((at|in) )?all, all of, some, one, single, whole, entire, full, grand, (kind|sort) of,
     so, so far, yet, still, already, now, right now, (up to|until|as of) (right )?now, currently, current, at the moment, rn,
     actually, actual, really, even, exactly, exact, roughly, approx, approximately, very, wise,
     look(ing)?( like)?, come( (out )?to)?, running, run, working, shaping up, stand(ing)?, entered, issued, received?,
     log(ged)?, recorded, hit, complete(d)?, manage(d)? to, able to, tend to, rack(ed)? up, end(ed)? up,
     (can|will|do) you, can i (see|get|have), i (want|need|(will )?like) to (know|see), want, wanna( see)?, help me( with)?,
-    tell, give, let, know, check, find out, figure out, work out, calculate, wondering, curious, remind,
+    (tell|give|let|remind)( me)?, know, check, find out, figure out, work out, calculate, wondering, curious,
     please, pls, plz, thank( you)?, thx, hey, hi, hello, yo, good (morning|afternoon|evening), ok, okay, cool, nice, great,
     lol, bro, dude, um, hmm, oh, wait, well, btw, honestly, quick( question)?, real quick, or not, or what, tagworth,
     someone, somebody, anyone, anybody,

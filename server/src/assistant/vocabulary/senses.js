@@ -5,6 +5,8 @@ const YES_OR_NO = "edge+any:afterVerb !asking";
 const ONE_ITEM = "item|sale|flip|buy:singular";
 const RANKS_GROUPS = `rank !group !rank+${ONE_ITEM} !rank+any+${ONE_ITEM}`;
 const COSTS = "cost|pay|cogs|fees|shipping|expense|return|refund|loss";
+const NOT_TO_A_NAME =
+    "sell|soldPrice|buy|list|make|cost|lose|refund|return|donated";
 const GOODS = "edge|goods|name|dates|held|list|buy|what|howMany|show";
 
 export const SENSES = {
@@ -18,12 +20,14 @@ export const SENSES = {
     "What are my margins like?": "[like]+edge|on|for|period what =>",
     "Profit on shoes": "[on]+any =>",
     "Profit for March": "[for]+any !buy|goods+for+sourceName =>",
-    "Profit from shoes": "[from]+any !from+fees|shipping|expense =>",
+    "Profit from shoes":
+        "[from]+any !from+fees|shipping|expense !list+from+platformName =>",
     "Spending at Goodwill":
         "[at]+any !sell|donated|return+at+sourceName !sell+any+at+sourceName =>",
     "What did I make off shoes?": "make|profit|money+[off]+name|goods|sale =>",
     "The sale with the best ROI": "[with]+not|rank|bounds|percentBounds =>",
-    "What did I make with shoes?": "make|profit|how|roi+[with]+name|goal =>",
+    "What did I make with shoes?":
+        "make|profit|how|roi|rank+[with]+name|goal =>",
     "Fees as a percent": "[as]+percent =>",
     "Compare eBay with Poshmark":
         "[and|to|with]+name|period vs !name|period+vs+name|period => vs",
@@ -39,6 +43,9 @@ export const SENSES = {
     "Fees paid to eBay": "pay|fees+[to]+platformName =>",
 
     // Small words
+    "What did shipping cost me?":
+        "show|get|take|lose|cost|shipping|profit|net+[me] =>",
+    "How is eBay performing?": "[how:perform|performing|performed] how:how =>",
     "List my sales": "edge+[list|make:list|pull]+any !edge+any:i => show",
     "Only on eBay": "edge+[only]+filter => and",
     "This year only": "filter+[only]+edge =>",
@@ -58,6 +65,7 @@ export const SENSES = {
     "Number sold": "[how:number]+sell|list|buy|return => howMany",
     "My last return": "howMany|show|end+[roi:return:bare] => return",
     "My best performing brand": "rank+[how] =>",
+    "Which brand performs best?": "group+[how]+rank =>",
     "My Goodwill haul": "filter+[haul] => buy",
     "What do I make on a sale?": "[sale:a:on|from|is] => average sale",
     "Cost of goods": "[cost+item:goods] => cogs",
@@ -85,6 +93,7 @@ export const SENSES = {
     // Loose verbs
     "How many sales did I record?":
         "[best|worst|highest|group|where|percent:verb] => unclear",
+    "What left my inventory?": "[left]+stock:my|the !stock:attached => unclear",
     "How much did I get from eBay?":
         "howMuch|money+[get]+platformName => payout",
     "What did I get at Goodwill?":
@@ -100,7 +109,7 @@ export const SENSES = {
     "What sold for a profit?": "[soldPrice+profit] !rank => sell profitable",
     "What sold for a loss?": "[soldPrice]+loss => sell",
     "Did anyone return anything?": "[roi:return]+show|goods:bare => return",
-    "How many orders came in?": "[takeIn] howMany|figure => make",
+    "How many orders came in?": "[takeIn] howMany|figure =>",
     "What did I bring in?": "[takeIn] => revenue",
     "How much did I keep?": "howMuch|money|what+[keep:i] => profit",
     "What did I spend on stock?": "[onStock] pay => buy",
@@ -110,23 +119,27 @@ export const SENSES = {
     "What was I paid by eBay?": "[pay:paid+by]+platformName => payout",
     "What did eBay pay?":
         "platformName|platform+[pay:bare] !pay:spend|spent !platformName:is !fees|shipping => payout",
+    // The records say what the owner did, not what a platform, a store or an item did.
+    "What did Goodwill buy?":
+        "name|period|held:subject+[buy|pay|list|refund:bare:singular] => unclear",
     "What did I pay eBay?":
         "[pay]+platformName !fees|shipping|held|list => fees",
+    "What was I charged for shipping?": "[charge]+shipping => cost",
     "What cut does eBay take?": "[take|charge|keep] fees => cost",
     "What did eBay take?":
         "platformName|platform+[take|charge|keep|cost] !fees|shipping => fees",
     "The cost of selling": "[cost|pay|price+sell:selling] => fees",
     "The cheapest platform":
         "[price] rank platform !average !sell|sale|item|held|list => fees",
-    // The records say what the owner did, not what a platform, a store or an item did.
-    "What did Goodwill buy?":
-        "name|period|held:subject+[buy|pay|list|refund:bare:singular] => unclear",
+    "The cheapest store":
+        "[price] rank source|vs source|sourceName !sell|sale|held|list => average cost",
     "What did Goodwill sell?":
         "sourceName:subject+[sell|fees|payout] => unclear",
     "How much did eBay make?":
         "platformName:afterVerb+[make] !make:toMe !vs|rank|revenue|profit => unclear",
-    "What did I sell Goodwill?":
-        "sell|soldPrice|pay+[sourceName:bare] sell|soldPrice|fees|shipping !sourceName+goods|buy => unclear",
+    "What did I sell Goodwill?": `${NOT_TO_A_NAME}:i+[platformName|sourceName:bare]+edge|period => unclear`,
+    "What did I pay Goodwill in fees?":
+        "pay+[sourceName:bare] fees|shipping|refund => unclear",
 
     // Gains and losses
     "What did I lose on returns?":
