@@ -107,8 +107,12 @@ export function tombstoneOf(kind, record, deletedAt) {
 
 /** The notices whose values the phone still showed when it made an edit on top of them. */
 export const noticesBehind = (kind, { base }, notices) =>
-    notices.filter(({ setAside }) =>
-        isEmpty(changedValues(kind, base, setAside)),
+    notices.filter(({ reason, setAside, snapshot }) =>
+        isEmpty(
+            reason === "deleted"
+                ? unseenValues(kind, base, snapshot)
+                : changedValues(kind, base, setAside),
+        ),
     );
 
 function mergeAdd(kind, record, { recordId, fields, updatedAt }) {
@@ -134,10 +138,7 @@ function mergeChange(kind, record, edit, notices) {
 
 function mergeDelete(kind, record, edit, notices) {
     const { base, updatedAt } = edit;
-    const settled = noticesBehind(kind, edit, notices).filter(
-        ({ reason, snapshot }) =>
-            reason !== "deleted" || isEmpty(unseenValues(kind, base, snapshot)),
-    );
+    const settled = noticesBehind(kind, edit, notices);
     if (record.deletedAt) return { record, settled };
 
     const edited = filterValues(kind, record, path => path in record.editedAt);

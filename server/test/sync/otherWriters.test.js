@@ -122,6 +122,18 @@ test("a second phone's delete, which also missed the refund, leaves the notice",
     assert.deepEqual(subjectsOf(phone.notices()), ["items"]);
 });
 
+test("a second phone's edit and delete, which also missed the refund, leave the notice", async t => {
+    const seller = await sellerWith(server, SALE);
+    const phone = await offlinePhone(t, server, seller);
+    const other = await offlinePhone(t, server, seller);
+    await seller.import(PART_REFUND);
+    await deleteItem(phone, phone.records());
+    await other.editItem(other.records().items[0].id, { notes: "Posted" });
+    await deleteItem(other, other.records());
+    await reconnectAll(phone, other);
+    assert.deepEqual(subjectsOf(phone.notices()), ["items"]);
+});
+
 test("a second phone's undo, which also missed the label, leaves the notice", async t => {
     const seller = await sellerWith(server, SALE);
     const phone = await offlinePhone(t, server, seller);
