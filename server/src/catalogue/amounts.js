@@ -92,11 +92,3 @@ function termOf([, number, ...units]) {
 export function measureOf(term) {
     return { value: parseFloat(term), unit: term.replace(/^[\d.]+/, "") };
 }
-
-/** Whether `number` is a size or a capacity without its unit: the 13 of a 13.3-inch laptop. */
-export function isShortFor(number, term) {
-    return (
-        term.startsWith(number) &&
-        /^(\d+)(\.\d)?(in|mm|gb)$/.exec(term)?.[1] === number
-    );
-}

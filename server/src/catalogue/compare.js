@@ -1,5 +1,6 @@
 // What makes two listings different products, however many words they share.
-import { isShortFor, measureOf } from "./amounts.js";
+import { measureOf } from "./amounts.js";
+import { isShortFor } from "./bareNumbers.js";
 import { CONSOLE } from "./gameSystems.js";
 import {
     isChild,
@@ -85,14 +86,15 @@ export function saysAll({ lacking, implied }) {
 }
 
 /** "Spider-Man" and "Spiderman" say the same, as do "64" and "64GB". */
-export function termsOnlyIn({ terms }, other) {
+export function termsOnlyIn(product, other) {
+    const { terms } = product;
     const theirs = other.terms;
     const isSaid = (term, at) =>
         theirs.some(
             (their, place) =>
                 their === term ||
-                isShortFor(term, their) ||
-                isShortFor(their, term) ||
+                isShortFor(term, their, product) ||
+                isShortFor(their, term, other) ||
                 isJoinOf(their, terms[at - 1], term) ||
                 isJoinOf(their, term, terms[at + 1]) ||
                 isJoinOf(term, their, theirs[place + 1]),

@@ -23,6 +23,8 @@ const SAME_PRODUCTS = [
         "MacBook Air 13 2017",
         'MacBook Air 13.3" 2017',
     ],
+    ["gives a capacity's unit", "Steam Deck 512", "Steam Deck 512GB"],
+    ["gives a zoom's unit", "Canon EF-S 18-55", "Canon EF-S 18-55mm"],
     ["leaves out the unit", "Nikon Nikkor 50mm lens", "Nikon Nikkor 50 lens"],
     ["spells the generation otherwise", "Sony A7 Mark 2", "Sony A7II body"],
 ];

@@ -92,6 +92,17 @@ const OTHER_PRODUCTS = [
         "Wacom stylus",
         "Wacom MobileStudio Core i7 Quadro 16GB RAM 512GB SSD 15 inch UHD stylus",
     ],
+    ["a capacity with its model's number", "iPhone 16", "iPhone 16GB"],
+    [
+        "a film format with its model's number",
+        "Olympus 35 camera",
+        "Olympus Stylus 35mm camera",
+    ],
+    [
+        "a zoom that ends where it begins",
+        "Canon 55-250 lens",
+        "Canon 18-55mm lens",
+    ],
     ["a sequel", "Shrek Widescreen DVD", "Shrek 2 Widescreen DVD"],
     [
         "another capacity",
