@@ -1,14 +1,9 @@
 // What makes two listings different products, however many words they share.
 import { measureOf } from "./amounts.js";
 import { isShortFor } from "./bareNumbers.js";
+import { otherAgeOf } from "./children.js";
 import { CONSOLE } from "./gameSystems.js";
-import {
-    isChild,
-    isFashionBrand,
-    isWearable,
-    listedBrand,
-    listedKind,
-} from "./lexicon.js";
+import { listedBrand, listedKind } from "./lexicon.js";
 import { readProduct } from "./listing.js";
 import { stemOf } from "./tokens.js";
 import { EMPTY_VOCABULARY } from "./vocabulary.js";
@@ -60,7 +55,7 @@ export function compareProducts(wanted, other, vocabulary) {
         ...marksOf(other, added),
         ...marksOf(wanted, lacking),
         ...unlessImplied.filter(term => !implied.has(term)),
-        ...conflictsOf(wanted, other, lacking),
+        ...conflictsOf(wanted, other, lacking, added),
         ...otherSubjectOf(wanted, other, added),
         ...mereDetailOf(wanted, other),
     ];
@@ -170,12 +165,12 @@ function essentialsOf(product) {
 }
 
 /** What both listings state, and state differently. */
-function conflictsOf(wanted, other, lacking) {
+function conflictsOf(wanted, other, lacking, added) {
     const conflicts = [];
     if (areOtherKinds(wanted, other)) conflicts.push(other.kind);
     if (areOtherQuantities(wanted, other)) conflicts.push("lot");
-    if (Boolean(childOf(wanted)) !== Boolean(childOf(other)))
-        conflicts.push(childOf(wanted) ?? childOf(other));
+    const age = otherAgeOf(wanted, other, [...lacking, ...added]);
+    if (age) conflicts.push(age);
     if (
         wanted.years.length > 0 &&
         wanted.years.every(year => lacking.includes(year))
@@ -201,12 +196,6 @@ export function areOtherKinds(wanted, other) {
     return (
         !other.kinds.includes(wanted.kind) || !wanted.kinds.includes(other.kind)
     );
-}
-
-/** The term that makes a garment or a shoe a child's, if any. */
-function childOf({ terms, brands, kind }) {
-    const isWorn = kind ? isWearable(kind) : brands.some(isFashionBrand);
-    return isWorn ? terms.find(isChild) : undefined;
 }
 
 function areOtherQuantities(wanted, other) {

@@ -86,6 +86,12 @@ export const isWearable = term =>
     ["Clothing", "Shoes"].includes(listedKind(term)?.category);
 export const isFashionBrand = term =>
     Boolean(listedBrand(term)?.isFashion || listedBrand(term)?.isCollaborator);
+/** A fashion label or one of its lines, but no maker of watches or jewelry. */
+export function isClothingBrand(term) {
+    const maker = listedBrand(term)?.maker;
+    const label = maker ? termOf(maker) : term;
+    return isFashionBrand(label) && !listedBrand(label).isJeweler;
+}
 export const isChild = term => childTerms.has(term);
 export const isComponent = term => COMPONENTS.some(({ name }) => name === term);
 /** The listed line that a word names without its maker: "genesis" gives Sega Genesis. */

@@ -10,7 +10,7 @@ import { listedKind } from "./lexicon.js";
 import { tokensOf } from "./tokens.js";
 
 /** Raise it with any change to the lists or the reader, and `npm run migrate` reads the store again. */
-export const READER_VERSION = 2;
+export const READER_VERSION = 3;
 
 /**
  * What a title sells, in terms. Sellers' chatter is in none of its fields.
@@ -37,7 +37,7 @@ export const READER_VERSION = 2;
 /**
  * @typedef {object} Listing
  * @property {Product} product
- * @property {?string} size A shoe or a shirt is the same product in any size.
+ * @property {?string} size A shoe or a shirt is the same product in any adult size.
  * @property {?("new"|"used"|"broken")} condition
  */
 

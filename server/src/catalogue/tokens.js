@@ -1,5 +1,6 @@
 // Gives each stretch of a title its role.
 import { amountAt } from "./amounts.js";
+import { withChildren } from "./children.js";
 import { inContext, isMaker } from "./context.js";
 import { listedBrand, phraseAt } from "./lexicon.js";
 import { isNumber, splitWords } from "./words.js";
@@ -28,7 +29,7 @@ export function tokensOf(title) {
         const amount = amountAt(title, start);
         tokens.push(...(amount ? [amount] : tokensAt(words, at, tokens)));
     }
-    return withVariants(inContext(tokens, title), title);
+    return withChildren(withVariants(inContext(tokens, title), title), title);
 }
 
 /** A word `isJoined` to the one before it if at most a hyphen parts them. */

@@ -3,6 +3,7 @@ import { test } from "node:test";
 import fc from "fast-check";
 import { isSameProduct } from "../../src/catalogue/compare.js";
 import { readListing, readProduct } from "../../src/catalogue/listing.js";
+import { BRANDS } from "../../src/catalogue/lists/brands.js";
 import { nameIn } from "../../src/catalogue/names.js";
 
 test("sellers' chatter is in no field of a product", () => {
@@ -178,4 +179,12 @@ test("any text reads into terms that a search needs no quoting for", () => {
         ),
         { seed: 13, numRuns: 1000 },
     );
+});
+
+test("every listed brand is read as one brand", () => {
+    const misread = BRANDS.filter(
+        ({ name }) => readListing(name).product.brands.length !== 1,
+    );
+
+    assert.deepEqual(misread, []);
 });

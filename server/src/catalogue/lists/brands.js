@@ -16,7 +16,9 @@ const FASHION = entries(`
     Saint Laurent / Yves Saint Laurent / YSL, Samsonite, Skechers, Stetson, Steve Madden, Stone Island,
     The North Face / North Face / TNF, Tiffany & Co / Tiffany Co / Tiffany, Timberland, Tommy Bahama,
     Tommy Hilfiger / Hilfiger, Tory Burch, True Religion, Tumi, UGG, Under Armour / Under Armor / UA, Uniqlo, Vans,
-    Vera Bradley, Versace, Victoria's Secret, Vineyard Vines, Woolrich, Wrangler, Zara,
+    Vera Bradley, Versace, Victoria's Secret, Vineyard Vines, Woolrich, Wrangler, Zara`);
+
+const JEWELERS = entries(`
     Bulova, Cartier, Casio, Citizen, David Yurman, Fossil, James Avery, Kendra Scott, Omega, Pandora, Rolex, Seiko,
     Swarovski, Swatch, TAG Heuer, Timex`);
 
@@ -79,10 +81,11 @@ const linesOf = (byMaker, traits) =>
 
 /**
  * @type {{name: string, spellings: string[], maker?: string, isFashion?: boolean,
- *     isCollaborator?: boolean, isGameSystem?: boolean}[]}
+ *     isJeweler?: boolean, isCollaborator?: boolean, isGameSystem?: boolean}[]}
  */
 export const BRANDS = [
     ...FASHION.map(brand => ({ ...brand, isFashion: true })),
+    ...JEWELERS.map(brand => ({ ...brand, isFashion: true, isJeweler: true })),
     ...COLLABORATORS.map(brand => ({ ...brand, isCollaborator: true })),
     ...OTHERS,
     ...linesOf(LINES),

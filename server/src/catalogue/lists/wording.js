@@ -21,7 +21,7 @@ export const CHATTER = entries(`
     colour, size, sz, in box, boxed, original box, with box, no box, without box, with tags, never, factory, standard,
     walmart, gamestop, best buy, windows 10 pro, win 10 pro, windows 11 pro, win 11 pro, plus size`);
 
-/** Descriptors that make a garment or a shoe a child's. */
+/** Descriptors that make a thing a child's: see children.js. */
 export const CHILDREN = entries(
     "kids / child / children, boys, girls, baby / infant, toddler, youth",
 );
@@ -30,8 +30,8 @@ export const CHILDREN = entries(
 export const DESCRIPTORS = entries(`
     men / man / male, women / woman / ladies / lady, adult, unisex,
     black / blk, white, grey / gray, red, blue / baby blue, green, yellow, orange, pink / baby pink, purple, brown,
-    beige, navy, tan, khaki,
-    olive, cream, ivory, charcoal, burgundy, maroon, teal, gold, silver, clear, multicolor / multi, dark, light,
+    beige, navy, tan, khaki, olive, cream, ivory, charcoal, burgundy, maroon, teal, gold, silver, clear,
+    multicolor / multi, dark, light, alpaca / baby alpaca,
     sterling, leather, suede, wool, cashmere, cotton, silk, linen, denim, fleece, flannel, nylon, polyester, canvas, mesh,
     knit, cable knit, wood / wooden, oak, metal, steel, stainless, iron, brass, copper, chrome, plastic, ceramic,
     porcelain, glass, old, antique, retro, classic, modern, casual, athletic, solid, striped / stripe, plaid, floral,
