@@ -49,7 +49,7 @@ export function compareProducts(wanted, other, vocabulary) {
         ...essentialsOf(wanted).filter(term => lacking.includes(term)),
         ...formsOnlyIn(wanted, other),
         ...formsOnlyIn(other, wanted),
-        ...(saysAll({ lacking, implied }) ? [] : linesAmong(added)),
+        ...otherLinesOf(wanted, { lacking, added, implied }),
     ];
     const differences = [
         ...marksOf(other, added),
@@ -57,7 +57,7 @@ export function compareProducts(wanted, other, vocabulary) {
         ...unlessImplied.filter(term => !implied.has(term)),
         ...conflictsOf(wanted, other, lacking, added),
         ...otherSubjectOf(wanted, other, added),
-        ...mereDetailOf(wanted, other),
+        ...mereDetailOf(wanted, other, implied),
     ];
     return { lacking, added, implied, differences: [...new Set(differences)] };
 }
@@ -120,8 +120,13 @@ function marksOf(product, own) {
 }
 
 /** A product line that stands in place of a wanted word: a "Nike Air Jordan Mid" is no "Nike Court Mid". */
-function linesAmong(terms) {
-    return terms.filter(term => listedBrand(term)?.maker);
+function otherLinesOf({ models }, comparison) {
+    const { lacking, added } = comparison;
+    // A shared model number says which product it is, whatever line a seller adds.
+    const sharesModel = models.length > 0 && !lacking.includes(models[0]);
+    if (sharesModel || saysAll(comparison)) return [];
+
+    return added.filter(term => listedBrand(term)?.maker);
 }
 
 /** Lots are compared by their quantities. */
@@ -227,15 +232,21 @@ function otherSubjectOf(wanted, other, added) {
 }
 
 /** A "Ryzen 5" or a "ThinkPad stylus" is no laptop that has one in its specification. */
-function mereDetailOf(wanted, { terms, models, measures }) {
-    const isSpecification = measures.length > 1;
+function mereDetailOf(wanted, other, implied) {
+    const isSpecification = other.measures.length > 1;
     if (!isSpecification || !isTerse(wanted) || wanted.kind) return [];
 
     const last = wanted.terms.at(-1);
     const endsLate =
-        wanted.names.includes(last) && terms.indexOf(last) >= PART_REACH;
-    const followsModel =
-        terms.findIndex(term => wanted.terms.includes(term)) >
-        terms.indexOf(models[0]);
-    return endsLate || (models.length > 0 && followsModel) ? [last] : [];
+        wanted.names.includes(last) && other.terms.indexOf(last) >= PART_REACH;
+    return endsLate || followsOtherModel(wanted, other, implied) ? [last] : [];
+}
+
+/** A model number that comes first is another thing's, unless the brand is the wanted one: "Apple A1566 iPad". */
+function followsOtherModel(wanted, { terms, brands, models }, implied) {
+    const isWanted = term => wanted.terms.includes(term);
+    if (models.length === 0 || isWanted(brands[0]) || implied.has(brands[0]))
+        return false;
+
+    return terms.findIndex(isWanted) > terms.indexOf(models[0]);
 }

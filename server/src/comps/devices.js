@@ -20,7 +20,9 @@ export function withoutDevices(rated, { wanted, candidates }) {
                 isDevice(product, deviceTerms) &&
                 areUnrelated(wanted.product, product),
         )
-        .flatMap(({ sales }) => sales.map(sale => ({ sale })));
+        .flatMap(({ product, sales }) =>
+            sales.map(sale => ({ product, sale })),
+        );
     if (devices.length === 0) return rated;
 
     const least = MARGIN.below * priceAt(0.25, devices);
@@ -28,7 +30,7 @@ export function withoutDevices(rated, { wanted, candidates }) {
         ({ sale, hasBarcode }) => !hasBarcode && sale.soldPrice >= least,
     );
     const suspect = asDear.filter(
-        sale => sale.isOther || describesDevice(sale, deviceTerms),
+        sale => sale.isOther || describesDevice(sale, deviceTerms, devices),
     );
     const areDevices =
         asDear.length <= MAX_SHARE * devices.length &&
@@ -50,13 +52,17 @@ function isDevice({ terms, kind, parts, forms }, deviceTerms) {
     );
 }
 
-/** Whether a listing goes on from the device's name with words of its own, rather than with the accessory. */
-function describesDevice({ product, comparison }, deviceTerms) {
-    const { terms } = product;
+/** Whether a listing goes on from the device's name as the `devices` might, and only then comes to the accessory. */
+function describesDevice({ product, comparison }, deviceTerms, devices) {
+    const { terms, measures } = product;
     const nameEnd = terms.findLastIndex(term => deviceTerms.includes(term));
-    const after = terms.slice(nameEnd + 1);
+    const [next, ...rest] = terms.slice(nameEnd + 1);
+    const isOfDevice =
+        measures.includes(next) ||
+        devices.some(device => device.product.terms.includes(next));
     return (
-        comparison.added.includes(after[0]) &&
-        after.some(term => !comparison.added.includes(term))
+        isOfDevice &&
+        comparison.added.includes(next) &&
+        rest.some(term => !comparison.added.includes(term))
     );
 }

@@ -35,14 +35,20 @@ test("a plainly named accessory can sell for as much as its device", async () =>
     assert.equal((await lookUp("ps4 wheel")).compCount, 3);
 });
 
+test("an accessory that is described as no device is keeps its price", async () => {
+    await sell("PlayStation 4 Wireless Scuf Controller", pricesFrom(170, 5));
+
+    assert.equal((await lookUp("ps4 scuf controller")).compCount, 5);
+});
+
 test("an accessory that often sells for as much as its device has that price", async () => {
-    await sell("PlayStation 4 Scuf Controller", pricesFrom(170, 10));
+    await sell("PlayStation 4 Black Scuf Controller", pricesFrom(170, 10));
 
     assert.equal((await lookUp("ps4 controller")).compCount, 10);
 });
 
 test("an accessory that sells for far more than its device has that price", async () => {
-    await sell("PlayStation 4 Fanatec Wheel", pricesFrom(600, 3));
+    await sell("PlayStation 4 Black Fanatec Wheel", pricesFrom(600, 3));
 
     assert.equal((await lookUp("ps4 wheel")).compCount, 3);
 });

@@ -26,6 +26,16 @@ const SAME_PRODUCTS = [
     ["gives a capacity's unit", "Steam Deck 512", "Steam Deck 512GB"],
     ["gives a zoom's unit", "Canon EF-S 18-55", "Canon EF-S 18-55mm"],
     ["leaves out the unit", "Nikon Nikkor 50mm lens", "Nikon Nikkor 50 lens"],
+    [
+        "leads with its part number",
+        "iPad Air 2",
+        'Apple A1566 iPad Air 2 64GB 9.7"',
+    ],
+    [
+        "adds its model's line",
+        "Sony D-171 CD player black",
+        "Sony Discman D-171 CD player",
+    ],
     ["spells the generation otherwise", "Sony A7 Mark 2", "Sony A7II body"],
 ];
 
