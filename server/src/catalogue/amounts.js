@@ -14,6 +14,9 @@ const SIZE = anyOf(
 
 const PRICE_OR_SHARE = anyOf(`(?<=[$£€])${NUMBER}`, `${NUMBER} ?%`);
 
+// Without it, the apertures "f/1.8", "F1.8" and "1:1.8" all read as "1.8".
+const APERTURE_PREFIX = /(?<![a-z\d])(?:f\/?|1:) ?(?=\d[.,]\d)/iy;
+
 const QUANTITY = anyOf(
     String.raw`(?:lot|set|pack|box|bundle|case) of \(?(\d+)`,
     String.raw`(\d{1,2})[ -]?(?:pack|pk|pairs?)`,
@@ -60,7 +63,7 @@ export function amountAt(title, start) {
     };
     const spanOf = match => ({ start, end: start + match[0].length });
 
-    const figure = matchOf(PRICE_OR_SHARE);
+    const figure = matchOf(PRICE_OR_SHARE) ?? matchOf(APERTURE_PREFIX);
     if (figure) return { role: "chatter", term: figure[0], ...spanOf(figure) };
 
     const size = matchOf(SIZE);

@@ -1,7 +1,6 @@
 // Sellers leave out a measure's unit, but a bare number is as often a model: an "iPhone 16" is no 16 GB iPhone.
-import { termOf } from "./lexicon.js";
+import { LENS } from "./lenses.js";
 
-const LENS = termOf("camera lens");
 // A smaller number is a generation or a screen's size.
 const LEAST_GIGABYTES = 32;
 

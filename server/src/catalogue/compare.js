@@ -3,6 +3,7 @@ import { measureOf } from "./amounts.js";
 import { isShortFor } from "./bareNumbers.js";
 import { otherAgeOf } from "./children.js";
 import { CONSOLE } from "./gameSystems.js";
+import { isLensOf, mayBeAperture } from "./lenses.js";
 import { listedBrand, listedKind } from "./lexicon.js";
 import { readProduct } from "./listing.js";
 import { stemOf } from "./tokens.js";
@@ -166,13 +167,17 @@ function essentialsOf(product) {
             beforeKind.includes(term) ||
             !/^\d\d?(\.5)?$/.test(term),
     );
-    return leadingOf(product, [...brands, ...name, ...(model ? [model] : [])]);
+    const numbers = models.filter(
+        term => term === model || mayBeAperture(term),
+    );
+    return leadingOf(product, [...brands, ...name, ...numbers]);
 }
 
 /** What both listings state, and state differently. */
 function conflictsOf(wanted, other, lacking, added) {
     const conflicts = [];
-    if (areOtherKinds(wanted, other)) conflicts.push(other.kind);
+    if (areOtherKinds(wanted, other) || isLensOf(wanted, other))
+        conflicts.push(other.kind);
     if (areOtherQuantities(wanted, other)) conflicts.push("lot");
     const age = otherAgeOf(wanted, other, [...lacking, ...added]);
     if (age) conflicts.push(age);

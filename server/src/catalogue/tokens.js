@@ -27,7 +27,9 @@ export function tokensOf(title) {
     for (const [at, { start }] of words.entries()) {
         if (start < (tokens.at(-1)?.end ?? 0)) continue;
         const amount = amountAt(title, start);
-        tokens.push(...(amount ? [amount] : tokensAt(words, at, tokens)));
+        tokens.push(
+            ...(amount ? [amount] : tokensAt(words, at, tokens, title)),
+        );
     }
     return withChildren(withVariants(inContext(tokens, title), title), title);
 }
@@ -42,10 +44,10 @@ function withJoints(words, title) {
     }));
 }
 
-function tokensAt(words, at, before) {
+function tokensAt(words, at, before, title) {
     const { word, start, end } = words[at];
     const phrase = phraseAt(words, at);
-    if (opensCode(words, at, phrase, before)) return codeAt(words, at);
+    if (opensCode(words, at, phrase, before, title)) return codeAt(words, at);
     if (phrase && !repeatsBrand(phrase, before)) {
         const last = words[at + phrase.length - 1];
         return phrase.meaning.map(({ role, term }) => ({
@@ -68,11 +70,13 @@ function repeatsBrand({ meaning: [{ role, term }] }, before) {
     );
 }
 
-function opensCode(words, at, phrase, before) {
+function opensCode(words, at, phrase, before, title) {
     const [{ word }, next] = words.slice(at, at + 2);
     if (phrase?.length > 1) return false;
     if (isNumber(word)) return !phrase || isSuffix(words, at + 1);
     if (word.length > CODE_LETTERS || !isNumber(next?.word)) return false;
+    // "EF 50mm" is a name and a measure.
+    if (!next.isJoined && amountAt(title, next.start)) return false;
 
     if (!phrase) return next.isJoined || !/^[smlx]$/.test(word);
 

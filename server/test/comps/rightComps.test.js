@@ -36,6 +36,21 @@ const SAME_PRODUCTS = [
         "Sony D-171 CD player black",
         "Sony Discman D-171 CD player",
     ],
+    [
+        "writes the aperture with an f",
+        "Canon 50mm 1.8 STM",
+        "Canon 50mm f/1.8 STM",
+    ],
+    [
+        "writes the aperture as a ratio",
+        "Canon 50mm F1.8 STM",
+        "Canon 50mm 1:1.8 STM",
+    ],
+    [
+        "puts its mount before its focal length",
+        "Canon 50mm 1.8 STM",
+        "Canon EF 50mm 1.8 STM",
+    ],
     ["spells the generation otherwise", "Sony A7 Mark 2", "Sony A7II body"],
 ];
 

@@ -93,6 +93,12 @@ const OTHER_PRODUCTS = [
         "Canon 55-250 lens",
         "Canon 18-55mm lens",
     ],
+    ["a faster lens", "Canon EF 50mm f/1.8 lens", "Canon EF 50mm f/1.4 lens"],
+    [
+        "a camera that came with the lens",
+        "Canon FD 50mm 1.8",
+        "Canon AE-1 camera FD 50mm 1.8",
+    ],
     ["a sequel", "Shrek Widescreen DVD", "Shrek 2 Widescreen DVD"],
     [
         "another capacity",
