@@ -29,9 +29,15 @@ export function withoutDevices(rated, { wanted, candidates }) {
     const asDear = rated.filter(
         ({ sale, hasBarcode }) => !hasBarcode && sale.soldPrice >= least,
     );
-    const suspect = asDear.filter(
-        sale => sale.isOther || describesDevice(sale, deviceTerms, devices),
-    );
+    // Beside an accessory's own name, a word is the device's only if its listings use it too.
+    const mayBeOfDevice = (term, { measures }) =>
+        wanted.product.names.length === 0 ||
+        measures.includes(term) ||
+        devices.some(({ product }) => product.terms.includes(term));
+    const suspect = asDear.filter(sale => {
+        const term = termAfterDevice(sale, deviceTerms);
+        return sale.isOther || (term && mayBeOfDevice(term, sale.product));
+    });
     const areDevices =
         asDear.length <= MAX_SHARE * devices.length &&
         suspect.length >= asDear.length / 2 &&
@@ -52,17 +58,14 @@ function isDevice({ terms, kind, parts, forms }, deviceTerms) {
     );
 }
 
-/** Whether a listing goes on from the device's name as the `devices` might, and only then comes to the accessory. */
-function describesDevice({ product, comparison }, deviceTerms, devices) {
-    const { terms, measures } = product;
+/** The term of its own, if any, with which a listing goes on from the device's name before it comes to the accessory. */
+function termAfterDevice(
+    { product: { terms }, comparison: { added } },
+    deviceTerms,
+) {
     const nameEnd = terms.findLastIndex(term => deviceTerms.includes(term));
     const [next, ...rest] = terms.slice(nameEnd + 1);
-    const isOfDevice =
-        measures.includes(next) ||
-        devices.some(device => device.product.terms.includes(next));
-    return (
-        isOfDevice &&
-        comparison.added.includes(next) &&
-        rest.some(term => !comparison.added.includes(term))
-    );
+    const isBetween =
+        added.includes(next) && rest.some(term => !added.includes(term));
+    return isBetween ? next : null;
 }

@@ -35,7 +35,7 @@ test("a plainly named accessory can sell for as much as its device", async () =>
     assert.equal((await lookUp("ps4 wheel")).compCount, 3);
 });
 
-test("an accessory that is described as no device is keeps its price", async () => {
+test("a named accessory keeps its price beside a word that no device's listing has", async () => {
     await sell("PlayStation 4 Wireless Scuf Controller", pricesFrom(170, 5));
 
     assert.equal((await lookUp("ps4 scuf controller")).compCount, 5);
