@@ -58,6 +58,7 @@ export function compareProducts(wanted, other, vocabulary) {
         ...unlessImplied.filter(term => !implied.has(term)),
         ...conflictsOf(wanted, other, lacking, added),
         ...otherSubjectOf(wanted, other, added),
+        ...otherModelOf(wanted, other, added),
         ...mereDetailOf(wanted, other, implied),
     ];
     return { lacking, added, implied, differences: [...new Set(differences)] };
@@ -234,6 +235,16 @@ function otherSubjectOf(wanted, other, added) {
     return opening.every(term => added.includes(term))
         ? opening.slice(0, 1)
         : [];
+}
+
+/** Sellers end on a model's neighbours to be found by them: a "Nikon D3100, like D3200" is a D3100. */
+function otherModelOf({ models: [model] }, { models }, added) {
+    const [their] = models;
+    const isMentioned = models.includes(model) && added.includes(their);
+    if (!isMentioned || model.length !== their.length) return [];
+
+    const unlike = [...model].filter((sign, at) => sign !== their[at]);
+    return model.length > 2 && unlike.length === 1 ? [their] : [];
 }
 
 /** A "Ryzen 5" or a "ThinkPad stylus" is no laptop that has one in its specification. */

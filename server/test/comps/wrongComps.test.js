@@ -112,6 +112,11 @@ const OTHER_PRODUCTS = [
         "Pyrex 403 Butterprint Mixing Bowl",
         "Pyrex 402 Butterprint Mixing Bowl",
     ],
+    [
+        "a model that only mentions it",
+        "Nikon D3500 camera",
+        "Nikon D3100 camera D3500",
+    ],
     ["a plainer model", "Canon AE-1 Program 35mm Film Camera", CAMERA],
     [
         "another of its series",
