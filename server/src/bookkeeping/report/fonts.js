@@ -1,6 +1,7 @@
 // A PDF carries its own fonts, and pdfkit draws a box for any letter that the chosen one lacks.
 import { createRequire } from "node:module";
 import { openSync } from "fontkit";
+import { directionalRuns } from "./textDirection.js";
 
 const { resolve } = createRequire(import.meta.url);
 
@@ -31,4 +32,20 @@ const canDraw = (font, text) =>
 export function fontFor(text) {
     const choice = FIRST_CHOICES.find(({ font }) => canDraw(font, text));
     return choice?.name ?? "lastResort";
+}
+
+/** A font for one document. fontkit gives a whole line the direction of its first letter, so it gets a mixed one in parts. */
+export function openFont(name) {
+    const font = openSync(FONTS[name]);
+    const layOut = font.layout.bind(font);
+    font.layout = (line, features) => {
+        const runs = directionalRuns(line).map(({ text, direction }) =>
+            layOut(text, features, null, null, direction),
+        );
+        return Object.assign(layOut("", features), {
+            glyphs: runs.flatMap(run => run.glyphs),
+            positions: runs.flatMap(run => run.positions),
+        });
+    };
+    return font;
 }

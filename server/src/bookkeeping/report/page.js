@@ -1,6 +1,6 @@
 // The report's paper: its colours, headings and tables, drawn with pdfkit.
 import PdfDocument from "pdfkit";
-import { fontFor, FONTS } from "./fonts.js";
+import { fontFor, FONTS, openFont } from "./fonts.js";
 
 export const COLORS = {
     primary: "#1565C0",
@@ -37,8 +37,8 @@ export function newDocument({ title, currency, today }) {
         // Page numbers are written last, when the count is known.
         bufferPages: true,
     });
-    for (const [name, file] of Object.entries(FONTS))
-        document.registerFont(name, file);
+    for (const name of Object.keys(FONTS))
+        document.registerFont(name, openFont(name));
     return document;
 }
 
