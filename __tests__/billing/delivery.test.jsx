@@ -2,7 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { createFakeBilling } from "../../dev/billing";
 import { fakePurchase } from "../../dev/billing/receipts";
 import { openApp, tap } from "../support/app";
-import { newUser } from "../support/backend";
+import { newUser, sql } from "../support/backend";
 import { goOffline, goOnline, wiredFetch } from "../support/signal";
 import { BUY_PACK, buyBeforehand, openPaywall, payOnly } from "./steps";
 
@@ -114,6 +114,22 @@ test("a receipt that the server refuses does not hold up the next", async () => 
 
     await openApp(user, { billing });
     expect(await screen.findByText("13 scans left")).toBeVisible();
+});
+
+test("a pack is credited again when a restored backup lacks it", async () => {
+    const user = await newUser();
+    await payOnly(user, "credits_10");
+    await openApp(user);
+    await screen.findByText("10 credits added.");
+
+    goOffline();
+    await sql("delete from purchases where user_id = $1", [user.id]);
+    await sql("update users set credits = 0 where id = $1", [user.id]);
+    await sql("delete from feed_cursors where user_id = $1", [user.id]);
+    goOnline();
+    await waitFor(async () =>
+        expect((await user.get("/usage")).credits).toBe(10),
+    );
 });
 
 test("a subscription that the phone already knows of needs no Restore", async () => {

@@ -61,6 +61,7 @@ export function createFakeBilling({ outcome = "succeed" } = {}) {
         restore: subscriptions,
         entitlements: subscriptions,
         unfinished: () => purchasesAt("unfinished"),
+        refunded: async () => [],
         finish: purchase => save(purchase, "finished"),
 
         onPurchasesChanged(listener) {

@@ -1,7 +1,7 @@
 import { PRODUCTS } from "@tagworth/rules/products";
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
-import { useAccountScope, useServices } from "../Config/contexts";
-import { endpoints } from "../Config/endpoints";
+import { useAccountScope, useServices, useSync } from "../Config/contexts";
+import { keepDelivered, verifyPurchase } from "./billingReceipts";
 import { isTransient } from "./failures";
 import { useSetPending } from "./pendingPurchases";
 import { USAGE_KEY, useUsage } from "./usage";
@@ -32,22 +32,29 @@ export function useProducts() {
  */
 function useDelivery() {
     const { billing } = useServices();
-    const { api } = useAccountScope();
+    const scope = useAccountScope();
+    const { sync } = useSync();
     const queryClient = useQueryClient();
     const setPending = useSetPending();
 
+    async function finish(purchase, outcome) {
+        if (outcome === "granted") {
+            await keepDelivered(scope, purchase);
+            // Only a cursor from after the purchase can show that a restore has undone it.
+            sync();
+        }
+        await billing.finish(purchase);
+    }
+
     async function deliver(purchase) {
-        const { outcome, usage } = await api.post(
-            endpoints.verifyPurchase,
-            purchase,
-        );
+        const { outcome, usage } = await verifyPurchase(scope, purchase);
         await queryClient.cancelQueries({ queryKey: USAGE_KEY });
         queryClient.setQueryData(USAGE_KEY, usage);
         await setPending(purchase.productId, outcome === "pending");
 
         // The user has what they paid for. A purchase that fails to finish just comes round again.
         if (outcome !== "pending")
-            await billing.finish(purchase).catch(() => {});
+            await finish(purchase, outcome).catch(() => {});
         return outcome;
     }
 

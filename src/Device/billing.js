@@ -41,6 +41,9 @@ export const billing = {
     restore: () => StoreBilling.restore().catch(reword),
     entitlements: () => StoreBilling.entitlements().catch(reword),
     unfinished: () => StoreBilling.unfinished().catch(reword),
+    // The server asks Play about refunds itself.
+    refunded: async () =>
+        Platform.OS === "ios" ? StoreBilling.refunded().catch(reword) : [],
     finish: ({ id, productId }) =>
         StoreBilling.finish(id, isPlan(productId)).catch(reword),
     manageSubscription: () => Linking.openURL(SUBSCRIPTIONS_URL).catch(reword),

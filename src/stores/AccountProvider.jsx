@@ -10,8 +10,10 @@ import {
     AccountScopeContext,
     ScanStoreContext,
     SyncContext,
+    useServices,
     useToast,
 } from "../Config/contexts";
+import { purchaseSenders } from "./purchaseSenders";
 import { openScans } from "./scans/openScans";
 import { restoreSenders } from "./scans/restoreSenders";
 import { scanSenders } from "./scans/senders";
@@ -20,7 +22,7 @@ import { createSyncEngine } from "./sync/engine";
 // How soon an open app shows another device's changes. An idle check costs a few index lookups.
 const CHECK_EVERY_MS = 30_000;
 
-function createStores(scope, toast) {
+function createStores(scope, { billing, toast }) {
     const queryClient = createQueryClient();
     // A scan takes its charge as it arrives, and gives it back if it fails.
     const onCharge = () => refreshUsage(queryClient);
@@ -33,13 +35,19 @@ function createStores(scope, toast) {
     const isOnline = () => onlineManager.isOnline();
     const sending = {
         scope,
+        billing,
         scans,
         onCharge,
         toast,
         sendNow: entry => engine.retry(entry),
         save: requests => engine.save(requests),
     };
-    const senders = { ...scanSenders(sending), ...restoreSenders(sending) };
+    const senders = {
+        ...scanSenders(sending),
+        // After a restore they run in this order, so that credits are back before the scans that spent them.
+        ...purchaseSenders(sending),
+        ...restoreSenders(sending),
+    };
     const engine = createSyncEngine(scope, { senders, isOnline, newId });
     return {
         queryClient,
@@ -71,9 +79,10 @@ function useSyncWhileActive(engine) {
  * anew at each sign-in, so one account never sees another's data.
  */
 const AccountProvider = ({ scope, children }) => {
+    const { billing } = useServices();
     const toast = useToast();
     const [{ queryClient, persistOptions, scans, engine }] = useState(() =>
-        createStores(scope, toast),
+        createStores(scope, { billing, toast }),
     );
     const isOpen = useStore(engine.store, state => state.isOpen);
     const storageError = useStore(engine.store, state => state.storageError);

@@ -1,6 +1,7 @@
 import { id } from "@tagworth/rules/fields";
 import { findProduct, isPlan } from "@tagworth/rules/products";
 import { lockUsers } from "../account/lock.js";
+import { advanceFeed } from "../records/feed.js";
 import { lockPurchase, savePurchase, settleAccount } from "./purchases.js";
 
 const isInForce = purchase =>
@@ -110,5 +111,6 @@ async function replacePurchase(tx, before, after) {
     await savePurchase(tx, after);
     if (before) await settleAccount(tx, before.userId, -creditsInForce(before));
     await settleAccount(tx, after.userId, creditsInForce(after));
+    await advanceFeed(tx, after.userId);
     return after;
 }

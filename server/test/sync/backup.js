@@ -8,6 +8,7 @@ const TABLES = [
     ...KINDS.filter(kind => kind !== SETTINGS).map(kind => kind.name),
     "scans",
     "scan_usage",
+    "purchases",
     "barcode_corrections",
     "imported_entries",
     "applied_edits",
@@ -17,7 +18,7 @@ const TABLES = [
 /** Copies one account's synced rows, as a backup of the database would. Gives the function that restores them. */
 export async function backUp({ db }, user) {
     const copies = {};
-    const credits = await withUserLocked(db, user.id, async (tx, locked) => {
+    const account = await withUserLocked(db, user.id, async (tx, locked) => {
         for (const table of [...TABLES, SETTINGS.name]) {
             const { json } = await tx.row(
                 `select coalesce(json_agg(${table}), '[]')::text as json from ${table} where user_id = $1`,
@@ -25,14 +26,14 @@ export async function backUp({ db }, user) {
             );
             copies[table] = json;
         }
-        return locked.credits;
+        return locked;
     });
 
     return () =>
         withUserLocked(db, user.id, async tx => {
             await tx.run(
-                "update users set default_platform_id = null, credits = $2 where id = $1",
-                [user.id, credits],
+                "update users set default_platform_id = null, credits = $2, subscribed_until = $3 where id = $1",
+                [user.id, account.credits, account.subscribedUntil],
             );
             for (const table of TABLES.toReversed())
                 await tx.run(`delete from ${table} where user_id = $1`, [
