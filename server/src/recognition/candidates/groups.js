@@ -1,6 +1,7 @@
 // Sorts the listings that an item's text and picture brought up into products.
 import { groupBy } from "@tagworth/rules/lists";
 import { stemOf } from "../../catalogue/tokens.js";
+import { isNaming } from "./listings.js";
 import {
     agreedProduct,
     distinctProducts,
@@ -10,6 +11,8 @@ import {
 
 // The pictures of unrelated covers can be this similar.
 export const UNRELATED_ARTWORK = 0.7;
+// If fewer of a title's sellers give the author that was read, the rest may sell another author's book.
+const COMMON_DETAIL = 0.4;
 // The rest of the plainest seller's name for a product may be their own.
 const WHOLE_NAME = 0.75;
 
@@ -19,7 +22,9 @@ export function productsAmong(listings, isPossible) {
         .map(group => agreedProduct(group))
         .filter(product => isWholeName(product) && isPossible(product))
         .sort((a, b) => b.weight - a.weight);
-    return distinctProducts(products);
+    return distinctProducts(products).filter(
+        product => !products.some(other => onlyAddsDetail(product, other)),
+    );
 }
 
 /** The listings that share a name, or as much of one as was read. Other kinds and sequels are kept apart, read or not. */
@@ -63,5 +68,30 @@ function isWholeName({ terms, listings }) {
         ({ nameTerms }) =>
             nameTerms.filter(term => terms.includes(term)).length >=
             WHOLE_NAME * nameTerms.length,
+    );
+}
+
+/** Whether `narrow` is `wide` with a detail that many of its sellers add, such as the author. */
+function onlyAddsDetail(narrow, wide) {
+    const isDetail = term =>
+        listingsWith([term], wide.listings).some(
+            ({ nameTerms }) => !nameTerms.includes(term),
+        );
+    return (
+        narrow.weight < wide.weight &&
+        narrow.listings.every(listing => wide.listings.includes(listing)) &&
+        narrow.tokens
+            .filter(
+                token =>
+                    isNaming(token) &&
+                    token.read > 0 &&
+                    !wide.terms.includes(token.term),
+            )
+            .every(
+                ({ term }) =>
+                    isDetail(term) &&
+                    weightOf(listingsWith([term], wide.listings)) >=
+                        COMMON_DETAIL * wide.weight,
+            )
     );
 }

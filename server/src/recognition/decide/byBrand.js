@@ -9,7 +9,7 @@ import { isShouted } from "../candidates/names.js";
 import { weightOf } from "../candidates/products.js";
 import { shareExplained, textMatcher } from "../candidates/textMatch.js";
 import { joinedLines, mainLines, runsOf } from "../evidence/ocrText.js";
-import { linesOf, showsTag } from "../evidence/views.js";
+import { linesOf } from "../evidence/views.js";
 
 const LONGEST_BRAND = 4;
 // A maker's name stands nearly alone on its line, unlike "gap" or "coach" in a sentence.
@@ -32,7 +32,7 @@ export async function brandAndModelIn(db, views, listings) {
             terms.join(""),
         ),
     );
-    const onTags = linesOf(views.filter(showsTag));
+    const onTags = linesOf(views.filter(({ subject }) => subject === "tag"));
     const byLargestLine = await listingsByLargestLine(db, onTags);
     const brands = [
         ...(await brandsAmong(db, [...printed, ...leading])),

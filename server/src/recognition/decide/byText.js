@@ -113,7 +113,7 @@ function clearWinnerOf([best, rival]) {
     return isClear ? best : null;
 }
 
-/** A fuller name for the same thing is no rival. */
+/** A fuller name for the same thing is no rival, and nor is one seller's odd wording. */
 function areRivals(better, other) {
     const onlyIn = (product, { tokens }) =>
         product.tokens.filter(
@@ -132,6 +132,12 @@ function areRivals(better, other) {
         )
     )
         return true;
+    if (
+        other.weight === 1 &&
+        better.weight > 1 &&
+        added.every(token => token.read === 0)
+    )
+        return false;
 
     const areOtherKinds =
         better.kind && other.kind && better.kind !== other.kind;

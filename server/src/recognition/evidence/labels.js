@@ -54,15 +54,11 @@ export function subjectOf(labelScores) {
     const blur = labelScores.find(({ name }) => name === BLUR);
     if (blur.score >= MAX_BLUR_SCORE) return "nothing";
 
-    return best.knownBy === "brand" && tagBehind(labelScores) <= MAX_TAG_BEHIND
+    const tag = labelScores.find(({ subject }) => subject === "tag");
+    return best.knownBy === "brand" && best.score - tag.score <= MAX_TAG_BEHIND
         ? "tag"
         : "item";
 }
-
-/** How far the best of the tags' scores is behind the best of all. */
-export const tagBehind = labelScores =>
-    labelScores[0].score -
-    labelScores.find(({ subject }) => subject === "tag").score;
 
 function phrasesOf({ name, knownBy }) {
     // To the model, a console is a photo of a video game too.

@@ -1,7 +1,7 @@
 // Further attempts on a photo whose text was not enough as taken.
 import { isShopBarcode } from "../../catalogue/barcodes.js";
 import { edit, pixelsOf, regionIn } from "../pixels.js";
-import { hasWords } from "./ocrText.js";
+import { hasWords, mainLines } from "./ocrText.js";
 import { isBrandLabel, viewOf } from "./views.js";
 
 // A name spans most of the width of a cover, which is taller than it is wide.
@@ -10,6 +10,15 @@ const HEIGHT_PER_WIDTH = 1.4;
 // These are shares of the photo's shorter side.
 const MIN_WIDTH = 0.55;
 const MIN_HEIGHT = 0.85;
+// People aim at the item, so text further than this to one side is on something else.
+const MAX_OFFSET = 0.25;
+
+// OCR knows ordinary type, so these undo the shapes that lettering takes.
+const RESHAPINGS = [
+    { stretch: 2, side: 1280 }, // Tall and thin
+    { stretch: 1, side: 304 }, // Large and ornate
+    { stretch: 0.5, side: 640 }, // Wide
+];
 
 /**
  * Yields another View for as long as one could help. Each costs as much as the photo did, so only
@@ -28,39 +37,41 @@ export async function* retriesOf(tools, { views, appearance, scanned }) {
     if (!front) return;
     const close = await viewOf(isCover ? tools : { ocr }, await closeUp(front));
     yield close;
-    const turned = await viewOf({ ocr }, await quarterTurned(front.picture));
+    const turned = await viewOf({ ocr }, await quarterTurned(front));
     yield turned;
 
-    // A name that reads the same twice was read right, and is just not in the store.
-    if (nameOf(close)?.letters === nameOf(turned)?.letters) return;
-    yield viewOf({ ocr }, await widened(close.picture));
+    // Text that reads the same twice was read right, and is just not in the store.
+    if (mainTextOf(close) === mainTextOf(turned)) return;
+    const clearest =
+        mainTextOf(turned).length > mainTextOf(close).length ? turned : front;
+    for (const shape of RESHAPINGS)
+        yield viewOf({ ocr }, await reshaped(clearest, shape));
 }
 
-/** The line that is likeliest to be the item's name. */
-function nameOf({ lines }) {
-    // Length counts only up to a long word's, or a sentence on a page behind the item would win.
-    const prominenceOf = line =>
-        line.weight * Math.min(line.letters.length, 10);
-    return lines
-        .filter(hasWords)
-        .sort((a, b) => prominenceOf(b) - prominenceOf(a))[0];
-}
+const mainTextOf = ({ lines }) =>
+    mainLines(lines)
+        .map(line => line.letters)
+        .sort()
+        .join("");
 
 /**
- * The item turned upright and cut out of its surroundings. Its name says where its sides are
- * but not its top, so that comes from the framing.
+ * The item turned upright and cut out of its surroundings, going by its most prominent line
+ * of text. A name says where an item's sides are but not its top, so that comes from the framing.
  */
-async function closeUp(view) {
-    const { picture } = view;
+async function closeUp({ picture, lines }) {
     const side = Math.min(picture.width, picture.height);
-    const { length = 0, degrees = 0, across = 0 } = nameOf(view) ?? {};
+    const [name = { across: 0, length: 0, degrees: 0 }] = lines
+        .filter(
+            line => hasWords(line) && Math.abs(line.across) < MAX_OFFSET * side,
+        )
+        .sort((a, b) => prominenceOf(b) - prominenceOf(a));
 
     const upright = await pixelsOf(
-        edit(picture).rotate(-degrees, { background: "white" }),
+        edit(picture).rotate(-name.degrees, { background: "white" }),
     );
-    const width = Math.max(length * WIDTH_PER_NAME, side * MIN_WIDTH);
+    const width = Math.max(name.length * WIDTH_PER_NAME, side * MIN_WIDTH);
     const region = regionIn(upright, {
-        x: upright.width / 2 + across,
+        x: upright.width / 2 + name.across,
         width,
         height: Math.max(width * HEIGHT_PER_WIDTH, side * MIN_HEIGHT),
     });
@@ -68,10 +79,23 @@ async function closeUp(view) {
 }
 
 /** The whole picture on its side, since the text detector misses some text that runs up or down. */
-const quarterTurned = picture => pixelsOf(edit(picture).rotate(-90));
-
-/** OCR knows ordinary type, which tall and thin lettering becomes at twice the width. */
-function widened(picture) {
-    const { width, height } = picture;
-    return pixelsOf(edit(picture).resize(2 * width, height, { fit: "fill" }));
+function quarterTurned({ picture, lines }) {
+    const runsUp = lines.some(line => line.weight === 1 && line.degrees > 180);
+    return pixelsOf(edit(picture).rotate(runsUp ? 90 : -90));
 }
+
+/** A close-up made `stretch` times as wide, then scaled so that its longer side is `side`. */
+async function reshaped(view, { stretch, side }) {
+    const picture = await closeUp(view);
+    const scale = side / Math.max(picture.width * stretch, picture.height);
+    return pixelsOf(
+        edit(picture).resize({
+            width: Math.ceil(picture.width * stretch * scale),
+            height: Math.ceil(picture.height * scale),
+            fit: "fill",
+        }),
+    );
+}
+
+// Length counts only up to a long word's, or a sentence on a page behind the item would win.
+const prominenceOf = line => line.weight * Math.min(line.letters.length, 10);

@@ -1,11 +1,8 @@
-import { sumOf } from "@tagworth/rules/lists";
-import { classifyImage, fits, subjectOf, tagBehind } from "./labels.js";
-import { textLinesOf } from "./ocrText.js";
+import { classifyImage, fits, subjectOf } from "./labels.js";
+import { hasWords, textLinesOf } from "./ocrText.js";
 
 // A brand, and perhaps where the garment was made.
-const MAX_LABEL_LETTERS = 30;
-// From further off, the model sees a garment before its tag. A slogan leaves the tag further behind than this.
-const MAX_DISTANT_TAG_BEHIND = 0.03;
+const MAX_LABEL_WORDS = 6;
 // A photo that no label fits, such as a juice carton's, is of an item if a sale's picture is this like it.
 const SAME_THING = 0.85;
 
@@ -46,14 +43,8 @@ export const linesOf = views => views.flatMap(view => view.lines);
 /** The views of the item itself, and not of its label or barcode. */
 export const itemViews = views => views.filter(view => view.subject === "item");
 
-/** Whether a view's text is on a garment's tag, seen alone or with the garment around it. */
-export const showsTag = ({ subject, lines, labelScores }) =>
-    subject === "tag" ||
-    (subject === "item" &&
-        lines.length > 0 &&
-        tagBehind(labelScores) <= MAX_DISTANT_TAG_BEHIND);
-
-/** A care label has much more text. */
-export const isBrandLabel = view =>
-    showsTag(view) &&
-    sumOf(view.lines, line => line.letters.length) <= MAX_LABEL_LETTERS;
+/** A care label has many more words. */
+export const isBrandLabel = ({ subject, lines }) =>
+    subject === "tag" &&
+    lines.filter(hasWords).flatMap(line => line.words).length <=
+        MAX_LABEL_WORDS;

@@ -5,13 +5,12 @@ import { openThreads } from "./threads.js";
 
 // A photo's lines are shared out among them.
 const THREADS = 2;
-// Finding lines takes time in proportion to the picture's area, so it is scaled to `side` pixels.
 // Reading takes time in proportion to a line's length in line heights. This `budget`, spent on the
 // largest text first, covers a name and its maker and skips the small print. Long lines are
 // narrowed by `stretch`, to read them sooner.
-const QUICK = { side: 512, budget: 40, stretch: 0.7 };
+const QUICK = { budget: 60, stretch: 0.7 };
 // About a book's copyright page. Narrowing would run an ISBN's repeated digits together.
-const WHOLE_PAGE = { side: 640, budget: 600, stretch: 1 };
+const WHOLE_PAGE = { budget: 600, stretch: 1 };
 
 const largestFirst = (a, b) => b.height - a.height;
 
@@ -37,19 +36,23 @@ export async function loadOcr({ OCR_MODEL_DIR: folder }) {
         count: THREADS,
         workerData: files,
     });
-    const read = picture => readText(call, picture, QUICK);
-    const readPage = picture => readText(call, picture, WHOLE_PAGE);
     // Every thread runs once, so that a damaged file fails here and not in a scan.
-    await Promise.all(Array(THREADS).fill(BLANK_PICTURE).map(read));
-    return { read, readPage, close };
+    await Promise.all(
+        Array.from({ length: THREADS }, () => call("findLines", BLANK_PICTURE)),
+    );
+    return {
+        read: picture => readText(call, picture, QUICK),
+        readPage: picture => readText(call, picture, WHOLE_PAGE),
+        close,
+    };
 }
 
 /**
  * The largest lines of text, each `{text, height, length, x, y, degrees}`: its size and centre
  * in pixels, and how far it is turned clockwise from upright.
  */
-async function readText(call, picture, { side, budget, stretch }) {
-    const shares = shareOut(await call("findLines", { picture, side }), budget);
+async function readText(call, picture, { budget, stretch }) {
+    const shares = shareOut(await call("findLines", picture), budget);
     const lines = await Promise.all(
         shares.map(boxes => call("readLines", { picture, boxes, stretch })),
     );

@@ -8,6 +8,10 @@ import { edit, pixelsOf } from "../pixels.js";
 import { levelled } from "./levelled.js";
 import { sessionOptions } from "./threads.js";
 
+// At 480 pixels the detector misses a quarter of the words on book covers.
+const DETECTION_SIDE = 640;
+// The text on a picture this small is found only once it is enlarged.
+const THUMBNAIL_SIDE = 300;
 // The detector takes sides that are multiples of this.
 const SIDE_STEP = 32;
 const DETECTION_OPTIONS = {
@@ -65,8 +69,10 @@ const reader = new RecognitionService(ort, await openModel("reader"), {
  * A box for each line of text, as `{height, length, x, y, degrees}`: its size and centre in
  * pixels, and how far it is turned clockwise. It may be upside down.
  */
-export async function findLines({ picture, side }) {
-    const scale = side / Math.max(picture.width, picture.height);
+export async function findLines(picture) {
+    const side = Math.max(picture.width, picture.height);
+    const isFine = side > THUMBNAIL_SIDE && side < DETECTION_SIDE;
+    const scale = isFine ? 1 : DETECTION_SIDE / side;
     const [width, height] = [picture.width, picture.height].map(
         length =>
             Math.max(1, Math.round((length * scale) / SIDE_STEP)) * SIDE_STEP,
