@@ -43,7 +43,9 @@ export async function* retriesOf(tools, { views, appearance, scanned }) {
     // Text that reads the same twice was read right, and is just not in the store.
     if (mainTextOf(close) === mainTextOf(turned)) return;
     const clearest =
-        mainTextOf(turned).length > mainTextOf(close).length ? turned : front;
+        mainTextOf(turned).length > mainTextOf(close).length
+            ? await closeUp(turned)
+            : close.picture;
     for (const shape of RESHAPINGS)
         yield viewOf({ ocr }, await reshaped(clearest, shape));
 }
@@ -84,9 +86,8 @@ function quarterTurned({ picture, lines }) {
     return pixelsOf(edit(picture).rotate(runsUp ? 90 : -90));
 }
 
-/** A close-up made `stretch` times as wide, then scaled so that its longer side is `side`. */
-async function reshaped(view, { stretch, side }) {
-    const picture = await closeUp(view);
+/** A picture made `stretch` times as wide, then scaled so that its longer side is `side`. */
+function reshaped(picture, { stretch, side }) {
     const scale = side / Math.max(picture.width * stretch, picture.height);
     return pixelsOf(
         edit(picture).resize({
