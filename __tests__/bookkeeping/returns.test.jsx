@@ -2,6 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { figure } from "../analytics/steps";
 import {
     expectOnServer,
+    expectTitles,
     itemsOnServer,
     LISTING,
     openLamp,
@@ -47,6 +48,35 @@ test("a return of an earlier month's sale comes off this month's profit on Home"
     await tap("Back");
 
     expect(await figure("Profit: −$30.00")).toBeVisible();
+});
+
+/** Sells a lamp and a vase, and restocks the lamp at a loss of $6 in shipping. */
+async function returnOneOfTwoSales() {
+    const lamp = { ...SALE, shipping: 6_00 };
+    await openLamp(await sellerWith(lamp, { ...SALE, title: "Vase" }));
+    await returnInFull();
+}
+
+test("the Sold list says what its profit leaves out for restocked items", async () => {
+    await returnOneOfTwoSales();
+    await tap("Back");
+    await screen.findByText("Profit made $24.00");
+    await tap("Sold 1", "radio");
+
+    expect(await screen.findByText("Profit made $30.00")).toBeVisible();
+    expect(
+        screen.getByText("Leaves out −$6.00 on 1 returned item"),
+    ).toBeVisible();
+});
+
+test("the Removed list shows no profit for an item that once sold", async () => {
+    await returnOneOfTwoSales();
+    await removeAs("Donated");
+    await tap("Back");
+    await tap("Removed 1", "radio");
+
+    await expectTitles(["Brass lamp"]);
+    expect(screen.queryByText(/^Profit made/)).toBeNull();
 });
 
 test("a part refund lowers the profit of an item that stays sold", async () => {

@@ -15,7 +15,7 @@ import StatusPills from "./StatusPills";
 
 /** The list with its search, filters and order. On a short phone they all scroll away with the rows. */
 const ItemBrowser = ({ browsing, selection }) => {
-    const { query, filters, status, order, shown } = browsing;
+    const { query, filters, status, order, byStatus, shown } = browsing;
     const list = useRef(null);
     const isShort = useIsShortScreen();
 
@@ -38,7 +38,7 @@ const ItemBrowser = ({ browsing, selection }) => {
                 <FilterButton browsing={browsing} />
             </View>
             <StatusPills
-                byStatus={browsing.byStatus}
+                byStatus={byStatus}
                 selected={status}
                 onSelect={browsing.setStatus}
             />
@@ -49,7 +49,9 @@ const ItemBrowser = ({ browsing, selection }) => {
         <>
             {isShort && controls}
             <ActiveFilters browsing={browsing} selection={selection} />
-            {shown.length > 0 && <ListTotals items={shown} />}
+            {shown.length > 0 && (
+                <ListTotals byStatus={byStatus} status={status} />
+            )}
         </>
     );
 
