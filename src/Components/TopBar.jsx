@@ -15,6 +15,7 @@ const TopBar = ({ title, titleAlign = "center", leading, trailing }) => {
                     role="heading"
                     align={titleAlign}
                     numberOfLines={1}
+                    maxFontSizeMultiplier={1.2}
                     style={styles.title}
                 >
                     {title}

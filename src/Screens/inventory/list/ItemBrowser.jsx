@@ -1,5 +1,5 @@
 import { useEffect, useRef } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Button from "../../../Components/Button";
 import EmptyState from "../../../Components/EmptyState";
 import { useIsShortScreen } from "../../../Components/useIsShortScreen";
@@ -13,11 +13,15 @@ import SearchBox from "../../../Components/SearchBox";
 import SortButton from "./SortButton";
 import StatusPills from "./StatusPills";
 
-/** The list with its search, filters and order. On a short phone they all scroll away with the rows. */
+// With larger text than this, pinned controls and the keyboard would leave no room for a row.
+const MAX_PINNED_FONT_SCALE = 1.3;
+
+/** The list with its search, filters and order. Where room is short they all scroll away with the rows. */
 const ItemBrowser = ({ browsing, selection }) => {
     const { query, filters, status, order, byStatus, shown } = browsing;
     const list = useRef(null);
-    const isShort = useIsShortScreen();
+    const { fontScale } = useWindowDimensions();
+    const isPinned = !useIsShortScreen() && fontScale <= MAX_PINNED_FONT_SCALE;
 
     useEffect(() => {
         list.current.scrollToTop();
@@ -47,7 +51,7 @@ const ItemBrowser = ({ browsing, selection }) => {
     );
     const header = (
         <>
-            {isShort && controls}
+            {!isPinned && controls}
             <ActiveFilters browsing={browsing} selection={selection} />
             {shown.length > 0 && (
                 <ListTotals byStatus={byStatus} status={status} />
@@ -57,7 +61,7 @@ const ItemBrowser = ({ browsing, selection }) => {
 
     return (
         <>
-            {!isShort && <View style={styles.pinned}>{controls}</View>}
+            {isPinned && <View style={styles.pinned}>{controls}</View>}
             <ItemList
                 ref={list}
                 items={shown}

@@ -8,7 +8,7 @@ import MoreOptions from "./MoreOptions";
 
 const WordButton = ({ label, onPress }) => (
     <Touchable style={styles.word} onPress={onPress}>
-        <Text variant="label" color="inverse" maxFontSizeMultiplier={1.3}>
+        <Text variant="label" color="inverse" maxFontSizeMultiplier={1.2}>
             {label}
         </Text>
     </Touchable>
@@ -65,5 +65,5 @@ export function headerOf(selection, hasList) {
 
 const styles = StyleSheet.create({
     buttons: { flexDirection: "row" },
-    word: { justifyContent: "center", paddingHorizontal: space.md },
+    word: { justifyContent: "center", paddingRight: space.md },
 });
