@@ -110,6 +110,6 @@ test("on a small phone the asking price is one tap away, and changes the verdict
     });
     await verdictOfSample(page, "Camera");
     await tap(page, "Add price");
-    await page.getByRole("textbox", { name: "Asking price" }).fill("200");
+    await page.locator("input:focus").fill("200");
     assert.equal(await verdictOn(page), "PASS");
 });

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from "react";
+import { useEffect, useImperativeHandle, useRef } from "react";
 import { StyleSheet, TextInput } from "react-native";
 import { colors, space, textStyles } from "../../Config/theme";
 
@@ -6,8 +6,9 @@ import { colors, space, textStyles } from "../../Config/theme";
 const SHEET_OPENING_MS = 300;
 
 /** Bare typed text in the app's type. It fills the row that it is put in. */
-const Input = ({ label, autoFocus, onChange, style, ...props }) => {
+const Input = ({ ref, label, autoFocus, onChange, style, ...props }) => {
     const input = useRef(null);
+    useImperativeHandle(ref, () => input.current, []);
 
     useEffect(() => {
         if (!autoFocus) return;

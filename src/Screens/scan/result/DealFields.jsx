@@ -39,7 +39,7 @@ const DealFields = ({ price, platform, currency, onPlatform }) => {
 
 export default DealFields;
 
-const PriceBox = ({ currency, value, error, onChange, onBlur }) => {
+const PriceBox = ({ currency, value, error, autoFocus, onChange, onBlur }) => {
     const input = useRef(null);
     const typing = useTypedNumber(MONEY, value, onChange);
     const [isFocused, setIsFocused] = useState(false);
@@ -66,6 +66,7 @@ const PriceBox = ({ currency, value, error, onChange, onBlur }) => {
                     <Input
                         ref={input}
                         label="Asking price"
+                        autoFocus={autoFocus}
                         style={styles.price}
                         onFocus={() => setIsFocused(true)}
                         onBlur={leave}

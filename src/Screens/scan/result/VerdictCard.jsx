@@ -49,13 +49,15 @@ const VerdictCard = ({
 }) => {
     const canFold = useIsShortScreen();
     const [isOpen, setIsOpen] = useState(false);
+    const hasNoPrice = price.value === null;
+    const isPriceUnclear = Boolean(price.error);
 
     return (
         <View style={cardSurface}>
             <VerdictBanner
                 judgement={judgement}
                 currency={currency}
-                isPriceUnclear={Boolean(price.error)}
+                isPriceUnclear={isPriceUnclear}
                 isSearching={isSearching}
             />
             <View style={styles.summary}>
@@ -67,12 +69,9 @@ const VerdictCard = ({
                 </View>
                 {canFold && (
                     <FoldButton
-                        label={
-                            judgement.estProfit === null
-                                ? "Add price"
-                                : "Adjust"
-                        }
+                        label={hasNoPrice ? "Add price" : "Adjust"}
                         isOpen={isOpen}
+                        disabled={isOpen && isPriceUnclear}
                         onPress={() => setIsOpen(!isOpen)}
                     />
                 )}
@@ -80,7 +79,7 @@ const VerdictCard = ({
             {(isOpen || !canFold) && (
                 <View style={styles.fields}>
                     <DealFields
-                        price={price}
+                        price={{ ...price, autoFocus: isOpen && hasNoPrice }}
                         platform={judgement.platform}
                         currency={currency}
                         onPlatform={onPlatform}
@@ -94,8 +93,8 @@ const VerdictCard = ({
 
 export default VerdictCard;
 
-const FoldButton = ({ label, isOpen, onPress }) => (
-    <Touchable aria-expanded={isOpen} style={styles.fold} onPress={onPress}>
+const FoldButton = ({ label, isOpen, ...props }) => (
+    <Touchable aria-expanded={isOpen} style={styles.fold} {...props}>
         <Icon
             name={isOpen ? "chevron-up" : "sliders"}
             size={18}
