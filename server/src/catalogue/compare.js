@@ -1,11 +1,11 @@
 // What makes two listings different products, however many words they share.
 import { measureOf } from "./amounts.js";
-import { isShortFor } from "./bareNumbers.js";
 import { otherAgeOf } from "./children.js";
 import { CONSOLE } from "./gameSystems.js";
 import { isLensOf, mayBeAperture } from "./lenses.js";
 import { listedBrand, listedKind } from "./lexicon.js";
 import { readProduct } from "./listing.js";
+import { termsOnlyIn } from "./sharedTerms.js";
 import { stemOf } from "./tokens.js";
 import { EMPTY_VOCABULARY } from "./vocabulary.js";
 
@@ -57,6 +57,7 @@ export function compareProducts(wanted, other, vocabulary) {
         ...marksOf(wanted, lacking),
         ...unlessImplied.filter(term => !implied.has(term)),
         ...conflictsOf(wanted, other, lacking, added),
+        ...replacedBrandsOf(wanted, other, implied),
         ...otherSubjectOf(wanted, other, added),
         ...otherModelOf(wanted, other, added),
         ...mereDetailOf(wanted, other, implied),
@@ -80,29 +81,6 @@ export function partsOf({ parts, terms }) {
 /** Whether the other listing has or implies every wanted term. */
 export function saysAll({ lacking, implied }) {
     return lacking.every(term => implied.has(term));
-}
-
-/** "Spider-Man" and "Spiderman" say the same, as do "64" and "64GB". */
-export function termsOnlyIn(product, other) {
-    const { terms } = product;
-    const theirs = other.terms;
-    const isSaid = (term, at) =>
-        theirs.some(
-            (their, place) =>
-                their === term ||
-                isShortFor(term, their, product) ||
-                isShortFor(their, term, other) ||
-                isJoinOf(their, terms[at - 1], term) ||
-                isJoinOf(their, term, terms[at + 1]) ||
-                isJoinOf(term, their, theirs[place + 1]),
-        );
-    return terms.filter((term, at) => !isSaid(term, at));
-}
-
-function isJoinOf(whole, head, tail) {
-    return (
-        head?.length + tail?.length === whole.length && head + tail === whole
-    );
 }
 
 /** Among a product's `own` terms, those that no seller of it would leave out. */
@@ -129,6 +107,14 @@ function otherLinesOf({ models }, comparison) {
     if (sharesModel || saysAll(comparison)) return [];
 
     return added.filter(term => listedBrand(term)?.maker);
+}
+
+/** The store may teach that a skillet is usually a Lodge, but one that names another brand is not. */
+function replacedBrandsOf({ brands }, other, implied) {
+    const isAnother = brand => !brands.includes(brand) && !implied.has(brand);
+    return other.brands.length > 0 && other.brands.every(isAnother)
+        ? brands
+        : [];
 }
 
 /** Lots are compared by their quantities. */

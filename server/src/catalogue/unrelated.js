@@ -6,10 +6,10 @@ import {
     isLot,
     isTerse,
     partsOf,
-    termsOnlyIn,
 } from "./compare.js";
 import { CONSOLE, GAME } from "./gameSystems.js";
 import { isComponent, listedBrand, listedKind } from "./lexicon.js";
+import { termsOnlyIn } from "./sharedTerms.js";
 
 // A component that is sold by itself is named within this many terms of what it belongs to.
 const COMPONENT_REACH = 2;

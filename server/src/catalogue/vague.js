@@ -26,3 +26,10 @@ export function isVague(product, brandWords, { impliedBy }) {
         brands.some(brand => listedBrand(brand).isGameSystem);
     return names.length === 0 && knownBy !== "brand" && !isSystem;
 }
+
+/** One word could mean many things, unless only one console has that name. */
+export function isLoneWord({ terms }) {
+    const brand = listedBrand(terms[0]);
+    const isOneConsole = brand?.isGameSystem && !brand.isFamily;
+    return terms.length === 1 && !isOneConsole;
+}

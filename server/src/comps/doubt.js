@@ -3,6 +3,7 @@ import { CONFIDENT_COMP_COUNT, compWindow } from "@tagworth/rules/compFigures";
 import { groupBy, sumOf } from "@tagworth/rules/lists";
 import { isTerse, leadingOf } from "../catalogue/compare.js";
 import { listedKind } from "../catalogue/lexicon.js";
+import { isLoneWord } from "../catalogue/vague.js";
 import { hasWholeTitle, isExact } from "./match.js";
 import { medianOf, priceAt } from "./prices.js";
 import { OVERPRICED, signalsOf } from "./signals.js";
@@ -55,7 +56,7 @@ export function signalsFor(likely, sales, search) {
 function wordsCastDoubt(sales, wanted) {
     return (
         sales.length === 0 ||
-        wanted.terms.length === 1 ||
+        isLoneWord(wanted) ||
         sales[0].similarity < MIN_SIMILARITY ||
         lackName(sales, wanted) ||
         areFamily(sales, wanted)
@@ -80,7 +81,7 @@ export function certainComps(likely, wanted) {
 function areFewAndAlike(sales, wanted) {
     return (
         sales.length < CONFIDENT_COMP_COUNT &&
-        wanted.terms.length > 1 &&
+        !isLoneWord(wanted) &&
         !areFamily(sales, wanted) &&
         areWithin(MAX_RANGE.few, sales)
     );
@@ -111,15 +112,21 @@ function lackName(sales, wanted) {
         listedKind(kind)?.knownBy === "brand"
             ? NAME_TERMS.knownByBrand
             : NAME_TERMS.other;
-    // With no model number, a short title has only its names to go by, so one sale that says them is not enough.
+    // With no model number, a short title has only its names to go by, so others can't make up the five.
     const enough =
-        isTerse(wanted) && models.length === 0 ? sales.length / 3 : 1;
+        isTerse(wanted) && models.length === 0
+            ? Math.min(CONFIDENT_COMP_COUNT, sales.length)
+            : 1;
     const isUnsaid = name =>
         sales.filter(
             ({ comparison: { lacking, implied } }) =>
                 !lacking.includes(name) || implied.has(name),
         ).length < enough;
-    return names
+    // The 8 of a "Lodge skillet 8" is as much its name.
+    const numbers = isTerse(wanted)
+        ? terms.filter(term => /^\d$/.test(term))
+        : [];
+    return [...names, ...numbers]
         .filter(
             name =>
                 !byline.includes(name) &&

@@ -51,6 +51,11 @@ const SAME_PRODUCTS = [
         "Canon 50mm 1.8 STM",
         "Canon EF 50mm 1.8 STM",
     ],
+    [
+        "names a line without its maker",
+        "Metroid Dread Nintendo Switch",
+        "Metroid Dread (Switch)",
+    ],
     ["spells the generation otherwise", "Sony A7 Mark 2", "Sony A7II body"],
 ];
 
@@ -134,4 +139,11 @@ test("two words that open wordy listings of one kind name a product", async () =
     }
 
     assert.equal((await lookUp("wii sports")).confidence, "high");
+});
+
+test("a console's name is enough by itself", async () => {
+    for (const colour of ["Indigo", "Jet", "Platinum", "Spice", "Pearl"])
+        await sell(`Nintendo GameCube ${colour} Console`, [80]);
+
+    assert.equal((await lookUp("gamecube")).confidence, "high");
 });

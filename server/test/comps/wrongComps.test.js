@@ -242,3 +242,37 @@ test("one sale with a short title's name does not make comps of those without it
 
     assert.equal((await lookUp("vans old skool bandana")).confidence, "low");
 });
+
+test("two sales with a short title's name are not made up to five by others", async () => {
+    await sell("Vans Old Skool Bandana", pricesFrom(60, 2));
+    for (const colour of ["black", "navy", "red"])
+        await sell(`Vans Old Skool ${colour}`, [60]);
+
+    assert.equal((await lookUp("vans old skool bandana")).confidence, "low");
+});
+
+test("a numbered size that no sale has is never confident", async () => {
+    await sell("Wagner 12 Inch Cast Iron Skillet", pricesFrom(60, 12));
+
+    assert.equal(
+        (await lookUp("wagner cast iron skillet 6")).confidence,
+        "low",
+    );
+});
+
+test("another brand is no comp where nearly every sale of the kind is the wanted brand's", async () => {
+    for (const colour of ["black", "navy", "red", "green", "white", "grey"])
+        await sell(`Champion hoodie ${colour}`, [20]);
+    await sell("Gucci hoodie", pricesFrom(400, 2));
+
+    const { compCount, choices } = await lookUp("champion hoodie");
+
+    assert.deepEqual({ compCount, choices }, { compCount: 6, choices: [] });
+});
+
+test("a name that several generations of console share is not enough by itself", async () => {
+    for (const word of ["Tidy", "Quiet", "Nippy", "Loaded", "Cherished"])
+        await sell(`Sony PlayStation ${word} Console`, [400]);
+
+    assert.equal((await lookUp("playstation")).confidence, "low");
+});

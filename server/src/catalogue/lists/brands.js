@@ -64,14 +64,19 @@ const LINES = {
 
 /** Lines whose name is also on every game and accessory made for them. */
 const GAME_SYSTEMS = {
-    Atari: "Atari",
-    Microsoft: "Xbox / X-Box",
     Nintendo: `NES / Nintendo Entertainment System, SNES / Super Nintendo / Super Nintendo Entertainment System,
         Nintendo 64 / N64, GameCube / Game Cube, Wii, Nintendo Switch,
         Game Boy, Game Boy Color / Gameboy Color / GBC, Game Boy Advance / Gameboy Advance / GBA,
         Nintendo DS, Nintendo 3DS / 3DS`,
     Sega: "Sega Genesis / Mega Drive, Dreamcast, Game Gear",
-    Sony: "PlayStation / Play Station / PS, PSP",
+    Sony: "PSP",
+};
+
+/** Game systems whose name several generations share. */
+const GAME_SYSTEM_FAMILIES = {
+    Atari: "Atari",
+    Microsoft: "Xbox / X-Box",
+    Sony: "PlayStation / Play Station / PS",
 };
 
 const linesOf = (byMaker, traits) =>
@@ -81,7 +86,7 @@ const linesOf = (byMaker, traits) =>
 
 /**
  * @type {{name: string, spellings: string[], maker?: string, isFashion?: boolean,
- *     isJeweler?: boolean, isCollaborator?: boolean, isGameSystem?: boolean}[]}
+ *     isJeweler?: boolean, isCollaborator?: boolean, isGameSystem?: boolean, isFamily?: boolean}[]}
  */
 export const BRANDS = [
     ...FASHION.map(brand => ({ ...brand, isFashion: true })),
@@ -90,4 +95,5 @@ export const BRANDS = [
     ...OTHERS,
     ...linesOf(LINES),
     ...linesOf(GAME_SYSTEMS, { isGameSystem: true }),
+    ...linesOf(GAME_SYSTEM_FAMILIES, { isGameSystem: true, isFamily: true }),
 ];
