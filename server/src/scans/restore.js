@@ -1,6 +1,5 @@
 // Takes back from a phone the scans that a restored backup lacks. It believes only signed copies, and
 // runs no search, so claiming a restore gains nothing.
-import { isDeepStrictEqual } from "node:util";
 import { pick } from "@tagworth/rules/lists";
 import { FREE_CORRECTIONS } from "@tagworth/rules/scans";
 import { withUserLocked } from "../account/lock.js";
@@ -27,23 +26,29 @@ import {
 export function restoreScan({ db, clock, settings }, userId, sent) {
     const { id, signedCopy = "", isDiscarded } = sent;
     return withUserLocked(db, userId, async (tx, user) => {
-        const held = await findScan(tx, userId, id);
-        if (held && isDiscarded) await discardScan(tx, userId, id, clock.now());
-        if (isDiscarded || held?.discardedAt) return {};
-
         const copy = openSignedCopy(signedCopy, user, settings.CODE_SECRET);
-        if (copy?.id !== id || (await isAccountDeleted(tx, copy.userId)))
-            return { isMissing: !held };
-        if (!held && mayHaveBeenSwept(copy, clock.now()))
-            return { isMissing: true };
+        const result = await takeCopy(tx, user, { id, copy }, clock.now());
+        if (!isDiscarded) return result;
 
-        return {
-            scan: await (held
-                ? takeLaterParts(tx, user, held, copy)
-                : addAgain(tx, user, copy)),
-            missingPhotoIds: await missingPhotoIds(tx, userId, copy.photoIds),
-        };
+        // It is stored all the same, so that its charge counts and no other phone brings it back.
+        if (!result.isMissing) await discardScan(tx, userId, id, clock.now());
+        return {};
     });
+}
+
+async function takeCopy(tx, user, { id, copy }, now) {
+    const held = await findScan(tx, user.id, id);
+    if (held?.discardedAt) return {};
+    if (copy?.id !== id || (await isAccountDeleted(tx, copy.userId)))
+        return { isMissing: !held };
+    if (!held && mayHaveBeenSwept(copy, now)) return { isMissing: true };
+
+    return {
+        scan: await (held
+            ? takeLaterParts(tx, user, held, copy)
+            : addAgain(tx, user, copy)),
+        missingPhotoIds: await missingPhotoIds(tx, user.id, copy.photoIds),
+    };
 }
 
 /** Such a scan can be missing with no restore, and its charge would then be taken twice. */
@@ -77,7 +82,7 @@ async function saveRestored(tx, user, held, changes) {
     const { charge, platformId, barcode, title } = scan;
     const isPaid =
         !charge ||
-        isDeepStrictEqual(charge, held.charge) ||
+        held.charge !== null ||
         (await retakeCharge(tx, user, charge));
     const platform =
         platformId && (await findPlatform(tx, user.id, platformId));

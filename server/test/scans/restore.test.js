@@ -17,8 +17,8 @@ import { backUp } from "../sync/backup.js";
 
 const server = await startServerWithSales();
 
-async function giveBack(user, { id, signedCopy }) {
-    const scans = [{ id, signedCopy }];
+async function giveBack(user, { id, signedCopy, isDiscarded }) {
+    const scans = [{ id, signedCopy, isDiscarded }];
     return (await user.post("/scans/restore", { scans })).body.results[0];
 }
 
@@ -36,6 +36,39 @@ test("a scan that is given back twice takes its credits once", async () => {
     const { user, lost } = await lostScan({ deep: true }, 10);
     await giveBack(user, lost);
     await giveBack(user, lost);
+    assert.equal(await creditsOf(user), 7);
+});
+
+test("a scan that another phone has run again is not charged for its copy too", async () => {
+    const user = await signInWith(server, { credits: 10, isSubscriber: true });
+    const restore = await backUp(server, user);
+    const { id } = await scan(user, { title: CAMERA });
+    const { body: retitled } = await retitle(user, { id }, BOWL);
+    await restore();
+    await server.db.run(
+        "update users set subscribed_until = null where id = $1",
+        [user.id],
+    );
+    await scan(user, { id, title: CAMERA });
+
+    await giveBack(user, retitled);
+    const used = await server.db.row(
+        "select free_used + included_used as scans from scan_usage where user_id = $1",
+        [user.id],
+    );
+    assert.equal(used.scans, 1);
+});
+
+test("a scan that one phone has discarded does not come back from another", async () => {
+    const { user, lost } = await lostScan();
+    await giveBack(user, { ...lost, isDiscarded: true });
+    await giveBack(user, lost);
+    assert.equal((await reread(user, lost)).code, "not_found");
+});
+
+test("a restore gives back no credits for a discarded scan", async () => {
+    const { user, lost } = await lostScan({ deep: true }, 10);
+    await giveBack(user, { ...lost, isDiscarded: true });
     assert.equal(await creditsOf(user), 7);
 });
 
