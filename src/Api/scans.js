@@ -44,6 +44,9 @@ export function changeScan({ api }, { scanId, compId, changes }) {
 
 export const discardScan = ({ api }, id) => api.delete(endpoints.scan(id));
 
+/** Gives `{ signedCopy, lastEditedAt }`. */
+export const readSignedCopy = ({ api }, id) => api.get(endpoints.scanCopy(id));
+
 /** Gives `{ results }`, one for each `{ id, signedCopy, isDiscarded }`. */
 export const restoreScans = ({ api }, scans) =>
     api.post(endpoints.scanRestore, { scans });

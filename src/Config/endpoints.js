@@ -20,6 +20,7 @@ export const endpoints = {
     scans: "/scans",
     scanRestore: "/scans/restore",
     scan: id => `/scans/${id}`,
+    scanCopy: id => `/scans/${id}/copy`,
     scanTitle: id => `/scans/${id}/title`,
     scanCondition: id => `/scans/${id}/condition`,
     scanPhotos: id => `/scans/${id}/photos`,

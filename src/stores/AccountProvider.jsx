@@ -15,7 +15,7 @@ import {
 } from "../Config/contexts";
 import { purchaseSenders } from "./purchaseSenders";
 import { openScans } from "./scans/openScans";
-import { restoreSenders } from "./scans/restoreSenders";
+import { followChange, restoreSenders } from "./scans/restoreSenders";
 import { scanSenders } from "./scans/senders";
 import { createSyncEngine } from "./sync/engine";
 
@@ -29,8 +29,7 @@ function createStores(scope, { billing, toast }) {
     const scans = openScans({
         ...scope,
         onEnded: onCharge,
-        // Only a cursor from after the change can show that a restore has undone it.
-        onBackedUp: () => engine.sync(),
+        onBackedUp: scan => followChange(engine, scan),
     });
     const isOnline = () => onlineManager.isOnline();
     const sending = {

@@ -29,6 +29,12 @@ export function useWhenLoaded(kind, data) {
 export const useWaitingEditCount = () =>
     useSyncState(state => state.waiting.filter(entry => entry.recordId).length);
 
+/** How much of the user's work the server does not have yet. Fetching a scan's copy is none of it. */
+export const useUnsyncedCount = () =>
+    useSyncState(
+        state => state.waiting.filter(({ type }) => type !== "scanCopy").length,
+    );
+
 export const useHasWaitingEdit = recordId =>
     useSyncState(state =>
         state.waiting.some(entry => entry.recordId === recordId),

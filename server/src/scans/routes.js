@@ -28,8 +28,9 @@ import { restoreScan } from "./restore.js";
 import { forgetTitle, repriceScan, retitleScan } from "./searchAgain.js";
 import { watchSettledScans } from "./settledScans.js";
 import { signedCopyOf } from "./signedCopy.js";
+import { refuseIfPending } from "./status.js";
 import { discardScan, editScan, listScans, requireScan } from "./store.js";
-import { scanSummary, scanView } from "./view.js";
+import { lastEditOf, scanSummary, scanView } from "./view.js";
 
 // Failed scans are free, so the quota alone would not bound the work that one account can cause.
 const SEARCH_LIMIT = perMinute(120);
@@ -72,13 +73,7 @@ export async function scanRoutes(app, { db, clock, log, settings }) {
         requireScan(db, request.user.id, idParam(request));
 
     async function show({ user }, scan) {
-        const view = scanView(scan, user, await listPlatforms(db, user.id));
-        if (scan.status === "pending") return view;
-        return {
-            ...view,
-            lastEditedAt: Object.values(scan.editedAt).sort().at(-1) ?? null,
-            signedCopy: signedCopyOf(scan, user, settings.CODE_SECRET),
-        };
+        return scanView(scan, user, await listPlatforms(db, user.id));
     }
 
     async function edit(request, changesTo) {
@@ -138,6 +133,16 @@ export async function scanRoutes(app, { db, clock, log, settings }) {
                 ? settledScans.readWhenSettled(key, read, POLL_EVERY_MS)
                 : read()),
         );
+    });
+
+    // Apart from the result, which it would make over twice as heavy.
+    app.get("/scans/:id/copy", async request => {
+        const scan = await scanOf(request);
+        refuseIfPending(scan);
+        return {
+            signedCopy: signedCopyOf(scan, request.user, settings.CODE_SECRET),
+            lastEditedAt: lastEditOf(scan),
+        };
     });
 
     app.patch("/scans/:id", async request => {

@@ -54,10 +54,14 @@ export function scanSummary(scan, user, platforms) {
     };
 }
 
+export const lastEditOf = ({ editedAt }) =>
+    Object.values(editedAt).sort().at(-1) ?? null;
+
 export function scanView(scan, user, platforms) {
     return {
         ...scanSummary(scan, user, platforms),
         comps: scan.comps.map(compView),
+        lastEditedAt: lastEditOf(scan),
     };
 }
 

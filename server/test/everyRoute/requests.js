@@ -205,6 +205,7 @@ export function requestsAbout({
             },
         },
         "GET /scans/:id": { params: ofScan, query: { wait: true } },
+        "GET /scans/:id/copy": { params: ofScan },
         "PATCH /scans/:id": {
             params: ofScan,
             body: { askingPrice: 1, platformId },

@@ -22,11 +22,18 @@ async function giveBack(user, { id, signedCopy, isDiscarded }) {
     return (await user.post("/scans/restore", { scans })).body.results[0];
 }
 
+async function copyOf(user, { id }) {
+    return { id, ...(await user.get(`/scans/${id}/copy`)).body };
+}
+
 /** An account that made a scan, and was then restored to before it. */
 async function lostScan(fields, credits = 0) {
     const user = await signInWith(server, { credits });
     const restore = await backUp(server, user);
-    const lost = await scan(user, { title: CAMERA, ...fields });
+    const lost = await copyOf(
+        user,
+        await scan(user, { title: CAMERA, ...fields }),
+    );
     const row = await findScan(server.db, user.id, lost.id);
     await restore();
     return { user, lost, row };
@@ -43,7 +50,8 @@ test("a scan that another phone has run again is not charged for its copy too", 
     const user = await signInWith(server, { credits: 10, isSubscriber: true });
     const restore = await backUp(server, user);
     const { id } = await scan(user, { title: CAMERA });
-    const { body: retitled } = await retitle(user, { id }, BOWL);
+    await retitle(user, { id }, BOWL);
+    const retitled = await copyOf(user, { id });
     await restore();
     await server.db.run(
         "update users set subscribed_until = null where id = $1",
@@ -83,7 +91,7 @@ test("a scan whose credits the backup lacks comes back with no debt and no free 
 
 test("an earlier copy brings back no free correction", async () => {
     const user = await server.signIn();
-    const first = await scan(user, { title: CAMERA });
+    const first = await copyOf(user, await scan(user, { title: CAMERA }));
     await retitle(user, first, BOWL);
     await giveBack(user, first);
     const { title, correctionsLeft } = await reread(user, first);
@@ -94,7 +102,8 @@ test("a price typed since the restore stands beside a title typed before it", as
     const user = await server.signIn();
     const { id } = await scan(user, { title: CAMERA });
     const restore = await backUp(server, user);
-    const { body: retitled } = await retitle(user, { id }, BOWL);
+    await retitle(user, { id }, BOWL);
+    const retitled = await copyOf(user, { id });
     await restore();
     await user.patch(`/scans/${id}`, { askingPrice: 7_00 });
 
@@ -139,7 +148,7 @@ test("a scan from last month takes none of this month's free scans", async t => 
     const { resetsOn } = (await user.get("/usage")).body;
     server.clock.set(Date.parse(resetsOn) - DAY_MS / 2);
     const restore = await backUp(server, user);
-    const lost = await scan(user, { title: CAMERA });
+    const lost = await copyOf(user, await scan(user, { title: CAMERA }));
     await restore();
     server.clock.advance(DAY_MS);
 
@@ -150,7 +159,10 @@ test("a scan from last month takes none of this month's free scans", async t => 
 test("a scan that was discarded and swept is not charged again", async t => {
     t.after(() => server.clock.set(new Date()));
     const user = await signInWith(server, { credits: 10 });
-    const discarded = await scan(user, { title: CAMERA, deep: true });
+    const discarded = await copyOf(
+        user,
+        await scan(user, { title: CAMERA, deep: true }),
+    );
     await user.delete(`/scans/${discarded.id}`);
     server.clock.advance(31 * DAY_MS);
     await server.runJob("sweep_scans");

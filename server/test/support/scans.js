@@ -85,7 +85,7 @@ export async function scanSeeing(user, seen, fields) {
 }
 
 /** What a scan says, without what changes at every edit. */
-export const contentOf = view => omit(view, ["signedCopy", "lastEditedAt"]);
+export const contentOf = view => omit(view, ["lastEditedAt"]);
 
 export const reread = async (user, { id }) =>
     (await user.get(`/scans/${id}`)).body;

@@ -4,7 +4,10 @@ import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import * as api from "../../../src/Api/scans.js";
 import { openScans } from "../../../src/stores/scans/openScans.js";
-import { restoreSenders } from "../../../src/stores/scans/restoreSenders.js";
+import {
+    followChange,
+    restoreSenders,
+} from "../../../src/stores/scans/restoreSenders.js";
 import { scanSenders } from "../../../src/stores/scans/senders.js";
 import { photoOf } from "../support/photos.js";
 import {
@@ -31,7 +34,11 @@ async function scanningPhone(t) {
     const phone = await startPhone(server, user, {
         sendersFor(scope) {
             app.scope = scope;
-            app.scans = openScans({ ...scope, onEnded() {} });
+            app.scans = openScans({
+                ...scope,
+                onEnded() {},
+                onBackedUp: scan => followChange(phone, scan),
+            });
             return { ...scanSenders(app), ...restoreSenders(app) };
         },
     });
@@ -65,8 +72,10 @@ async function scanningPhone(t) {
             return settled(user, (await send(entry)).id);
         },
         /** Makes one of the app's calls on a scan, and takes its answer. */
-        call: async (request, { id }, input) =>
-            app.scans.put(await request(app.scope, id, input)),
+        async call(request, { id }, input) {
+            app.scans.put(await request(app.scope, id, input));
+            await sendEverything();
+        },
     };
 }
 
@@ -140,6 +149,19 @@ test("a price typed with no signal waits for its scan to come back", async t => 
     await app.phone.enqueue(askingPriceEdit(scan, 7_00));
     await app.restoreAndSync();
     assert.equal((await reread(app.user, scan)).askingPrice, 7_00);
+});
+
+test("a copy that a lost signal held up is fetched when it returns", async t => {
+    const app = await scanningPhone(t);
+    const scan = await app.scanTitle();
+    const retitled = await api.searchAgain(app.scope, scan.id, { title: BOWL });
+    app.phone.network = NETWORKS.offline;
+    app.scans.put(retitled);
+    await until(() => app.phone.state().syncError);
+    await app.sendEverything();
+
+    await app.restoreAndSync();
+    assert.equal((await reread(app.user, scan)).title, BOWL);
 });
 
 test("a discarded scan does not come back", async t => {

@@ -6,7 +6,7 @@ import ConfirmDialog from "../../Components/ConfirmDialog";
 import Group from "../../Components/Group";
 import LinkRow from "../../Components/LinkRow";
 import { useAccount } from "../../stores/account";
-import { useSyncState } from "../../stores/records";
+import { useUnsyncedCount } from "../../stores/records";
 
 function signOutQuestion(unsynced) {
     if (unsynced === 0)
@@ -25,7 +25,7 @@ const AccountGroup = () => {
     const navigation = useNavigation();
     const { email } = useAccount();
     const signOut = useSignOut();
-    const unsynced = useSyncState(state => state.waiting.length);
+    const unsynced = useUnsyncedCount();
     const [isAsking, setIsAsking] = useState(false);
 
     return (

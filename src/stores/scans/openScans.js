@@ -5,9 +5,12 @@ import { createShelf } from "./shelfStore.js";
 
 /** An account's scan store, with its `backups`, its `heldPhotos` and its `shelf`. */
 export function openScans({ storage, photos, onEnded, onBackedUp = () => {} }) {
-    const backups = createScanBackups(storage, onBackedUp);
+    const backups = createScanBackups(storage);
+    async function backUp(scan) {
+        if (await backups.keep(scan)) await onBackedUp(scan);
+    }
     // The server has the scan, so a failed write is no reason not to show it.
-    const onAnswer = scan => backups.keep(scan).catch(() => {});
+    const onAnswer = scan => backUp(scan).catch(() => {});
     const scans = createScanStore({ storage, onEnded, onAnswer });
     const heldPhotos = createHeldPhotos({ storage, photos });
     const shelf = createShelf(storage);

@@ -4,21 +4,34 @@ import { moneyText } from "@tagworth/rules/money";
 import { addition } from "@tagworth/rules/records/edits";
 import { NOTICES } from "@tagworth/rules/records/notices";
 import { MAX_RESTORED_SCANS } from "@tagworth/rules/scans";
-import { restoreScans } from "../../Api/scans.js";
+import { readSignedCopy, restoreScans } from "../../Api/scans.js";
 import { uploadPhoto } from "../../Api/sync.js";
 import { inChunks } from "../sync/rows.js";
 import { phoneDate } from "../today.js";
 
 const SENT_FIELDS = ["id", "signedCopy", "isDiscarded"];
 
+/** Queues the fetching of a changed scan's signed copy, if it has one. */
+export function followChange(engine, { id, createdAt, status, isDiscarded }) {
+    // The feed is read either way: only a cursor from after the change can show that a restore has undone it.
+    if (status === "pending" || isDiscarded) return engine.sync();
+    return engine.enqueue({ type: "scanCopy", scanId: id, createdAt });
+}
+
 /**
  * How the outbox gives scans back to a server that was restored from a backup. Its entries are:
+ * - "scanCopy": `{scanId, createdAt}`, which fetches the signed copy that a restore would need
  * - "scanRestore": `{}`, for all of the phone's scans
  * - "scanPhoto": `{photoIds, uploadAs}`, for a photo of one that has come back
  *
  * @returns {Object<string, import("../sync/dispatcher.js").Sender>}
  */
 export function restoreSenders({ scope, scans, onCharge, save }) {
+    async function fetchCopy({ scanId: id, createdAt }) {
+        const copy = await readSignedCopy(scope, id);
+        await scans.backups.keep({ id, createdAt, ...copy });
+    }
+
     async function sendAll(entry, outbox) {
         const backups = await scans.backups.list();
         for (const some of inChunks(backups, MAX_RESTORED_SCANS)) {
@@ -74,6 +87,7 @@ export function restoreSenders({ scope, scans, onCharge, save }) {
 
     const onRefused = (entry, error, outbox) => outbox.remove([entry]);
     return {
+        scanCopy: { lane: "edits", send: fetchCopy, onRefused },
         scanRestore: {
             lane: "edits",
             followsRestore: true,

@@ -8,7 +8,7 @@ const PREFIX = "scanBackups/v2/";
 
 // A scan whose result this phone has not read has no signed copy, and the rest is enough to scan it again.
 const KEPT_FIELDS = [
-    ...["id", "signedCopy", "lastEditedAt", "isDiscarded"],
+    ...["id", "status", "signedCopy", "lastEditedAt", "isDiscarded"],
     ...["createdAt", "title", "currency", "askingPrice"],
     ...["deep", "isOwned", "photoIds"],
 ];
@@ -19,21 +19,22 @@ const keyOf = ({ createdAt, id }) => `${PREFIX}${createdAt}/${id}`;
  * What the phone needs to give its scans back to a server that was restored from a backup. No screen
  * reads it, and it outlasts a list that lacks the scan, since that list may be a restored server's.
  */
-export function createScanBackups(storage, onChange) {
+export function createScanBackups(storage) {
     const keysOldestFirst = async () =>
         (await storage.getAllKeys())
             .filter(key => key.startsWith(PREFIX))
             .sort();
 
     return takingTurns({
+        /** Takes a scan, or its signed copy with its `id` and `createdAt`. Gives whether that was news. */
         async keep(scan) {
             const kept = JSON.parse(await storage.getItem(keyOf(scan)));
             const isOutdated = kept?.lastEditedAt > (scan.lastEditedAt ?? "");
             const news = pick(scan, isOutdated ? ["isDiscarded"] : KEPT_FIELDS);
             const backup = { ...kept, ...news };
-            if (isEqual(backup, kept)) return;
+            if (isEqual(backup, kept)) return false;
             await writeRows(storage, [[keyOf(scan), backup]]);
-            onChange();
+            return true;
         },
 
         list: async () => readRows(storage, await keysOldestFirst(), PREFIX),

@@ -48,7 +48,7 @@ export function createScanStore({ storage, onEnded, onAnswer = () => {} }) {
     function put(scan) {
         changedAt.set(scan.id, ++clock);
         onAnswer(scan);
-        update([omit(scan, ["signedCopy"])]);
+        update([scan]);
     }
 
     function withHeldComps(listed) {
