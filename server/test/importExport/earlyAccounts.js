@@ -32,8 +32,9 @@ export async function earlyDatabase() {
             } = item;
             await db.run(
                 `insert into items (user_id, id, revision, title, status, sold_price, sold_date, category, notes, fees,
-                                    shipping, shipping_charged, currency, source, created_at, updated_at, edited_at)
-                 values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, 'USD', '', now(), now(), '{}')`,
+                                    shipping, shipping_charged, cost, purchase_date,
+                                    currency, source, created_at, updated_at, edited_at)
+                 values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, 'USD', '', now(), now(), '{}')`,
                 [
                     user.id,
                     id,
@@ -47,6 +48,8 @@ export async function earlyDatabase() {
                     fees,
                     shipping,
                     shippingCharged,
+                    item.cost,
+                    item.purchaseDate,
                 ],
             );
             return id;

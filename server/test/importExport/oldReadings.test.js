@@ -73,6 +73,15 @@ const users = {
         sale("Tape", 6_00, { category: "Expense" }),
     ]),
     withOwnSheet: await userWith([stock("Subscription", "Magazines", 0, 0)]),
+    withStock: await userWith([
+        {
+            status: "sourced",
+            title: "Lamp",
+            cost: 8_00,
+            purchaseDate: "2026-01-05",
+        },
+    ]),
+    withSale: await userWith([sale("Lamp", 60_00)]),
 };
 const signIn = await early.upgrade();
 
@@ -120,6 +129,44 @@ test("an item that only shares a row's title is not deleted", async () => {
     ).preview(AMAZON);
     assert.equal(deletedCount, 0);
 });
+
+for (const [what, user, ...lines] of [
+    [
+        "a ledger's money out",
+        "withStock",
+        "Date,Description,Income,Expense",
+        "2026-01-05,Lamp,,8",
+    ],
+    [
+        "a list of expenses",
+        "withStock",
+        "Date,Expense,Cost",
+        "2026-01-05,Lamp,8",
+    ],
+    [
+        "a row of the type Expense",
+        "withStock",
+        "Date,Type,Item,Cost,Sold for",
+        "2026-01-05,Expense,Lamp,8,",
+    ],
+    [
+        "its row, cancelled since",
+        "withSale",
+        "Date,Item,Sold for,Status",
+        "2026-03-04,Lamp,60,Cancelled",
+    ],
+    [
+        "its refund on the same day",
+        "withSale",
+        "Date,Item,Sold for,Status",
+        "2026-03-04,Lamp,60,Refund",
+    ],
+]) {
+    test(`a real item is not deleted by ${what}`, async () => {
+        const seller = await signIn(users[user]);
+        assert.equal((await seller.preview(sheet(...lines))).deletedCount, 0);
+    });
+}
 
 test("a sale from eBay's order earnings gets its real shipping", async () => {
     const seller = await afterImporting(users.earnings, ebayEarnings({}));

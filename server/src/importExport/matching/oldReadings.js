@@ -1,11 +1,11 @@
 // Before version 1.2, a file that was not a known report was read as a list of items, fee rows and
 // all. Nothing says which row such an entry came from, but all its values are in that row's cells.
 import { groupBy } from "@tagworth/rules/lists";
-import { DAY_FIRST, MONTH_FIRST } from "../../csv/cells.js";
-import { wasReadAsSheet } from "../layouts/index.js";
+import { DAY_FIRST, isBlank, MONTH_FIRST } from "../../csv/cells.js";
+import { knownLayout, wasReadAsSheet } from "../layouts/index.js";
 import { platformKey } from "../platformNames.js";
 import { amount, date, indexesOf } from "../reading/columns.js";
-import { quantityNote } from "../reading/entries.js";
+import { quantityNote, reversalIn } from "../reading/entries.js";
 import {
     findDoubtfulEntries,
     hasDoubtfulEntries,
@@ -14,6 +14,13 @@ import { lenient } from "../sheets/sheetColumns.js";
 
 // With the title and the status. An entry that says less could be from many a row.
 const FEWEST_FIELDS = 4;
+// The headings under which these fields were looked for.
+const HEADINGS = {
+    title: /title|desc|^(item|product|name|what|arti[ck]|listing)/,
+    status: /status/,
+    category: /category|^(item_)?type$/,
+    cost: /cost|cog|paid|spent|invest|^(purchase|buy|bought)/,
+};
 // Each of these was the sum of some of the columns with such a heading.
 const SUMMED_HEADINGS = {
     fees: /fee|commission|fvf/,
@@ -41,18 +48,34 @@ export async function findOldReadings(db, userId, { names, rows }) {
         ),
         entry => entry.fields.title,
     );
+    const isReport = Boolean(knownLayout(names));
     for (const { line, cells } of rows) {
         const titled = cells
             .map(cell => byTitle.get(cell))
             .find(entries => entries?.length > 0);
         if (!titled) continue;
         const isInRow = valueFinder(cells, names);
-        const place = titled.findIndex(({ fields }) =>
-            Object.entries(fields).every(isInRow),
+        const place = titled.findIndex(
+            ({ fields }) =>
+                Object.entries(fields).every(isInRow) &&
+                (isReport || fitsHeadings(fields, cells, names)),
         );
         if (place !== -1) readings.set(line, titled.splice(place, 1)[0]);
     }
     return readings;
+}
+
+/** A real item's values can be in another sheet's row too, such as the ledger's line for its purchase. */
+function fitsHeadings({ title, category, cost }, cells, names) {
+    const cellsOf = field =>
+        indexesOf(HEADINGS[field], names).map(index => cells[index] ?? "");
+    return (
+        cellsOf("title").includes(title) &&
+        !cellsOf("status").some(reversalIn) &&
+        (category !== undefined || cellsOf("category").every(isBlank)) &&
+        (cost === undefined ||
+            cellsOf("cost").some(cell => Math.abs(amountIn(cell)) === cost))
+    );
 }
 
 /** Makes a function that says whether a `[field, value]` could have been read from these cells. */
