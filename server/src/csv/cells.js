@@ -20,6 +20,8 @@ export class CellError extends Error {}
 const BLANK = /^([$£€]?\s*[-–—]*\s*€?|n\/?a|none|null|unknown|tbd|\?+)$/i;
 // -$5, $-5, 5- and the accountant's ($5) and $(5).
 const NEGATIVE = /^([^\d(−-]*)(?:[-−](.+)|\((.+)\)|(.*\d)-)$/;
+// The dash in 45,- and 45.– and the Swedish 45:- stands for no cents.
+const DASH_FOR_CENTS = /(?<=\d)(?:([.,])|:)[-–—]{1,2}(?![\d-])/;
 const LONG_FRACTION = /(?<![\d.,])(\d+)([.,])(\d{3,})(?![\d.,])/;
 const CURRENCY_SIGN = /\p{Sc}/u;
 const CURRENCY_MARK = /[a-z]{0,2}\p{Sc}|(?<![a-z])[a-z]{3}(?![a-z])/iu;
@@ -44,8 +46,9 @@ export function isBlank(text) {
 export function readAmount(text, decimalMark) {
     if (isBlank(text)) return null;
 
-    const negative = NEGATIVE.exec(text);
-    const size = closeUpMark(negative ? negative.slice(1).join("") : text);
+    const signed = withCentsInDigits(text);
+    const negative = NEGATIVE.exec(signed);
+    const size = closeUpMark(negative ? negative.slice(1).join("") : signed);
     const cents = parseMoney(withTwoDecimals(size, decimalMark));
     if (cents === null) {
         throw new CellError(
@@ -56,6 +59,10 @@ export function readAmount(text, decimalMark) {
         throw new CellError(`${quoted(text)} is too large an amount.`);
     }
     return negative && cents > 0 ? -cents : cents;
+}
+
+export function withCentsInDigits(text) {
+    return text.replace(DASH_FOR_CENTS, (_, mark = ",") => `${mark}00`);
 }
 
 /** A formula's result is saved with all its decimals. */

@@ -36,6 +36,15 @@ test("a minus sign or brackets make an amount negative", () => {
     }
 });
 
+test("a dash in place of the cents is not a minus sign", () => {
+    for (const text of ["45,- €", "€ 45,-", "45,--", "CHF 45.–", "45:-"])
+        assert.equal(readAmount(text), 45_00, text);
+});
+
+test("an amount with a dash for its cents can be large or negative", () => {
+    assert.equal(readAmount("-1.200,- €"), -1200_00);
+});
+
 test("a placeholder is no amount, which differs from 0", () => {
     for (const text of ["", "-", "--", "$-", "N/A", "?"])
         assert.equal(readAmount(text), null, text);

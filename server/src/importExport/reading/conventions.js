@@ -8,6 +8,7 @@ import {
     EITHER_ORDER,
     foreignMark,
     MONTH_FIRST,
+    withCentsInDigits,
 } from "../../csv/cells.js";
 
 const CURRENCY_IN_HEADING = new RegExp(
@@ -34,7 +35,9 @@ export function conventionsOf(rows, columns, usualDateOrder) {
 
     const amounts = distinctCells(rows, columns, ["amount"]);
     const marks = new Set(
-        amounts.flatMap(cell => cell.match(DECIMAL_MARK) ?? []),
+        amounts.flatMap(
+            cell => withCentsInDigits(cell).match(DECIMAL_MARK) ?? [],
+        ),
     );
     return {
         dateOrder,

@@ -1,5 +1,5 @@
 import { SUMMED_FIELDS } from "@tagworth/rules/importExport";
-import { isBlank } from "../../csv/cells.js";
+import { isBlank, withCentsInDigits } from "../../csv/cells.js";
 import { isMarketplace, platformsIn } from "../platformNames.js";
 import {
     ABOUT_THE_BUYER,
@@ -24,7 +24,7 @@ const LOOKS_LIKE = {
 const READ_WHATEVER_THEIR_CELLS = /^(cost|fees)$|^quantity|Price$|Date$/;
 const NUMBER_OF_UNITS =
     /^(number|num|no)(( of)? (items|units|pieces)\b|(?= sold$))/;
-const isMoneyText = cell => /\p{Sc}|[.,]\d\d$/u.test(cell);
+const isMoneyText = cell => /\p{Sc}|[.,]\d\d$/u.test(withCentsInDigits(cell));
 const isTick = cell => /^(true|false|yes|no|[ynx✓✔])$/i.test(cell);
 const ALL_GUESSES = [
     ...GUESSES,
