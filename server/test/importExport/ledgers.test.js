@@ -168,3 +168,16 @@ test("Advertising is also a category of things that sell", async () => {
         ["sold", "Advertising"],
     ]);
 });
+
+test("a refund under a ledger's income is a credit, not a sale", async () => {
+    const seller = await sellerWith(
+        server,
+        sheet(
+            "Date,Description,Income,Expense",
+            "2026-03-21,Printer refund,30,",
+        ),
+    );
+    assert.deepEqual(await seller.expenses("amount", "isCredit"), [
+        [30_00, true],
+    ]);
+});

@@ -66,12 +66,19 @@ export const total = sumOfColumns(cents => cents);
 /** The same, as if no amount had a minus sign. */
 export const unsignedTotal = sumOfColumns(Math.abs);
 
-export const count = column("count", ([cell]) => {
+function wholeNumberIn([cell]) {
     if (isBlank(cell)) return null;
     const number = Number(cell);
-    if (!Number.isInteger(number) || number < 0) {
+    if (!Number.isInteger(number))
         throw new CellError("This isn't a whole number.");
-    }
+    return number;
+}
+
+export const signedCount = column("count", wholeNumberIn);
+
+export const count = column("count", cells => {
+    const number = wholeNumberIn(cells);
+    if (number < 0) throw new CellError("This can't be negative.");
     return number;
 });
 

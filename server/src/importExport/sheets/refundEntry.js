@@ -2,6 +2,7 @@
 import { sum } from "../amounts.js";
 import { unguardFormula } from "../formulas.js";
 import { reversalIn } from "../reading/entries.js";
+import { hasUnitsBack } from "./rowAmounts.js";
 import { meaningOf } from "./statuses.js";
 
 // "Return of the Jedi" is a title, and "Return: lamp" is not.
@@ -21,11 +22,23 @@ export function withRefundRecognised(expense) {
     };
 }
 
+/** In a ledger with a column for money out, a refund under money in came from a supplier. */
+export function isRefundReceived(row, { hasOneDate, hasExpenses }) {
+    const isOnlyMoneyIn = row.soldPrice > 0 && !row.fees && !row.cost;
+    return (
+        hasOneDate &&
+        hasExpenses &&
+        isOnlyMoneyIn &&
+        /\brefund\b/i.test(row.title)
+    );
+}
+
 export function isRefundRow(row, { soldPrice, refund, cost }, { hasOneDate }) {
     if (![undefined, "sold"].includes(meaningOf(row.status))) return false;
     if (!soldPrice) return refund > 0 && !cost;
     return (
         (soldPrice < 0 && statedPrice(row) < 0) ||
+        (hasUnitsBack(row) && !meaningOf(row.status)) ||
         (hasOneDate && /^refund$/i.test(row.status))
     );
 }
@@ -42,6 +55,7 @@ export function refundEntry(row, amounts, { chargeSigns }) {
     const postage = row.shipping * chargeSigns.shipping || amounts.shipping;
     const isExplained =
         amounts.refund > 0 ||
+        (hasUnitsBack(row) && amounts.soldPrice < 0) ||
         reversalIn(status) ||
         [status, title, notes, row.category].some(text =>
             SAYS_REFUND.test(text),

@@ -45,7 +45,10 @@ export function isCheckable(row, amounts, field) {
 }
 
 export const unitsIn = row =>
-    row.quantitySold || row.quantity || row.quantityLeft || 1;
+    Math.abs(row.quantitySold || row.quantity || row.quantityLeft || 1);
+
+/** Square and other tills write a refund as the sale of a negative quantity. */
+export const hasUnitsBack = row => (row.quantitySold ?? row.quantity) < 0;
 
 /** How many units a row has besides those that it has sold, or null if it doesn't count both. */
 export function unitsLeftIn({ quantity, quantitySold, quantityLeft }) {
@@ -75,7 +78,7 @@ export function amountsIn(row, reading) {
         ? less(row.payout && sum([row.payout, spent(row.fees)]), [
               shippingCharged,
           ])
-        : less(statedPrice, [spent(row.discount)]);
+        : less(statedPrice, [spent(row.discount) * Math.sign(statedPrice)]);
 
     const costAndFees = less(spent(row.totalCost), [shipping, extraCost]);
     const mainFees =

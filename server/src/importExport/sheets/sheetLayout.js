@@ -1,6 +1,6 @@
 import { pick } from "@tagworth/rules/lists";
-import { quantityNote, SHEET } from "../reading/entries.js";
-import { isRefundRow, refundEntry } from "./refundEntry.js";
+import { quantityNote, SHEET, skipped } from "../reading/entries.js";
+import { isRefundReceived, isRefundRow, refundEntry } from "./refundEntry.js";
 import { amountsIn, isCheckable, unitsIn } from "./rowAmounts.js";
 import { isUnmarked } from "./rowKind.js";
 import { sheetColumns } from "./sheetColumns.js";
@@ -66,6 +66,10 @@ export function sheetLayout(reading, traits) {
 function entriesIn(row, amounts, traits) {
     if (isRefundRow(row, amounts, traits))
         return [refundEntry(row, amounts, traits)];
+    if (row.quantity < 0 || row.quantitySold < 0)
+        return [skipped(row, "The quantity is negative.")];
+    if (isRefundReceived(row, traits))
+        return [sheetEntry({ ...row, status: "Expense", isCredit: true })];
 
     const { hasOneDate, chargeSigns } = traits;
     const isCredit = row.cost * chargeSigns.cost < 0;
