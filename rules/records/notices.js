@@ -9,7 +9,7 @@ const NOTICE_REASONS = [
     "soldTwice", // A later sale of the item stands.
     "saleUndone", // The sale was corrected on one phone and undone on another.
     "alreadySold", // A listing was changed after the item had sold.
-    "takenOver", // An import made an edited expense part of its sale.
+    "takenOver", // An import replaced a typed or edited expense by its sale or its parts.
     "notRestored", // A scan or its photo could not be given back to a restored server.
 ];
 

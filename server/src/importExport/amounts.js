@@ -42,3 +42,10 @@ export function costOf({ refund, fees, shipping, returnPostage, other }) {
 export function uncountedOf({ adjustment, countedBy = {} }) {
     return costOf(adjustment) - sum(Object.values(countedBy));
 }
+
+/** The ids and keys of the records that count some of these entries' money. */
+export function countersOf(entries) {
+    return new Set(
+        entries.flatMap(entry => Object.keys(entry.countedBy ?? {})),
+    );
+}

@@ -40,6 +40,7 @@ const choicesSchema = flatCostSchema.shape({
     ...answers,
     restock: flag().default(true),
     links: yup.array(yup.object({ line, itemId: id().required() })).default([]),
+    keptIds: yup.array(id().required()).default([]),
     newLines: yup.array(line).default([]),
     soldDates: yup
         .array(yup.object({ line, date: calendarDate().required() }))

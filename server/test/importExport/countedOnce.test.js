@@ -12,6 +12,7 @@ import {
     importing,
     ledger,
     refundRow,
+    sellersOn,
     typedPostage,
     typedReturn,
     typedSale,
@@ -21,11 +22,7 @@ import { bookkeeper } from "./support.js";
 const server = await startTestServer();
 after(server.stop);
 
-async function sellerAfter(...steps) {
-    const seller = await bookkeeper(server);
-    for (const step of steps) await step(seller);
-    return seller;
-}
+const sellerAfter = sellersOn(server);
 
 test("a bulk label can be for typed postage on a sale of an earlier report", async () => {
     const seller = await bookkeeper(server);

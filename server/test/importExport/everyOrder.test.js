@@ -13,6 +13,7 @@ import {
     PLANE,
     refundRow,
     SALE,
+    typedExpense,
     typedPostage,
     typedReturn,
     typedSale,
@@ -158,4 +159,52 @@ testEveryOrder(
         report: fromEbay({}, BULK_LABELS),
     },
     hasSpent(21_00),
+);
+
+testEveryOrder(
+    "a refund that was typed as an expense",
+    {
+        typed: typedExpense("Refund to buyer", "2026-03-21", 10_00),
+        sheet: fromSheet(refundRow(10)),
+        report: fromEbay({}, ebayRefund(10)),
+    },
+    hasRefunded(10_00),
+);
+
+testEveryOrder(
+    "two refunds without their sale, which one typed return sums up",
+    {
+        typed: typedReturn(15_00),
+        first: fromEbay(ebayRefund(10)),
+        second: fromEbay(ebayRefund(5)),
+    },
+    hasRefunded(15_00),
+);
+
+testEveryOrder(
+    "a month's labels and their total",
+    {
+        typed: typedExpense("March labels", "2026-03-31", 42_00),
+        sheet: fromSheet("2026-04-01,Postage for March,,42"),
+        report: fromEbay(BULK_LABELS, BULK_LABELS),
+    },
+    hasSpent(42_00),
+);
+
+testEveryOrder(
+    "a month's selling fees and their total",
+    {
+        sheet: fromSheet("2026-03-31,eBay fees,,13"),
+        report: fromEbay({}, { "Order number": "22-222" }),
+    },
+    hasSpent(0),
+);
+
+testEveryOrder(
+    "an item's cost that the ledger has as money out",
+    {
+        typed: typedSale({ cost: 5_00, purchaseDate: "2026-01-05" }),
+        sheet: fromSheet("2026-01-05,Stanley plane,,5"),
+    },
+    hasSpent(0),
 );

@@ -60,6 +60,7 @@ const EARNINGS_READING = sale("Stanley No. 4 Hand Plane", 40_00, {
 const users = {
     amazon: await userWith(AMAZON_READINGS),
     previewing: await userWith(AMAZON_READINGS),
+    keeping: await userWith(AMAZON_READINGS),
     undoing: await userWith(AMAZON_READINGS),
     withNotes: await userWith(AMAZON_READINGS, { notes: "Ask Sam" }),
     earnings: await userWith([EARNINGS_READING]),
@@ -106,6 +107,16 @@ test("the preview lists what would be deleted", async () => {
         rows.filter(row => row.action === "delete").map(row => row.title),
         ["Subscription"],
     );
+});
+
+test("an item that the seller keeps is not deleted by the next import", async () => {
+    const seller = await signIn(users.keeping);
+    const { rows } = await seller.preview(AMAZON);
+    await seller.import(AMAZON, {
+        keptIds: rows.flatMap(row => row.recordId ?? []),
+    });
+    await seller.import(AMAZON);
+    assert.equal((await seller.itemRows("id")).length, 2);
 });
 
 test("undoing puts the items back, ready to be mended again", async () => {

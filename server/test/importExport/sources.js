@@ -1,6 +1,7 @@
 // The same money as the seller types it, keeps it in a sheet and gets it from a marketplace.
 import assert from "node:assert/strict";
 import { ebayMovement, ebayTransactions, sheet } from "./reports.js";
+import { bookkeeper } from "./support.js";
 
 export const PLANE = "Stanley No. 4 Hand Plane";
 export const ledger = (...rows) =>
@@ -17,6 +18,14 @@ export const ebayRefund = (dollars, others) =>
 export const BULK_LABELS = ebayMovement("Shipping label", "-21", {
     "Order number": "--",
 });
+
+export const sellersOn =
+    server =>
+    async (...steps) => {
+        const seller = await bookkeeper(server);
+        for (const step of steps) await step(seller);
+        return seller;
+    };
 
 export const importing = file => async seller => {
     const { status, message } = await seller.import(file, {
@@ -42,6 +51,8 @@ export const typedReturn = refund => async seller => {
         restock: refund === 40_00,
     });
 };
+export const typedExpense = (note, date, amount) => seller =>
+    seller.addExpense({ note, date, amount, category: "other" });
 export const typedPostage = seller =>
     seller.addExpense({
         date: "2026-03-05",

@@ -4,6 +4,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { earlyDatabase } from "./earlyAccounts.js";
 import { ebayMovement, ebayTransactions } from "./reports.js";
+import { fromSheet } from "./sources.js";
 
 const SALE = {
     status: "sold",
@@ -55,6 +56,12 @@ await addOrder(userWithCredit, "plane", 0);
 await addAdjustment(userWithCredit, "plane", -6_00, { shipping: 6_00 });
 await addAdjustment(userWithCredit, "plane", 9_00, { shipping: -9_00 });
 
+const userWithLowerPrice = await early.addUser();
+await addOrder(userWithLowerPrice, "mallet", 5_00);
+
+const userWithErasedSale = await early.addUser();
+await addOrder(userWithErasedSale, "chisel", 50_00);
+
 const signIn = await early.upgrade();
 const seller = await signIn(user);
 
@@ -90,4 +97,19 @@ test("a label that 1.1 lost to a larger credit is put back", async () => {
         ebayTransactions(saleOf("plane"), label("-6"), label("9")),
     );
     assert.deepEqual(await credited.itemRows("shipping"), [["6.00"]]);
+});
+
+test("a sheet's refund that 1.1 took off the price is no return", async () => {
+    const lowered = await signIn(userWithLowerPrice);
+    await fromSheet("2026-03-21,Refund: mallet,-5,")(lowered);
+    assert.deepEqual(
+        [await lowered.returns("id"), await lowered.expenses("id")],
+        [[], []],
+    );
+});
+
+test("a sheet's refund of a sale that 1.1 left out is no expense", async () => {
+    const erased = await signIn(userWithErasedSale);
+    await fromSheet("2026-03-21,Refund: chisel,-50,")(erased);
+    assert.deepEqual(await erased.expenses("amount"), []);
 });

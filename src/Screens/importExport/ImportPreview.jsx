@@ -14,13 +14,18 @@ import Screen from "../../Components/Screen";
 import PreviewList from "./PreviewList";
 import PreviewSummary from "./PreviewSummary";
 
-function saveLabel({ counts, expenseCount }) {
+function importLabel({ counts, expenseCount }) {
     const itemCount = counts.add + counts.update;
     if (itemCount > 0) return `Import ${countText(itemCount, "item")}`;
     return expenseCount > 0
         ? `Import ${countText(expenseCount, "expense")}`
         : "Import";
 }
+
+const saveLabel = summary =>
+    summary.deletedCount > 0
+        ? `${importLabel(summary)}, delete ${summary.deletedCount}`
+        : importLabel(summary);
 
 const ImportPreview = ({ file, onSaved, onStartOver }) => {
     const [choices, setChoices] = useState({});

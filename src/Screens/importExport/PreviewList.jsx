@@ -44,7 +44,12 @@ const PreviewList = ({ summary, choices, onChoose, children }) => {
     const shownRows = rows.filter(row => row.action === shownAction);
     const unlisted = counts[shownAction] - shownRows.length;
 
-    const { newLines = NONE, soldDates = NONE, links = NONE } = choices;
+    const {
+        newLines = NONE,
+        soldDates = NONE,
+        links = NONE,
+        keptIds = NONE,
+    } = choices;
     const stock = useMemo(
         () =>
             items.filter(
@@ -57,13 +62,17 @@ const PreviewList = ({ summary, choices, onChoose, children }) => {
     );
 
     function actionsFor(row) {
-        const { line, action, changes, looksLike, wasDeleted } = row;
+        const { line, action, changes, looksLike, wasDeleted, recordId } = row;
         const addAsNew = () => onChoose({ newLines: [...newLines, line] });
         const otherLinks = links.filter(link => link.line !== line);
         const isLinked = otherLinks.length < links.length;
 
         return [
             wasDeleted && { label: "Add it again", onPress: addAsNew },
+            recordId && {
+                label: "Keep it",
+                onPress: () => onChoose({ keptIds: [...keptIds, recordId] }),
+            },
             action === "repeat" &&
                 line && { label: "Count it as well", onPress: addAsNew },
             looksLike && {

@@ -21,7 +21,7 @@ const HEADINGS = {
     deleted: "Deleted",
     brokenRule: "One field to check",
     refused: "Not saved",
-    takenOver: "Now part of a sale",
+    takenOver: "Replaced by an import",
     notRestored: "Couldn't be recovered",
 };
 

@@ -56,7 +56,7 @@ export function noticeText(
         case "alreadySold":
             return `${name} had already sold when its listing was changed, so it stays sold. End any listing that is still up.`;
         case "takenOver":
-            return `An import found the sale that ${name} belongs to, so it now counts there and not as an expense. What you had added to it wasn't carried over.`;
+            return `An import brought the sale or the charges that ${name} stood for, so its money now counts there. What you had added to it wasn't carried over.`;
         case "notRestored":
             return message;
         case "deleted":

@@ -25,6 +25,10 @@ const EXPENSE_CATEGORIES = [
 export const categoryIn = note =>
     EXPENSE_CATEGORIES.find(([, words]) => words.test(note))?.[0] ?? "other";
 
+/** An expense's category, or the one that its note suggests if it has none. */
+export const kindOf = ({ category, note }) =>
+    category === "other" ? categoryIn(note) : category;
+
 /** Whether a row's type says what became of its money. */
 export function isKnownMovement(type) {
     return [

@@ -6,12 +6,15 @@ import { inBatches } from "../../core/inBatches.js";
 import { findRecords, listRecords } from "../../records/store.js";
 import {
     findEntries,
+    findErasedSales,
     findItemIds,
     findItemIdsOfLikeRows,
 } from "../saving/entryStore.js";
 import { plainTitle } from "../titles.js";
 import { heldItem } from "./inventory.js";
 import {
+    findGoneCounters,
+    findMonthsCharges,
     findNearbyCharges,
     findOrdersNearBulkLabels,
     findReturnedItemIds,
@@ -27,7 +30,7 @@ const valuesOf = (things, name) => [
 
 /**
  * The part of an account that `entries` can concern: its `items`, their `returns`, the `earlier`
- * entries, those entries' `expenses` and the `nearbyCharges`.
+ * entries, those entries' `expenses` and what may hold the same money (see loadRepeats.js).
  * A short file loads little, however large the account.
  */
 export async function loadKnown(db, userId, entries, otherItemIds) {
@@ -82,12 +85,13 @@ export async function loadKnown(db, userId, entries, otherItemIds) {
 
     const itemIds = [...items.keys()];
     const exported = new Set(exportedIds);
+    const withRefundRows = entries.some(entry => entry.isRefundRow);
     const earlier = await findEntries(db, userId, {
         keys,
         orders,
         itemIds: itemIds.filter(id => !exported.has(id)),
         exportedIds,
-        withRefundRows: entries.some(entry => entry.isRefundRow),
+        withRefundRows,
         withStrays: true,
     });
     return {
@@ -95,6 +99,9 @@ export async function loadKnown(db, userId, entries, otherItemIds) {
         similarTitles: similar,
         earlier,
         nearbyCharges: await findNearbyCharges(db, userId, entries),
+        monthsCharges: await findMonthsCharges(db, userId, entries),
+        erasedSales: withRefundRows ? await findErasedSales(db, userId) : [],
+        goneCounters: await findGoneCounters(db, userId, entries, earlier),
         returns: await listRecords(db, RETURNS, userId, { itemId: itemIds }),
         expenses: await findRecords(
             db,

@@ -1,10 +1,20 @@
 // What the account may already hold of a file's refunds and charges.
-import { addDays } from "@tagworth/rules/dates";
+import { addDays, addMonths, monthOf } from "@tagworth/rules/dates";
 import { EXPENSES } from "@tagworth/rules/expenses";
+import { ITEMS } from "@tagworth/rules/items";
+import { MAX_AMOUNT } from "@tagworth/rules/money";
 import { RETURNS } from "@tagworth/rules/returns";
 import { listRecords } from "../../records/store.js";
-import { costOf } from "../amounts.js";
-import { findAdjustmentsOn, findOrdersSoldOn } from "../saving/entryStore.js";
+import { costOf, countersOf } from "../amounts.js";
+import { kindOf } from "../layouts/movements.js";
+import { SHEET } from "../reading/entries.js";
+import {
+    findAdjustmentsOn,
+    findEntriesOfExpenses,
+    findEntriesOfMonths,
+    findOrdersSoldOn,
+} from "../saving/entryStore.js";
+import { keysOf } from "./entryKeys.js";
 import { DAYS_TO_RECORD_A_SALE } from "./sameItem.js";
 
 // Under a week, so that a weekly charge is not taken for the one before it.
@@ -50,10 +60,11 @@ export async function findOrdersNearBulkLabels(db, userId, entries) {
     );
 }
 
-/** The `expenses` and imported `adjustments` from about the time of the file's own. */
+/** The `expenses`, `purchases` and imported `adjustments` from about the time of the file's charges. */
 export async function findNearbyCharges(db, userId, entries) {
     const charges = entries.filter(entry => entry.adjustment);
-    if (charges.length === 0) return { expenses: [], adjustments: [] };
+    if (charges.length === 0)
+        return { expenses: [], purchases: [], adjustments: [] };
 
     const days = daysAroundAll(charges, DAYS_TO_RECORD_A_CHARGE);
     const amounts = charges.map(({ adjustment }) =>
@@ -64,6 +75,82 @@ export async function findNearbyCharges(db, userId, entries) {
             date: days,
             amount: [...new Set(amounts)],
         }),
+        purchases: await listRecords(db, ITEMS, userId, {
+            purchaseDate: days,
+            cost: [...new Set(amounts)],
+        }),
         adjustments: await findAdjustmentsOn(db, userId, days),
     };
+}
+
+/** The imported `entries` and `typed` expenses of the months that a sheet's expenses could sum up. */
+export async function findMonthsCharges(db, userId, entries) {
+    const dates = entries
+        .filter(
+            ({ origin, adjustment }) =>
+                origin === SHEET &&
+                adjustment &&
+                kindOf(adjustment) !== "other",
+        )
+        .map(({ adjustment }) => adjustment.date);
+    if (dates.length === 0) return { entries: [], typed: [] };
+
+    const days = [...new Set(dates)].flatMap(date => [
+        date,
+        addMonths(date, -1),
+    ]);
+    const months = [...new Set(days.map(monthOf))];
+    const expenses = await db.rows(
+        `select id, currency, date, category, note, amount, is_credit from expenses
+         where user_id = $1 and deleted_at is null and amount > 0 and to_char(date, 'YYYY-MM') = any($2)`,
+        [userId, months],
+    );
+    const withEntries = await withTheirEntries(db, userId, expenses);
+    return {
+        entries: await findEntriesOfMonths(db, userId, months),
+        typed: withEntries
+            .filter(each => !each.madeBy)
+            .map(each => each.expense),
+    };
+}
+
+/** Each `expense` of one of these amounts, with the entry that it was `madeBy` unless it was typed. */
+export async function findExpensesOf(db, userId, amounts) {
+    const possible = new Set(
+        amounts.filter(cents => cents > 0 && cents <= MAX_AMOUNT),
+    );
+    if (possible.size === 0) return [];
+    const expenses = await listRecords(db, EXPENSES, userId, {
+        amount: [...possible],
+    });
+    return withTheirEntries(db, userId, expenses);
+}
+
+async function withTheirEntries(db, userId, expenses) {
+    const entries = await findEntriesOfExpenses(
+        db,
+        userId,
+        expenses.map(({ id }) => id),
+    );
+    const byExpense = new Map(entries.map(entry => [entry.expenseId, entry]));
+    return expenses.map(expense => ({
+        expense,
+        madeBy: byExpense.get(expense.id),
+    }));
+}
+
+/** The ids and keys of the records that counted some of the file's money, and have since been deleted or undone. */
+export async function findGoneCounters(db, userId, entries, earlier) {
+    const fileKeys = keysOf(entries.filter(entry => entry.adjustment));
+    const ids = [...countersOf(earlier.filter(({ key }) => fileKeys.has(key)))];
+    if (ids.length === 0) return new Set();
+    const gone = await db.rows(
+        `select unnest($2::text[]) as id
+         except select key from imported_entries where user_id = $1 and key = any($2)
+         except select id::text from expenses where user_id = $1 and deleted_at is null
+         except select unnest(array[id, sale_id])::text from returns where user_id = $1 and deleted_at is null
+         except select unnest(array[id, sale_id])::text from items where user_id = $1 and deleted_at is null`,
+        [userId, ids],
+    );
+    return new Set(gone.map(({ id }) => id));
 }

@@ -8,7 +8,10 @@ import { MAX_NOTE_LENGTH } from "@tagworth/rules/expenses";
  * @property {object} [after]
  */
 
-const amountsOf = cents => ({ amount: Math.abs(cents), isCredit: cents < 0 });
+export const amountsOf = cents => ({
+    amount: Math.abs(cents),
+    isCredit: cents < 0,
+});
 
 /**
  * What no sale takes of an adjustment is an expense, until a later file brings its sale.

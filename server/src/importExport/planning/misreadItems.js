@@ -17,13 +17,15 @@ const SECOND_ITEM = "An earlier import made a second item of this row.";
  */
 
 /**
- * Gives the `deletions` of items that nobody has touched since, and `toMend`, a Map from the key of
- * each entry that takes over an item to its old reading.
+ * Gives the `deletions` of items that nobody has touched since, the `keptReadings` of those that the
+ * seller wants anyway, and `toMend`, a Map from the key of each entry that takes over an item to its
+ * old reading.
  */
-export function sortMisreadItems({ entries, oldReadings }, known) {
+export function sortMisreadItems({ entries, oldReadings }, known, { keptIds }) {
     const deletions = [];
+    const keptReadings = [];
     const toMend = new Map();
-    if (oldReadings.size === 0) return { deletions, toMend };
+    if (oldReadings.size === 0) return { deletions, keptReadings, toMend };
 
     const items = new Map(known.items.map(item => [item.id, item]));
     const earlier = byKey(known.earlier);
@@ -56,7 +58,8 @@ export function sortMisreadItems({ entries, oldReadings }, known) {
             whyNoItem(entry) ??
             (ownItemId !== item.id || isSaleOfPurchase ? SECOND_ITEM : null);
 
-        if (reason) {
+        if (keptIds.includes(item.id)) keptReadings.push(oldReading);
+        else if (reason) {
             if (
                 otherImports.length === 0 &&
                 isUntouched(item, oldReading, known.platforms)
@@ -69,7 +72,7 @@ export function sortMisreadItems({ entries, oldReadings }, known) {
         )
             toMend.set(entry.key, oldReading);
     }
-    return { deletions, toMend };
+    return { deletions, keptReadings, toMend };
 }
 
 function whyNoItem({ adjustment, isNoItem, reversed }) {

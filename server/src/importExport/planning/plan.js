@@ -5,6 +5,7 @@ import { withEarlierEntries } from "../matching/earlierEntries.js";
 import { addKeys, addSheetId, byKey } from "../matching/entryKeys.js";
 import { openInventory } from "../matching/inventory.js";
 import { loadKnown } from "../matching/loadKnown.js";
+import { findExpensesOf } from "../matching/loadRepeats.js";
 import { startPairing } from "../matching/pairing.js";
 import { linkRefundRows } from "../matching/refundRows.js";
 import { followRunningCounts } from "../matching/runningCounts.js";
@@ -15,6 +16,7 @@ import {
     withdrawFeeEstimates,
 } from "./estimates.js";
 import { expenseSteps } from "./expenseSteps.js";
+import { detailsIn, itemisedAmong } from "./itemised.js";
 import { itemStep } from "./itemStep.js";
 import { sortMisreadItems, withoutDeleted } from "./misreadItems.js";
 import { missingPlatforms, respellPlatforms } from "./platforms.js";
@@ -29,6 +31,8 @@ import { startCountingOnce } from "./strays.js";
  * @property {import("./itemStep.js").ItemStep[]} steps In the file's order.
  * @property {import("./expenseSteps.js").ExpenseStep[]} expenses
  * @property {import("./misreadItems.js").Deletion[]} deletions
+ * @property {object[]} keptReadings The old readings of the items that the seller kept from deletion.
+ * @property {import("./itemised.js").Itemised[]} itemised The seller's own expenses to delete.
  * @property {object} inventory The items before and after the steps.
  * @property {object[]} entries The file's, joined with the `earlier` ones of the same orders.
  * @property {object[]} earlier
@@ -51,7 +55,11 @@ export async function planImport(db, account, report, choices) {
         platforms,
         ...(await loadKnown(db, account.id, readable, otherItemIds)),
     };
-    const { deletions, toMend } = sortMisreadItems(report, stored);
+    const { deletions, keptReadings, toMend } = sortMisreadItems(
+        report,
+        stored,
+        choices,
+    );
     const known = { ...withoutDeleted(stored, deletions), toMend };
 
     const questions = [
@@ -86,6 +94,16 @@ export async function planImport(db, account, report, choices) {
     for (const entry of strays.counted)
         now.leftovers.set(entry.key, uncountedOf(entry));
     const allEntries = [...new Set([...entries, ...strays.counted])];
+    const details = detailsIn(allEntries, steps, context);
+    const alike = await findExpensesOf(
+        db,
+        account.id,
+        details.flatMap(detail => detail.amounts),
+    );
+    const itemised = countingOnce.confirm(
+        itemisedAmong(alike, details, allEntries, account.currency),
+    );
+
     const skips = report.entries
         .filter(entry => entry.skip)
         .map(entry => ({ entry, skip: entry.skip }));
@@ -101,6 +119,8 @@ export async function planImport(db, account, report, choices) {
             known,
         ),
         deletions,
+        keptReadings,
+        itemised,
         inventory,
         entries: allEntries,
         earlier: known.earlier,

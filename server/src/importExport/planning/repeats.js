@@ -3,16 +3,18 @@ import { addDays, dayText } from "@tagworth/rules/dates";
 import { EXPENSES } from "@tagworth/rules/expenses";
 import { groupBy, rising } from "@tagworth/rules/lists";
 import { countText } from "@tagworth/rules/text";
-import { costOf, uncountedOf } from "../amounts.js";
+import { costOf, countersOf, isPaymentFor, uncountedOf } from "../amounts.js";
 import { keysOf } from "../matching/entryKeys.js";
 import {
     DAYS_TO_RECORD_A_CHARGE,
     daysAround,
 } from "../matching/loadRepeats.js";
 import { DAYS_TO_RECORD_A_SALE } from "../matching/sameItem.js";
-import { categoryIn } from "../layouts/movements.js";
+import { kindOf } from "../layouts/movements.js";
 import { platformKey } from "../platformNames.js";
 import { SHEET } from "../reading/entries.js";
+import { canBeRefundedOn, mayBeAbout } from "./refundedSale.js";
+import { theReturnOf } from "./returns.js";
 
 /**
  * @typedef {object} Repeat
@@ -20,9 +22,6 @@ import { SHEET } from "../reading/entries.js";
  * @property {Object<string, number>} countedBy
  * @property {string} countedAs
  */
-
-const kindOf = ({ category, note }) =>
-    category === "other" ? categoryIn(note) : category;
 
 const mayBeOneKind = (a, b) =>
     kindOf(a) === kindOf(b) || [a, b].map(kindOf).includes("other");
@@ -99,9 +98,7 @@ function otherCharges(
  * came from the seller and not from the marketplace.
  */
 export function labelsInShipping(labels, sales, earlier) {
-    const taken = new Set(
-        earlier.flatMap(entry => Object.keys(entry.countedBy ?? {})),
-    );
+    const taken = countersOf(earlier);
     const byPlatform = groupBy(sales, sale => platformKey(sale.platform ?? ""));
 
     const earliestFirst = labels.toSorted((a, b) =>
@@ -129,5 +126,56 @@ export function labelsInShipping(labels, sales, earlier) {
                   countedAs: `the shipping of ${countText(count, "sale")}`,
               }
             : [];
+    });
+}
+
+/** The Repeats among a sheet's `refunds`: before version 1.2, each took its whole sale out of the books. */
+export function refundsOfErasedSales(refunds, { erasedSales, earlier }) {
+    const taken = countersOf(earlier);
+    return refunds.flatMap(entry => {
+        const { date, refund, title } = entry.adjustment;
+        const sale = erasedSales.find(
+            ({ key, fields }) =>
+                isPaymentFor(fields, refund) &&
+                !taken.has(key) &&
+                canBeRefundedOn(date, fields) &&
+                mayBeAbout(title, fields),
+        );
+        if (!sale) return [];
+        taken.add(sale.key);
+        return {
+            entry,
+            countedBy: { [sale.key]: costOf(entry.adjustment) },
+            countedAs: theReturnOf(sale.fields),
+        };
+    });
+}
+
+/** The Repeats among a ledger's `charges`: each is what an item cost, and names it. */
+export function purchasesOfItems(
+    charges,
+    { nearbyCharges, earlier, currency },
+) {
+    const taken = countersOf(earlier);
+    const byDayAndCost = groupBy(
+        nearbyCharges.purchases.filter(item => item.currency === currency),
+        item => `${item.purchaseDate} ${item.cost}`,
+    );
+    return charges.flatMap(entry => {
+        if (entry.origin !== SHEET) return [];
+        const { date, note, other: cents } = entry.adjustment;
+        const item = daysAround(date, DAYS_TO_RECORD_A_CHARGE)
+            .flatMap(day => byDayAndCost.get(`${day} ${cents}`) ?? [])
+            .find(
+                ({ id, title }) =>
+                    !taken.has(id) && mayBeAbout(note, { title }),
+            );
+        if (!item) return [];
+        taken.add(item.id);
+        return {
+            entry,
+            countedBy: { [item.id]: cents },
+            countedAs: `the cost of “${item.title}”`,
+        };
     });
 }

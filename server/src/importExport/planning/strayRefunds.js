@@ -1,42 +1,26 @@
-// Finds the sale of a refund whose own source has none: one that was typed, or came in another file.
-import { daysBetween } from "@tagworth/rules/dates";
+// What becomes of a refund whose own source has no sale for it.
 import { groupBy, pick, rising } from "@tagworth/rules/lists";
 import { leftToRefund } from "@tagworth/rules/returnRules";
-import { costOf, isPaymentFor } from "../amounts.js";
-import { daysAround } from "../matching/loadRepeats.js";
-import { DAYS_TO_RECORD_A_SALE } from "../matching/sameItem.js";
-import { similarTitles } from "../matching/similarTitles.js";
-import { platformKey } from "../platformNames.js";
-import { SHEET } from "../reading/entries.js";
-import { plainTitle } from "../titles.js";
+import { costOf, sum } from "../amounts.js";
 import { itemStep } from "./itemStep.js";
-import { sameReturnAs } from "./returns.js";
-
-// As long as a buyer has for a chargeback.
-const MOST_DAYS_TO_A_REFUND = 180;
-// Bounds the work for a refund, however many sales share its title.
-const MOST_SALES_TO_COMPARE = 100;
-
-const byLatestSale = (a, b) => rising(b.soldDate, a.soldDate);
-
-const titleOf = ({ adjustment }) => plainTitle(adjustment.title ?? "").trim();
-
-const reportOf = ({ origin, saleId }) => `${origin} ${saleId}`;
-
-const valuesOf = ({ date, refund, fees = 0, returnPostage = 0 }) => ({
-    date,
-    refund,
-    feesRefunded: Math.max(0, -fees),
-    returnPostage: Math.max(0, returnPostage),
-});
+import { saleFinder } from "./refundedSale.js";
+import {
+    enteredReturns,
+    isSameAmount,
+    lossBy,
+    overlapOf,
+    returnValuesOf,
+    theReturnOf,
+} from "./returns.js";
 
 /**
  * Makes each of the `refunds` a return, or finds the return that it is already, and says so in its
  * `countedBy`. One from an earlier import has no `line`, and goes only to this file's `steps`.
+ * `isSameMoney` asks the seller unless both title and amount agree.
  *
  * @returns {import("./itemStep.js").ItemStep[]} Those of this file's refunds that add or change a return.
  */
-export function placeRefunds(refunds, steps, context) {
+export function placeRefunds(refunds, steps, context, isSameMoney) {
     if (refunds.length === 0) return [];
     const findSale = saleFinder(refunds, steps, context);
     const takenBy = takenReturns(context.known.earlier);
@@ -46,47 +30,91 @@ export function placeRefunds(refunds, steps, context) {
         rising(a.adjustment.date, b.adjustment.date),
     );
     return earliestFirst.flatMap(entry => {
-        const takenReturnIds = takenBy(entry.origin);
-        const sale = findSale(entry, takenReturnIds);
+        const taken = takenBy(entry.origin);
+        const { sale, isNamed } = findSale(entry, taken);
         const saleStep = stepsByItem.get(sale?.id);
         if (!sale || !(entry.line || saleStep)) return [];
 
-        const step = refundStep({ ...entry, takenReturnIds }, sale, context);
-        if (step.skip) return [];
+        const whole = largerReturn(entry, sale, taken);
+        const isInDoubt = whole || !isNamed;
+        if (isInDoubt && !isSameMoney(entry.adjustment, theReturnOf(sale))) {
+            const { payment } = leftToRefund(sale, sale.returns);
+            if (!isNamed || entry.adjustment.refund > payment) {
+                entry.isSeparate = true;
+                return [];
+            }
+        } else if (whole) {
+            countBy(whole.id, partCountedBy(whole, entry), entry, taken);
+            entry.countedAs = `part of ${theReturnOf(sale)}`;
+            return [];
+        }
 
-        const [id] = step.returnIds;
-        const isNew = !sale.returns.some(each => each.id === id);
-        takenReturnIds.add(id);
-        entry.countedBy = {
-            [id]: isNew
-                ? lossBy(step.changedReturns[0])
-                : costOf(entry.adjustment),
-        };
-        if (entry.line) return step.changedReturns.length > 0 ? step : [];
-
-        if (isNew) addReturnsTo(saleStep, step);
+        const step = placeOnSale(entry, sale, taken, context);
+        if (step.skip || step.changedReturns.length === 0) return [];
+        if (entry.line) return step;
+        if (entry.returnIds) addReturnsTo(saleStep, step);
         return [];
     });
 }
 
-function refundStep(entry, sale, context) {
-    const fields = pick(sale, [
-        "status",
-        "title",
-        "soldPrice",
-        "shippingCharged",
+/** A return that could be the sum of this refund and others. */
+function largerReturn({ adjustment }, sale, taken) {
+    const values = returnValuesOf(adjustment);
+    const returns = enteredReturns(sale);
+    if (returns.some(each => !taken.has(each.id) && isSameAmount(each, values)))
+        return undefined;
+    return returns.find(
+        ({ id, refund }) => refund >= sum([taken.get(id), values.refund]),
+    );
+}
+
+/** Fees given back and postage are left over if the return has none. */
+function partCountedBy({ feesRefunded, returnPostage }, { adjustment }) {
+    return sum([
+        adjustment.refund,
+        feesRefunded > 0 ? adjustment.fees : 0,
+        returnPostage > 0 ? adjustment.returnPostage : 0,
     ]);
+}
+
+function placeOnSale(entry, sale, taken, context) {
+    const values = returnValuesOf(entry.adjustment);
     const refundedSale = {
         ...entry,
-        fields,
-        returns: [valuesOf(entry.adjustment)],
+        fields: pick(sale, ["status", "title", "soldPrice", "shippingCharged"]),
+        returns: [values],
+        takenReturns: taken,
     };
-    return itemStep(
+    const step = itemStep(
         refundedSale,
         { item: sale, isGuess: true },
         undefined,
         context,
     );
+    if (step.skip) return step;
+
+    const [id] = step.returnIds;
+    const entered = enteredReturns(sale).filter(each => !taken.has(each.id));
+    if (entered.some(each => each.id === id)) {
+        countBy(id, costOf(entry.adjustment), entry, taken);
+        entry.countedAs = theReturnOf(sale);
+    } else {
+        const cents =
+            lossBy(step.changedReturns[0]) + overlapOf(values, sale, entered);
+        countBy(id, cents, entry, taken);
+        entry.returnIds = [id];
+    }
+    return step;
+}
+
+function countBy(returnId, cents, entry, taken) {
+    entry.countedBy = { [returnId]: cents };
+    noteTaken(taken, entry);
+}
+
+function noteTaken(taken, { countedBy, adjustment }) {
+    for (const id of Object.keys(countedBy))
+        taken.set(id, sum([taken.get(id), adjustment.refund]));
 }
 
 /** The preview then shows an earlier import's refund in the row of its sale. */
@@ -96,124 +124,22 @@ function addReturnsTo(saleStep, { entry, changedReturns }) {
     saleStep.changedReturns.push(...changedReturns);
 }
 
-const lossBy = ({ refund, feesRefunded, returnPostage }) =>
-    refund - feesRefunded + returnPostage;
-
-/** Makes a function that gives the ids of the returns that an origin's refunds stand for. One source never tells of a refund twice. */
+/**
+ * Makes a function that gives, by each return's id, the cents that an origin's refunds stand for.
+ * One source never tells of a refund twice.
+ */
 function takenReturns(earlier) {
     const placed = groupBy(
         earlier.filter(entry => entry.countedBy),
         entry => entry.origin,
     );
-    const ids = new Map();
+    const taken = new Map();
     return origin => {
-        if (!ids.has(origin))
-            ids.set(
-                origin,
-                new Set(
-                    placed
-                        .get(origin)
-                        ?.flatMap(entry => Object.keys(entry.countedBy)),
-                ),
-            );
-        return ids.get(origin);
+        if (!taken.has(origin)) {
+            taken.set(origin, new Map());
+            for (const entry of placed.get(origin) ?? [])
+                noteTaken(taken.get(origin), entry);
+        }
+        return taken.get(origin);
     };
-}
-
-function saleFinder(refunds, steps, { inventory, known }) {
-    const items = inventory
-        .allPlanned()
-        .filter(item => !item.deletedAt && item.currency === known.currency);
-    const latestFirst = items
-        .flatMap(item => inventory.salesOf(item.id))
-        .sort(byLatestSale);
-    const byTitle = groupBy(latestFirst, sale => plainTitle(sale.title));
-    const similar = similarTitles(refunds.map(titleOf), [...byTitle.keys()]);
-    const returnsByDayAndAmount = groupBy(
-        items.flatMap(item => item.returns),
-        each => `${each.date} ${each.refund}`,
-    );
-    const reported = new Set(
-        [
-            ...known.earlier,
-            ...steps.map(({ entry, saleId }) => ({
-                origin: entry.origin,
-                saleId,
-            })),
-        ].map(reportOf),
-    );
-
-    return (entry, takenReturnIds) => {
-        const values = valuesOf(entry.adjustment);
-        const latestSalesOf = ids =>
-            ids
-                .flatMap(inventory.salesOf)
-                .filter(sale => couldBeFor(entry, sale, reported))
-                .sort(byLatestSale);
-        const leftOf = sale => leftToRefund(sale, sale.returns);
-        const enteredOn = sale =>
-            sameReturnAs(
-                values,
-                leftOf(sale),
-                sale.returns.filter(
-                    ({ id, saleId }) =>
-                        saleId === sale.saleId && !takenReturnIds.has(id),
-                ),
-            );
-        const isNear = saleReturn =>
-            saleReturn &&
-            Math.abs(daysBetween(saleReturn.date, values.date)) <=
-                DAYS_TO_RECORD_A_SALE;
-
-        const title = titleOf(entry);
-        const named = latestSalesOf(
-            [title, ...(similar.get(title) ?? [])]
-                .flatMap(each => latestUpTo(values.date, byTitle.get(each)))
-                .map(item => item.id),
-        ).filter(sale => enteredOn(sale) || leftOf(sale).payment > 0);
-        const refundedAlike = latestSalesOf(
-            daysAround(values.date, DAYS_TO_RECORD_A_SALE)
-                .flatMap(
-                    day =>
-                        returnsByDayAndAmount.get(`${day} ${values.refund}`) ??
-                        [],
-                )
-                .map(each => each.itemId),
-        ).filter(sale => !title || sharesAWord(title, sale));
-
-        return (
-            [...named, ...refundedAlike].find(sale =>
-                isNear(enteredOn(sale)),
-            ) ??
-            named.find(sale => isPaymentFor(sale, values.refund)) ??
-            named[0]
-        );
-    };
-}
-
-function latestUpTo(date, latestFirst = []) {
-    const start = latestFirst.findIndex(sale => sale.soldDate <= date);
-    return start === -1
-        ? []
-        : latestFirst.slice(start, start + MOST_SALES_TO_COMPARE);
-}
-
-function couldBeFor({ origin, adjustment }, sale, reported) {
-    const days = daysBetween(sale.soldDate, adjustment.date);
-    if (days < 0 || days > MOST_DAYS_TO_A_REFUND) return false;
-    if (origin === SHEET) return true;
-
-    const isOtherOrder = reported.has(
-        reportOf({ origin, saleId: sale.saleId }),
-    );
-    return (
-        !isOtherOrder &&
-        platformKey(sale.platform ?? origin) === platformKey(origin)
-    );
-}
-
-/** "eBay refund" and "Refund, blue vase" both say which sale they are for. */
-function sharesAWord(title, sale) {
-    const words = plainTitle(`${sale.title} ${sale.platform ?? ""}`).split(" ");
-    return title.split(" ").some(word => words.includes(word));
 }

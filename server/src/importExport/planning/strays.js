@@ -1,17 +1,29 @@
 // A stray is an adjustment that no sale from its own source takes. It is an expense, unless the
 // seller or another file has already put the same money in the books.
+import { omit } from "@tagworth/rules/lists";
+import { isEmpty } from "@tagworth/rules/records/values";
 import { uncountedOf } from "../amounts.js";
 import { keysOf } from "../matching/entryKeys.js";
 import { isBulkLabel } from "../matching/loadRepeats.js";
 import { repeatQuestion } from "../reading/questions.js";
-import { labelsInShipping, twinFinder } from "./repeats.js";
+import { totalsOfKnownCharges } from "./monthlyTotals.js";
+import {
+    labelsInShipping,
+    purchasesOfItems,
+    refundsOfErasedSales,
+    twinFinder,
+} from "./repeats.js";
 import { placeRefunds } from "./strayRefunds.js";
 
-/** Notes in the entries' `countedBy` what other records count already. Call its two steps in turn. */
+/** Notes in the entries' `countedBy` what other records count already. Call its steps in turn. */
 export function startCountingOnce(entries, known, choices) {
     const newLines = new Set(choices.newLines);
     const expenses = new Map(known.expenses.map(each => [each.id, each]));
     const earlierKeys = keysOf(known.earlier.filter(entry => entry.adjustment));
+    for (const entry of entries.filter(each => each.countedBy)) {
+        dropGoneCounters(entry, known.goneCounters);
+        if (!entry.countedBy && !entry.expenseId) earlierKeys.delete(entry.key);
+    }
     const twinsOf = twinFinder(entries, known);
     const questions = [];
 
@@ -28,15 +40,16 @@ export function startCountingOnce(entries, known, choices) {
         );
     }
 
+    /** Raises the question. Until it is answered, the preview shows the money counted once. */
+    function isSameMoney(charge, countedAs) {
+        questions[0] ??= repeatQuestion(charge, countedAs, choices);
+        return choices.repeatedCharges !== "separate";
+    }
+
     function askAbout(repeats) {
         for (const { entry, countedBy, countedAs } of repeats) {
-            questions[0] ??= repeatQuestion(
-                entry.adjustment,
-                countedAs,
-                choices,
-            );
             if (
-                choices.repeatedCharges === "separate" ||
+                !isSameMoney(entry.adjustment, countedAs) ||
                 newLines.has(entry.line)
             )
                 entry.isSeparate = true;
@@ -55,7 +68,10 @@ export function startCountingOnce(entries, known, choices) {
         matchCharges() {
             const mayRepeat = ({ adjustment, countedBy }) =>
                 !countedBy && !adjustment.refund && !adjustment.isSellingFee;
-            askAbout(twinsOf(entries.filter(isOpen).filter(mayRepeat)));
+            const charges = () => entries.filter(isOpen).filter(mayRepeat);
+            askAbout(twinsOf(charges()));
+            askAbout(purchasesOfItems(charges(), known));
+            askAbout(totalsOfKnownCharges(charges(), entries, known));
         },
 
         /** Once the items are planned. Gives further `steps`, and the strays that are now `counted` in some way. */
@@ -83,8 +99,10 @@ export function startCountingOnce(entries, known, choices) {
                 strays.filter(isUnplaced),
                 steps,
                 context,
+                isSameMoney,
             );
             askAbout(twinsOf(ofFile.filter(isUnplaced)));
+            askAbout(refundsOfErasedSales(ofFile.filter(isUnplaced), known));
 
             const labels = strays.filter(isBulkLabel);
             if (labels.length > 0) {
@@ -105,7 +123,34 @@ export function startCountingOnce(entries, known, choices) {
                 ),
             };
         },
+
+        /** Gives those of the `itemised` expenses that are to be deleted. The others are not asked about again. */
+        confirm(itemised) {
+            const confirmed = [];
+            for (const each of itemised) {
+                const { id } = each.expense;
+                const { entry, countedAs } = each.detail;
+                if (
+                    isSameMoney(each.expense, countedAs) &&
+                    !choices.keptIds.includes(id)
+                )
+                    confirmed.push(each);
+                else entry.separateFrom = [...(entry.separateFrom ?? []), id];
+            }
+            return confirmed;
+        },
     };
+}
+
+/** Money counts again once the record that stood for it is gone. A deleted return of the entry's own stays deleted. */
+function dropGoneCounters(entry, gone) {
+    if (entry.returnIds) return;
+    const ids = Object.keys(entry.countedBy);
+    const standing = omit(
+        entry.countedBy,
+        ids.filter(id => gone.has(id)),
+    );
+    entry.countedBy = isEmpty(standing) ? undefined : standing;
 }
 
 /** The sales that a sheet now gives shipping, or that have some though their marketplace reported no label. */

@@ -1,5 +1,8 @@
+import { EXPENSES } from "@tagworth/rules/expenses";
 import { pick } from "@tagworth/rules/lists";
 import { isEmpty } from "@tagworth/rules/records/values";
+import { costOf } from "../amounts.js";
+import { amountsOf } from "../planning/expenseSteps.js";
 import { isFullyRefunded } from "../planning/settle.js";
 import { CANCELLED } from "../reading/entries.js";
 import { isOpen } from "../reading/questions.js";
@@ -36,6 +39,7 @@ export function summaryOf(report, plan) {
         .map(repeatRowOf);
     const deletions = [
         ...plan.deletions.map(deletedItemRowOf),
+        ...plan.itemised.map(itemisedRowOf),
         ...plan.expenses.filter(step => !step.after).map(deletedExpenseRowOf),
     ];
     const returned = plan.steps.filter(step => step.changedReturns?.length > 0);
@@ -111,22 +115,38 @@ function expenseRowOf({ entry, after }) {
     return {
         line: entry.line,
         action: "expense",
-        title: after.note,
+        title: EXPENSES.titleOf(after),
         expense: pick(after, ["date", "category", "amount", "isCredit"]),
     };
 }
 
-function repeatRowOf({ line, adjustment, countedAs }) {
+function repeatRowOf(entry) {
+    const { adjustment, countedAs } = entry;
+    const after = { ...adjustment, ...amountsOf(costOf(adjustment)) };
     return {
-        line,
+        ...expenseRowOf({ entry, after }),
         action: "repeat",
-        title: adjustment.note,
         reason: `Counted already, as ${countedAs}.`,
     };
 }
 
 function deletedItemRowOf({ line, item, reason }) {
-    return { line, action: "delete", title: item.title, reason };
+    return {
+        line,
+        action: "delete",
+        title: item.title,
+        reason,
+        recordId: item.id,
+    };
+}
+
+function itemisedRowOf({ expense, detail: { entry, countedAs } }) {
+    return {
+        ...expenseRowOf({ entry, after: expense }),
+        action: "delete",
+        reason: `This file has the same money, as ${countedAs}.`,
+        recordId: expense.id,
+    };
 }
 
 function deletedExpenseRowOf({ entry, before }) {

@@ -67,6 +67,7 @@ import { platformsIn } from "../platformNames.js";
  *     already, by each one's id or key.
  * @property {string} [countedAs] Those records in words, if this import found them.
  * @property {boolean} [isSeparate] The seller said that no other record counts it.
+ * @property {string[]} [separateFrom] The expenses that the seller said are other money.
  * @property {boolean} [mayBeMisread] It was read as a sheet's row before version 1.2.
  * @property {boolean} [isClosed] Its order was refunded in an import from before there were returns.
  *

@@ -1,5 +1,6 @@
 // What only the seller can say about a file. Nothing is saved while a question is open.
 import { dayText } from "@tagworth/rules/dates";
+import { EXPENSES } from "@tagworth/rules/expenses";
 import { ANSWERS, SHEET_FIELDS } from "@tagworth/rules/importExport";
 import { countText } from "@tagworth/rules/text";
 
@@ -142,11 +143,11 @@ export function negativeRowQuestion({ line }, choices) {
     };
 }
 
-export function repeatQuestion({ note, date }, countedAs, choices) {
+export function repeatQuestion(charge, countedAs, choices) {
     return {
         code: "choose_repeated_charges",
         title: "Are these in your books already?",
-        message: `“${note}” on ${dayText(date)} looks like the same money as ${countedAs}. Choose how to count such charges.`,
+        message: `“${EXPENSES.titleOf(charge)}” on ${dayText(charge.date)} looks like the same money as ${countedAs}. Your answer covers every such row. Check them below.`,
         ...answeredBy("repeatedCharges", choices),
     };
 }

@@ -31,6 +31,7 @@ const STORED = [
     "saleKey",
     "countedBy",
     "isSeparate",
+    "separateFrom",
     "mayBeMisread",
 ];
 const BESIDES_THE_TITLE = ["soldDate", "soldPrice", "purchaseDate", "cost"];
@@ -135,6 +136,49 @@ export async function findOrdersSoldOn(db, userId, origin, dates) {
         [userId, origin, dates],
     );
     return rows.map(({ order }) => order);
+}
+
+/** The sales and adjustments of these months, but for those whose record has been deleted. */
+export async function findEntriesOfMonths(db, userId, months) {
+    const rows = await db.rows(
+        `select key, item_id, entry from imported_entries
+         left join items on (items.user_id, items.id) = ($1, item_id)
+         left join expenses on (expenses.user_id, expenses.id) = ($1, (entry ->> 'expenseId')::uuid)
+         where imported_entries.user_id = $1 and items.deleted_at is null and expenses.deleted_at is null
+           and left(coalesce(entry #>> '{adjustment,date}', entry #>> '{fields,soldDate}'), 7) = any($2)`,
+        [userId, months],
+    );
+    return rows.map(entryOf);
+}
+
+export async function findEntriesOfExpenses(db, userId, expenseIds) {
+    if (expenseIds.length === 0) return [];
+    const rows = await db.rows(
+        `select key, item_id, entry from imported_entries
+         where user_id = $1 and entry ? 'adjustment' and entry ->> 'expenseId' = any($2)`,
+        [userId, expenseIds],
+    );
+    return rows.map(entryOf);
+}
+
+/** The adjustments that other records count, without any that made their own return. */
+export async function findRepeats(db, userId) {
+    const rows = await db.rows(
+        `select key, item_id, entry from imported_entries
+         where user_id = $1 and entry ? 'adjustment' and entry ? 'countedBy' and not entry ? 'returnIds'`,
+        [userId],
+    );
+    return rows.map(entryOf);
+}
+
+/** The sales that a refund took out of the books before version 1.2. */
+export async function findErasedSales(db, userId) {
+    const rows = await db.rows(
+        `select key, item_id, entry from imported_entries
+         where user_id = $1 and entry ?& array['isClosed', 'fields'] and not entry ? 'saleId'`,
+        [userId],
+    );
+    return rows.map(entryOf);
 }
 
 export async function hasDoubtfulEntries(db, userId) {

@@ -7,7 +7,7 @@ import { listRecords, writeRecords } from "../../records/store.js";
 // Once an import has made an expense, later ones change only these.
 const IMPORTED_FIELDS = ["amount", "isCredit"];
 
-/** An expense is deleted when its sale is imported. What the seller had entered on it becomes a notice. */
+/** An expense is deleted when its sale or its parts are imported. What the seller had entered on it becomes a notice. */
 export async function reportTakenOver(tx, userId, changes, now) {
     const ids = changes
         .filter(({ kind, after }) => kind === EXPENSES.name && !after)

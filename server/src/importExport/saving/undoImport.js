@@ -7,7 +7,14 @@ import { changedValues } from "@tagworth/rules/records/values";
 import { RETURNS } from "@tagworth/rules/returns";
 import { withUserLocked } from "../../account/lock.js";
 import { listRecords } from "../../records/store.js";
-import { findEntries, forgetEntries, writeEntries } from "./entryStore.js";
+import { countersOf } from "../amounts.js";
+import { keysOf } from "../matching/entryKeys.js";
+import {
+    findEntries,
+    findRepeats,
+    forgetEntries,
+    writeEntries,
+} from "./entryStore.js";
 import { deleteImport, takeLastBatch } from "./importLog.js";
 import { findChanged, saveChanges } from "./saveChanges.js";
 import { forgetChoices } from "./sheetChoices.js";
@@ -22,9 +29,12 @@ const SALE_FIELDS = [
     "shippingCharged",
 ];
 
+const KEPT_WHOLE = { changes: [], entries: [], isKept: true };
+
 /**
  * Reverses an import a batch at a time, so one that is cut off can be carried on. Gives how many
- * items and expenses it `kept`, in whole or in part, because they have been edited since.
+ * items and expenses it `kept`, in whole or in part, because they have been edited since or
+ * stand for a later import's rows too.
  */
 export async function undoImport(db, userId, importId, now) {
     let kept = 0;
@@ -54,8 +64,12 @@ async function undoBatch(tx, userId, writes, now) {
         each => each.itemId,
     );
 
+    const isReliedOn = await relianceFinder(tx, userId, writes, current);
+
     const undoings = writes.map(write =>
-        undoingOf(write, current, returns.get(write.itemId) ?? []),
+        isReliedOn(write)
+            ? KEPT_WHOLE
+            : undoingOf(write, current, returns.get(write.itemId) ?? []),
     );
     const changes = undoings.flatMap(undoing => undoing.changes);
     const entries = undoings.flatMap(undoing => undoing.entries);
@@ -72,6 +86,33 @@ async function undoBatch(tx, userId, writes, now) {
         entries.flatMap(({ before }) => before ?? []),
     );
     return undoings.filter(undoing => undoing.isKept).length;
+}
+
+/** Makes a function that says whether a later import left out a row because a write's expense or return counts it. */
+async function relianceFinder(tx, userId, writes, current) {
+    const ownKeys = keysOf(writes.flatMap(write => write.entries));
+    const itemIds = writes
+        .filter(({ records }) =>
+            records.some(({ kind }) => kind === RETURNS.name),
+        )
+        .map(write => write.itemId);
+    const others = [
+        ...(await findRepeats(tx, userId)),
+        ...(await findEntries(tx, userId, { keys: [], itemIds })),
+    ].filter(({ key }) => !ownKeys.has(key));
+    const counters = new Set([
+        ...countersOf(others),
+        ...others.flatMap(entry => entry.returnIds ?? []),
+    ]);
+    return ({ records, entries }) =>
+        records.some(
+            ({ kind, id, before }) =>
+                kind !== ITEMS.name &&
+                !before &&
+                !current.get(id).deletedAt &&
+                (counters.has(id) ||
+                    entries.some(({ key }) => counters.has(key))),
+        );
 }
 
 /** Undoing a later import can have given an expense a new id (see `addingAgain`). */
@@ -110,7 +151,7 @@ function undoingOf({ itemId, records, entries }, current, itemReturns) {
         standing.some(standsWhole) ||
         (itemId && wouldBreak(current.get(itemId), itemReturns, changes))
     ) {
-        return { changes: [], entries: [], isKept: true };
+        return KEPT_WHOLE;
     }
     return {
         changes,

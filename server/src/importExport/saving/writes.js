@@ -45,6 +45,11 @@ export function* writesOf(plan) {
             records: recordChanges(ITEMS, item),
             entries: [forgetting(oldReading)],
         };
+    for (const oldReading of plan.keptReadings)
+        yield {
+            records: [],
+            entries: entryChanges({ ...oldReading, mayBeMisread: undefined }),
+        };
 
     const taken = steps.filter(step => !step.skip);
     const isOnlyRow = taken.every(
@@ -90,7 +95,16 @@ export function* writesOf(plan) {
             : { records: [], entries: entryChanges(entry) };
         if (write.records.length + write.entries.length > 0) yield write;
     }
+
+    for (const { expense, madeBy } of plan.itemised)
+        yield {
+            records: recordChanges(EXPENSES, expense),
+            entries: madeBy ? [keeping(madeBy)] : [],
+        };
 }
+
+/** Logged so that undoing can point the entry at its expense's new id. */
+const keeping = entry => ({ ...forgetting(entry), after: storedRow(entry) });
 
 const forgetting = entry => ({ key: entry.key, before: storedRow(entry) });
 
