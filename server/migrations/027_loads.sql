@@ -26,8 +26,9 @@ create table comp_sale_versions (
     category text,
     barcode text,
     photo text,
-    -- If the load gave the sale's id more than once, a hash of each of those lines in turn.
+    -- If the load gave the sale's id more than once, a hash of each of those lines, and where the last was.
     line_hashes uuid[],
+    last_line integer,
     primary key (fingerprint, load_id)
 );
 create index comp_sale_versions_by_load on comp_sale_versions (load_id);

@@ -25,7 +25,7 @@ export function addSales(db, sales, { source, isFeed = false, isAccepted }) {
     return db.transaction(async tx => {
         await receiveSales(tx, sales);
         await lockCatalogue(tx);
-        await identifySales(tx);
+        await identifySales(tx, { isFeed });
         // Asked first, since recording a load takes its sales out of the held ones.
         const earlierReason = await reasonStillHeld(tx);
         const load = await recordLoad(tx, { source, isFeed });

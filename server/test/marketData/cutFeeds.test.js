@@ -130,6 +130,12 @@ test("a later line can still take a correction back", async t => {
     assert.deepEqual(await stored("soldPrice"), [52_00]);
 });
 
+test("a feed that goes on past a line it has taken out is not cut", async t => {
+    await pullInTurn(t, csvOf(SLIP, CORRECTION), csvOf(SLIP, line("Banjo", 9)));
+
+    assert.deepEqual(await stored("soldPrice"), [52_00, 9_00]);
+});
+
 test("the first lines of a held feed stay held, however often they come", async t => {
     const inCents = [..."ABCDEF"].map(letter => line(`Atlas ${letter}`, 0.25));
     const cut = csvOf(inCents[0]);

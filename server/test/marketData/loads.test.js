@@ -57,6 +57,13 @@ test("of two lines with one id, the later stands", async () => {
     assert.deepEqual(await storedPrices(), [25]);
 });
 
+test("a file mended by taking out a sale's second line restores the first", async () => {
+    await load([...bowls([25]), ...bowls([52])]);
+    await load(bowls([25]));
+
+    assert.deepEqual(await storedPrices(), [25]);
+});
+
 test("one id on two platforms is two sales", async () => {
     await load([...bowls([20]), ...bowls([25], { platform: "Etsy" })]);
 

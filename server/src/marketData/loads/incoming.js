@@ -63,25 +63,27 @@ async function* rowsOf(sales) {
 }
 
 const REPEATED_IDS = `
-    select id_key as fingerprint, array_agg(${hashOf("keyed")} order by line) as line_hashes
+    select id_key as fingerprint, array_agg(${hashOf("keyed")} order by line) as line_hashes,
+           max(line) as last_line
     from keyed where id_key in (select id_key from keyed group by 1 having count(*) > 1)
     group by 1`;
 const OWN_LINES = `coalesce(repeated.line_hashes, array[${hashOf("sale")}])`;
-// A cut copy of a file can have a sale's first lines, and lack the one that corrected them.
+// A cut copy of a feed can have a sale's first lines, and end before the one that corrected them.
 const STOPS_BEFORE_A_CORRECTION = `
-    ${OWN_LINES} = stored.line_hashes[:cardinality(${OWN_LINES})] and not ${agree("sale", "stored")}`;
+    ${OWN_LINES} = stored.line_hashes[:cardinality(${OWN_LINES})] and not ${agree("sale", "stored")}
+    and (select max(line) from received) < stored.last_line`;
 
 /**
  * Fills `incoming` with each received sale's `fingerprint` and the `change` that it would make:
  * 'added', 'replaced' or 'known'. Of two lines with one id, the later stands.
  */
-export async function identifySales(tx) {
+export async function identifySales(tx, { isFeed }) {
     await addKeys(tx);
     await moveToNewIds(tx);
     // A file that loses its id column must not double its sales, so a line without an id is first matched to a twin.
     await tx.run(
         `create temporary table incoming on commit drop as
-         select sale.*, repeated.line_hashes,
+         select sale.*, repeated.line_hashes, repeated.last_line,
                 case when stored.fingerprint is null then 'added'
                      when ${agree("sale", "stored")} then 'known'
                      else 'replaced' end as change
@@ -100,7 +102,8 @@ export async function identifySales(tx) {
              select version.* from comp_sales join comp_sale_versions version using (fingerprint, load_id)
          ) stored using (fingerprint)
          left join (${REPEATED_IDS}) repeated using (fingerprint)
-         where stored.line_hashes is null or not (${STOPS_BEFORE_A_CORRECTION})`,
+         where stored.line_hashes is null or not ($1 and ${STOPS_BEFORE_A_CORRECTION})`,
+        [isFeed],
     );
     await tx.run("create index on incoming (fingerprint); analyze incoming");
 }

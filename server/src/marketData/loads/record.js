@@ -23,8 +23,8 @@ export async function recordLoad(tx, { source, isFeed }) {
         [source, isFeed, counts.added, counts.replaced],
     );
     await tx.run(
-        `insert into comp_sale_versions (fingerprint, load_id, line_hashes, ${SALE_FIELDS})
-         select fingerprint, $1, line_hashes, ${SALE_FIELDS} from incoming where change <> 'known' or not $2`,
+        `insert into comp_sale_versions (fingerprint, load_id, line_hashes, last_line, ${SALE_FIELDS})
+         select fingerprint, $1, line_hashes, last_line, ${SALE_FIELDS} from incoming where change <> 'known' or not $2`,
         [id, isFeed],
     );
     await tx.run("analyze comp_sale_versions (fingerprint, load_id)");
