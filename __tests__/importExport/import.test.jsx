@@ -103,6 +103,23 @@ test("a proposed update can be added as a new item instead", async () => {
     ]);
 });
 
+test("an expense that the import would delete can be kept", async () => {
+    const user = await newUser();
+    await user.put(`/expenses/${randomUUID()}`, {
+        date: "2026-03-05",
+        category: "other",
+        note: "Lamp refund",
+        amount: 10_00,
+    });
+    await pickFile("Item,Sold for,Date sold,Refund\nLamp,40,2026-03-04,10", {
+        user,
+    });
+    await tap("The same money: count it once", "radio");
+    await screen.findByText("Import 1 item, delete 1");
+    await tap("Keep it");
+    expect(await screen.findByText("Import 1 item")).toBeVisible();
+});
+
 test("a PDF gets a message saying how to save it as CSV", async () => {
     await pickFile("%PDF-1.7\n1 0 obj");
     expect(await screen.findByText(/Save As > CSV/)).toBeVisible();
