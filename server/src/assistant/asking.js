@@ -4,6 +4,7 @@ import { Piscina } from "piscina";
 import { countRows } from "../account/rowLimits.js";
 import { MINUTE_MS } from "../core/clock.js";
 import { openDatabase } from "../core/database.js";
+import { accountVersion } from "./store.js";
 import { readSummary } from "./summary.js";
 
 const RULE_ANSWERER = new URL("./answerer.js", import.meta.url).href;
@@ -20,9 +21,10 @@ async function answerFrom(summary, { answererUrl, question, context }) {
 // Reading is most of the work, so each thread keeps its last summary for the next question.
 let kept = null;
 
-export async function answerOnThread({ databaseUrl, user, today, ...asked }) {
+export async function answerOnThread(asked) {
+    const { databaseUrl, user, version, today } = asked;
     // Every change to an account's records or settings raises its revision.
-    const key = `${user.id} ${user.lastRevision} ${today}`;
+    const key = `${user.id} ${user.lastRevision} ${version} ${today}`;
     if (kept?.key !== key) {
         // Two large summaries need not be in memory at once.
         kept = null;
@@ -48,15 +50,16 @@ export function startAsking({ db, settings, answererUrl = RULE_ANSWERER }) {
 
     return {
         async ask({ user, today, question, context }) {
-            const asked = { answererUrl, question, context };
+            const asked = { answererUrl, user, today, question, context };
             const count = table => countRows(db, user.id, table);
             const records =
                 (await count("items")) +
                 (await count("expenses")) +
                 (await count("returns"));
-            return records <= MOST_RECORDS_IN_PLACE
-                ? answerFrom(await readSummary(db, user, today), asked)
-                : threads.run({ ...asked, user, today, databaseUrl });
+            if (records <= MOST_RECORDS_IN_PLACE)
+                return answerFrom(await readSummary(db, user, today), asked);
+            const version = await accountVersion(db, user.id);
+            return threads.run({ ...asked, version, databaseUrl });
         },
         close: () => threads.close(),
     };

@@ -25,6 +25,15 @@ export async function countTurnsSince(db, userId, date) {
     return count;
 }
 
+/** Unlike a revision, this never comes round again: a restore either rewrites the row or restarts PostgreSQL. */
+export async function accountVersion(db, userId) {
+    const row = await db.row(
+        "select concat(xmin, ' ', pg_postmaster_start_time()) as version from users where id = $1",
+        [userId],
+    );
+    return row?.version;
+}
+
 export function addTurn(tx, userId, { id, question, today, now }, answer) {
     const { text, suggestions = [], link, context } = answer;
     const reply = [text, JSON.stringify(answer.figures), suggestions, link];
