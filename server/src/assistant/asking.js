@@ -1,10 +1,9 @@
 // An answer reads all of an account's records. For a large account that would hold up every other
 // request, so it is worked out on another thread.
 import { Piscina } from "piscina";
-import { countRows } from "../account/rowLimits.js";
 import { MINUTE_MS } from "../core/clock.js";
 import { openDatabase } from "../core/database.js";
-import { accountVersion } from "./store.js";
+import { sizeAndVersion } from "./store.js";
 import { readSummary } from "./summary.js";
 
 const RULE_ANSWERER = new URL("./answerer.js", import.meta.url).href;
@@ -51,14 +50,9 @@ export function startAsking({ db, settings, answererUrl = RULE_ANSWERER }) {
     return {
         async ask({ user, today, question, context }) {
             const asked = { answererUrl, user, today, question, context };
-            const count = table => countRows(db, user.id, table);
-            const records =
-                (await count("items")) +
-                (await count("expenses")) +
-                (await count("returns"));
+            const { records, version } = await sizeAndVersion(db, user.id);
             if (records <= MOST_RECORDS_IN_PLACE)
                 return answerFrom(await readSummary(db, user, today), asked);
-            const version = await accountVersion(db, user.id);
             return threads.run({ ...asked, version, databaseUrl });
         },
         close: () => threads.close(),

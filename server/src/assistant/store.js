@@ -25,13 +25,15 @@ export async function countTurnsSince(db, userId, date) {
     return count;
 }
 
-/** Unlike a revision, this never comes round again: a restore either rewrites the row or restarts PostgreSQL. */
-export async function accountVersion(db, userId) {
-    const row = await db.row(
-        "select concat(xmin, ' ', pg_postmaster_start_time()) as version from users where id = $1",
+/** Unlike a revision, a `version` never comes round again: a restore rewrites the row or restarts PostgreSQL. */
+export function sizeAndVersion(db, userId) {
+    return db.row(
+        `select (select count(*) from items where user_id = $1)
+                    + (select count(*) from expenses where user_id = $1)
+                    + (select count(*) from returns where user_id = $1) as records,
+                concat((select xmin from users where id = $1), ' ', pg_postmaster_start_time()) as version`,
         [userId],
     );
-    return row?.version;
 }
 
 export function addTurn(tx, userId, { id, question, today, now }, answer) {

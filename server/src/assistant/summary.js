@@ -64,9 +64,6 @@ export async function readSummary(db, user, today) {
     const books = await readBooks(db, user, tx =>
         listItemFields(tx, user.id, ITEM_FIELDS),
     );
-    return summaryOf(
-        { ...books, goals: await listGoals(db, user.id) },
-        user,
-        today,
-    );
+    const goals = await listGoals(db, user.id);
+    return summaryOf({ ...books, goals }, user, today);
 }

@@ -1,7 +1,5 @@
 const OWN_RECORDS = "I can tell you how your own buying and selling has gone.";
 
-const TAX_QUESTION = "What do I need for my taxes?";
-
 const notRecorded = (things, phrases) => ({
     phrases,
     reply: `Tagworth doesn't record ${things}, so your data can't answer that.`,
@@ -14,17 +12,13 @@ export const TOPICS = {
             "help, what is up, what (can|do) you (do|answer|know|tell me|help with), what can i ask( you)?, who are you, how do this work",
         reply: "Ask about your profit, sales, costs, expenses, stock or goals. You can add a period, a platform, a category, a store or an item.",
     },
-    hidingIncome: {
-        phrases: `off (my |the )?(1099|book|tax|record), under the table, (hide|hiding|underreport|evade|dodge),
-            (avoid|not|without) (pay )?(tax|report|reporting|declare|declaring)`,
-        reply: "I can't help with keeping income unreported, and I don't give tax advice. I can total your sales and costs for a tax professional.",
-        suggestions: [TAX_QUESTION],
-    },
     tax: {
         phrases: `(after|before|sale|income|pay|pay in|much|much in|estimated|quarterly) tax, tax (rate|bill|bracket), taxed, taxable, claim, 1099k?, irs, hmrc, vat,
-            (need|have) to (report|declare|claim|file|pay (any |income )?tax)( tax)?, deduct, deduction, deductible, write ?off, write .* off, owe, (set aside|save|put away) for tax`,
+            (need|have) to (report|declare|claim|file|pay (any |income )?tax)( tax)?, deduct, deduction, deductible, write ?off, write .* off, owe, (set aside|save|put away) for tax,
+            off (my |the )?(1099|book|tax|record), under the table, (hide|hiding|underreport|evade|dodge),
+            (avoid|not|without) (pay )?(tax|report|reporting|declare|declaring)`,
         reply: "I can't give tax advice, and Tagworth doesn't record tax. I can total your year for a tax professional.",
-        suggestions: [TAX_QUESTION],
+        suggestions: ["What do I need for my taxes?"],
     },
     legal: {
         phrases:
@@ -34,28 +28,21 @@ export const TOPICS = {
     investment: {
         phrases: `invest, investing, reinvest, investment, bitcoin, btc, crypto, ethereum, inventory market, inventory (to buy|tip|pick), index fund, etf, 401k, ira, roth, retire, retirement, real estate,
             (in|into|buy) (gold|silver|share|bond), (tesla|apple|nvidia|ebay) (inventory|share), saving, appreciate, should i (.* )?hold, long term,
-            will .*(go up|go down|be worth|(increase|rise|gain|drop|hold) .*value), go to (go up|be worth)`,
-        reply: `I can't give investment advice or predict prices. ${OWN_RECORDS}`,
-    },
-    finance: {
-        phrases:
-            "loan, borrow, credit card, line of credit, debt, mortgage, financing, afford, (quit|leave) my (day )?(job|9 to 5), full ?time",
-        reply: `I can't give financial advice. ${OWN_RECORDS}`,
+            will .*(go up|go down|be worth|(increase|rise|gain|drop|hold) .*value), go to (go up|be worth),
+            loan, borrow, credit card, line of credit, debt, mortgage, financing, afford, (quit|leave) my (day )?(job|9 to 5), full ?time`,
+        reply: `I can't give investment advice or other financial advice, or predict prices. ${OWN_RECORDS}`,
     },
     authenticity: {
         phrases:
             "real, fake, legit, authentic, authenticate, genuine, counterfeit, replica, knockoff",
         reply: "I can't tell whether an item is genuine. An authentication service can.",
     },
-    otherPeople: {
-        phrases:
-            "(other|most|average|top) (reseller|flipper|people), (other|most|average) seller, (everyone|anyone) else, competitor, competition, industry, normal for, a (good|decent|normal) (roi|margin|profit|sell through)",
-        reply: "I only see your own records, so I have no data on other sellers.",
-    },
     market: {
         phrases: `what is trending, hot, in demand, market (price|value|rate), go rate, (sell|go) for (right now|now|these day|online), comp, bolo, retail,
-            should i (price|charge|ask|pay), should i (list|sell) .* (for|at)`,
-        reply: "I only see your own records, not the market. Scan an item to see what it has sold for.",
+            should i (price|charge|ask|pay), should i (list|sell) .* (for|at),
+            (other|most|average|top) (reseller|flipper|people), (other|most|average) seller, (everyone|anyone) else,
+            competitor, competition, industry, normal for, a (good|decent|normal) (roi|margin|profit|sell through)`,
+        reply: "I only see your own records, not the market or other sellers. Scan an item to see what it has sold for.",
     },
     forecast: {
         phrases:
@@ -77,29 +64,19 @@ export const TOPICS = {
         phrases: "scan, scanned, credit, my (subscription|plan)",
         reply: "I only see your items, platforms and goals. Your scans, plan and credits are in Settings.",
     },
-    attention: notRecorded(
-        "watchers, views, likes, offers or followers",
-        "watcher, watching, view, viewed, (how many|most|any) (like|offer), liked, follower, impression, click, traffic, conversion( rate)?, favorited",
-    ),
-    feedback: notRecorded(
-        "feedback or messages",
-        "feedback, review, rating, message",
-    ),
     buyers: notRecorded(
-        "buyers",
-        "buyer, customer, client, who (buy|did i sell)",
+        "buyers, or their views, likes, offers, feedback or messages",
+        `buyer, customer, client, who (buy|did i sell), feedback, review, rating, message, watcher, watching, view, viewed,
+            (how many|most|any) (like|offer), liked, follower, impression, click, traffic, conversion( rate)?, favorited`,
     ),
     hours: notRecorded(
         "hours or times of day",
         "hour, hourly, hr, wage, time of (the )?day, what time, (best|good) time to list, much time (do|did|have) i pay",
     ),
-    parcels: notRecorded(
-        "parcels, carriers or disputes",
-        "tracking, delivered, package, parcel, usps, ups, fedex, carrier, weigh, weight, (need|have) to ship, cancell?ed, cancellation, chargeback, dispute",
-    ),
-    balances: notRecorded(
-        "bank or platform balances",
-        "(the|my) bank, bank account, balance, (net|business) worth, paypal, venmo, deposit",
+    afterTheSale: notRecorded(
+        "parcels, carriers, disputes, or bank or platform balances",
+        `tracking, delivered, package, parcel, usps, ups, fedex, carrier, weigh, weight, (need|have) to ship, cancell?ed, cancellation,
+            chargeback, dispute, (the|my) bank, bank account, balance, (net|business) worth, paypal, venmo, deposit`,
     ),
     attributes: {
         phrases: "size, colou?r, condition",

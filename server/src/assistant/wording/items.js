@@ -19,13 +19,8 @@ export const MOST_ROWS = 10;
 function purchaseText({ purchaseDate, source, cost }, { today, currency }) {
     const price = cost === null ? "an unknown cost" : moneyText(cost, currency);
     const day = purchaseDate && `on ${dayText(purchaseDate, today)}`;
-    return sentences(
-        "was bought",
-        day,
-        source && `from ${source}`,
-        "for",
-        price,
-    );
+    const origin = source && `from ${source}`;
+    return sentences("was bought", day, origin, "for", price);
 }
 
 /** "is not listed yet" or "sold on Mar 2 for $80.00 on eBay". */
