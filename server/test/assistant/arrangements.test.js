@@ -207,3 +207,42 @@ test("having to pay fees is no tax question", () => {
         textOf("how much did I pay in fees"),
     );
 });
+
+const SAME_AS = {
+    "by ROI which category is best": "best category by ROI",
+    "profit wise how am I doing": "profit",
+    "which one of my platforms has the lowest fees":
+        "which platform has the lowest fees",
+    "which platform has the highest profit per sale":
+        "which platform has the highest average profit",
+    "someone offered 50 for the coat, should I take it":
+        "what if I take 50 for the coat",
+    "how old is my oldest item": "my oldest item",
+    "what is my slowest moving inventory": "my oldest item",
+    "how many items did I buy and sell in March":
+        "did I buy more than I sold in March",
+    "what sold for a profit": "which items made money",
+    "what sold for the least profit": "least profitable sale",
+    "what do I list clothing at": "average list price of clothing",
+    "when did I last go to Goodwill": "my last buy at Goodwill",
+    "where do I keep the lamp": "where is the lamp",
+    "what do I need to list next": "what should I list next",
+    "my net loss": "my net profit",
+    "profit after returns": "profit",
+    "profit without fees": "profit before fees",
+};
+
+for (const [question, plainer] of Object.entries(SAME_AS)) {
+    test(`“${question}” means “${plainer}”`, () => {
+        assert.notDeepEqual(figuresOf(question), []);
+        assert.equal(textOf(question), textOf(plainer));
+    });
+}
+
+test("a threshold may stand before its measure", () => {
+    assert.match(textOf("did I make over 3 sales"), /^Yes\. You made 4 sales/);
+});
+
+test("selling more is a matter of the number of sales", () => {
+    assert.match(textOf("did I sell more in February"), /^Up by 1: 1 sale in/);
+});

@@ -64,6 +64,32 @@ test("a sale that came back is not the best flip", () => {
     );
 });
 
+for (const question of [
+    "what did I sell this month",
+    "is Poshmark worth it",
+    "this month vs last month",
+    "what percent of my profit is from eBay",
+    "am I hitting my ROI target",
+]) {
+    test(`“${question}” says that its profit is after a return`, () => {
+        assert.match(askWith(BOOTS_BACK, question).text, /allows for 1 return/);
+    });
+}
+
+test("ROI cites the cost that it was measured by, which a restock leaves whole", () => {
+    assert.deepEqual(
+        askWith(BOOTS_BACK, "ROI this month").figures.map(({ text }) => text),
+        ["266%", "$40.00", "$15.00"],
+    );
+});
+
+test("the months before the first return had none", () => {
+    assert.equal(
+        askWith(BOOTS_BACK, "which month had the fewest returns").text,
+        "September 2026, with 0 returns, all time. It ties with several others.",
+    );
+});
+
 test("a removed item is not in stock", () => {
     assert.equal(
         leadOf(COAT_DONATED, "how many items are in stock"),

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { leadOf, textOf } from "./shop.js";
+import { figuresOf, leadOf, textOf } from "./shop.js";
 
 test("a new name replaces its like and keeps the period", () => {
     assert.equal(
@@ -130,5 +130,20 @@ test("“it” is still the item after a question about its cost", () => {
     assert.equal(
         leadOf("what did the coat cost", "break even on it"),
         "Price $25.00",
+    );
+});
+
+test("a filter that the last question can't take is not answered with profit", () => {
+    assert.deepEqual(figuresOf("what did I spend", "what about eBay"), []);
+});
+
+test("a comparison that the last question can't take is not answered with profit", () => {
+    assert.deepEqual(figuresOf("my inventory value", "vs last month"), []);
+});
+
+test("a name narrows a comparison with the month before", () => {
+    assert.match(
+        textOf("fees in March", "and the month before", "what about eBay"),
+        /^Up by \$10\.00: \$10\.00 in fees so far on eBay/,
     );
 });

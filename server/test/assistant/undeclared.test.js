@@ -89,6 +89,8 @@ const NOT_UNDERSTOOD = {
     "a sale to the owner": "how many items sold me",
     "stock that was left": "how many items left my inventory in February",
     "a price that may be paid or got": "are shoes cheaper than clothing",
+    "a price set against its cost": "items sold under cost",
+    "fees that may be taken off or left on": "sales without fees",
     "a rank used as a verb": "how many sales did I record",
 };
 

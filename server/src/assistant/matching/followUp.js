@@ -27,6 +27,9 @@ const isFragment = (parts, previous) =>
     // "How much did I pay?" is about an item that has just been named.
     (is(previous?.focus, "items") && has(parts, "edge+asking+pay:pay+edge"));
 
+const isOfSales = ({ parts, rows }) =>
+    has(rows, "sell") && !has(without(parts, "sale"), "figure");
+
 /** The last question with some parts swapped or added: "what about Depop?", "vs last year", "as a percent". */
 function varied(last, changes) {
     return changes.reduce((parts, part) => {
@@ -99,6 +102,9 @@ export function questionsMeantBy(parts, previous) {
     const changed = isChange ? [varied(previous.parts, changes)] : [];
     const isOfSameItem =
         is(previous.focus, "items") && !has(said, `filter|${RANKING}`);
+    // A change that names no measure keeps the last one, or is refused. Only bare filters can also stand alone.
+    if (!pointer && isChange && !isOfSales(previous) && !has(said, "held|list"))
+        return without(parts, "filter").length ? changed : [...changed, said];
     if (!pointer && !isOfSameItem)
         return [...changed, ...withNewMeasure(said, previous), said];
 

@@ -25,6 +25,7 @@ function alternatives(parts) {
               "figure+and|vs+figure",
               "held|list+and|vs+held|list|sell",
               "buy|sell+vs+buy|sell|list",
+              "buy:verb+and+sell",
           ];
     const [run] = runs.flatMap(each => runsOf(parts, each));
     // The period is of both, though it stands beside only one.
@@ -46,6 +47,7 @@ function aboutWinner(parts) {
         parts.findIndex((part, at) => at > index && test(part));
     const noun = after(start, part => is(part, WINNERS) || part.lead);
     if (start === -1 || !is(parts[noun], `${WINNERS}:bare`)) return null;
+    if (is(parts[noun - 1], "average")) return null;
 
     // What follows the winner describes it, except in "what did my best flip cost?".
     const isSubject = /\b(did|do|have) \w+$/.test(parts[start].lead);

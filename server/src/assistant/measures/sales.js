@@ -85,7 +85,7 @@ export const SALES_MEASURES = {
         unit: "count",
         forms: `&howMany|most|fewest make? sell|sale|flip make|sell?,
             howMany profitable|loss, most|fewest+loss:plural,
-            item+sell`,
+            item+sell, sell:verb &trend`,
         label: "Items sold",
         of: countOf,
         says: "You made {rows}.",
@@ -116,7 +116,6 @@ export const SALES_MEASURES = {
     netOfPart: {
         ...PROFIT,
         forms: "make? net make?",
-        allows: "afterFees afterCosts",
         says: `${PROFIT.says} Expenses aren't taken off, since they belong to the whole business.`,
     },
     revenue: {
@@ -157,7 +156,12 @@ export const SALES_MEASURES = {
         phrase: "{value} ROI",
         says: "Your ROI is {value} on {rows}. ROI is profit as a share of what the items cost.",
         needsField: "cost",
-        shows: "profit cogs",
+        shows: "profit roiBase",
+    },
+    roiBase: {
+        ...SUM,
+        label: "Cost of items sold",
+        of: total(totals => totals.costBeforeReturns),
     },
     margin: {
         ...RATE,

@@ -8,7 +8,7 @@ import { memoize } from "../../core/memoize.js";
 import { cutTo, datesText, unitAround } from "../calendar.js";
 import { implied } from "../patterns.js";
 import { FIELDS } from "./fields.js";
-import { EXPENSES } from "./kinds.js";
+import { EXPENSES, RETURNS } from "./kinds.js";
 
 /** Spellings of one name are one group, labelled with the commonest. */
 function byField(field, selection) {
@@ -33,9 +33,10 @@ function byField(field, selection) {
 /** The days of a selection's period that lie between the start of business and today. */
 export function daysSoFar({ kind, rows, period, summary }) {
     const { today } = summary;
-    const from = period.from
-        ? unitAround("month", firstBusinessDay(summary, today)).from
-        : rows.map(kind.dateOf).reduce((a, b) => (a < b ? a : b), today);
+    const from =
+        period.from || kind === RETURNS
+            ? unitAround("month", firstBusinessDay(summary, today)).from
+            : rows.map(kind.dateOf).reduce((a, b) => (a < b ? a : b), today);
     return cutTo(period, { from, to: today });
 }
 

@@ -25,7 +25,7 @@ const ON_SALES =
 export const SALES = {
     noun: "sale",
     tag: "sell",
-    allows: `${ON_SALES} sell:implied sell:selling goods|filter|what|show+[sell:describing] [sell]+limit|loss|profitable`,
+    allows: `${ON_SALES} sell:implied sell:selling goods|filter|what|which|show|category+[sell:describing] [sell]+limit|loss|profitable`,
     lacks: "held|expenseName|note",
     all: ({ lines }) => lines,
     dateOf: line => line.soldDate,

@@ -90,7 +90,8 @@ function answer(selection) {
         say("against {phrase}{scope}.", { ...sides[1], words: "" }),
         cut !== earlier && "That sets the same days side by side.",
     );
-    return { text, figures };
+    const rows = sides[0].rows.concat(sides[1].rows);
+    return { text: text + say("{notes}", { ...selection, rows }), figures };
 }
 
 export const comparePeriods = {
@@ -99,7 +100,7 @@ export const comparePeriods = {
         which unit? ... rank ... dates+vs+dates,
         edge|what+[vs] ... dates,
         ... ${MORE} ... trend ... vs? !what+trend:bare !what+trend:up|down,
-        ... earlier !earlier+any,
+        ... [earlier]+edge|name,
         edge|asking+[earlier] ... trend? !earlier+period:bare !earlier+any:i`,
     allows: "which how",
     measures: [

@@ -77,12 +77,12 @@ export const itemList = {
         listOf(
             profit,
             "&loss sell|sale|flip? make|take|sell?",
-            "You made {rows}. The losses come to {value}.",
+            "You made {rows}. The losses come to {value}.{notes}",
         ),
         listOf(
             profit,
             "sell|flip|profitable, &show|which|end|limit|noCost|profitable make? sale|flip make|sell?",
-            "You made {rows}. That's {revenue} in revenue and {phrase}.",
+            "You made {rows}. That's {revenue} in revenue and {phrase}.{notes}",
         ),
         listOf(
             refunds,

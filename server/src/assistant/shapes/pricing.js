@@ -80,7 +80,7 @@ function answer({ parts, summary }) {
 export const pricing = {
     forms: `&named price? need|should? ${SELLING}? breakEven and? breakEven?,
         &named breakEven? price? need|should|will? ${SELLING}? and? make|profit? wantedProfit profit?,
-        &named|costAmount &if|will|should|take ${OFFER} will? make|profit|loss? will+make?,
+        &named|costAmount &if|will|should|take ${OFFER} should+take? will? make|profit|loss? will+make?,
         &named|costAmount &if|will profit? will? make|profit|loss ${OFFER}`,
     allows: "named platformName howMuch money afterFees",
     answer,

@@ -47,7 +47,8 @@ function answer(selection) {
     const named = groups.filter(({ part }) => part);
     const unnamed = ranked(groups.filter(({ part }) => !part));
     const winners = winnersOf(named, whole, MOST_GROUPS).slice(0, MOST_GROUPS);
-    const [winner, next] = winners;
+    const [winner, ...others] = winners;
+    const ties = others.filter(({ value }) => value === winner.value);
 
     const isRival = ({ label, period }) =>
         label !== winner.label &&
@@ -64,8 +65,8 @@ function answer(selection) {
         say(`{label}${verdict}, with {phrase}${size}`, winner) +
             say("{scope}.", whole) +
             say("{notes}", winner),
-        next?.value === winner.value
-            ? `${next.label} ties with it.`
+        ties.length > 0
+            ? `It ties with ${ties.length > 1 ? "several others" : ties[0].label}.`
             : rival && say("{label} has {phrase}.", rival),
         isRunning && "It isn't over yet.",
         has(parts, "brand") && "Brands are read from your titles.",
@@ -77,6 +78,7 @@ function answer(selection) {
 export const ranking = {
     forms: `... rank ... group ...,
         group ... rank ...,
+        ... which+group+rank,
         which? most|fewest sell !rank:comparative,
         which? sell most|fewest !rank:comparative,
         how|by? ... by+field ...,

@@ -24,7 +24,7 @@ function answer(selection) {
     const lead = figure("Share", share, "percent", summary);
     const opening = share === null ? "There is no share" : `It's ${lead.text}`;
     return {
-        text: `${opening}: ${say("{phrase}{scope}", selection)}, out of ${say("{value}", whole)}${whole.words}.`,
+        text: `${opening}: ${say("{phrase}{scope}", selection)}, out of ${say("{value}", whole)}${whole.words}.${say("{notes}", whole)}`,
         figures: [lead, some, { ...all, label: "Out of" }],
     };
 }

@@ -14,7 +14,7 @@ function answer(sales) {
         return { text, figures: [least, target] };
     }
     const standing = roi.value >= target.value ? "meeting" : "under";
-    const text = `You're ${standing} your ROI target of ${target.text}, with {value} on {rows}.`;
+    const text = `You're ${standing} your ROI target of ${target.text}, with {value} on {rows}.{notes}`;
     return { text: say(text, sales), figures: [roi, target] };
 }
 

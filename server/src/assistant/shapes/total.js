@@ -35,7 +35,7 @@ function answer(selection) {
 }
 
 export const total = {
-    forms: "how? ... threshold?",
+    forms: "how? ... threshold? ..., ... how",
     measures: [...EVERY_MEASURE, averageOf(usualProfit("&average+average"))],
     examples: [
         "How much profit did I make?",

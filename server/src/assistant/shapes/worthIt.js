@@ -11,7 +11,7 @@ function answer(own) {
     const each = side =>
         say("{phrase}", { ...side, measure: averageOf(measure) });
     return {
-        text: `${say(measure.says, own)} That's ${each(own)}, against ${each(rest)} on everything else.`,
+        text: `${say(measure.says, own)} That's ${each(own)}, against ${each(rest)} on everything else.${say("{notes}", own)}`,
         figures: [
             groupFigure({ ...own, label: name.value.label }),
             groupFigure({ ...rest, label: "Everything else" }),

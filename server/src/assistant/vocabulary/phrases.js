@@ -1,6 +1,6 @@
 // Each key is a tag, or several, and its value the phrases that mean it. Phrases are separated by
 // commas, and each is a regular expression over the first words of synonyms.js, in the singular.
-const DEDUCTION = "(all )?(my |the )?(fee|shipping|cost)";
+const DEDUCTION = "(all )?(my |the )?(fee|shipping|cost|returns|refund)";
 const OUGHT = "(should (i|be)|i should|(do i )?need( to| a| to be)?|to|can i)";
 const WHAT_TO = "what (item |(kind|type) of item )?(should i|to)( be)?";
 
@@ -15,11 +15,12 @@ export const PHRASES = {
     howLong: "how (long|old|many day old), age",
     how: `how( bad| good| well| am i tracking)?, perform, summary, summari[sz]e, overview, recap, stat, number,
         figure, report, rundown, snapshot, tell me about, how (is )?my month, status, detail, result, info,
-        information, update, good, bad`,
+        information, update, good, bad, go well`,
     show: "show, find me, see, any, sort, look up, pull up, list of, display, view my, list (out|me)",
     total: "total, sum, combined, together, altogether, add(ed)? up( to)?",
     money: "money, dollar, capital",
     item: "(new )?item, something, everything, it all, all of it",
+    which: "what one of",
     "which item": "what one",
     should: "should, recommend, suggest",
     need: "need, needed, short, have to",
@@ -84,20 +85,20 @@ export const PHRASES = {
     delisted: "marked (as )?unsold, delisted",
     stale: `stale, dead ?(inventory|stock|weight), old, aging, slow (mover|move), (collecting|gathering) dust,
         too long, forever, (for )?a (while|long time), slow( seller| sell| to sell)?`,
-    loss: "lose (me )?money, loss, l, unprofitable, negative( profit)?, bad (buy|flip), (below|under|less than) (cost|(what )?i pay), in the red",
+    loss: "lose (me )?money, loss, l, unprofitable, negative( profit)?, bad (buy|flip), in the red",
     profitable: "profitable",
     noCost: "(need|forget to (add|enter)) (a |the )?cost",
-    unclear: "(for )?more than (i pay|it cost|they cost|cost), my cut",
+    unclear: `(for )?(more than|less than|below|under) (cost|(what )?(i pay|it cost|they cost)), my cut`,
 
     // Figures
     profit: `(gross )?profit, profitability, income, clear, pocket, gain, in the (green|black), money ?maker,
         turn(ed)? a profit, (did|have|am) i break even, come out ahead, (end(ed)? up|walk(ed)? away|left) with, banked`,
-    net: "net( profit| income| make)?, take home, bottom line, (real|true) profit, p and l, profit and loss",
+    net: "net( profit| income| make| loss)?, take home( pay)?, bottom line, (real|true) profit, p and l, profit and loss",
     netProfit: `(left )?(after|minus|less|including) (all )?(my |the )?(fee and )?(expense|overhead|everything)( and fee)?,
         after (all )?(my )?(cost|fee|shipping)( shipping)? and expense`,
     afterFees: "(left )?(after|minus) (all )?(my |the )?fee",
     afterCosts: `(left )?(after|minus|less) ${DEDUCTION}( (and )?${DEDUCTION})*, before (my )?expense`,
-    beforeFees: "(before|without|not counting|excluding) (any |my |the )?fee",
+    beforeFees: "before (any |my |the )?fee",
     revenue:
         "revenue, gross( sale| revenue| income)?, in dollar, turnover, sale volume, in sale",
     payout: "payout, pay me, (get|been) pay( out)?( by)?, net (sale|revenue)",
@@ -156,9 +157,10 @@ export const PHRASES = {
     "lowest speed":
         "fastest, faster, quickest, quicker, sell (fast|quick|quickly)",
     "highest speed": "slowest, slower, (take )?(the )?(longest|longer) to sell",
-    "highest howLong": "longest, longer, oldest",
+    "highest howLong": "longest, longer, oldest, slowest (move|sell) inventory",
     "highest roi": "(best|highest|better) returns",
     latest: "last( time)?, latest, newest, (most )?recent, most recently",
+    "latest buy": "last go to",
     "when latest":
         "(how long|how many day|day)( have it been)? since( my last| i last)?",
     first: "(very )?first, earliest",
@@ -215,10 +217,10 @@ export const PHRASES = {
     reprice: `${OUGHT} (mark(ed)? ?down|discount(ed)?|repriced?|repricing|relist|liquidate|donate|get rid of)( first| next| today)?,
         ${OUGHT} (price (drop|cut)|(drop|lower|cut|reduce) (the |my |in |any )?price|lower|reduce), reprice, markdown,
         price (should i|to) (drop|lower|cut|reduce), overpriced, price (drop|cut|reduction), need attention`,
-    listNext: `should i( be)? (list|listing)( first| next| today)?, (to|do i) list (first|next|today), next to list,
+    listNext: `should i( be)? (list|listing)( first| next| today)?, ((need )?to|do i) list (first|next|today), next to list,
         should i (work on|prioriti[sz]e)( listing)?( first| next| today)?`,
     bin: `what (bin|shelf|tote|box|sku), (bin|sku) number, sku, stored, located, where (can|do) i find the,
-        where did i (put|store|leave), (storage|bin) location, what (bin|shelf) (did|do) i (put|keep|store)`,
+        where (did|do) i (put|store|leave|keep), (storage|bin) location, location of, what (bin|shelf) (did|do) i (put|keep|store)`,
     tax: `tax( time| season| purpose| return| prep| year| item)?, schedule c, self assessment,
         ((what do i need to )?file|filing|ready for) (my )?tax, (send (to )?my )?(accountant|cpa|bookkeeper), for (my )?1099,
         (year end|end of year|annual|yearly|year) (summary|number|report|total)`,

@@ -14,6 +14,8 @@ export const SENSES = {
     "Where is the lamp from?": "[where] from+edge !rank => which source",
     "What did I sell the lamp for?":
         "[sell]+goods+for|at+edge !price => soldPrice",
+    "What do I list shoes at?":
+        "[list:do]+goods+for|at+edge => average listPrice",
     "What do I get for shoes?": "[have+for]+goods => soldPrice",
     "Which platform is the lamp on?":
         "[on|for|from|at]+edge asking|bin !period+on+edge =>",
@@ -73,6 +75,7 @@ export const SENSES = {
     // Ranks and numbers
     "My oldest sale":
         "[highest:oldest+howLong]+item|sale sell|sale !not => first",
+    "How old is my oldest item?": "[howLong]+highest+howLong =>",
     "Top 5 oldest": "[best:top]+amount+rank|end => show",
     "My top expenses": `[best:top|rank] ${COSTS} => most`,
     "The bottom month for fees": `[worst:bottom] ${COSTS} => fewest`,
@@ -107,11 +110,12 @@ export const SENSES = {
     "How many items did I ship?": "[ship] howMany => sell",
     "How many listings sold?": "howMany+[list]+sell => item",
     "What sold for a profit?": "[soldPrice+profit] !rank => sell profitable",
-    "What sold for a loss?": "[soldPrice]+loss => sell",
+    "What sold for a loss?": "[soldPrice]+loss|rank loss|profit => sell",
     "Did anyone return anything?": "[roi:return]+show|goods:bare => return",
     "How many orders came in?": "[takeIn] howMany|figure =>",
     "What did I bring in?": "[takeIn] => revenue",
     "How much did I keep?": "howMuch|money|what+[keep:i] => profit",
+    "Which items did I keep?": "goods+[keep:i] => kept",
     "What did I spend on stock?": "[onStock] pay => buy",
     "Expected profit on stock": "[onStock] => stock",
 
@@ -155,7 +159,7 @@ export const SENSES = {
         "[loss] group|where !rank|by|perUnit|howMany => worst losing",
     "Most profitable item": "rank|number+[profitable:bare] rank => profit",
     "Am I profitable?":
-        "[profitable] !howMany|percent|rank|item|sale|flip => profit",
+        "[profitable] !howMany|percent|rank|item|sale|flip !sell+profitable => profit",
     "Which items made money?":
         "item|sale|flip|howMany|those+[make+money|profit] !bounds => profitable",
     "Am I up this month?": "[upOrDown:i] !vs|earlier !dates:from|on => profit",
@@ -167,15 +171,17 @@ export const SENSES = {
     "Is this month better than last?": "[vs+latest]+edge period => trend",
     "Do I sell more on weekends?": "rank:comparative+[weekdayName] => weekday",
 
-    // "Not" turns only goods, a name (see reading/links.js) or a cost. Anywhere else it is left over.
+    // "Not" turns only goods, a name (see reading/links.js), a cost or fees. Anywhere else it is left over.
     "What's not listed on eBay?": "[not+list|listed]+platformName => stock not",
     "What's not listed?": `${GOODS}+[not+list|listed] => unlisted`,
     "Listed but not sold": "[and]+not+sell =>",
     "What hasn't sold?": `${GOODS}+[not+sell] => left`,
+    "Profit without fees":
+        "[not+fees] profit|make !sale|goods+not => beforeFees",
     "Items with no cost": `${GOODS}|sale+[not+cost|cogs] => noCost`,
 
     // What is asked for
-    "What percent is listed?": "[list:listed] percent => listed",
+    "What share of stock is listed?": "[list:listed] percent => listed",
     "Average days listed": "average|most|fewest+[unit:plural] => howLong",
     "What day do I sell most?":
         "[day] sell|make|buy:habit what|rank !by|perUnit|average => weekday",
@@ -193,7 +199,6 @@ export const SENSES = {
     "Which is best?": "[what:which] => which",
     "What items made a profit?":
         "[what]+goods|group|sale|flip|make|sell|list|loss|number:bare => which",
-    "Show items with fees": "[show]+item|flip|list => which",
     "Did I sell on every platform?": `[any:every] ${YES_OR_NO} => unclear`,
     "How long to sell it all?":
         "sell|speed+[goods:every] howLong|speed => unclear",
