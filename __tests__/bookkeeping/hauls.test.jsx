@@ -78,6 +78,17 @@ test("a title that was typed and not yet added is saved too", async () => {
     await expectByTitle(user, "title", ["Bowl", "Cup"]);
 });
 
+test("a haul lists no item twice as it is saved", async () => {
+    await startHaul("10", "Bowl");
+    // React reports two rows with one key.
+    const logError = jest.spyOn(console, "error");
+    await tap("Save haul");
+    await row(/^Bowl/);
+
+    expect(logError).not.toHaveBeenCalled();
+    logError.mockRestore();
+});
+
 test("a haul needs an item", async () => {
     await startHaul("10");
     await tap("Save haul");

@@ -44,8 +44,10 @@ export function useHaulForm(haulId, onSaved) {
 
     // An amount that is still unclear counts as none until it is put right.
     const clear = amount => (Number.isInteger(amount) ? amount : null);
+    // Between the save and the screen's closing, a new item is among the saved ones too.
+    const isUnsaved = item => !savedItems.some(each => each.id === item.id);
     const itemsOf = ({ newItems, listPrices }) =>
-        [...savedItems, ...newItems].map(item =>
+        [...savedItems, ...newItems.filter(isUnsaved)].map(item =>
             item.id in listPrices
                 ? { ...item, listPrice: clear(listPrices[item.id]) }
                 : item,
