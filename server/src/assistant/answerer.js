@@ -5,10 +5,11 @@ import { questionsMeantBy } from "./matching/followUp.js";
 import { stepsOf } from "./matching/steps.js";
 import { nearestQuestions } from "./matching/suggestions.js";
 import { has, implied, only } from "./patterns.js";
-import { linked } from "./reading/links.js";
+import { linked, withSenses } from "./reading/links.js";
 import { partsReader } from "./reading/parts.js";
 import { withSearches } from "./reading/search.js";
 import { partsFor, select } from "./selecting/select.js";
+import { RANK_SENSES } from "./vocabulary/senses.js";
 import { TOPICS } from "./vocabulary/topics.js";
 import { answerNothing } from "./wording/items.js";
 import { CannotAnswer, listText, sentences } from "./wording/text.js";
@@ -55,7 +56,9 @@ function selectionFor({ shape, measure }, parts, summary) {
 }
 
 function answerStep(typed, summary, previous) {
-    const meant = questionsMeantBy(typed, previous);
+    const meant = questionsMeantBy(typed, previous).map(parts =>
+        withSenses(parts, RANK_SENSES),
+    );
     const parts = meant.find(fitsWhole);
     if (!parts) throw new CannotAnswer(refusalOf(meant[0]));
 

@@ -53,6 +53,8 @@ const TRAITS = {
     verb: ({ lead }) => /\b(did|do|have) i$/.test(lead),
     // The verb of "items sold" and "items that I sold", unlike that of "did I sell".
     describing: ({ lead }) => !/\b(am|are|did|do|have) i\b/.test(lead),
+    passive: ({ lead }) => /\b(is i|i get|i been)$/.test(lead),
+    imperative: ({ lead }) => /(^|\bme|\byou|please)$/.test(lead),
     toMe: ({ text }) => text.endsWith(" me"),
     // "Every sale" and "on all platforms".
     every: ({ text, lead }) => /\b(every|each|all\b)/.test(`${lead} ${text}`),

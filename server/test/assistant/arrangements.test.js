@@ -217,6 +217,13 @@ const SAME_AS = {
         "which platform has the highest average profit",
     "someone offered 50 for the coat, should I take it":
         "what if I take 50 for the coat",
+    "how much was I paid": "my payout",
+    "did anyone buy shoes in March": "did I sell shoes in March",
+    "did sales fall": "are sales down",
+    "may I see my sales": "my sales",
+    "how much did I bring home": "my net profit",
+    "have I ever lost money": "which sales lost money",
+    "did I make over $40 on a sale": "what made over $40",
     "how old is my oldest item": "my oldest item",
     "what is my slowest moving inventory": "my oldest item",
     "how many items did I buy and sell in March":

@@ -147,3 +147,30 @@ test("a name narrows a comparison with the month before", () => {
         /^Up by \$10\.00: \$10\.00 in fees so far on eBay/,
     );
 });
+
+test("“top 3” after a cost lists the highest", () => {
+    assert.equal(leadOf("my fees", "top 3"), "Frye boots $25.00");
+});
+
+test("“the month before” keeps the last measure and period", () => {
+    assert.match(
+        textOf("fees in February", "the month before"),
+        /\$25\.00 in fees in February 2027, against/,
+    );
+});
+
+test("a bare filter that the last question can't take does not start afresh", () => {
+    assert.deepEqual(figuresOf("what did I spend", "on eBay"), []);
+});
+
+test("a ranking is not dropped to make a comparison fit", () => {
+    assert.deepEqual(figuresOf("best platform", "vs last month"), []);
+});
+
+test("a follow-up that asks nothing is refused", () => {
+    assert.deepEqual(figuresOf("fees in February", "and now"), []);
+});
+
+test("“is that good” after a cost is not answered with profit", () => {
+    assert.deepEqual(figuresOf("fees in February", "is that good"), []);
+});

@@ -23,16 +23,17 @@ const FRAGMENTS =
 
 const isFragment = (parts, previous) =>
     FRAGMENTS.some(pattern => has(parts, pattern)) ||
-    parts.every(part => is(part, "name|period|moment|limit")) ||
+    parts.every(part => is(part, "name|period|moment|earlier|limit")) ||
     // "How much did I pay?" is about an item that has just been named.
     (is(previous?.focus, "items") && has(parts, "edge+asking+pay:pay+edge"));
 
 const isOfSales = ({ parts, rows }) =>
-    has(rows, "sell") && !has(without(parts, "sale"), "figure");
+    has(rows, "sell") && !has(without(parts, "sale"), "figure|rank|group");
 
 /** The last question with some parts swapped or added: "what about Depop?", "vs last year", "as a percent". */
 function varied(last, changes) {
     return changes.reduce((parts, part) => {
+        if (is(part, "by") && has(last, "rank")) return parts;
         const alike = ALIKE.split(" ").find(tags => is(part, tags));
         const [old, ...others] =
             alike && !has(changes, "vs") ? only(last, alike) : [];
@@ -85,6 +86,8 @@ export function questionsMeantBy(parts, previous) {
         is(parts[0], "and") ? parts.slice(1) : parts,
         "instead",
     );
+    if (own.every(part => is(part, "item|there")))
+        throw new CannotAnswer(NOTHING_BEFORE);
     const said = without(own, POINTERS);
     const pointer = !has(said, "title|costAmount") && find(own, POINTERS);
     if (!pointer && !isFragment(parts, previous)) return [said];
@@ -102,9 +105,9 @@ export function questionsMeantBy(parts, previous) {
     const changed = isChange ? [varied(previous.parts, changes)] : [];
     const isOfSameItem =
         is(previous.focus, "items") && !has(said, `filter|${RANKING}`);
-    // A change that names no measure keeps the last one, or is refused. Only bare filters can also stand alone.
+    // A change that names no measure keeps the last one, or is refused.
     if (!pointer && isChange && !isOfSales(previous) && !has(said, "held|list"))
-        return without(parts, "filter").length ? changed : [...changed, said];
+        return changed;
     if (!pointer && !isOfSameItem)
         return [...changed, ...withNewMeasure(said, previous), said];
 

@@ -103,7 +103,7 @@ export const STOCK_MEASURES = {
     stockCost: {
         ...COST,
         kind: STOCK,
-        forms: "&held|list pay|cost, worth cost, cost+worth, money+held !left",
+        forms: "&held|list pay|cost !list:listing, worth cost, cost+worth, money+held !left",
         phrase: "{value} tied up",
         says: "You have {value} tied up in {rows}.",
         shows: "stockValue",
@@ -122,7 +122,7 @@ export const STOCK_MEASURES = {
     age: {
         ...WAIT,
         kind: STOCK,
-        forms: "howLong &held|list|goods !list:verb, howManyDays+goods|items, highest+howLong !group",
+        forms: "howLong &held|list|goods !list:verb !held:did, howManyDays+goods|items, highest+howLong !group",
         allows: "average median",
         label: "Typical wait",
         of({ rows, filters, summary }) {
@@ -137,7 +137,7 @@ export const STOCK_MEASURES = {
     stockValue: {
         ...MONEY,
         kind: STOCK,
-        forms: "held !money+left, worth listPrice? !worth:i, list !listedIn",
+        forms: "held !money+left, worth listPrice? !worth:i, list !listedIn !list:did",
         label: "Value",
         of: ({ rows }) => portfolioOf(rows).value,
         phrase: "{value} of stock",

@@ -40,6 +40,9 @@ function withSense(typed, sense) {
     );
 }
 
+export const withSenses = (parts, senses) =>
+    Object.values(senses).reduce(withSense, parts);
+
 /** A list is of names of one kind, or else of names that are all left out. */
 function listed(first, second) {
     const { tag, isExcluded } = first;
@@ -99,8 +102,6 @@ export function linked(typed, senses = SENSES) {
     const named = typed.map(({ asSource, ...part }) =>
         isBuying ? { ...part, ...asSource } : part,
     );
-    return Object.entries(JOINS).reduce(
-        withJoin,
-        Object.values(senses).reduce(withSense, withoutEcho(named)),
-    );
+    const meant = withSenses(withoutEcho(named), senses);
+    return Object.entries(JOINS).reduce(withJoin, meant);
 }

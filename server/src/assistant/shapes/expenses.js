@@ -24,7 +24,7 @@ function answer(selection) {
 }
 
 export const expenses = {
-    forms: "how|by? ... by|how? category?",
+    forms: "how|by? ... by|how? category? !by+expenseName",
     allows: "howMany",
     measures: [MEASURES.expenses],
     examples: ["What were my expenses?", "How many miles did I drive?"],

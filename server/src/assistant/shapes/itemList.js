@@ -71,7 +71,7 @@ const listOf = (measure, forms, says) => ({
 });
 
 export const itemList = {
-    forms: "!howMuch|total end? ..., !howMuch|total ... end",
+    forms: "!howMuch|total !when+any:do end? ..., !howMuch|total ... end",
     allows: "which end+[number] [number]+end",
     measures: [
         listOf(
@@ -101,7 +101,7 @@ export const itemList = {
             ...WAITING,
             forms: "held|list, which|show+goods, goods limit, end+item",
         },
-        { ...TO_DO, forms: "reprice !reprice:i", allows: "howMany" },
+        { ...TO_DO, forms: "reprice !reprice:i|did", allows: "howMany" },
         { ...TO_DO, forms: "listNext &what|which !list|listed" },
     ],
     examples: [

@@ -54,7 +54,7 @@ export const overTime = {
     forms: `how|by? ... by|perUnit+unit by? ... by|how? !unit+any:i:describing,
         ... average+unit ... !price !unit+any:i:describing`,
     allows: "average",
-    measures: [...EVERY_MEASURE, usualProfit("")],
+    measures: [...EVERY_MEASURE, usualProfit("!item")],
     examples: ["What's my profit by month?", "How many sales do I make a day?"],
     answer,
 };

@@ -98,7 +98,7 @@ export const ranking = {
         ...EVERY_MEASURE,
         { ...MEASURES.salesCount, forms: "sell !vs" },
         { ...MEASURES.boughtCount, forms: "buy !vs" },
-        usualProfit("&vs buy|sell?, !rank"),
+        usualProfit("&vs buy|sell?, !rank|item"),
     ],
     examples: [
         "Which platform makes the most profit?",

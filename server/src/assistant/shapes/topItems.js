@@ -30,7 +30,8 @@ function answer(selection) {
 }
 
 export const topItems = {
-    forms: `sale|flip|buy? ... rank ... average:on|for? sale|flip|buy? !rank:comparative,
+    forms: `sale|flip|buy? ... rank ... average:on|for? sale|flip|buy? !rank:comparative
+            !rank+average:average !rank:rank+edge !figure+rank:my+cost,
         rank sale|flip|buy? by ...`,
     allows: "which when number",
     measures: [

@@ -36,6 +36,7 @@ export const PHRASES = {
         beside, other than, (apart|aside) from, outside( of)?, (everything|everywhere|all) but`,
     only: "only, just",
     me: "me",
+    you: "(can|will|do) you, tagworth",
 
     // Prepositions
     on: "on, in, of, about, during, via, through, (back|over) (in|on)",
@@ -50,7 +51,7 @@ export const PHRASES = {
     out: "out, into",
 
     // Events
-    sell: "sell, move",
+    sell: "sell, move, someone buy",
     ship: "ship( out)?",
     sale: "sale",
     flip: "flip, deal, score",
@@ -59,8 +60,8 @@ export const PHRASES = {
     haul: "haul",
     pay: "(inventory )?pay( out)?, dropped on, (put|sunk) (in|into)( inventory)?, shell(ed)? out, invested, (did|have) i invest",
     make: "(make|bring)( me)?, pull",
-    take: "take, accept, offer(ed|ing)?",
-    get: "get",
+    take: "take, accept, (someone )?offer(ed|ing)?",
+    get: "get, received?",
     go: "go",
     keep: "keep",
     takeIn: "(bring|take|pull|rake|come) in",
@@ -68,7 +69,7 @@ export const PHRASES = {
     onStock: "(on|for)( new| my)? inventory",
     have: "i (currently )?(have|own), (have|do) i get",
     list: "list, (new )?listing, put up",
-    return: "returns, i return, return count, a return, (come|sent|send) back",
+    return: "returns, (i|someone) return, return count, a return, (come|sent|send) back",
     lose: "lose, go miss",
     donated: "donate, give away",
     kept: "keep for myself, personal use",
@@ -88,12 +89,13 @@ export const PHRASES = {
     loss: "lose (me )?money, loss, l, unprofitable, negative( profit)?, bad (buy|flip), in the red",
     profitable: "profitable",
     noCost: "(need|forget to (add|enter)) (a |the )?cost",
-    unclear: `(for )?(more than|less than|below|under) (cost|(what )?(i pay|it cost|they cost)), my cut`,
+    unclear: `(for )?(more than|less than|below|under) (cost|(what )?(i pay|it cost|they cost)), my cut, on hold,
+        (is|are) on sale, (best|worst) time to sell, business worth, run up, get pay to ship`,
 
     // Figures
     profit: `(gross )?profit, profitability, income, clear, pocket, gain, in the (green|black), money ?maker,
         turn(ed)? a profit, (did|have|am) i break even, come out ahead, (end(ed)? up|walk(ed)? away|left) with, banked`,
-    net: "net( profit| income| make| loss)?, take home( pay)?, bottom line, (real|true) profit, p and l, profit and loss",
+    net: "net( profit| income| make| loss)?, (take|bring) home( pay)?, bottom line, (real|true) profit, p and l, profit and loss",
     netProfit: `(left )?(after|minus|less|including) (all )?(my |the )?(fee and )?(expense|overhead|everything)( and fee)?,
         after (all )?(my )?(cost|fee|shipping)( shipping)? and expense`,
     afterFees: "(left )?(after|minus) (all )?(my |the )?fee",
@@ -231,7 +233,7 @@ export const EXPENSE_PHRASES = {
     supplies:
         "(shipping |packing |packaging )?(supply|material), packaging, packing",
     mileage:
-        "mileage, (how many )?(mile|km|kilomet(er|re))( (did|have) i)?( drive)?, how (far|much) (did|have) i drive",
+        "mileage, (how many )?(mile|km|kilomet(er|re))( (did|have) i)?( drive| log)?, how (far|much) (did|have) i drive",
     travel: "travel",
     advertising: "advertising, ads?, marketing",
     storage: "storage",
@@ -241,16 +243,15 @@ export const EXPENSE_PHRASES = {
 };
 
 /** A word belongs here only if it can never change an answer. */
-export const FILLER = `i, my, a, the, is, are, am, be, been, being, do, did, have, that (i|is|are|have|did), (is|are) there,
+export const FILLER = `i, my, a, the, is, are, am, be, been, do, did, have, that (i|is|are|have|did), (is|are) there,
     do it take( me)?, (of )?mine, for me, ((at|in) )?all, all of, some, one, single, whole, entire, full, grand, (kind|sort) of,
     so, so far, yet, still, already, now, right now, (up to|until|as of) (right )?now, currently, current, at the moment, rn,
     actually, actual, really, even, exactly, exact, roughly, approx, approximately, very, wise,
-    look(ing)?( like)?, come( (out )?to)?, running, run, working, shaping up, stand(ing)?, entered, issued, received?,
-    log(ged)?, recorded, hit, complete(d)?, manage(d)? to, able to, tend to, rack(ed)? up, end(ed)? up,
-    (can|will|do) you, can i (see|get|have), i (want|need|(will )?like) to (know|see), want, wanna( see)?, help me( with)?,
+    look(ing)?( like)?, come( (out )?to)?, running, run, working, shaping up, stand(ing)?, entered, issued,
+    i log, logged, recorded, hit, complete(d)?, manage(d)? to, able to, tend to, rack(ed)? up, end(ed)? up,
+    may i (see|know), can i (see|get|have), i (want|need|(will )?like) to (know|see), want, wanna( see)?, help me( with)?,
     (tell|give|let|remind)( me)?, know, check, find out, figure out, work out, calculate, wondering, curious,
     please, pls, plz, thank( you)?, thx, hey, hi, hello, yo, good (morning|afternoon|evening), ok, okay, cool, nice, great,
-    lol, bro, dude, um, hmm, oh, wait, well, btw, honestly, quick( question)?, real quick, or not, or what, tagworth,
-    someone, somebody, anyone, anybody,
+    lol, bro, dude, um, hmm, oh, wait, well, btw, honestly, quick( question)?, real quick, or not, or what,
     ((of|from|on|in|for|with) )?((my |the )?(business|side hustle|reselling|resale)|my (store|shop)),
     (across every|(across|from|on|in) all) (of )?(my |the )?(platform|site|app|category|source|store)`;

@@ -2,14 +2,29 @@
 // run (see patterns.js), any conditions, and the tags that the part in brackets stands for there. With no
 // tags, it only introduces the next part. They apply in this order, and a word that none takes is left over.
 const YES_OR_NO = "edge+any:afterVerb !asking";
+const OF_A_TOTAL = `${YES_OR_NO} !item !period:ever !sale:a`;
 const ONE_ITEM = "item|sale|flip|buy:singular";
-const RANKS_GROUPS = `rank !group !rank+${ONE_ITEM} !rank+any+${ONE_ITEM}`;
+const RANKS_GROUPS = `rank !group|stock|worth !rank+${ONE_ITEM} !rank+any+${ONE_ITEM}`;
 const COSTS = "cost|pay|cogs|fees|shipping|expense|return|refund|loss";
 const NOT_TO_A_NAME =
     "sell|soldPrice|buy|list|make|cost|lose|refund|return|donated";
 const GOODS = "edge|goods|name|dates|held|list|buy|what|howMany|show";
 
+const COMMAND = "sell|buy|add|move|find|refund|return|donate|record|price";
+
+/** These also apply to a follow-up once it is filled in, since its measure may be the last question's. */
+export const RANK_SENSES = {
+    "My top expenses": `[best:top|rank] ${COSTS} => most`,
+    "The bottom month for fees": `[worst:bottom] ${COSTS} => fewest`,
+};
+
 export const SENSES = {
+    // Words that are not about the records
+    "Can you show my profit?": "edge+[you] !you+figure:bare =>",
+    "Refund my shoes": `edge+[any:${COMMAND}:imperative]+goods|sale|average => unclear`,
+    "I want a refund": "edge|what+[figure:a]+edge => unclear",
+    "Order status": "sale|item|roi:singular+[how:number|status] => unclear",
+
     // What each preposition can attach, and to what
     "Where is the lamp from?": "[where] from+edge !rank => which source",
     "What did I sell the lamp for?":
@@ -50,8 +65,8 @@ export const SENSES = {
     "How is eBay performing?": "[how:perform|performing|performed] how:how =>",
     "List my sales": "edge+[list|make:list|pull]+any !edge+any:i => show",
     "Only on eBay": "edge+[only]+filter => and",
-    "This year only": "filter+[only]+edge =>",
-    "What did I just sell?": "[only:just] =>",
+    "This year only": "filter+[only]+edge !list+platformName+only =>",
+    "What did I just sell?": "[only:just] !list =>",
     "Items that sold":
         "goods|filter|sale|flip|held|have|list|show+[it:that]+any =>",
     "The category that sells most": "group+[it:that]+any !rank+group =>",
@@ -69,7 +84,11 @@ export const SENSES = {
     "My best performing brand": "rank+[how] =>",
     "Which brand performs best?": "group+[how]+rank =>",
     "My Goodwill haul": "filter+[haul] => buy",
-    "What do I make on a sale?": "[sale:a:on|from|is] => average sale",
+    "What do I make on a sale?":
+        "[sale:a:on|from|for|is] !bounds => average sale",
+    "Fees on one sale": "figure+[item|sale:one|single|some] !rank => unclear",
+    "Bad sales": "[how:good|bad]+sale|flip|item:bare => unclear",
+    "Is that good?": "it+[how:good|bad] => unclear",
     "Cost of goods": "[cost+item:goods] => cogs",
 
     // Ranks and numbers
@@ -77,8 +96,7 @@ export const SENSES = {
         "[highest:oldest+howLong]+item|sale sell|sale !not => first",
     "How old is my oldest item?": "[howLong]+highest+howLong =>",
     "Top 5 oldest": "[best:top]+amount+rank|end => show",
-    "My top expenses": `[best:top|rank] ${COSTS} => most`,
-    "The bottom month for fees": `[worst:bottom] ${COSTS} => fewest`,
+    ...RANK_SENSES,
     "My slowest month": "[highest:slowest+speed] unit|weekday => fewest sell",
     "Best-selling brand": "[best]+sell:bare => most",
     "Worst-selling brand": "[worst]+sell:selling !should => fewest",
@@ -95,7 +113,9 @@ export const SENSES = {
 
     // Loose verbs
     "How many sales did I record?":
-        "[best|worst|highest|group|where|percent:verb] => unclear",
+        "[best|worst|highest|group|where|percent|sale|fees|cost:verb] => unclear",
+    "What did I score?": "[flip:score|scores|deal|deals] !rank => unclear",
+    "What am I selling?": "[sell:selling:am] !period|rank|unit|vs => unclear",
     "What left my inventory?": "[left]+stock:my|the !stock:attached => unclear",
     "How much did I get from eBay?":
         "howMuch|money+[get]+platformName => payout",
@@ -107,11 +127,10 @@ export const SENSES = {
         "edge|goods|what|howMany|category|brand+[have]+edge|show|goods|filter|moment|most|fewest|worth|by !sale|sell|return|expense|goal|loss|noCost !not+cost => stock",
     "How much do I have in shoes?": "howMuch|money+[have]+goods !sale => stock",
     "How many sales did I have?": "[have] =>",
-    "How many items did I ship?": "[ship] howMany => sell",
+    "How many items did I ship?": "[ship:verb] howMany => sell",
     "How many listings sold?": "howMany+[list]+sell => item",
     "What sold for a profit?": "[soldPrice+profit] !rank => sell profitable",
     "What sold for a loss?": "[soldPrice]+loss|rank loss|profit => sell",
-    "Did anyone return anything?": "[roi:return]+show|goods:bare => return",
     "How many orders came in?": "[takeIn] howMany|figure =>",
     "What did I bring in?": "[takeIn] => revenue",
     "How much did I keep?": "howMuch|money|what+[keep:i] => profit",
@@ -121,17 +140,20 @@ export const SENSES = {
 
     // Who paid whom
     "What was I paid by eBay?": "[pay:paid+by]+platformName => payout",
+    "What was I paid?": "[pay:paid:passive] => payout",
+    "What was I refunded?": "[refund:refunded:passive] => unclear",
     "What did eBay pay?":
-        "platformName|platform+[pay:bare] !pay:spend|spent !platformName:is !fees|shipping => payout",
+        "platformName|platform+[pay:bare] !pay:spend|spends|spent !platformName:is !fees|shipping => payout",
     // The records say what the owner did, not what a platform, a store or an item did.
     "What did Goodwill buy?":
         "name|period|held:subject+[buy|pay|list|refund:bare:singular] => unclear",
+    "Which brand pays most?": "field+[pay:pay|pays:bare] => unclear",
     "What did I pay eBay?":
         "[pay]+platformName !fees|shipping|held|list => fees",
     "What was I charged for shipping?": "[charge]+shipping => cost",
     "What cut does eBay take?": "[take|charge|keep] fees => cost",
     "What did eBay take?":
-        "platformName|platform+[take|charge|keep|cost] !fees|shipping => fees",
+        "platformName|platform+[take|charge|keep|cost] !fees|shipping !take:offer => fees",
     "The cost of selling": "[cost|pay|price+sell:selling] => fees",
     "The cheapest platform":
         "[price] rank platform !average !sell|sale|item|held|list => fees",
@@ -154,7 +176,7 @@ export const SENSES = {
     "Which items did I lose?": "[lose] => lost",
     "How much stock did I lose?":
         "asking+[stock:bare]+buy|sell|list|gone => item",
-    "Did I lose money in May?": `[loss] ${YES_OR_NO} !item|sale|flip => profit`,
+    "Did I lose money in May?": `[loss] ${OF_A_TOTAL} !sale|flip => profit`,
     "Which stores lose money?":
         "[loss] group|where !rank|by|perUnit|howMany => worst losing",
     "Most profitable item": "rank|number+[profitable:bare] rank => profit",
@@ -165,6 +187,7 @@ export const SENSES = {
     "Am I up this month?": "[upOrDown:i] !vs|earlier !dates:from|on => profit",
     "How many items are up?":
         "goods|howMany+[upOrDown:up] !categoryName+upOrDown => listed",
+    "Did sales fall?": "figure:subject+[period:fall:bare] => trend",
     "Are sales up?": "[upOrDown] => trend",
     "Did I sell more in May?":
         "[rank:comparative]+period !vs|group|name|goal|need => trend",
@@ -172,13 +195,15 @@ export const SENSES = {
     "Do I sell more on weekends?": "rank:comparative+[weekdayName] => weekday",
 
     // "Not" turns only goods, a name (see reading/links.js), a cost or fees. Anywhere else it is left over.
+    "Missing shoes": "[not:no|miss|missing|unknown|blank]+name => unclear",
+    "Not eBay but Poshmark": "not+name+[and:but]+name => unclear",
     "What's not listed on eBay?": "[not+list|listed]+platformName => stock not",
     "What's not listed?": `${GOODS}+[not+list|listed] => unlisted`,
     "Listed but not sold": "[and]+not+sell =>",
     "What hasn't sold?": `${GOODS}+[not+sell] => left`,
     "Profit without fees":
         "[not+fees] profit|make !sale|goods+not => beforeFees",
-    "Items with no cost": `${GOODS}|sale+[not+cost|cogs] => noCost`,
+    "Items with no cost": `${GOODS}|sale+[not+cost|cogs] !not:except|excluding => noCost`,
 
     // What is asked for
     "What share of stock is listed?": "[list:listed] percent => listed",
@@ -222,15 +247,15 @@ export const SENSES = {
         "[take+dayBounds] !list => sell speedLimit",
     "Sold within a week": "sell+[dayBounds:upper] => speedLimit",
     "Listed over 60 days":
-        "list|listed|goods|name|held+[dayBounds] list|listed => listedLimit",
+        "list|listed|goods|name|held+[dayBounds] list|listed !list:verb => listedLimit",
     "Items older than 60 days":
-        "edge|held|buy|goods|name|asking+[dayBounds] => heldLimit stock",
+        "edge|held|buy|goods|name|asking+[dayBounds] !buy:verb => heldLimit stock",
     "ROI over 100%": "[roi+percentBounds] => sell roiLimit",
     "Over 100% ROI": "[percentBounds+roi] => sell roiLimit",
     "Did I make over 10 sales?":
         "[bounds]+goods|sale|list|return:bare => threshold howMany",
     "Did I sell over 30?": `sell+[bounds:unitless] ${YES_OR_NO} => unclear`,
-    "Did I make over $500?": `figure|sell|period+[bounds] ${YES_OR_NO} !soldPrice|item => threshold howMuch`,
+    "Did I make over $500?": `figure|sell|period+[bounds] ${OF_A_TOTAL} !soldPrice => threshold howMuch`,
     "What made over $50 profit?": "[make+bounds+profit] => sell profitLimit",
     "What made over $50?": "[profit|make|flip+bounds] => sell profitLimit",
     "Items with over $50 profit": "[bounds+profit] => sell profitLimit",

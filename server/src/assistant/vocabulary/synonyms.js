@@ -10,11 +10,11 @@ function lookupOf(list) {
 /** Each entry is the word that phrases are written with, then others that stand for it. Plurals need none. */
 export const SYNONYMS = lookupOf(`
     a an, about abt bout, and n &, any anything, are r were, do does doing done doin, have has had hav having,
-    how howd hw, i im ive id we weve, is was, it its, my our, this, through thru, until til till, you u ya,
+    how howd hw, i im ive id we weve, is was, it its, my our, someone somebody anyone anybody, this, through thru, until til till, you u ya,
     not havent hasnt hadnt didnt doesnt dont isnt arent wasnt werent wont aint cant never non,
     should shud shld, what which wat wut wht whatd whatve, where whered, will would ill gonna could, vs versus v against,
     many mny, much mch, number num qty quantity, percent percentage pct,
-    average avg averaging averaged mean typical typically usually normally generally,
+    average avg averaging averaged typical typically usually normally generally,
     best greatest strongest, worst weakest poorest, expensive pricey, kind kinda,
     break broke broken breaking, bring brought bringing, charge charged charging, come came coming,
     buy bought buying purchase purchased purchasing sourced sourcing thrifted acquire acquired snag snagged grab grabbed copped,

@@ -52,7 +52,7 @@ export const TOPICS = {
     },
     howTo: {
         phrases:
-            "why, how (do|can|should) i (get|make|sell|increase|improve|grow|start|boost|find|ship|price|list), how to, tip, advice, strategy",
+            "why, how (do|can|should) (i|you) (?!do|compare|sta[cn]|look)[a-z]+, how did i (pay|lose), calculated, how to, tip, advice, strategy",
         reply: `Your records show what happened, but not why or what to do about it. ${OWN_RECORDS}`,
     },
     changes: {
