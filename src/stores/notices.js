@@ -16,7 +16,10 @@ export function useNotices() {
             notices
                 // A newer version on another phone can have kinds that this one lacks.
                 .filter(notice => kindNamed(notice.recordKind))
-                .sort((a, b) => rising(b.createdAt, a.createdAt)),
+                .sort(
+                    (a, b) =>
+                        rising(b.createdAt, a.createdAt) || rising(a.id, b.id),
+                ),
         [notices],
     );
 }
