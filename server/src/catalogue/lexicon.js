@@ -20,6 +20,14 @@ const LONGEST_PHRASE = 4;
 export const termOf = phrase => wordsOf(phrase).join("");
 
 const brandsByTerm = new Map(BRANDS.map(brand => [termOf(brand.name), brand]));
+const linesByShortName = new Map(
+    [...brandsByTerm]
+        .filter(([term, { maker }]) => maker && term.startsWith(termOf(maker)))
+        .map(([term, line]) => [
+            term.slice(termOf(line.maker).length),
+            { ...line, term },
+        ]),
+);
 const kindsByTerm = new Map(KINDS.map(kind => [termOf(kind.name), kind]));
 const childTerms = new Set(CHILDREN.map(({ name }) => termOf(name)));
 
@@ -94,9 +102,6 @@ export function isClothingBrand(term) {
 }
 export const isChild = term => childTerms.has(term);
 export const isComponent = term => COMPONENTS.some(({ name }) => name === term);
-/** The listed line that a word names without its maker: "genesis" gives Sega Genesis. */
-export const lineCalled = word =>
-    BRANDS.find(
-        ({ name, maker }) => maker && termOf(name) === termOf(maker) + word,
-    );
+/** The listed line, with its `term`, that a word names without its maker: "genesis" gives Sega Genesis. */
+export const lineCalled = word => linesByShortName.get(word);
 export const isListedWord = word => listedWords.has(word);

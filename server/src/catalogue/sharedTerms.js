@@ -1,6 +1,6 @@
 // Terms that say the same: "Spider-Man" and "Spiderman", "64" and "64GB", "Genesis" and "Sega Genesis".
 import { isShortFor } from "./bareNumbers.js";
-import { listedBrand, termOf } from "./lexicon.js";
+import { lineCalled } from "./lexicon.js";
 
 /** A Product's terms that the other does not say in any way. */
 export function termsOnlyIn(product, other) {
@@ -12,8 +12,8 @@ export function termsOnlyIn(product, other) {
                 their === term ||
                 isShortFor(term, their, product) ||
                 isShortFor(their, term, other) ||
-                isLineCalled(term, their) ||
-                isLineCalled(their, term) ||
+                lineCalled(their)?.term === term ||
+                lineCalled(term)?.term === their ||
                 isJoinOf(their, terms[at - 1], term) ||
                 isJoinOf(their, term, terms[at + 1]) ||
                 isJoinOf(term, their, theirs[place + 1]),
@@ -25,9 +25,4 @@ function isJoinOf(whole, head, tail) {
     return (
         head?.length + tail?.length === whole.length && head + tail === whole
     );
-}
-
-function isLineCalled(line, word) {
-    const maker = line.endsWith(word) && listedBrand(line)?.maker;
-    return Boolean(maker) && termOf(maker) + word === line;
 }
